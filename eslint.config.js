@@ -46,11 +46,26 @@ const importRules = [
   ),
 ];
 
+const standardRules = neostandard({
+  noStyle: true,
+  // Codegen reads the native modules' specs, whose Flow annotations ESLint cannot parse.
+  ignores: [
+    ...resolveIgnoresFromGitignore(),
+    'frontend/assets/generated/',
+    'frontend/native/specs/',
+  ],
+});
+const jsxRules = standardRules.find((config) => config.name === 'neostandard/jsx');
+
 export default [
-  ...neostandard({
-    noStyle: true,
-    ignores: [...resolveIgnoresFromGitignore(), 'frontend/assets/generated/'],
-  }),
+  ...standardRules,
+  // neostandard expects JSX only in .jsx files.
+  {
+    ...jsxRules,
+    files: ['{frontend,dev}/**/*.js'],
+    ignores: [],
+    rules: { ...jsxRules.rules, 'react/jsx-handler-names': 'off' },
+  },
   { languageOptions: { ecmaVersion: 'latest' } },
   ...importRules,
   {

@@ -1,0 +1,6 @@
+export function createBrowserClipboard() {
+  return {
+    readText: () => navigator.clipboard.readText(),
+    writeText: (text) => navigator.clipboard.writeText(text),
+  };
+}

@@ -1,0 +1,32 @@
+/** The browser's stand-ins for everything that createNativePlatform gives the app on a phone. */
+import { createBrowserClipboard } from './adapters/clipboard.js';
+import { createDatabaseOpener } from './adapters/database.js';
+import { getBrowserDevice } from './adapters/device.js';
+import { createBrowserDocumentPicker, createBrowserIncomingFiles } from './adapters/documents.js';
+import { createBrowserFileSystem } from './adapters/fileSystem.js';
+import { createBrowserHaptics } from './adapters/haptics.js';
+import { createBrowserKeepAwake } from './adapters/keepAwake.js';
+import { createBrowserNetwork } from './adapters/network.js';
+import Pager from './adapters/Pager.js';
+import { createBrowserShare } from './adapters/share.js';
+import { createBrowserStorage } from './adapters/storage.js';
+
+export function createBrowserPlatform({ apiUrl }) {
+  const storage = createBrowserStorage();
+  return {
+    apiUrl,
+    storage,
+    openDatabase: createDatabaseOpener(),
+    network: createBrowserNetwork(),
+    localization: { getPreferredLanguages: () => [...navigator.languages] },
+    device: getBrowserDevice(),
+    clipboard: createBrowserClipboard(),
+    haptics: createBrowserHaptics(),
+    keepAwake: createBrowserKeepAwake(),
+    documentPicker: createBrowserDocumentPicker(),
+    incomingFiles: createBrowserIncomingFiles(),
+    share: createBrowserShare(),
+    fileSystem: createBrowserFileSystem(),
+    Pager,
+  };
+}
