@@ -1,0 +1,48 @@
+// Copies the fonts and extracts the piece drawings from their packages. Runs after `npm ci`.
+import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { DOMParser } from '@xmldom/xmldom';
+
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../assets/generated');
+const FONT_PACKAGES = {
+  OpenSans: '@expo-google-fonts/open-sans',
+  IBMPlexSansArabic: '@expo-google-fonts/ibm-plex-sans-arabic',
+};
+const FONT_WEIGHTS = { Regular: 400, SemiBold: 600, Bold: 700 };
+const PIECE_IDS = ['wk', 'wq', 'wr', 'wb', 'wn', 'wp', 'bk', 'bq', 'br', 'bb', 'bn', 'bp'];
+
+const require = createRequire(import.meta.url);
+
+// Android finds a font by file name and iOS by PostScript name, so the two must be equal.
+function copyFonts() {
+  for (const [family, packageName] of Object.entries(FONT_PACKAGES)) {
+    for (const [weightName, weight] of Object.entries(FONT_WEIGHTS)) {
+      const variant = `${weight}${weightName}`;
+      copyFileSync(
+        require.resolve(`${packageName}/${variant}/${family}_${variant}.ttf`),
+        path.join(OUTPUT_DIRECTORY, 'fonts', `${family}-${weightName}.ttf`),
+      );
+    }
+  }
+}
+
+function extractPieces() {
+  const spritePath = require.resolve('cm-chessboard/assets/pieces/standard.svg');
+  const sprite = new DOMParser().parseFromString(readFileSync(spritePath, 'utf8'), 'image/svg+xml');
+  const viewBox = sprite.documentElement.getAttribute('viewBox');
+  const entries = PIECE_IDS.map((pieceId) => [
+    pieceId,
+    `<svg viewBox="${viewBox}">${sprite.getElementById(pieceId)}</svg>`
+      .replace(/ (id|xmlns)="[^"]*"/g, '')
+      .replace(/>\s+</g, '><'),
+  ]);
+  writeFileSync(
+    path.join(OUTPUT_DIRECTORY, 'pieces.json'),
+    JSON.stringify(Object.fromEntries(entries)),
+  );
+}
+
+mkdirSync(path.join(OUTPUT_DIRECTORY, 'fonts'), { recursive: true });
+copyFonts();
+extractPieces();

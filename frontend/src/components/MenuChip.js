@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import ActionMenu from './ActionMenu.js';
+import Chip from './Chip.js';
+
+/**
+ * A filter chip that opens a menu of `options`, each `{ value, label }`. The first option means
+ * "no filter": while it is chosen the chip shows `label`.
+ */
+export default function MenuChip({ label, options, value, onChange }) {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const activeOption = options.slice(1).find((option) => option.value === value);
+  const actions = options.map((option) => ({
+    label: option.label,
+    isSelected: option.value === value,
+    onPress: () => onChange(option.value),
+  }));
+  return (
+    <>
+      <Chip
+        hasMenu
+        label={activeOption?.label ?? label}
+        aria-label={activeOption ? `${label}: ${activeOption.label}` : label}
+        isSelected={Boolean(activeOption)}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      {isMenuOpen && (
+        <ActionMenu title={label} actions={actions} onClose={() => setIsMenuOpen(false)} />
+      )}
+    </>
+  );
+}

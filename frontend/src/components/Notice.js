@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { useAppearance } from '../theme/AppearanceContext.js';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics.js';
+import Button from './Button.js';
+import Icon from './Icon.js';
+import Typography from './Typography.js';
+
+const TONE_ICONS = {
+  accent: 'information-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+};
+
+/** An inline tinted message, such as a form's error, with an optional `action` (Button props). */
+export default function Notice({
+  message,
+  tone = 'accent',
+  icon = TONE_ICONS[tone],
+  action,
+  style,
+}) {
+  const { colors } = useAppearance();
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, style]}
+    >
+      <Icon name={icon} size={20} color={tone} />
+      <Typography style={styles.message}>{message}</Typography>
+      {action && <Button variant="text" style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.gap,
+    borderRadius: RADII.input,
+  },
+  message: { flex: 1, paddingVertical: SPACING.small },
+  action: { maxWidth: '45%' },
+});

@@ -1,0 +1,93 @@
+// Brief feedback that drops from the top of the screen.
+//   const showSnackbar = useSnackbar();
+//   showSnackbar({ message, tone: 'danger', action: { label, onPress } });
+import { createContext, useContext, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppearance, useStyles } from '../theme/AppearanceContext.js';
+import { MAX_FORM_WIDTH, SPACING } from '../theme/metrics.js';
+import Button from './Button.js';
+import SlideIn from './SlideIn.js';
+import Typography from './Typography.js';
+
+const SHORT_DURATION_MS = 2600;
+// Errors and messages with an action need time to be read and answered.
+const LONG_DURATION_MS = 7000;
+
+const SnackbarContext = createContext(null);
+
+function Snackbar({ snackbar, onChange }) {
+  const { message, tone = 'accent', action } = snackbar;
+  const { colors } = useAppearance();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const durationMs = action || tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(snackbar.message);
+    const timer = setTimeout(() => onChange(null), durationMs);
+    return () => clearTimeout(timer);
+  }, [snackbar, durationMs, onChange]);
+
+  function handleAction() {
+    onChange(null);
+    action.onPress();
+  }
+
+  return (
+    <View
+      style={[styles.container, { top: insets.top + SPACING.small }, !action && styles.passive]}
+    >
+      <SlideIn offset={-24} role="status" style={styles.snackbar}>
+        <View style={[styles.edge, { backgroundColor: colors[tone] }]} />
+        <Typography weight={600} style={styles.message}>
+          {message}
+        </Typography>
+        {action && <Button variant="text" label={action.label} onPress={handleAction} />}
+      </SlideIn>
+    </View>
+  );
+}
+
+export function SnackbarProvider({ children }) {
+  const [snackbar, setSnackbar] = useState(null);
+  return (
+    <SnackbarContext value={setSnackbar}>
+      {children}
+      {snackbar && <Snackbar snackbar={snackbar} onChange={setSnackbar} />}
+    </SnackbarContext>
+  );
+}
+
+export function useSnackbar() {
+  return useContext(SnackbarContext);
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    container: {
+      position: 'absolute',
+      start: SPACING.gutter,
+      end: SPACING.gutter,
+      alignItems: 'center',
+      pointerEvents: 'box-none',
+    },
+    passive: { pointerEvents: 'none' },
+    snackbar: {
+      width: '100%',
+      maxWidth: MAX_FORM_WIDTH,
+      minHeight: 52,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.gap,
+      paddingEnd: SPACING.small,
+      overflow: 'hidden',
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: 14,
+      backgroundColor: colors.card,
+      boxShadow: `0 6px 20px ${colors.shadow}`,
+    },
+    edge: { width: 5, alignSelf: 'stretch' },
+    message: { flex: 1, paddingVertical: SPACING.small },
+  });

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../theme/metrics.js';
+import Button from './Button.js';
+import Icon from './Icon.js';
+import Typography from './Typography.js';
+
+/** An empty or failed state: icon, heading, one sentence, and an `action` given as Button props. */
+export default function StatusMessage({ icon, title, message, action, isCompact = false }) {
+  return (
+    <View style={[styles.container, isCompact && styles.compact]}>
+      <Icon name={icon} size={isCompact ? 32 : 48} color="muted" />
+      <Typography role="heading" variant={isCompact ? 'row' : 'heading'} align="center">
+        {title}
+      </Typography>
+      {Boolean(message) && (
+        <Typography color="secondary" align="center" style={styles.message}>
+          {message}
+        </Typography>
+      )}
+      {action && <Button variant="tonal" isCompact style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.small,
+    padding: 32,
+  },
+  compact: { gap: SPACING.tight, padding: SPACING.gutter },
+  message: { maxWidth: 320 },
+  action: { marginTop: SPACING.small },
+});

@@ -1,0 +1,50 @@
+// The one text component: picks the font for the language and a style from the type scale.
+//   <Typography variant="detail" color="muted">…</Typography>
+import { StyleSheet, Text } from 'react-native';
+import { useAppearance, useStyles } from '../theme/AppearanceContext.js';
+import {
+  getFontStyle,
+  getVariantStyle,
+  TEXT_ALIGNMENTS,
+  TEXT_VARIANTS,
+} from '../theme/typography.js';
+
+/** `isLtr` is for notation, scores and times, which read left to right in every language. */
+export default function Typography({
+  variant = 'body',
+  color = 'text',
+  weight = TEXT_VARIANTS[variant].weight,
+  align = 'start',
+  isLtr = false,
+  style,
+  ...textProps
+}) {
+  const { colors, locale } = useAppearance();
+  const variantStyles = useStyles(createVariantStyles);
+  return (
+    <Text
+      {...textProps}
+      style={[
+        variantStyles[variant],
+        styles[align],
+        isLtr && styles.leftToRight,
+        { color: colors[color], ...getFontStyle(locale, weight) },
+        style,
+      ]}
+    />
+  );
+}
+
+const createVariantStyles = (colors, locale) =>
+  StyleSheet.create(
+    Object.fromEntries(
+      Object.keys(TEXT_VARIANTS).map((variant) => [variant, getVariantStyle(locale, variant)]),
+    ),
+  );
+
+const styles = StyleSheet.create({
+  start: { textAlign: TEXT_ALIGNMENTS.start },
+  center: { textAlign: TEXT_ALIGNMENTS.center },
+  end: { textAlign: TEXT_ALIGNMENTS.end },
+  leftToRight: { writingDirection: 'ltr' },
+});

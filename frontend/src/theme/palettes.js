@@ -1,0 +1,51 @@
+// Colour roles for the light and dark themes. LOOK.md explains where each is used.
+
+// Results and evaluations keep the pieces' colours in both themes.
+const SIDE_COLORS = { whiteSide: '#ffffff', drawSide: '#a3a9ae', blackSide: '#131619' };
+
+export const PALETTES = {
+  light: {
+    ...SIDE_COLORS,
+    page: '#ffffff',
+    card: '#ffffff',
+    fill: '#f0f2f3',
+    recess: '#e8ebee',
+    border: '#d7dbdf',
+    text: '#131619',
+    secondary: '#464c52',
+    muted: '#62686f',
+    accent: '#0a5227',
+    accentTint: 'rgba(10, 82, 39, 0.12)',
+    onAccent: '#ffffff',
+    danger: '#c62828',
+    dangerTint: 'rgba(198, 40, 40, 0.09)',
+    onDanger: '#ffffff',
+    warning: '#8a5a00',
+    warningTint: 'rgba(232, 184, 74, 0.2)',
+    mistake: '#b04a00',
+    scrim: 'rgba(15, 18, 20, 0.5)',
+    shadow: 'rgba(15, 18, 20, 0.16)',
+  },
+  dark: {
+    ...SIDE_COLORS,
+    page: '#0f1214',
+    card: '#181c1f',
+    fill: '#202529',
+    recess: '#262c31',
+    border: '#2a2f34',
+    text: '#eaeced',
+    secondary: '#a3a9ae',
+    muted: '#8f959b',
+    accent: '#3ecf6e',
+    accentTint: 'rgba(62, 207, 110, 0.12)',
+    onAccent: '#06210f',
+    danger: '#ff5b52',
+    dangerTint: 'rgba(255, 91, 82, 0.12)',
+    onDanger: '#2b0503',
+    warning: '#e8b84a',
+    warningTint: 'rgba(232, 184, 74, 0.14)',
+    mistake: '#ff9548',
+    scrim: 'rgba(0, 0, 0, 0.65)',
+    shadow: 'rgba(0, 0, 0, 0.5)',
+  },
+};
