@@ -1,0 +1,14 @@
+import { lt } from 'drizzle-orm';
+import { refreshTokens, sessions, signInCodes } from '../../../db/schema/accounts.js';
+import { rateLimitCounters } from '../../../db/schema/infrastructure.js';
+import { dailyQuotas } from '../../../db/schema/quotas.js';
+import { formatUtcDate } from '../time.js';
+
+export async function purgeExpiredRows({ db, clock }) {
+  const now = clock.now();
+  for (const table of [sessions, refreshTokens, signInCodes]) {
+    await db.delete(table).where(lt(table.expiresAt, now));
+  }
+  await db.delete(rateLimitCounters).where(lt(rateLimitCounters.expire, now.getTime()));
+  await db.delete(dailyQuotas).where(lt(dailyQuotas.date, formatUtcDate(now)));
+}

@@ -1,0 +1,24 @@
+import { AppError } from '@rookscout/core/contracts/errors.js';
+import { TIER_LIMITS } from '@rookscout/core/contracts/tiers.js';
+import { eq, sql } from 'drizzle-orm';
+import { users } from '../../../db/schema/accounts.js';
+
+/**
+ * Adds `deltaBytes` to the user's storage, and locks the user's row until `transaction` ends.
+ * Growth past the tier's limit throws storage_exceeded, which rolls the transaction back.
+ */
+export async function changeStorageUsage(transaction, user, deltaBytes) {
+  const [{ requiredBytes }] = await transaction
+    .update(users)
+    .set({ storageUsedBytes: sql`${users.storageUsedBytes} + ${deltaBytes}` })
+    .where(eq(users.id, user.id))
+    .returning({ requiredBytes: users.storageUsedBytes });
+  const limitBytes = TIER_LIMITS[user.tier].storageBytes;
+  if (deltaBytes > 0 && requiredBytes > limitBytes) {
+    throw new AppError(
+      'storage_exceeded',
+      `Storing this needs ${requiredBytes} bytes in all; the limit is ${limitBytes}`,
+      { limitBytes, requiredBytes },
+    );
+  }
+}

@@ -1,0 +1,15 @@
+// Every HTTP route. The router, the OpenAPI document and the isolation test all read this table.
+import { createAccountRoutes } from './account.js';
+import { createAuthRoutes } from './auth.js';
+import { createOperationsRoutes } from './operations.js';
+
+const ROUTE_FACTORIES = [
+  // Routes are matched in this order.
+  createOperationsRoutes,
+  createAuthRoutes,
+  createAccountRoutes,
+];
+
+export function createRouteTable(services) {
+  return ROUTE_FACTORIES.flatMap((createRoutes) => createRoutes(services));
+}

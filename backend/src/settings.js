@@ -1,0 +1,65 @@
+// The server's settings, by environment variable. Only entry points call the parsers.
+// DATABASE_URL reaches the services as `settings.databaseUrl`.
+import { userInfo } from 'node:os';
+import { z } from 'zod';
+
+const MIN_SECRET_LENGTH = 32;
+const MIN_DISTINCT_SECRET_CHARACTERS = 12;
+const SECRET_HINT = 'must be a random value, for example from `openssl rand -base64 32`';
+
+const SecretSchema = z
+  .string(SECRET_HINT)
+  .refine(
+    (secret) =>
+      secret.length >= MIN_SECRET_LENGTH && new Set(secret).size >= MIN_DISTINCT_SECRET_CHARACTERS,
+    SECRET_HINT,
+  );
+
+// What the API, the worker and the admin commands all read.
+const BaseSettingsSchema = z.object({
+  DATABASE_URL: z.string('must be a PostgreSQL connection URL'),
+  // A worker holds two connections for notifications, and migration needs two more.
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
+});
+
+const ServerSettingsSchema = BaseSettingsSchema.extend({
+  AUTH_SECRET: SecretSchema,
+  BCRYPT_COST: z.coerce.number().int().min(4).max(16).default(11),
+  HOST: z.string().optional(),
+  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  WORKER_CONCURRENCY: z.coerce.number().int().min(1).default(4),
+});
+
+export class SettingsError extends Error {}
+
+function convertToCamelCase(name) {
+  return name.toLowerCase().replace(/_(.)/g, (match, letter) => letter.toUpperCase());
+}
+
+function parseSettings(schema, environment) {
+  // Compose files and .env templates pass an unset variable as an empty string.
+  const definedEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  const { data, error } = schema.safeParse(Object.fromEntries(definedEntries));
+  if (error) {
+    const problems = error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+    throw new SettingsError(['Invalid settings:', ...problems].join('\n'));
+  }
+  return Object.fromEntries(
+    Object.entries(data).map(([name, value]) => [convertToCamelCase(name), value]),
+  );
+}
+
+export function parseBaseSettings(environment) {
+  return parseSettings(BaseSettingsSchema, environment);
+}
+
+export function parseServerSettings(environment) {
+  return parseSettings(ServerSettingsSchema, environment);
+}
+
+/** The database of `npm run dev`, which admin commands also use when DATABASE_URL is unset. */
+export function getDefaultDatabaseUrl(environment) {
+  const username = environment.PGUSER ?? userInfo().username;
+  return `postgresql://${encodeURIComponent(username)}@localhost/rookscout_dev`;
+}

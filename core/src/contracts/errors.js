@@ -1,0 +1,54 @@
+// Every failure that the server reports, and its HTTP status. The app words each code at
+// `errors.<code>`. Usage: throw new AppError('not_found', `No file has id ${fileId}`).
+import { z } from 'zod';
+
+export const ERROR_STATUSES = {
+  invalid_request: 400,
+  invalid_cursor: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  subscription_required: 403,
+  not_found: 404,
+  conflict: 409,
+  payload_too_large: 413,
+  storage_exceeded: 413,
+  unsupported_media_type: 415,
+  quota_exceeded: 429,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+
+  // Accounts
+  invalid_credentials: 401,
+  session_expired: 401,
+
+  // Master database
+
+  // Library
+
+  // Players
+
+  // Broadcasts
+
+  // Cloud engine
+
+  // Tablebases
+
+  // Puzzles
+};
+
+export const ErrorReplySchema = z.looseObject({ error: z.string(), message: z.string() });
+
+/** An expected failure. `message` and `details` are sent to the caller. */
+export class AppError extends Error {
+  constructor(code, message, details = {}) {
+    super(message);
+    this.name = 'AppError';
+    this.code = code;
+    this.details = details;
+  }
+
+  toJSON() {
+    return { ...this.details, error: this.code, message: this.message };
+  }
+}

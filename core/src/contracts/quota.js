@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+/** The Quota field that counts each kind of daily limit. */
+export const QUOTA_COUNT_FIELDS = {
+  search: 'searchCount',
+  prep: 'prepCount',
+  dbQuery: 'dbQueryCount',
+};
+
+export const QuotaReplySchema = z.object({
+  quota: z.object({
+    date: z.iso.date(),
+    searchCount: z.int(),
+    prepCount: z.int(),
+    dbQueryCount: z.int(),
+    limits: z.object({ search: z.int(), prep: z.int(), dbQuery: z.int() }),
+    resetsAt: z.iso.datetime(),
+  }),
+});

@@ -1,0 +1,12 @@
+// The settings that development and tests start from.
+import { randomBytes } from 'node:crypto';
+
+export function createDevEnvironment() {
+  return {
+    // Refresh tokens do not depend on the secret, so a restart signs nobody out.
+    AUTH_SECRET: randomBytes(32).toString('base64'),
+    BCRYPT_COST: '4',
+    DATABASE_POOL_SIZE: '6',
+    HOST: '127.0.0.1',
+  };
+}
