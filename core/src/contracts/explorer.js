@@ -1,0 +1,72 @@
+// The opening explorer and the master games behind it.
+import { z } from 'zod';
+import { MAX_RATING, PERIOD_START_YEARS, RATING_STEP, SPEEDS } from '../masters/facets.js';
+
+const MAX_FEN_LENGTH = 120;
+const MAX_GAME_ID = 2 ** 31 - 1;
+
+const ratingBoundSchema = z.coerce.number().int().min(0).max(MAX_RATING).multipleOf(RATING_STEP);
+const speedListSchema = z
+  .string()
+  .transform((text) => text.split(','))
+  .pipe(z.array(z.enum(SPEEDS)));
+
+/** A query parameter that may be absent or empty. */
+export const optionalParameter = (schema) =>
+  z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
+
+/** The rating filter is `minRating ≤ players' average < maxRating`. `speeds` is comma-separated. */
+export const explorerQuerySchema = z.object({
+  fen: z.string().min(1).max(MAX_FEN_LENGTH),
+  minRating: optionalParameter(ratingBoundSchema),
+  maxRating: optionalParameter(ratingBoundSchema),
+  speeds: optionalParameter(speedListSchema),
+  sinceYear: optionalParameter(z.coerce.number().pipe(z.literal(PERIOD_START_YEARS))),
+});
+
+const gameSideSchema = z.object({ name: z.string(), rating: z.number().int().nullable() });
+
+export const masterGameSummarySchema = z.object({
+  id: z.number().int(),
+  white: gameSideSchema,
+  black: gameSideSchema,
+  result: z.enum(['1-0', '0-1', '1/2-1/2', '*']),
+  /** As in PGN: `2019.03.??`. */
+  date: z.string(),
+  year: z.number().int().nullable(),
+  event: z.string(),
+  speed: z.enum(SPEEDS),
+  eco: z.string().nullable(),
+});
+
+/** `ply` counts the half-moves before the position; `san` is null if the game ended there. */
+export const positionGameSchema = masterGameSummarySchema.extend({
+  ply: z.number().int(),
+  san: z.string().nullable(),
+});
+
+/** `white`, `draw` and `black` are whole percentages that total 100, or 0 with no games. */
+const statisticsSchema = z.object({
+  games: z.number().int(),
+  white: z.number().int(),
+  draw: z.number().int(),
+  black: z.number().int(),
+  avgRating: z.number().int().nullable(),
+});
+
+/** The totals include games that ended in the position. `databaseGames` counts all games. */
+export const explorerReplySchema = statisticsSchema.extend({
+  opening: z.object({ eco: z.string(), name: z.string() }).nullable(),
+  moves: z.array(statisticsSchema.extend({ san: z.string(), uci: z.string() })),
+  topGames: z.array(positionGameSchema),
+  recentGames: z.array(positionGameSchema),
+  databaseGames: z.number().int(),
+});
+
+export const masterGameParamsSchema = z.object({
+  id: z.coerce.number().int().min(1).max(MAX_GAME_ID),
+});
+
+export const masterGameReplySchema = z.object({
+  game: z.object({ id: z.number().int(), pgn: z.string() }),
+});
