@@ -66,7 +66,11 @@ export default [
     ignores: [],
     rules: { ...jsxRules.rules, 'react/jsx-handler-names': 'off' },
   },
-  { languageOptions: { ecmaVersion: 'latest' } },
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    // Handlers such as navigation.goBack are passed under their own names.
+    rules: { 'react/jsx-handler-names': 'off' },
+  },
   ...importRules,
   {
     files: ['frontend/**', 'dev/browser/**', 'dev/phone/**'],

@@ -1,0 +1,16 @@
+// The dev browser entry: the real app on browser stand-ins for the phone's native libraries.
+import { AppRegistry } from 'react-native';
+import App from '../../frontend/App.js';
+import { createBrowserPlatform } from './createBrowserPlatform.js';
+
+// The end-to-end tests share one build between servers, so they set the address at run time.
+const apiUrl = window.rookscoutApiUrl ?? import.meta.env.API_URL;
+
+// A phone has its fonts installed; loading them now keeps them available offline.
+document.fonts.forEach((font) => font.load());
+
+AppRegistry.registerComponent('Rookscout', () => App);
+AppRegistry.runApplication('Rookscout', {
+  rootTag: document.getElementById('root'),
+  initialProps: { platform: createBrowserPlatform({ apiUrl }) },
+});

@@ -1,0 +1,46 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+@font-face {
+  font-family: OpenSans-Regular;
+  src: url('../../frontend/assets/generated/fonts/OpenSans-Regular.ttf');
+}
+
+@font-face {
+  font-family: OpenSans-SemiBold;
+  src: url('../../frontend/assets/generated/fonts/OpenSans-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: OpenSans-Bold;
+  src: url('../../frontend/assets/generated/fonts/OpenSans-Bold.ttf');
+}
+
+@font-face {
+  font-family: IBMPlexSansArabic-Regular;
+  src: url('../../frontend/assets/generated/fonts/IBMPlexSansArabic-Regular.ttf');
+}
+
+@font-face {
+  font-family: IBMPlexSansArabic-SemiBold;
+  src: url('../../frontend/assets/generated/fonts/IBMPlexSansArabic-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: IBMPlexSansArabic-Bold;
+  src: url('../../frontend/assets/generated/fonts/IBMPlexSansArabic-Bold.ttf');
+}
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}

@@ -1,0 +1,47 @@
+import { useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { SnackbarProvider } from './src/components/Snackbar.js';
+import AppearanceRoot from './src/containers/AppearanceRoot.js';
+import { ServicesContext } from './src/hooks/useServices.js';
+import { createI18n } from './src/i18n/createI18n.js';
+import RootNavigator from './src/navigation/RootNavigator.js';
+import { createServices } from './src/services/createServices.js';
+import { createStore } from './src/store/createStore.js';
+import { selectSettings } from './src/store/settingsSlice.js';
+
+async function createRuntime(platform) {
+  const services = createServices(platform);
+  const store = await createStore(services);
+  const i18n = await createI18n(selectSettings(store.getState()).locale);
+  return { services, store, i18n };
+}
+
+/** `platform` holds the device's adapters and the server's address; an entry point builds it. */
+export default function App({ platform }) {
+  const [runtime, setRuntime] = useState(null);
+  useEffect(() => {
+    createRuntime(platform).then(setRuntime);
+  }, [platform]);
+  if (runtime === null) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesContext value={runtime.services}>
+          <StoreProvider store={runtime.store}>
+            <I18nextProvider i18n={runtime.i18n}>
+              <AppearanceRoot>
+                <SnackbarProvider>
+                  <RootNavigator />
+                </SnackbarProvider>
+              </AppearanceRoot>
+            </I18nextProvider>
+          </StoreProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

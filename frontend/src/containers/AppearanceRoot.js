@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { useSelector } from 'react-redux';
+import DirectionView from '../components/DirectionView.js';
+import { getLayoutDirection } from '../i18n/locales.js';
+import { selectSettings } from '../store/settingsSlice.js';
+import { AppearanceProvider } from '../theme/AppearanceContext.js';
+
+/** Applies the language, layout direction and colour scheme from Settings, without a restart. */
+export default function AppearanceRoot({ children }) {
+  const { i18n } = useTranslation();
+  const { locale, colorScheme: preferredScheme } = useSelector(selectSettings);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = preferredScheme === 'system' ? systemScheme : preferredScheme;
+
+  useEffect(() => {
+    if (i18n.language !== locale) i18n.changeLanguage(locale);
+  }, [i18n, locale]);
+
+  return (
+    <AppearanceProvider colorScheme={colorScheme} locale={locale}>
+      <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
+      <DirectionView direction={getLayoutDirection(locale)} lang={locale} style={styles.root}>
+        {children}
+      </DirectionView>
+    </AppearanceProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,21 @@
+// The loading, failed, offline and loaded states of an RTK Query result.
+//   <QueryBoundary query={playersQuery}>{({ players }) => …}</QueryBoundary>
+import SkeletonRows from '../components/SkeletonRows.js';
+import OfflineBanner from './OfflineBanner.js';
+import QueryError from './QueryError.js';
+
+export default function QueryBoundary({ query, skeleton = <SkeletonRows />, isCompact, children }) {
+  const { currentData, error, isFetching, refetch } = query;
+  if (currentData !== undefined) {
+    return (
+      <>
+        {Boolean(currentData?.cachedAt) && <OfflineBanner cachedAt={currentData.cachedAt} />}
+        {children(currentData)}
+      </>
+    );
+  }
+  if (error && !isFetching) {
+    return <QueryError error={error} onRetry={refetch} isCompact={isCompact} />;
+  }
+  return skeleton;
+}

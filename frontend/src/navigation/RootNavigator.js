@@ -1,0 +1,90 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { selectHasSessionExpired } from '../store/sessionSlice.js';
+import { useAppearance } from '../theme/AppearanceContext.js';
+import { HasTabBarContext, useWindowLayout } from '../theme/layout.js';
+import { FULL_SCREENS, TAB_STACK_SCREENS, TABS } from './routes.js';
+import ScreenErrorBoundary from './ScreenErrorBoundary.js';
+import TabBar from './TabBar.js';
+
+const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+// Boards reach the screen's edge, where iOS's back swipe would take an a-file piece's drag.
+const FULL_SCREEN_OPTIONS = { ...STACK_OPTIONS, gestureEnabled: false };
+
+const Stack = createStackNavigator();
+const Tab = createBottomTabNavigator();
+
+function renderScreenLayout({ navigation, children }) {
+  return <ScreenErrorBoundary navigation={navigation}>{children}</ScreenErrorBoundary>;
+}
+
+function renderScreens(screensByName) {
+  return Object.entries(screensByName).map(([name, getScreen]) => (
+    <Stack.Screen key={name} name={name} getComponent={getScreen} />
+  ));
+}
+
+function TabStack({ tab }) {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
+      {renderScreens({ [tab.name]: tab.getScreen, ...TAB_STACK_SCREENS })}
+    </Stack.Navigator>
+  );
+}
+
+function MainTabs() {
+  const { isWide } = useWindowLayout();
+  return (
+    <HasTabBarContext value>
+      <Tab.Navigator
+        tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      >
+        {TABS.map((tab) => (
+          <Tab.Screen key={tab.id} name={`${tab.name}Tab`}>
+            {() => <TabStack tab={tab} />}
+          </Tab.Screen>
+        ))}
+      </Tab.Navigator>
+    </HasTabBarContext>
+  );
+}
+
+export default function RootNavigator() {
+  const { colors, direction, isDark } = useAppearance();
+  const navigationRef = useNavigationContainerRef();
+  const hasSessionExpired = useSelector(selectHasSessionExpired);
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.page },
+    }),
+    [colors, isDark],
+  );
+
+  useEffect(() => {
+    if (hasSessionExpired && navigationRef.isReady()) navigationRef.navigate('SignIn');
+  }, [hasSessionExpired, navigationRef]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      direction={direction}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={FULL_SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
+        <Stack.Screen name="MainTabs" component={MainTabs} />
+        {renderScreens({ ...FULL_SCREENS, ...TAB_STACK_SCREENS })}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

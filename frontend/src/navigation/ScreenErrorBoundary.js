@@ -1,0 +1,38 @@
+import { Component } from 'react';
+import { useTranslation } from 'react-i18next';
+import ScreenFrame from '../components/ScreenFrame.js';
+import StatusMessage from '../components/StatusMessage.js';
+import TopBar from '../components/TopBar.js';
+import { APP_NAME } from '../config/appName.js';
+
+function CrashMessage({ navigation, onRetry }) {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame hasBottomInset>
+      <TopBar title={APP_NAME} onBack={navigation.canGoBack() ? navigation.goBack : undefined} />
+      <StatusMessage
+        icon="alert-circle-outline"
+        title={t('crash.title')}
+        message={t('crash.message')}
+        action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+      />
+    </ScreenFrame>
+  );
+}
+
+/** Confines a rendering error to one screen. The store, and the work in it, is unaffected. */
+export default class ScreenErrorBoundary extends Component {
+  state = { hasCrashed: false };
+
+  static getDerivedStateFromError() {
+    return { hasCrashed: true };
+  }
+
+  render() {
+    const { navigation, children } = this.props;
+    if (!this.state.hasCrashed) return children;
+    return (
+      <CrashMessage navigation={navigation} onRetry={() => this.setState({ hasCrashed: false })} />
+    );
+  }
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import BrandMark from '../../components/BrandMark.js';
+import ScreenFrame from '../../components/ScreenFrame.js';
+import ScrollContent from '../../components/ScrollContent.js';
+import Section from '../../components/Section.js';
+import TopBar from '../../components/TopBar.js';
+import { APP_NAME } from '../../config/appName.js';
+import OfflineBanner from '../../containers/OfflineBanner.js';
+import SignInGate from '../../containers/SignInGate.js';
+import QuotaTiles from './QuotaTiles.js';
+import ToolGrid from './ToolGrid.js';
+
+export default function HomeScreen() {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame>
+      <TopBar title={APP_NAME} leading={<BrandMark size={30} />} />
+      <OfflineBanner />
+      <ScrollContent>
+        <SignInGate isInline message={t('home.guestMessage')}>
+          <QuotaTiles />
+        </SignInGate>
+        <Section title={t('tools.title')}>
+          <ToolGrid />
+        </Section>
+      </ScrollContent>
+    </ScreenFrame>
+  );
+}

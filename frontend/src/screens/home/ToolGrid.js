@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import Card from '../../components/Card.js';
+import IconTile from '../../components/IconTile.js';
+import Typography from '../../components/Typography.js';
+import { useTools } from '../../hooks/useTools.js';
+import { useWindowLayout } from '../../theme/layout.js';
+import { SPACING } from '../../theme/metrics.js';
+
+export default function ToolGrid() {
+  const tools = useTools();
+  const { isWide } = useWindowLayout();
+  return (
+    <View style={styles.grid}>
+      {tools.map(({ icon, label, onPress }) => (
+        <Card key={icon} onPress={onPress} style={[styles.tile, isWide && styles.thirdWidth]}>
+          <IconTile icon={icon} />
+          <Typography variant="row" style={styles.label}>
+            {label}
+          </Typography>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
+  tile: {
+    flexBasis: '40%',
+    flexGrow: 1,
+    minHeight: 72,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: SPACING.gap,
+  },
+  thirdWidth: { flexBasis: '30%' },
+  label: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+// Every call to the server: the bearer token, one shared refresh, the timeout and reply validation.
+//   const { quota } = await apiClient.request({ url: '/quota', schema: QuotaReplySchema });
+import { SessionReplySchema } from '@rookscout/core/contracts/accounts.js';
+import axios from 'axios';
+import { ApiError, toApiError } from './apiError.js';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export function createApiClient({ apiUrl, sessionStore }) {
+  const http = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+  let pendingRefresh = null;
+
+  /** Takes axios's request options plus the reply's zod `schema`, and rejects with an ApiError. */
+  async function requestAsGuest({ schema, ...config }) {
+    try {
+      const { data } = await http.request(config);
+      return schema ? schema.parse(data) : data;
+    } catch (error) {
+      throw toApiError(error);
+    }
+  }
+
+  async function exchangeRefreshToken() {
+    const refreshToken = sessionStore.getSession()?.refreshToken;
+    if (!refreshToken) {
+      throw new ApiError('unauthenticated', 'No session is stored.', { status: 401 });
+    }
+    const isSessionUnchanged = () => sessionStore.getSession()?.refreshToken === refreshToken;
+    try {
+      const session = await requestAsGuest({
+        method: 'post',
+        url: '/auth/refresh',
+        data: { refreshToken },
+        schema: SessionReplySchema,
+      });
+      if (isSessionUnchanged()) await sessionStore.saveSession(session);
+      return session.accessToken;
+    } catch (error) {
+      if (error.status === 401 && isSessionUnchanged()) {
+        await sessionStore.clearSession({ hasExpired: true });
+      }
+      throw error;
+    }
+  }
+
+  function refreshAccessToken() {
+    pendingRefresh ??= exchangeRefreshToken().finally(() => {
+      pendingRefresh = null;
+    });
+    return pendingRefresh;
+  }
+
+  async function getAccessToken() {
+    return sessionStore.getSession()?.accessToken ?? refreshAccessToken();
+  }
+
+  function requestWithToken(config, accessToken) {
+    return requestAsGuest({
+      ...config,
+      headers: { ...config.headers, Authorization: `Bearer ${accessToken}` },
+    });
+  }
+
+  async function request(config) {
+    const userId = sessionStore.getSession()?.user.id;
+    const accessToken = await getAccessToken();
+    try {
+      return await requestWithToken(config, accessToken);
+    } catch (error) {
+      const session = sessionStore.getSession();
+      // A retry must never be sent as another account.
+      if (error.status !== 401 || session?.user.id !== userId) throw error;
+      const isAlreadyRefreshed = session.accessToken !== accessToken;
+      return requestWithToken(
+        config,
+        isAlreadyRefreshed ? session.accessToken : await refreshAccessToken(),
+      );
+    }
+  }
+
+  return { request, requestAsGuest, getAccessToken, refreshAccessToken };
+}

@@ -1,0 +1,36 @@
+import { ErrorReplySchema } from '@rookscout/core/contracts/errors.js';
+import axios, { AxiosError } from 'axios';
+
+const UNREACHABLE_CODES = ['offline', 'timeout', 'service_unavailable', 'invalid_reply'];
+const TIMEOUT_CODES = [AxiosError.ECONNABORTED, AxiosError.ETIMEDOUT];
+
+/** A failed server call. The app words `code` through the translation key `errors.<code>`. */
+export class ApiError extends Error {
+  constructor(code, message, { status = null, details = {} } = {}) {
+    super(message);
+    this.name = 'ApiError';
+    this.code = code;
+    this.status = status;
+    this.details = details;
+  }
+}
+
+export function toApiError(error) {
+  // A hotel's captive portal answers 200 with its own page, which fails the reply's schema.
+  if (!axios.isAxiosError(error)) return new ApiError('invalid_reply', error.message);
+  if (axios.isCancel(error)) return new ApiError('canceled', error.message);
+  if (TIMEOUT_CODES.includes(error.code)) return new ApiError('timeout', error.message);
+  if (!error.response) return new ApiError('offline', error.message);
+
+  const { status, data } = error.response;
+  if (!ErrorReplySchema.safeParse(data).success) {
+    return new ApiError('service_unavailable', `HTTP ${status} did not come from the API.`);
+  }
+  const { error: code, message, ...details } = data;
+  return new ApiError(code, message, { status, details });
+}
+
+/** True when the server gave no answer, as opposed to a refusal. */
+export function isUnreachableError(error) {
+  return UNREACHABLE_CODES.includes(error?.code);
+}

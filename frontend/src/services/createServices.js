@@ -1,0 +1,12 @@
+import { createApiClient } from './apiClient.js';
+import { createResponseCache } from './responseCache.js';
+import { createSessionStore } from './sessionStore.js';
+
+/** Builds the app's services on the `platform` adapters that an entry point hands in. */
+export function createServices(platform) {
+  const services = { ...platform };
+  services.sessionStore = createSessionStore(services);
+  services.apiClient = createApiClient(services);
+  services.responseCache = createResponseCache(services);
+  return services;
+}

@@ -1,0 +1,34 @@
+import { isUnreachableError } from './apiError.js';
+
+/**
+ * Answers from the cache while the entry is younger than `maxAgeMs`, and otherwise from the server.
+ * If the server cannot answer, an older entry is returned with its `cachedAt` time.
+ */
+export async function requestWithCache(
+  { apiClient, responseCache, sessionStore },
+  { maxAgeMs, ...config },
+) {
+  const key = JSON.stringify([
+    sessionStore.getSession()?.user.id,
+    config.url,
+    config.params,
+    config.data,
+  ]);
+  const entry = await responseCache.readEntry(key);
+  // An entry written by an earlier app version may no longer fit the schema.
+  const cachedData = entry && config.schema.safeParse(entry.data).data;
+  if (cachedData && Math.abs(Date.now() - entry.cachedAt) < maxAgeMs) {
+    return { data: cachedData, isFromServer: false };
+  }
+
+  try {
+    const data = await apiClient.request(config);
+    // A full disk must not turn an answer into a failure.
+    responseCache.writeEntry(key, data).catch(console.warn);
+    return { data, isFromServer: true };
+  } catch (error) {
+    const canUseOlderEntry = isUnreachableError(error) || error.code === 'quota_exceeded';
+    if (!cachedData || !canUseOlderEntry) throw error;
+    return { data: { ...cachedData, cachedAt: entry.cachedAt }, isFromServer: false };
+  }
+}

@@ -1,0 +1,27 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { deviceSlice } from './deviceSlice.js';
+import { serverApi } from './serverApi.js';
+import { sessionSlice, startSession } from './sessionSlice.js';
+import { settingsSlice, startSettings } from './settingsSlice.js';
+import { startDeviceState } from './startDeviceState.js';
+
+const rootReducer = combineSlices(serverApi, deviceSlice, sessionSlice, settingsSlice);
+
+// Run in order before the first screen, so each awaits only what that screen needs.
+const STARTUP_STEPS = [startDeviceState, startSettings, startSession];
+
+/** Thunks and queries receive `services` as their extra argument. */
+export async function createStore(services) {
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // These checks walk the whole state on every action, which large move trees cannot afford.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(serverApi.middleware),
+  });
+  for (const runStep of STARTUP_STEPS) await runStep(store, services);
+  return store;
+}

@@ -1,0 +1,31 @@
+// The RTK Query API that each area adds its endpoints to. A query is apiClient's request options
+// plus `maxAgeMs` (keep the reply on the device) and `spendsQuota` (refresh the counters).
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { requestWithCache } from '../services/requestWithCache.js';
+
+/** Keeps the fields of an error that the screens need, as plain data for the store. */
+export function serializeError({ code, message, status, details }) {
+  return { code, message, status, details };
+}
+
+async function queryServer({ spendsQuota = false, ...config }, { extra: services, dispatch }) {
+  try {
+    const { data, isFromServer } =
+      config.maxAgeMs === undefined
+        ? { data: await services.apiClient.request(config), isFromServer: true }
+        : await requestWithCache(services, config);
+    if (spendsQuota && isFromServer) dispatch(serverApi.util.invalidateTags(['Quota']));
+    return { data };
+  } catch (error) {
+    return { error: serializeError(error) };
+  }
+}
+
+export const serverApi = createApi({
+  baseQuery: queryServer,
+  tagTypes: ['Quota'],
+  // The response cache decides whether a refetch reaches the server.
+  refetchOnMountOrArgChange: true,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});

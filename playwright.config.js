@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './test/e2e/support/chromium.js';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: './test/e2e/support/globalSetup.js',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    actionTimeout: 20_000,
+    permissions: ['clipboard-read', 'clipboard-write'],
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: getChromiumLaunchOptions(),
+    screenshot: 'only-on-failure',
+  },
+});
