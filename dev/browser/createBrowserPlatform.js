@@ -3,6 +3,7 @@ import { createBrowserClipboard } from './adapters/clipboard.js';
 import { createDatabaseOpener } from './adapters/database.js';
 import { getBrowserDevice } from './adapters/device.js';
 import { createBrowserDocumentPicker, createBrowserIncomingFiles } from './adapters/documents.js';
+import { createBrowserEngineTransport } from './adapters/engineProcess.js';
 import { createBrowserFileSystem } from './adapters/fileSystem.js';
 import { createBrowserHaptics } from './adapters/haptics.js';
 import { createBrowserKeepAwake } from './adapters/keepAwake.js';
@@ -20,6 +21,7 @@ export function createBrowserPlatform({ apiUrl }) {
     network: createBrowserNetwork(),
     localization: { getPreferredLanguages: () => [...navigator.languages] },
     device: getBrowserDevice(),
+    startEngineProcess: createBrowserEngineTransport(),
     clipboard: createBrowserClipboard(),
     haptics: createBrowserHaptics(),
     keepAwake: createBrowserKeepAwake(),
