@@ -1,0 +1,198 @@
+// Builds the nodes of one game from its movetext tokens. chess.js decides each move.
+import { isMoveLike } from './moveText.js';
+import { createNode, createRootNode } from './moveTree.js';
+import { extractCommands, flagComment, joinComments } from './pgnComment.js';
+import { TOKEN } from './pgnTokenizer.js';
+import { createPosition } from './position.js';
+
+export const MAX_GAME_LENGTH = 2_000_000;
+const MAX_NODE_COUNT = 100_000;
+const MAX_VARIATION_DEPTH = 250;
+const MAX_PROBLEM_TEXT_LENGTH = 80;
+
+export function createProblem(code, text = '') {
+  return { code, text: text.slice(0, MAX_PROBLEM_TEXT_LENGTH).trim().replace(/\s+/g, ' ') };
+}
+
+class MovetextReader {
+  constructor(tokenizer, { startFen, variant, parseMove }) {
+    this.tokenizer = tokenizer;
+    this.parseMove = parseMove;
+    this.position = createPosition(startFen, variant);
+    this.node = createRootNode(startFen);
+    this.nodes = [this.node];
+    this.openVariations = [];
+    // Between a parenthesis and the next move, comments belong to that move.
+    this.isBeforeMove = false;
+    this.pendingComment = '';
+    this.pendingNags = [];
+    this.previousTokenEnd = 0;
+    this.resultText = undefined;
+    this.problem = null;
+    this.limitProblem = null;
+  }
+
+  readTokens(firstType, movetextStart) {
+    const { tokenizer } = this;
+    this.previousTokenEnd = movetextStart;
+    let type = firstType;
+    while (type !== TOKEN.GAME_END && this.isWithinLimits()) {
+      const problemCode = this.readToken(type);
+      if (problemCode) {
+        type = this.skipRestOfLine(problemCode);
+      } else {
+        this.previousTokenEnd = tokenizer.end;
+        type = tokenizer.nextToken();
+      }
+    }
+    if (this.openVariations.length > 0) this.problem ??= createProblem('unbalanced_variation', '(');
+    this.flushPendingComment();
+  }
+
+  isWithinLimits() {
+    const { depth, end, gameStart } = this.tokenizer;
+    if (depth > MAX_VARIATION_DEPTH) {
+      this.limitProblem = createProblem('nesting_too_deep', String(MAX_VARIATION_DEPTH));
+    } else if (this.nodes.length > MAX_NODE_COUNT || end - gameStart > MAX_GAME_LENGTH) {
+      this.limitProblem = createProblem('game_too_large');
+    }
+    return this.limitProblem === null;
+  }
+
+  /** Returns a problem code if the current line cannot continue past this token. */
+  readToken(type) {
+    switch (type) {
+      case TOKEN.MOVE:
+        return this.readMove();
+      case TOKEN.COMMENT:
+        return this.readComment();
+      case TOKEN.NAG:
+        return this.readNag();
+      case TOKEN.VARIATION_START:
+        return this.openVariation();
+      case TOKEN.VARIATION_END:
+        return this.closeVariation();
+      case TOKEN.RESULT:
+        if (this.tokenizer.depth === 0) this.resultText = this.tokenizer.getTokenText();
+        return undefined;
+      default:
+        return this.classifyUnreadableToken();
+    }
+  }
+
+  classifyUnreadableToken() {
+    const text = this.tokenizer.getTokenText();
+    if (text === ')') return 'unbalanced_variation';
+    return isMoveLike(text) ? 'foreign_piece_letters' : 'unreadable_move';
+  }
+
+  readMove() {
+    const description = this.parseMove(this.tokenizer.getTokenText());
+    if (!description) return this.classifyUnreadableToken();
+    const move = this.position.playMove(description);
+    if (!move) return this.position.isAmbiguous(description) ? 'ambiguous_move' : 'illegal_move';
+
+    const parent = this.node;
+    const node = createNode(this.nodes.length, parent, move);
+    if (parent.children.length === 0) parent.children = [node.id];
+    else parent.children.push(node.id);
+    this.nodes.push(node);
+    this.node = node;
+    if (this.isBeforeMove) {
+      node.commentBefore = this.pendingComment;
+      node.nags = this.pendingNags;
+      this.clearPendingAnnotations();
+    }
+    return undefined;
+  }
+
+  readComment() {
+    const { tokenizer, node } = this;
+    const text = extractCommands(tokenizer.getCommentText(), node);
+    if (this.isBeforeMove) this.pendingComment = joinComments(this.pendingComment, text);
+    else node.comment = joinComments(node.comment, text);
+    if (tokenizer.isCommentUnterminated) {
+      this.problem ??= createProblem('unterminated_comment', tokenizer.getTokenText());
+    }
+  }
+
+  readNag() {
+    const { nag } = this.tokenizer;
+    const addNag = (nags) => (nags.includes(nag) ? nags : [...nags, nag]);
+    if (this.hasMoveInLine()) {
+      this.node.nags = addNag(this.node.nags);
+    } else {
+      this.pendingNags = addNag(this.pendingNags);
+      this.isBeforeMove = true;
+    }
+  }
+
+  hasMoveInLine() {
+    const variation = this.openVariations[this.openVariations.length - 1];
+    return this.node !== (variation ? variation.branchNode : this.nodes[0]);
+  }
+
+  openVariation() {
+    this.flushPendingComment();
+    if (!this.hasMoveInLine()) return 'unbalanced_variation';
+    const replacedNode = this.node;
+    this.node = this.nodes[replacedNode.parentId];
+    const replacedMove = this.position.undoMove();
+    this.openVariations.push({ replacedNode, replacedMove, branchNode: this.node });
+    this.isBeforeMove = true;
+    return undefined;
+  }
+
+  closeVariation() {
+    if (this.hasMoveInLine()) this.flushPendingComment();
+    const { replacedNode, replacedMove, branchNode } = this.openVariations.pop();
+    for (let ply = this.node.ply; ply > branchNode.ply; ply--) this.position.undoMove();
+    this.position.redoMove(replacedMove);
+    this.node = replacedNode;
+    this.flushPendingComment();
+    this.isBeforeMove = true;
+  }
+
+  flushPendingComment() {
+    this.node.comment = joinComments(this.node.comment, this.pendingComment);
+    this.clearPendingAnnotations();
+  }
+
+  clearPendingAnnotations() {
+    this.isBeforeMove = false;
+    this.pendingComment = '';
+    this.pendingNags = [];
+  }
+
+  /** Keeps the rest of the current line as a flagged comment, and returns the token that ends it. */
+  skipRestOfLine(problemCode) {
+    const { tokenizer, previousTokenEnd } = this;
+    const { text } = tokenizer;
+    this.problem ??= createProblem(problemCode, text.slice(previousTokenEnd, tokenizer.end));
+
+    const lineDepth = this.openVariations.length;
+    const endsLine = (type) =>
+      type === TOKEN.GAME_END ||
+      (type === TOKEN.RESULT && tokenizer.depth === 0) ||
+      tokenizer.depth < lineDepth;
+    let type = tokenizer.nextToken();
+    while (!endsLine(type) && this.isWithinLimits()) type = tokenizer.nextToken();
+
+    const unreadText = text.slice(previousTokenEnd, tokenizer.start).trim();
+    const isWholeVariation = lineDepth > 0 && !this.hasMoveInLine();
+    const unreadMoves = isWholeVariation ? `(${unreadText})` : unreadText;
+    this.pendingComment = flagComment(this.pendingComment, unreadMoves);
+    return type;
+  }
+}
+
+/**
+ * Reads from `firstType`, the token that the tokenizer is on, to the end of the game.
+ * `problem` is the first fault that cut a line short; with `limitProblem` the nodes are incomplete.
+ */
+export function readMovetext(tokenizer, { firstType, movetextStart, ...options }) {
+  const reader = new MovetextReader(tokenizer, options);
+  reader.readTokens(firstType, movetextStart);
+  const { nodes, resultText, problem, limitProblem } = reader;
+  return { nodes, resultText, problem, limitProblem };
+}

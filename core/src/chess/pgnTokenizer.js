@@ -1,0 +1,266 @@
+// The one PGN scanner. It splits text into games and tokens, and knows no chess rules.
+// Plain moves and move numbers are scanned by character code; everything else by sticky patterns.
+//
+//   const tokenizer = new PgnTokenizer(text);
+//   while (tokenizer.nextGame()) {
+//     while (tokenizer.nextToken() !== TOKEN.GAME_END) console.log(tokenizer.getTokenText());
+//   }
+import { NAGS_BY_SPELLING } from './nags.js';
+import { findGameStart, findLineEnd, skipWhitespace } from './pgnGameStart.js';
+import { PATTERNS } from './pgnPatterns.js';
+
+export const TOKEN = Object.freeze({
+  GAME_END: 0,
+  TAG: 1,
+  MOVE: 2,
+  COMMENT: 3,
+  NAG: 4,
+  VARIATION_START: 5,
+  VARIATION_END: 6,
+  RESULT: 7,
+  UNKNOWN: 8,
+});
+const NO_TOKEN = -1;
+
+const [SPACE, DOT, ZERO, ONE, NINE, UPPER_A, UPPER_Z, LOWER_A, LOWER_Z] = Array.from(
+  ' .019AZaz',
+  (character) => character.charCodeAt(0),
+);
+
+export class PgnTokenizer {
+  constructor(text) {
+    this.text = text;
+    this.gameStart = 0;
+    this.start = 0;
+    this.end = 0;
+    this.depth = 0;
+    this.tagName = '';
+    this.tagValue = '';
+    this.nag = 0;
+    this.isCommentUnterminated = false;
+
+    this.isGameOver = true;
+    this.hasMovetext = false;
+    this.mainLineMoveCount = 0;
+    this.firstTagName = null;
+    this.resultTagValue = '';
+    // Results of searches ahead, kept so that a text full of unclosed comments is read in linear time.
+    this.nextClosingBrace = -1;
+    this.nextTagSection = -1;
+  }
+
+  /** Moves to the next game, past any unread tokens of this one. Returns false at the end. */
+  nextGame() {
+    while (!this.isGameOver) this.nextToken();
+    this.gameStart = findGameStart(this.text, this.end);
+    this.end = this.gameStart;
+    this.depth = 0;
+    this.hasMovetext = false;
+    this.mainLineMoveCount = 0;
+    this.firstTagName = null;
+    this.resultTagValue = '';
+    this.skipCommentsBetweenGames();
+    this.isGameOver = this.gameStart >= this.text.length;
+    return !this.isGameOver;
+  }
+
+  nextToken() {
+    const { text } = this;
+    let type = NO_TOKEN;
+    while (type === NO_TOKEN) {
+      if (this.isGameOver) return TOKEN.GAME_END;
+      let offset = this.end;
+      while (offset < text.length && text.charCodeAt(offset) <= SPACE) offset++;
+      this.start = offset;
+      type = offset < text.length ? this.scanToken(text.charCodeAt(offset)) : this.endGame();
+    }
+    if (type === TOKEN.MOVE) {
+      this.hasMovetext = true;
+      if (this.depth === 0) this.mainLineMoveCount++;
+    }
+    return type;
+  }
+
+  getTokenText() {
+    return this.text.slice(this.start, this.end);
+  }
+
+  getCommentText() {
+    const hasClosingBrace = this.text[this.start] === '{' && !this.isCommentUnterminated;
+    return this.text.slice(this.start + 1, hasClosingBrace ? this.end - 1 : this.end);
+  }
+
+  scanToken(code) {
+    if ((code >= LOWER_A && code <= LOWER_Z) || (code >= UPPER_A && code <= UPPER_Z)) {
+      return this.scanWord();
+    }
+    if (code >= ONE && code <= NINE) return this.scanMoveNumber();
+
+    this.end = this.start + 1;
+    switch (this.text[this.start]) {
+      case '[':
+        return this.scanTag();
+      case '{':
+        return this.scanComment();
+      case '(':
+        this.depth++;
+        return TOKEN.VARIATION_START;
+      case ')':
+        if (this.depth === 0) return TOKEN.UNKNOWN;
+        this.depth--;
+        return TOKEN.VARIATION_END;
+      case ';':
+        this.end = findLineEnd(this.text, this.start);
+        this.isCommentUnterminated = false;
+        return TOKEN.COMMENT;
+      default:
+        return this.scanIrregularToken();
+    }
+  }
+
+  scanWord() {
+    const { text } = this;
+    let offset = this.start;
+    let endsWithDigit = false;
+    while (++offset < text.length) {
+      const code = text.charCodeAt(offset);
+      if (code <= SPACE) break;
+      endsWithDigit = code >= ZERO && code <= NINE;
+      if (!endsWithDigit && (code < LOWER_A || code > LOWER_Z)) break;
+    }
+    this.end = offset;
+    return endsWithDigit ? TOKEN.MOVE : this.scanIrregularWord();
+  }
+
+  scanIrregularWord() {
+    if (this.consume(PATTERNS.ignoredWord)) return NO_TOKEN;
+    if (!this.consume(PATTERNS.move)) return this.scanUnknownToken();
+    const nag = NAGS_BY_SPELLING.get(this.getTokenText());
+    if (nag === undefined) return TOKEN.MOVE;
+    this.nag = nag;
+    return TOKEN.NAG;
+  }
+
+  scanMoveNumber() {
+    const { text, start } = this;
+    let offset = start + 1;
+    let code = text.charCodeAt(offset);
+    while (code >= ZERO && code <= NINE) code = text.charCodeAt(++offset);
+    if (code !== DOT) return this.scanIrregularToken();
+
+    const isFirstMoveNumber = offset === start + 1 && text.charCodeAt(start) === ONE;
+    if (isFirstMoveNumber && this.startsHeaderlessGame()) return this.endGame();
+    while (text.charCodeAt(offset) === DOT) offset++;
+    this.end = offset;
+    return NO_TOKEN;
+  }
+
+  // Games without tags or results are told apart by a line that numbers its moves from 1 again.
+  startsHeaderlessGame() {
+    return this.mainLineMoveCount > 1 && this.depth === 0 && this.isAtLineStart();
+  }
+
+  scanIrregularToken() {
+    if (this.consumeResult()) {
+      // Some annotators end a quoted game with its result inside a variation.
+      if (this.depth === 0) this.isGameOver = true;
+      return TOKEN.RESULT;
+    }
+    if (this.consume(PATTERNS.nag)) {
+      const spelling = this.getTokenText();
+      this.nag = NAGS_BY_SPELLING.get(spelling) ?? Number(spelling.slice(1));
+      return TOKEN.NAG;
+    }
+    if (this.consume(PATTERNS.symbolicMove)) return TOKEN.MOVE;
+    if (this.consume(PATTERNS.ignoredText)) return NO_TOKEN;
+    if (this.text[this.start] === '%' && this.isAtLineStart()) {
+      this.end = findLineEnd(this.text, this.start);
+      return NO_TOKEN;
+    }
+    return this.scanIrregularWord();
+  }
+
+  // A forfeit such as 0-0 or +/- reads as castling or a symbol, unless it repeats the Result tag.
+  consumeResult() {
+    if (this.consume(PATTERNS.result)) return true;
+    const { text, start, resultTagValue } = this;
+    if (!resultTagValue || !text.startsWith(resultTagValue, start)) return false;
+    this.end = start + resultTagValue.length;
+    const nextOffset = skipWhitespace(text, this.end);
+    return nextOffset === text.length || text[nextOffset] === '[';
+  }
+
+  scanUnknownToken() {
+    this.consume(PATTERNS.unknownText);
+    return TOKEN.UNKNOWN;
+  }
+
+  scanTag() {
+    const match = this.match(PATTERNS.tag) ?? this.match(PATTERNS.malformedTag);
+    if (!match) return this.scanIrregularToken();
+    const name = match[1];
+    if (this.hasMovetext || name === this.firstTagName) return this.endGame();
+
+    this.end = this.start + match[0].length;
+    this.firstTagName ??= name;
+    this.tagName = name;
+    this.tagValue = match[2].includes('\\') ? match[2].replace(/\\(["\\])/g, '$1') : match[2];
+    if (name === 'Result') this.resultTagValue = this.tagValue;
+    return TOKEN.TAG;
+  }
+
+  scanComment() {
+    const { text, start } = this;
+    if (this.nextClosingBrace < start) {
+      const index = text.indexOf('}', start);
+      this.nextClosingBrace = index === -1 ? Infinity : index;
+    }
+    if (this.nextTagSection < start) {
+      PATTERNS.tagSection.lastIndex = start;
+      this.nextTagSection = PATTERNS.tagSection.exec(text)?.index ?? text.length;
+    }
+    // An unclosed comment ends with its game, and does not swallow the games after it.
+    this.isCommentUnterminated = this.nextClosingBrace > this.nextTagSection;
+    this.end = this.isCommentUnterminated ? this.nextTagSection : this.nextClosingBrace + 1;
+    if (this.isCommentUnterminated) this.hasMovetext = true;
+    else if (text.lastIndexOf('{', this.end - 1) > start) this.consume(PATTERNS.nestedComment);
+    return TOKEN.COMMENT;
+  }
+
+  // Comments that no move follows belong to no game.
+  skipCommentsBetweenGames() {
+    let offset = this.gameStart;
+    while (this.text[offset] === '{') {
+      this.start = offset;
+      this.scanComment();
+      offset = findGameStart(this.text, this.end);
+    }
+    if (offset === this.text.length || this.text[offset] === '[') this.gameStart = offset;
+    this.end = this.gameStart;
+    this.hasMovetext = false;
+  }
+
+  isAtLineStart() {
+    let offset = this.start - 1;
+    while (this.text[offset] === ' ' || this.text[offset] === '\t') offset--;
+    return offset < 0 || this.text[offset] === '\n' || this.text[offset] === '\r';
+  }
+
+  match(pattern) {
+    pattern.lastIndex = this.start;
+    return pattern.exec(this.text);
+  }
+
+  consume(pattern) {
+    pattern.lastIndex = this.start;
+    if (!pattern.test(this.text)) return false;
+    this.end = pattern.lastIndex;
+    return true;
+  }
+
+  endGame() {
+    this.end = this.start;
+    this.isGameOver = true;
+    return TOKEN.GAME_END;
+  }
+}
