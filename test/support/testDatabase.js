@@ -16,7 +16,7 @@ const SERVER_URL = process.env.DATABASE_URL || getDefaultDatabaseUrl(process.env
 /** Named after the migrations, so that checkouts with different schemas can share a server. */
 function getTemplateName() {
   const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY });
-  const digest = createHash('sha256').update(migrations.map(({ hash }) => hash).join());
+  const digest = createHash('sha256').update(JSON.stringify(migrations));
   return `rookscout_template_${digest.digest('hex').slice(0, 12)}`;
 }
 

@@ -58,28 +58,30 @@ function createHelpers(devServer, sockets) {
   };
 }
 
-/** `options` are those of startDevServer. The result is filled in before the first test. */
+/** `options` are those of startDevServer. `stop` also drops the database. */
+export async function startTestServer({ clock = createTestClock(), ...options } = {}) {
+  const sockets = [];
+  const database = await createTestDatabase();
+  const defaults = { databaseUrl: database.url, clock, seed: [], hasWorker: false };
+  const devServer = await startDevServer({ ...defaults, ...options });
+  return {
+    ...devServer,
+    ...createHelpers(devServer, sockets),
+    clock,
+    databaseUrl: database.url,
+    stop() {
+      sockets.forEach((socket) => socket.close());
+      return devServer.stop().finally(database.drop);
+    },
+  };
+}
+
+/** Runs a test server around a Jest file. The result is filled in before the first test. */
 export function useTestServer(options = {}) {
   const server = { clock: createTestClock() };
-  const sockets = [];
-  let database;
-
   beforeAll(async () => {
-    database = await createTestDatabase();
-    const databaseUrl = database.url;
-    const defaults = { databaseUrl, clock: server.clock, seed: [], hasWorker: false };
-    const devServer = await startDevServer({ ...defaults, ...options });
-    Object.assign(server, devServer, createHelpers(devServer, sockets), { databaseUrl });
+    Object.assign(server, await startTestServer({ clock: server.clock, ...options }));
   });
-
-  afterAll(async () => {
-    sockets.forEach((socket) => socket.close());
-    try {
-      await server.stop?.();
-    } finally {
-      await database?.drop();
-    }
-  });
-
+  afterAll(() => server.stop?.());
   return server;
 }
