@@ -1,7 +1,7 @@
 // Creates and reads games: `{ headers, startFen, variant, moveTree, result }`, plain immutable data.
 //   getMainLine(game).map((node) => node.san)
 import { getFullmoveNumber, getTurn, START_FEN } from './fen.js';
-import { createMoveTree, createRootNode, readNode } from './moveTree.js';
+import { createMoveTree, createRootNode, diffMoveTrees, readNode } from './moveTree.js';
 import { parseResult } from './result.js';
 
 export const ROOT_NODE_ID = 0;
@@ -78,6 +78,11 @@ export function listNodes(game) {
     }
   }
   return nodes;
+}
+
+/** Lists the ids of the nodes that edits, or their undoing, replaced, added or removed. */
+export function listChangedNodeIds(previousGame, game) {
+  return diffMoveTrees(previousGame.moveTree, game.moveTree);
 }
 
 export function countMoves(game) {

@@ -66,3 +66,19 @@ export function writeNode({ nextNodeId, blocks }, node) {
     blocks: replaceItem(blocks, blockIndex, replaceItem(block, pageIndex, page)),
   };
 }
+
+function listDifferentPairs([left = EMPTY_LIST, right = EMPTY_LIST]) {
+  const pairs = [];
+  for (let index = 0; index < Math.max(left.length, right.length); index++) {
+    if (left[index] !== right[index]) pairs.push([left[index], right[index]]);
+  }
+  return pairs;
+}
+
+/** Lists the ids whose nodes differ between two trees, without visiting the arrays they share. */
+export function diffMoveTrees(leftTree, rightTree) {
+  return listDifferentPairs([leftTree.blocks, rightTree.blocks])
+    .flatMap(listDifferentPairs)
+    .flatMap(listDifferentPairs)
+    .map(([left, right]) => (left ?? right).id);
+}

@@ -19,7 +19,7 @@ export const NAGS = [
     [16, 'whiteBetter', '±', '+/-', '+/−', '+/–'],
     [14, 'whiteSlightlyBetter', '⩲', '+/=', '+='],
     [10, 'equal', '='],
-    [13, 'unclear', '∞', '~'],
+    [13, 'unclear', '∞', '~', 'inf'],
     [15, 'blackSlightlyBetter', '⩱', '=/+', '=+'],
     [17, 'blackBetter', '∓', '-/+', '−/+', '–/+'],
     [19, 'blackWinning', '−+', '-+', '–+', '--+'],

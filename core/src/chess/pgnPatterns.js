@@ -13,7 +13,7 @@ const QUOTE = '["“”„«»\']';
 const TAG_NAME = '\\[\\s*([A-Za-z0-9][\\w+#=:-]*)';
 
 const NAG_SPELLINGS = [...NAGS_BY_SPELLING.keys()]
-  .filter((spelling) => !/^[A-Z]/.test(spelling))
+  .filter((spelling) => !/^[A-Za-z]/.test(spelling))
   .sort((left, right) => right.length - left.length)
   .map((spelling) => spelling.replace(/[+?]/g, '\\$&'));
 
