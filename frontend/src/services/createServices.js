@@ -1,4 +1,5 @@
 import { createApiClient } from './apiClient.js';
+import { createRealtime } from './realtime.js';
 import { createResponseCache } from './responseCache.js';
 import { createSessionStore } from './sessionStore.js';
 
@@ -8,5 +9,6 @@ export function createServices(platform) {
   services.sessionStore = createSessionStore(services);
   services.apiClient = createApiClient(services);
   services.responseCache = createResponseCache(services);
+  services.realtime = createRealtime(services);
   return services;
 }
