@@ -5,8 +5,8 @@ import { MAX_RATING, PERIOD_START_YEARS, RATING_STEP, SPEEDS } from '../masters/
 const MAX_FEN_LENGTH = 120;
 const MAX_GAME_ID = 2 ** 31 - 1;
 
-const ratingBoundSchema = z.coerce.number().int().min(0).max(MAX_RATING).multipleOf(RATING_STEP);
-const speedListSchema = z
+const RatingBoundSchema = z.coerce.number().int().min(0).max(MAX_RATING).multipleOf(RATING_STEP);
+const SpeedListSchema = z
   .string()
   .transform((text) => text.split(','))
   .pipe(z.array(z.enum(SPEEDS)));
@@ -16,20 +16,20 @@ export const optionalParameter = (schema) =>
   z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
 
 /** The rating filter is `minRating ≤ players' average < maxRating`. `speeds` is comma-separated. */
-export const explorerQuerySchema = z.object({
+export const ExplorerQuerySchema = z.object({
   fen: z.string().min(1).max(MAX_FEN_LENGTH),
-  minRating: optionalParameter(ratingBoundSchema),
-  maxRating: optionalParameter(ratingBoundSchema),
-  speeds: optionalParameter(speedListSchema),
+  minRating: optionalParameter(RatingBoundSchema),
+  maxRating: optionalParameter(RatingBoundSchema),
+  speeds: optionalParameter(SpeedListSchema),
   sinceYear: optionalParameter(z.coerce.number().pipe(z.literal(PERIOD_START_YEARS))),
 });
 
-const gameSideSchema = z.object({ name: z.string(), rating: z.number().int().nullable() });
+const GameSideSchema = z.object({ name: z.string(), rating: z.number().int().nullable() });
 
-export const masterGameSummarySchema = z.object({
+export const MasterGameSummarySchema = z.object({
   id: z.number().int(),
-  white: gameSideSchema,
-  black: gameSideSchema,
+  white: GameSideSchema,
+  black: GameSideSchema,
   result: z.enum(['1-0', '0-1', '1/2-1/2', '*']),
   /** As in PGN: `2019.03.??`. */
   date: z.string(),
@@ -40,13 +40,13 @@ export const masterGameSummarySchema = z.object({
 });
 
 /** `ply` counts the half-moves before the position; `san` is null if the game ended there. */
-export const positionGameSchema = masterGameSummarySchema.extend({
+export const PositionGameSchema = MasterGameSummarySchema.extend({
   ply: z.number().int(),
   san: z.string().nullable(),
 });
 
 /** `white`, `draw` and `black` are whole percentages that total 100, or 0 with no games. */
-const statisticsSchema = z.object({
+const StatisticsSchema = z.object({
   games: z.number().int(),
   white: z.number().int(),
   draw: z.number().int(),
@@ -55,18 +55,18 @@ const statisticsSchema = z.object({
 });
 
 /** The totals include games that ended in the position. `databaseGames` counts all games. */
-export const explorerReplySchema = statisticsSchema.extend({
+export const ExplorerReplySchema = StatisticsSchema.extend({
   opening: z.object({ eco: z.string(), name: z.string() }).nullable(),
-  moves: z.array(statisticsSchema.extend({ san: z.string(), uci: z.string() })),
-  topGames: z.array(positionGameSchema),
-  recentGames: z.array(positionGameSchema),
+  moves: z.array(StatisticsSchema.extend({ san: z.string(), uci: z.string() })),
+  topGames: z.array(PositionGameSchema),
+  recentGames: z.array(PositionGameSchema),
   databaseGames: z.number().int(),
 });
 
-export const masterGameParamsSchema = z.object({
+export const MasterGameParamsSchema = z.object({
   id: z.coerce.number().int().min(1).max(MAX_GAME_ID),
 });
 
-export const masterGameReplySchema = z.object({
+export const MasterGameReplySchema = z.object({
   game: z.object({ id: z.number().int(), pgn: z.string() }),
 });
