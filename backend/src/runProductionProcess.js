@@ -1,5 +1,6 @@
 import { createBaseServices } from './baseServices.js';
 import { loadEnvironment } from './environment.js';
+import { createChildProcessTransport } from './lib/engine/childProcessTransport.js';
 import { closeServices, createServices } from './services.js';
 import { parseServerSettings } from './settings.js';
 import { prepareDatabase, runUntilStopped } from './startup.js';
@@ -9,7 +10,12 @@ export function runProductionProcess(name, start) {
   return runUntilStopped(async () => {
     const baseServices = createBaseServices({ settings: parseServerSettings(loadEnvironment()) });
     await prepareDatabase(baseServices.pool);
-    const services = createServices(baseServices);
+    const services = createServices({
+      ...baseServices,
+      startEngineProcess: createChildProcessTransport({
+        command: baseServices.settings.enginePath,
+      }),
+    });
     const { port, stop } = await start(services);
     services.logger.info(`${name} started`, { port });
 

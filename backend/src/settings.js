@@ -25,6 +25,7 @@ const BaseSettingsSchema = z.object({
 const ServerSettingsSchema = BaseSettingsSchema.extend({
   AUTH_SECRET: SecretSchema,
   BCRYPT_COST: z.coerce.number().int().min(4).max(16).default(11),
+  ENGINE_PATH: z.string().default('stockfish'),
   HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),

@@ -7,6 +7,7 @@ import { createLogger } from '../../backend/src/lib/logger.js';
 import { closeServices, createServices } from '../../backend/src/services.js';
 import { parseServerSettings } from '../../backend/src/settings.js';
 import { prepareDatabase } from '../../backend/src/startup.js';
+import { createDevEngineTransport } from '../serverEngine.js';
 import { ensureDatabase } from './databases.js';
 import { createDevEnvironment } from './devEnvironment.js';
 import { SEED_STEPS } from './seedSteps.js';
@@ -19,6 +20,7 @@ export async function startDevServer({
   seed = SEED_STEPS.map((step) => step.name),
   environment = {},
   hasWorker = true,
+  startEngineProcess = createDevEngineTransport(),
   logger = createLogger({ isQuiet: true }),
 }) {
   await ensureDatabase(databaseUrl);
@@ -30,7 +32,10 @@ export async function startDevServer({
   });
   const baseServices = createBaseServices({ settings, clock, logger });
   await prepareDatabase(baseServices.pool);
-  const services = createServices(baseServices);
+  const services = createServices({
+    ...baseServices,
+    startEngineProcess,
+  });
 
   for (const step of SEED_STEPS) {
     if (seed.includes(step.name)) await step.run(services);
