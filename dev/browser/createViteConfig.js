@@ -78,6 +78,8 @@ export function createViteConfig({ isProduction, apiUrl = null }) {
       emptyOutDir: true,
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
+      // The libraries' 'use client' directives mean nothing without a server renderer.
+      rolldownOptions: { checks: { moduleLevelDirective: false } },
     },
     server: { headers: ISOLATION_HEADERS, fs: { allow: [REPOSITORY_ROOT] } },
   };
