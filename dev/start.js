@@ -25,6 +25,7 @@ function printSummary(server, app) {
   console.log('\nRookscout is running. Ctrl-C stops it.\n');
   if (app) console.log(`  App    ${app.url}`);
   console.log(`  API    ${server.url}`);
+  console.log(`  Inbox  ${server.inbox.url}`);
   console.log('\nTest logins:');
   for (const [name, { email, password }] of Object.entries(DEV_ACCOUNTS)) {
     console.log(`  ${name.padEnd(12)}${email.padEnd(28)}${password}`);

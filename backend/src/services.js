@@ -1,22 +1,34 @@
 // Builds the services that the API and the worker hand to routes, socket events and jobs.
 import { createAccessTokens } from './lib/accounts/accessTokens.js';
+import { createAccounts } from './lib/accounts/accounts.js';
+import { createAttemptLimits } from './lib/accounts/attemptLimits.js';
+import { createIdentityProvider } from './lib/accounts/identityProvider.js';
 import { createPasswords } from './lib/accounts/passwords.js';
 import { createSessions } from './lib/accounts/sessions.js';
 import { createSignIn } from './lib/accounts/signIn.js';
+import { createSignInCodes } from './lib/accounts/signInCodes.js';
 import { createCursors } from './lib/cursors.js';
+import { createMailer } from './lib/mailer.js';
+import { createMetrics } from './lib/metrics.js';
 import { createQuotas } from './lib/quotas/quotas.js';
 import { createSocketServer } from './lib/sockets/socketServer.js';
 
-/** Each service may use those above it. */
+/** Each service may use those above it. Without a `receiptVerifier`, receipts are refused. */
 export function createServices(baseServices) {
   const services = { ...baseServices };
   services.io = createSocketServer(services);
+  services.metrics = services.settings.metricsToken ? createMetrics(services) : null;
+  services.mailer = createMailer(services);
   services.cursors = createCursors(services);
   services.quotas = createQuotas(services);
   services.passwords = createPasswords(services);
   services.accessTokens = createAccessTokens(services);
   services.sessions = createSessions(services);
+  services.attemptLimits = createAttemptLimits(services);
+  services.signInCodes = createSignInCodes(services);
+  services.identityProvider = createIdentityProvider(services);
   services.signIn = createSignIn(services);
+  services.accounts = createAccounts(services);
 
   return services;
 }

@@ -27,9 +27,18 @@ const ServerSettingsSchema = BaseSettingsSchema.extend({
   BCRYPT_COST: z.coerce.number().int().min(4).max(16).default(11),
   ENGINE_PATH: z.string().default('stockfish'),
   HOST: z.string().optional(),
+  MAIL_FROM: z.string('must be the sender of sign-in codes, such as Rookscout <hello@example.org>'),
+  METRICS_TOKEN: SecretSchema.optional(),
+  OIDC_CLIENT_ID: z.string().optional(),
+  OIDC_ISSUER: z.url({ protocol: /^https?$/ }).optional(),
+  OIDC_PROVIDER_NAME: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   WORKER_CONCURRENCY: z.coerce.number().int().min(1).default(4),
+}).refine((settings) => !settings.OIDC_ISSUER || settings.OIDC_CLIENT_ID, {
+  path: ['OIDC_CLIENT_ID'],
+  error: 'is required when OIDC_ISSUER is set',
 });
 
 export class SettingsError extends Error {}

@@ -1,4 +1,5 @@
 /** The browser's stand-ins for everything that createNativePlatform gives the app on a phone. */
+import { createLocalBilling } from '../billing/localBilling.js';
 import { createBrowserClipboard } from './adapters/clipboard.js';
 import { createDatabaseOpener } from './adapters/database.js';
 import { getBrowserDevice } from './adapters/device.js';
@@ -6,6 +7,7 @@ import { createBrowserDocumentPicker, createBrowserIncomingFiles } from './adapt
 import { createBrowserEngineTransport } from './adapters/engineProcess.js';
 import { createBrowserFileSystem } from './adapters/fileSystem.js';
 import { createBrowserHaptics } from './adapters/haptics.js';
+import { createBrowserIdentityProvider } from './adapters/identityProvider.js';
 import { createBrowserKeepAwake } from './adapters/keepAwake.js';
 import { createBrowserNetwork } from './adapters/network.js';
 import Pager from './adapters/Pager.js';
@@ -30,5 +32,7 @@ export function createBrowserPlatform({ apiUrl }) {
     share: createBrowserShare(),
     fileSystem: createBrowserFileSystem(),
     Pager,
+    identityProvider: createBrowserIdentityProvider(),
+    billing: createLocalBilling(storage),
   };
 }

@@ -8,5 +8,6 @@ export function createDevEnvironment() {
     BCRYPT_COST: '4',
     DATABASE_POOL_SIZE: '6',
     HOST: '127.0.0.1',
+    MAIL_FROM: 'Rookscout <hello@rookscout.test>',
   };
 }

@@ -37,7 +37,8 @@ CREATE TABLE "sign_in_codes" (
 CREATE TABLE "subscriptions" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"status" text NOT NULL,
-	"period_end" timestamp (3) with time zone
+	"period_end" timestamp (3) with time zone,
+	"purchase_id" text
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -62,6 +63,11 @@ CREATE TABLE "socket_io_attachments" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now(),
 	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "worker_heartbeats" (
+	"worker_id" text PRIMARY KEY NOT NULL,
+	"seen_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "daily_quotas" (

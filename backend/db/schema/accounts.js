@@ -70,6 +70,8 @@ export const subscriptions = pgTable('subscriptions', {
   userId: referenceUser().primaryKey(),
   status: text().notNull(),
   periodEnd: timestamptz(),
+  // Null when an operator set the subscription.
+  purchaseId: text(),
 });
 
 // Binds a store purchase to the one account that it serves.

@@ -1,5 +1,5 @@
-// Tables whose layout a library prescribes.
-import { bigint, bigserial, integer, pgTable, varchar } from 'drizzle-orm/pg-core';
+// Tables through which the server's processes coordinate.
+import { bigint, bigserial, integer, pgTable, text, varchar } from 'drizzle-orm/pg-core';
 import { bytea, timestamptz } from '../columns.js';
 
 // @socket.io/postgres-adapter: events that are too large for NOTIFY.
@@ -14,4 +14,9 @@ export const rateLimitCounters = pgTable('rate_limit_counters', {
   key: varchar({ length: 255 }).primaryKey(),
   points: integer().notNull().default(0),
   expire: bigint({ mode: 'number' }),
+});
+
+export const workerHeartbeats = pgTable('worker_heartbeats', {
+  workerId: text().primaryKey(),
+  seenAt: timestamptz().notNull().defaultNow(),
 });

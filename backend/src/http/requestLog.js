@@ -1,13 +1,16 @@
 import morgan from 'morgan';
+import { SECOND_MS } from '../lib/time.js';
 
-/** Logs the route's pattern and not the URL, since a query names whom a player prepares for. */
-export function createRequestLog(logger) {
+/** Records the route's pattern and not the URL, since a query names whom a player prepares for. */
+export function createRequestLog({ logger, metrics }) {
   return morgan((tokens, request, response) => {
-    logger.info('request', {
+    const labels = {
       method: request.method,
-      route: request.route?.path,
-      status: response.statusCode,
-      durationMs: Number(tokens['total-time'](request, response)),
-    });
+      route: request.route?.path ?? 'none',
+      status: tokens.status(request, response) ?? 'aborted',
+    };
+    const durationMs = Number(tokens['total-time'](request, response) ?? 0);
+    logger.info('request', { ...labels, durationMs });
+    metrics?.requestDuration.observe(labels, durationMs / SECOND_MS);
   });
 }

@@ -1,7 +1,8 @@
 // Every background job, declared as `{ name, run }` with an optional `cron` or `intervalMs`.
 import { createAccountJobs } from './accounts.js';
+import { createOperationsJobs } from './operations.js';
 
-const JOB_FACTORIES = [createAccountJobs];
+const JOB_FACTORIES = [createOperationsJobs, createAccountJobs];
 
 export function createJobTable(services) {
   return JOB_FACTORIES.flatMap((createJobs) => createJobs(services));

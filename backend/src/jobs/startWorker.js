@@ -1,7 +1,11 @@
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import { Logger, parseCronItems, run as startJobRunner } from 'graphile-worker';
 import { unwrapQueryError } from '../lib/logger.js';
+import { HEARTBEAT_INTERVAL_MS, recordHeartbeat } from '../lib/workerHeartbeats.js';
 import { createJobTable } from './jobTable.js';
+
+const QUEUE_RESTART_DELAY_MS = 2000;
 
 function createTask(job) {
   return async (payload, { abortSignal }) => {
@@ -38,26 +42,63 @@ async function repeatJob(job, signal, logger) {
   }
 }
 
-/** Runs queued, cron and interval jobs. `stop` resolves once the jobs in progress have ended. */
-export async function startWorker(services) {
-  const jobs = createJobTable(services);
+/** Runs queued and cron jobs until `signal` aborts or graphile-worker gives up. */
+async function runQueue(services, jobs, signal) {
+  const { db, logger } = services;
   const cronItems = jobs
     .filter((job) => job.cron)
     .map(({ name, cron }) => ({ task: name, match: cron }));
+  const events = new EventEmitter();
+  const poolCreation = once(events, 'pool:create');
   const runner = await startJobRunner({
     ...buildRunnerOptions(services, jobs),
     parsedCronItems: parseCronItems(cronItems),
+    events,
   });
 
+  const [{ workerPool }] = await poolCreation;
+  const sendHeartbeat = () =>
+    recordHeartbeat(db, workerPool.id).catch((error) => logger.error('Heartbeat failed', error));
+  const heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
+  await sendHeartbeat();
+
+  const stopRunner = () => workerPool.gracefulShutdown();
+  if (signal.aborted) stopRunner();
+  signal.addEventListener('abort', stopRunner);
+  try {
+    await runner.promise;
+  } finally {
+    signal.removeEventListener('abort', stopRunner);
+    clearInterval(heartbeatTimer);
+  }
+}
+
+/** graphile-worker stops for good when a job ends during a database outage, so it is restarted. */
+async function superviseQueue(services, jobs, signal) {
+  while (!signal.aborted) {
+    try {
+      await runQueue(services, jobs, signal);
+    } catch (error) {
+      services.logger.error('The job queue failed', error);
+    }
+    if (!signal.aborted) await delay(QUEUE_RESTART_DELAY_MS);
+  }
+}
+
+/** Runs queued, cron and interval jobs. `stop` resolves once the jobs in progress have ended. */
+export function startWorker(services) {
+  const jobs = createJobTable(services);
   const abortController = new AbortController();
-  const intervalLoops = jobs
-    .filter((job) => job.intervalMs)
-    .map((job) => repeatJob(job, abortController.signal, services.logger));
+  const { signal } = abortController;
+  const loops = [
+    superviseQueue(services, jobs, signal),
+    ...jobs.filter((job) => job.intervalMs).map((job) => repeatJob(job, signal, services.logger)),
+  ];
 
   return {
     async stop() {
       abortController.abort();
-      await Promise.all([runner.stop(), ...intervalLoops]);
+      await Promise.all(loops);
     },
   };
 }

@@ -1,4 +1,4 @@
-// Queues work for the worker processes. Usage: await jobs.add('purgeAccounts', {}, { transaction }).
+// Queues work for the worker processes. Usage: await jobs.add(name, payload, { transaction }).
 import { sql } from 'drizzle-orm';
 
 export function createJobQueue(db) {
@@ -16,6 +16,22 @@ export function createJobQueue(db) {
           job_key => ${jobKey ?? null},
           priority => ${priority ?? null}
         )`);
+    },
+
+    /** Their failures are in the log, and their payloads can name a user. */
+    async deleteFailedJobs() {
+      await db.execute(sql`
+        SELECT graphile_worker.complete_jobs(array_agg(id))
+        FROM graphile_worker.jobs
+        WHERE attempts >= max_attempts AND locked_at IS NULL`);
+    },
+
+    async measureDelaySeconds() {
+      const { rows } = await db.execute(sql`
+        SELECT coalesce(extract(epoch FROM now() - min(run_at)), 0)::float8 AS seconds
+        FROM graphile_worker.jobs
+        WHERE run_at <= now() AND locked_at IS NULL AND attempts < max_attempts`);
+      return rows[0].seconds;
     },
   };
 }

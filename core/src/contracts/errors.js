@@ -21,6 +21,14 @@ export const ERROR_STATUSES = {
   // Accounts
   invalid_credentials: 401,
   session_expired: 401,
+  invalid_code: 401,
+  invalid_provider_token: 401,
+  provider_email_unverified: 403,
+  wrong_password: 403,
+  invalid_receipt: 400,
+  receipt_in_use: 409,
+  billing_unavailable: 501,
+  provider_unavailable: 503,
 
   // Master database
 

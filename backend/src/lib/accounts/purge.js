@@ -1,5 +1,5 @@
-import { lt } from 'drizzle-orm';
-import { refreshTokens, sessions, signInCodes } from '../../../db/schema/accounts.js';
+import { isNotNull, lt } from 'drizzle-orm';
+import { refreshTokens, sessions, signInCodes, users } from '../../../db/schema/accounts.js';
 import { rateLimitCounters } from '../../../db/schema/infrastructure.js';
 import { dailyQuotas } from '../../../db/schema/quotas.js';
 import { formatUtcDate } from '../time.js';
@@ -11,4 +11,9 @@ export async function purgeExpiredRows({ db, clock }) {
   }
   await db.delete(rateLimitCounters).where(lt(rateLimitCounters.expire, now.getTime()));
   await db.delete(dailyQuotas).where(lt(dailyQuotas.date, formatUtcDate(now)));
+}
+
+/** Every row that belongs to a user cascades from the users table. */
+export async function purgeDeletedAccounts({ db }) {
+  await db.delete(users).where(isNotNull(users.deletedAt));
 }

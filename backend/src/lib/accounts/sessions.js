@@ -65,14 +65,12 @@ export function createSessions({ db, clock, io, accessTokens }) {
     return session && issueTokens(transaction, session);
   }
 
-  function startSession(userId) {
-    return db.transaction(async (transaction) => {
-      const [session] = await transaction
-        .insert(sessions)
-        .values({ userId, expiresAt: computeExpiry() })
-        .returning();
-      return issueTokens(transaction, session);
-    });
+  async function startSession(userId, { transaction = db } = {}) {
+    const [session] = await transaction
+      .insert(sessions)
+      .values({ userId, expiresAt: computeExpiry() })
+      .returning();
+    return issueTokens(transaction, session);
   }
 
   async function refreshSession(refreshToken) {
