@@ -1,0 +1,9 @@
+export default {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    // Must be the last plugin.
+    'react-native-worklets/plugin',
+  ],
+};
