@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { useSelector } from 'react-redux';
+import { BoardPreferencesContext } from '../components/board/BoardPreferencesContext.js';
 import DirectionView from '../components/DirectionView.js';
 import { getLayoutDirection } from '../i18n/locales.js';
 import { selectSettings } from '../store/settingsSlice.js';
@@ -10,9 +11,15 @@ import { AppearanceProvider } from '../theme/AppearanceContext.js';
 /** Applies the language, layout direction and colour scheme from Settings, without a restart. */
 export default function AppearanceRoot({ children }) {
   const { i18n } = useTranslation();
-  const { locale, colorScheme: preferredScheme } = useSelector(selectSettings);
+  const {
+    locale,
+    colorScheme: preferredScheme,
+    boardTheme,
+    notation,
+  } = useSelector(selectSettings);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = preferredScheme === 'system' ? systemScheme : preferredScheme;
+  const boardPreferences = useMemo(() => ({ boardTheme, notation }), [boardTheme, notation]);
 
   useEffect(() => {
     if (i18n.language !== locale) i18n.changeLanguage(locale);
@@ -22,7 +29,7 @@ export default function AppearanceRoot({ children }) {
     <AppearanceProvider colorScheme={colorScheme} locale={locale}>
       <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
       <DirectionView direction={getLayoutDirection(locale)} lang={locale} style={styles.root}>
-        {children}
+        <BoardPreferencesContext value={boardPreferences}>{children}</BoardPreferencesContext>
       </DirectionView>
     </AppearanceProvider>
   );

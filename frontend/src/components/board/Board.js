@@ -1,0 +1,74 @@
+// The playable board. It is controlled: `onMove` reports a legal move, and the pieces follow `fen`.
+//   <Board size={384} fen={fen} lastMove="e2e4" onMove={({ san, uci, fen }) => …} />
+import { getCheckSquare } from '@rookscout/core/chess/rules.js';
+import { useMemo } from 'react';
+import BoardCanvas from './BoardCanvas.js';
+import { listMoveSquares, SQUARES_PER_SIDE } from './boardGeometry.js';
+import BoardShapes from './BoardShapes.js';
+import BoardView from './BoardView.js';
+import PromotionPicker from './PromotionPicker.js';
+import SquareBadge from './SquareBadge.js';
+import { useMoveInput } from './useMoveInput.js';
+import { useShapeInput } from './useShapeInput.js';
+
+function getSquareStates(lastMove, selection) {
+  const states = {};
+  for (const square of listMoveSquares(lastMove)) states[square] = 'lastMove';
+  if (selection === null) return states;
+  for (const square of selection.targets.keys()) states[square] = 'target';
+  return { ...states, [selection.square]: 'selected' };
+}
+
+/** With `drawing`, `{ color, onDrawArrow, onMarkSquare }`, touches draw shapes instead of moving. */
+export default function Board({
+  fen,
+  variant = 'standard',
+  size,
+  orientation = 'white',
+  lastMove,
+  arrows = [],
+  markedSquares,
+  badge,
+  movableColor,
+  drawing,
+  onMove,
+  onTouchChange,
+}) {
+  const canMove = Boolean(onMove) && !drawing;
+  const moves = useMoveInput({ fen, variant, movableColor, isEnabled: canMove, onMove });
+  const shapes = useShapeInput({ ...drawing });
+  const checkSquare = useMemo(() => getCheckSquare(fen), [fen]);
+  const promotionSquare = moves.selection?.promotionSquare;
+  const moveInput = canMove ? moves.input : null;
+  const geometry = { squareSize: size / SQUARES_PER_SIDE, orientation };
+
+  return (
+    <BoardView
+      fen={fen}
+      size={size}
+      orientation={orientation}
+      input={drawing ? shapes.input : moveInput}
+      squareStates={getSquareStates(lastMove, moves.selection)}
+      checkSquare={checkSquare}
+      isDropPending={Boolean(promotionSquare)}
+      onTouchChange={onTouchChange}
+    >
+      <BoardCanvas size={size}>
+        <BoardShapes
+          arrows={shapes.draftArrow ? [...arrows, shapes.draftArrow] : arrows}
+          markedSquares={markedSquares}
+          orientation={orientation}
+        />
+      </BoardCanvas>
+      {badge && <SquareBadge {...badge} {...geometry} />}
+      {promotionSquare && (
+        <PromotionPicker
+          square={promotionSquare}
+          {...geometry}
+          onSelect={moves.promoteTo}
+          onCancel={moves.cancelPromotion}
+        />
+      )}
+    </BoardView>
+  );
+}

@@ -1,0 +1,22 @@
+import { Path, Rect } from 'react-native-svg';
+import { BOARD_THEMES } from '../../theme/boardThemes.js';
+import { getSquareCell, listSquares, SQUARES_PER_SIDE } from './boardGeometry.js';
+import { useBoardPreferences } from './BoardPreferencesContext.js';
+
+const DARK_SQUARES_PATH = listSquares('white')
+  .map((square) => getSquareCell(square, 'white'))
+  .filter(({ column, row }) => (column + row) % 2 === 1)
+  .map(({ column, row }) => `M${column} ${row}h1v1h-1z`)
+  .join('');
+
+/** The 64 squares, for a BoardCanvas. `boardTheme` overrides the one in Settings. */
+export default function CheckerPattern({ boardTheme }) {
+  const preferences = useBoardPreferences();
+  const { light, dark } = BOARD_THEMES[boardTheme ?? preferences.boardTheme];
+  return (
+    <>
+      <Rect width={SQUARES_PER_SIDE} height={SQUARES_PER_SIDE} fill={light} />
+      <Path d={DARK_SQUARES_PATH} fill={dark} />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { BOARD_COLORS } from '../../theme/boardThemes.js';
+import { RADII } from '../../theme/metrics.js';
+import Touchable from '../Touchable.js';
+import { getSquareCell } from './boardGeometry.js';
+import Piece from './Piece.js';
+
+const PROMOTION_TYPES = ['q', 'n', 'r', 'b'];
+
+/** A column of pieces that starts on the promotion square, so that tapping it again queens. */
+export default function PromotionPicker({ square, squareSize, orientation, onSelect, onCancel }) {
+  const { t } = useTranslation();
+  const { column, row } = getSquareCell(square, orientation);
+  const colorLetter = square[1] === '8' ? 'w' : 'b';
+  const edgeStyle = row === 0 ? styles.fromTop : styles.fromBottom;
+  return (
+    <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+      <Pressable
+        role="button"
+        aria-label={t('board.cancelPromotion')}
+        onPress={onCancel}
+        style={styles.scrim}
+      />
+      <View style={[styles.choices, edgeStyle, { start: column * squareSize }]}>
+        {PROMOTION_TYPES.map((type) => (
+          <Touchable
+            key={type}
+            testID={`promotion-${type}`}
+            aria-label={t(`board.pieces.${colorLetter + type}`)}
+            onPress={() => onSelect(type)}
+          >
+            <Piece piece={colorLetter + type} size={squareSize} />
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: BOARD_COLORS.scrim },
+  choices: {
+    position: 'absolute',
+    borderRadius: RADII.badge,
+    backgroundColor: BOARD_COLORS.promotionChoice,
+  },
+  fromTop: { top: 0 },
+  fromBottom: { bottom: 0, flexDirection: 'column-reverse' },
+});

@@ -1,0 +1,51 @@
+// The board's size in each layout mode, computed up front so that the first frame is final.
+import { SPACING } from '../../theme/metrics.js';
+import { snapBoardSize } from './boardGeometry.js';
+
+export const TOOLBAR_HEIGHT = 52;
+export const PLAYER_ROW_HEIGHT = 36;
+
+const HEADER_HEIGHT = 48;
+const EVALUATION_BAR_THICKNESS = 8;
+const MIN_SIDE_PANEL_WIDTH = 300;
+const MIN_BOARD_SIZE = 192;
+const TABLET_WIDE_WIDTH_RATIO = 0.58;
+const TABLET_UPRIGHT_HEIGHT_RATIO = 0.55;
+
+/** `width` and `height` are those inside the safe areas. */
+export function computeBoardSize({
+  mode,
+  width,
+  height,
+  hasEvaluationBar,
+  hasToolbar,
+  playerRowCount,
+  boardFooterHeight,
+  maxBoardHeightRatio,
+  minPanelHeight,
+}) {
+  const barThickness = hasEvaluationBar ? EVALUATION_BAR_THICKNESS : 0;
+  const playerRowsHeight = playerRowCount * PLAYER_ROW_HEIGHT;
+  const toolbarHeight = hasToolbar ? TOOLBAR_HEIGHT : 0;
+  const freeHeight = height - HEADER_HEIGHT - playerRowsHeight - boardFooterHeight;
+  const widthBesidePanel = width - barThickness - MIN_SIDE_PANEL_WIDTH;
+  const limitsByMode = {
+    portrait: [
+      width,
+      height * maxBoardHeightRatio,
+      freeHeight - barThickness - toolbarHeight - minPanelHeight,
+    ],
+    landscape: [height - playerRowsHeight, widthBesidePanel],
+    tabletWide: [
+      width * TABLET_WIDE_WIDTH_RATIO,
+      widthBesidePanel - 3 * SPACING.gutter,
+      freeHeight - 2 * SPACING.gutter,
+    ],
+    tabletUpright: [
+      width - barThickness - 2 * SPACING.gutter,
+      height * Math.min(maxBoardHeightRatio, TABLET_UPRIGHT_HEIGHT_RATIO),
+      freeHeight - 3 * SPACING.gutter - toolbarHeight - minPanelHeight,
+    ],
+  };
+  return snapBoardSize(Math.max(MIN_BOARD_SIZE, Math.min(...limitsByMode[mode])));
+}

@@ -1,0 +1,85 @@
+// One gesture for taps and drags. A dragged piece moves on the UI thread; JavaScript is told
+// only which squares the touch starts on, crosses and ends on.
+import { useEffect, useMemo } from 'react';
+import { Gesture, State } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
+import { getCellSquare, getPointCell } from './boardGeometry.js';
+
+const DRAG_START_DISTANCE = 6;
+
+/**
+ * `input` is `{ draggableSquares, onPress(square), onDrag(from, to), onRelease(from, to),
+ * onCancel() }`, or null for a view-only board. `to` is null outside the board. Returns the gesture
+ * and the shared value `drag`: `{ square, x, y, isLifted }` or null.
+ */
+export function useBoardGesture({ input, squareSize, orientation, onTouchChange }) {
+  const drag = useSharedValue(null);
+  const touch = useSharedValue(null);
+  const draggableSquares = useSharedValue([]);
+
+  useEffect(() => {
+    draggableSquares.value = input?.draggableSquares ?? [];
+  }, [draggableSquares, input?.draggableSquares]);
+
+  const handlePress = useLatestCallback((square) => {
+    onTouchChange(true);
+    input?.onPress(square);
+  });
+  const handleDrag = useLatestCallback((from, to) => input?.onDrag?.(from, to));
+  const handleEnd = useLatestCallback(({ from, to }, isCancelled) => {
+    if (isCancelled) input?.onCancel?.();
+    else input?.onRelease(from, to);
+    onTouchChange(false);
+  });
+
+  const isEnabled = input !== null;
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .enabled(isEnabled)
+        // Activating at once keeps an enclosing pager or scroll view from taking the touch.
+        .minDistance(0)
+        .maxPointers(1)
+        .onBegin((event) => {
+          const square = getCellSquare(getPointCell(event, squareSize), orientation);
+          if (square === null) return;
+          const isDraggable = draggableSquares.value.includes(square);
+          touch.value = { from: square, to: square, isDraggable, isDragging: false };
+          scheduleOnRN(handlePress, square);
+        })
+        .onUpdate(({ x, y, translationX, translationY }) => {
+          if (touch.value === null) return;
+          const { from, to: previousTo, isDraggable, isDragging } = touch.value;
+          if (!isDragging && Math.hypot(translationX, translationY) < DRAG_START_DISTANCE) return;
+          const to = getCellSquare(getPointCell({ x, y }, squareSize), orientation);
+          touch.value = { from, to, isDraggable, isDragging: true };
+          if (isDraggable) drag.value = { square: from, x, y, isLifted: true };
+          if (to !== previousTo) scheduleOnRN(handleDrag, from, to);
+        })
+        .onFinalize((event) => {
+          if (touch.value === null) return;
+          if (drag.value !== null) {
+            // The piece rests on the square where it was dropped until JavaScript has answered.
+            const { column, row } = getPointCell(drag.value, squareSize);
+            const center = { x: (column + 0.5) * squareSize, y: (row + 0.5) * squareSize };
+            drag.value = { square: drag.value.square, ...center, isLifted: false };
+          }
+          scheduleOnRN(handleEnd, touch.value, event.state === State.CANCELLED);
+          touch.value = null;
+        }),
+    [
+      isEnabled,
+      squareSize,
+      orientation,
+      drag,
+      touch,
+      draggableSquares,
+      handlePress,
+      handleDrag,
+      handleEnd,
+    ],
+  );
+  return { gesture, drag };
+}

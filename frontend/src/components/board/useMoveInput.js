@@ -1,0 +1,65 @@
+// Turns touches on a BoardView into legal moves, by two taps or by a drag.
+import { getTurn, listPieces } from '@rookscout/core/chess/fen.js';
+import { playUci } from '@rookscout/core/chess/rules.js';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { mapMoveTargets } from './moveTargets.js';
+
+function listMovableSquares(fen, movableColor) {
+  const turn = getTurn(fen);
+  if (movableColor !== undefined && movableColor !== turn) return [];
+  return listPieces(fen)
+    .filter(({ color }) => color === turn)
+    .map(({ square }) => square);
+}
+
+export function useMoveInput({ fen, variant, movableColor, isEnabled, onMove }) {
+  // `{ square, targets, promotionSquare }`. The ref serves touches that arrive before a render.
+  const [selection, setSelection] = useState(null);
+  const selectionRef = useRef(null);
+  const isSecondPressRef = useRef(false);
+  const draggableSquares = useMemo(
+    () => listMovableSquares(fen, movableColor),
+    [fen, movableColor],
+  );
+
+  function updateSelection(nextSelection) {
+    selectionRef.current = nextSelection;
+    setSelection(nextSelection);
+  }
+
+  useLayoutEffect(() => {
+    if (selectionRef.current !== null) updateSelection(null);
+  }, [fen, isEnabled]);
+
+  function submitMove(uci) {
+    updateSelection(null);
+    onMove(playUci(fen, uci, variant));
+  }
+
+  function moveSelectedPiece(toSquare) {
+    const move = selectionRef.current.targets.get(toSquare);
+    if (move === undefined) updateSelection(null);
+    else if (move.promotion === null) submitMove(move.uci);
+    else updateSelection({ ...selectionRef.current, promotionSquare: toSquare });
+  }
+
+  function handlePress(square) {
+    isSecondPressRef.current = selectionRef.current?.square === square;
+    if (selectionRef.current?.targets.has(square)) moveSelectedPiece(square);
+    else if (!draggableSquares.includes(square)) updateSelection(null);
+    else updateSelection({ square, targets: mapMoveTargets(fen, variant, square) });
+  }
+
+  function handleRelease(fromSquare, toSquare) {
+    if (selectionRef.current?.square !== fromSquare) return;
+    if (toSquare !== fromSquare) moveSelectedPiece(toSquare);
+    else if (isSecondPressRef.current) updateSelection(null);
+  }
+
+  return {
+    input: { draggableSquares, onPress: handlePress, onRelease: handleRelease },
+    selection,
+    promoteTo: (type) => submitMove(selection.square + selection.promotionSquare + type),
+    cancelPromotion: () => updateSelection(null),
+  };
+}

@@ -1,0 +1,78 @@
+import { formatMoveNumber } from '@rookscout/core/chess/game.js';
+import { findNagDefinition } from '@rookscout/core/chess/nags.js';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import { useStyles } from '../../theme/AppearanceContext.js';
+import { RADII } from '../../theme/metrics.js';
+import Notation from '../board/Notation.js';
+import Typography from '../Typography.js';
+import { findMoveJudgement } from './nagStyles.js';
+import NagSymbol from './NagSymbol.js';
+
+export const MOVE_HEIGHT = 32;
+
+function getColorRole({ node, isCurrent, isMainLine }) {
+  if (isCurrent) return 'onAccent';
+  return findMoveJudgement(node.nags)?.colorRole ?? (isMainLine ? 'text' : 'secondary');
+}
+
+export default memo(function MoveToken({
+  ref,
+  node,
+  hasNumber,
+  isMainLine,
+  isCurrent,
+  onSelect,
+  onLongPress,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const moveNumber = formatMoveNumber(node);
+  const color = getColorRole({ node, isCurrent, isMainLine });
+  const variant = isMainLine ? 'row' : 'body';
+  const nagNames = node.nags
+    .map(findNagDefinition)
+    .filter(Boolean)
+    .map(({ name }) => t(`nags.${name}`));
+  return (
+    <Pressable
+      ref={ref}
+      role="button"
+      testID={isCurrent ? 'current-move' : 'move'}
+      aria-label={[`${moveNumber} ${node.san}`, ...nagNames].join(', ')}
+      accessibilityState={{ selected: isCurrent }}
+      onPress={() => onSelect(node.id)}
+      onLongPress={() => onLongPress(node.id)}
+      style={({ pressed }) => [
+        styles.token,
+        pressed && styles.pressed,
+        isCurrent && styles.current,
+      ]}
+    >
+      {hasNumber && (
+        <Typography isLtr color={isCurrent ? 'onAccent' : 'muted'} style={styles.number}>
+          {moveNumber}
+        </Typography>
+      )}
+      <Notation text={node.san} variant={variant} color={color} />
+      {node.nags.map((nag) => (
+        <NagSymbol key={nag} nag={nag} variant={variant} color={color} />
+      ))}
+    </Pressable>
+  );
+});
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    token: {
+      minHeight: MOVE_HEIGHT,
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingHorizontal: 5,
+      borderRadius: RADII.badge,
+    },
+    pressed: { backgroundColor: colors.recess },
+    current: { backgroundColor: colors.accent },
+    number: { paddingHorizontal: 2, fontSize: 13 },
+  });

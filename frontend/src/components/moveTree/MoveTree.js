@@ -1,0 +1,81 @@
+// A game's moves, variations and comments as a virtualised list that follows the current move.
+//   <MoveTree game={game} currentNodeId={nodeId} onSelectNode={setNodeId} />
+import { getNode } from '@rookscout/core/chess/game.js';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { SPACING } from '../../theme/metrics.js';
+import DirectionView from '../DirectionView.js';
+import MoveTreeRow from './MoveTreeRow.js';
+import { createRowBuilder, findRowIndex, unfoldLineTo } from './moveTreeRows.js';
+import { useCurrentMoveInView } from './useCurrentMoveInView.js';
+
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+const getRowKey = (row) => row.key;
+const getRowType = (row) => row.type;
+
+/** Tracks which variations the user folded, and unfolds those that the current move enters. */
+function useFoldOverrides(game, currentNodeId) {
+  const [folding, setFolding] = useState({ overrides: new Map() });
+  if (folding.game !== game || folding.nodeId !== currentNodeId) {
+    const overrides = unfoldLineTo(game, currentNodeId, folding.overrides);
+    setFolding({ game, nodeId: currentNodeId, overrides });
+  }
+  const setFolded = useLatestCallback((firstNodeId, isFolded) => {
+    setFolding({ ...folding, overrides: new Map(folding.overrides).set(firstNodeId, isFolded) });
+  });
+  return [folding.overrides, setFolded];
+}
+
+/** `emptyState` is shown for a game without moves. */
+export default function MoveTree({
+  game,
+  currentNodeId,
+  onSelectNode,
+  onLongPressNode = onSelectNode,
+  emptyState,
+}) {
+  const [buildRows] = useState(createRowBuilder);
+  const [foldOverrides, setFolded] = useFoldOverrides(game, currentNodeId);
+  const rows = useMemo(() => buildRows(game, foldOverrides), [buildRows, game, foldOverrides]);
+  const rowIndex = findRowIndex(rows, getNode(game, currentNodeId));
+  const { listProps, rowRef, moveRef } = useCurrentMoveInView({
+    game,
+    nodeId: currentNodeId,
+    rowIndex,
+  });
+  const selectNode = useLatestCallback(onSelectNode);
+  const longPressNode = useLatestCallback(onLongPressNode);
+
+  const renderRow = ({ item, index }) => (
+    <MoveTreeRow
+      row={item}
+      current={index === rowIndex ? { nodeId: currentNodeId, rowRef, moveRef } : undefined}
+      onSelectNode={selectNode}
+      onLongPressNode={longPressNode}
+      onFoldChange={setFolded}
+    />
+  );
+
+  return (
+    <DirectionView testID="move-tree" style={styles.tree}>
+      <FlashList
+        {...listProps}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        ListEmptyComponent={emptyState}
+        contentContainerStyle={styles.content}
+      />
+    </DirectionView>
+  );
+}
+
+const styles = StyleSheet.create({
+  tree: { flex: 1 },
+  content: { paddingVertical: SPACING.tight },
+});

@@ -1,0 +1,114 @@
+import { getTurn } from '@rookscout/core/chess/fen.js';
+import { splitFlaggedComment } from '@rookscout/core/chess/pgnComment.js';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useStyles } from '../../theme/AppearanceContext.js';
+import { RADII, SPACING } from '../../theme/metrics.js';
+import Icon from '../Icon.js';
+import Touchable from '../Touchable.js';
+import Typography from '../Typography.js';
+import MoveToken, { MOVE_HEIGHT } from './MoveToken.js';
+
+const INDENT_WIDTH = 12;
+// Deeper variations share the last indent, which leaves room for their moves.
+const MAX_INDENT_COUNT = 8;
+
+function FoldButton({ isFolded, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable
+      testID="fold-button"
+      aria-label={isFolded ? t('board.unfoldVariation') : t('board.foldVariation')}
+      hitSlop={{ left: INDENT_WIDTH }}
+      onPress={onPress}
+      style={styles.foldButton}
+    >
+      <Icon
+        name={isFolded ? 'plus-box' : 'minus-box-outline'}
+        size={18}
+        color={isFolded ? 'accent' : 'muted'}
+      />
+    </Touchable>
+  );
+}
+
+function Comment({ row, onSelectNode, onLongPressNode }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { text, unreadMoves } = splitFlaggedComment(row.text);
+  return (
+    <Pressable
+      testID="move-comment"
+      onPress={() => onSelectNode(row.nodeId)}
+      onLongPress={() => onLongPressNode(row.nodeId)}
+      style={({ pressed }) => [styles.comment, pressed && styles.pressed]}
+    >
+      {Boolean(text) && <Typography color="accent">{text}</Typography>}
+      {unreadMoves !== null && (
+        <Typography color="danger">{`${t('pgnProblems.flagLabel')}: ${unreadMoves}`}</Typography>
+      )}
+    </Pressable>
+  );
+}
+
+function Moves({ row, current, onSelectNode, onLongPressNode, onFoldChange }) {
+  const styles = useStyles(createStyles);
+  const isFolded = row.fold === 'folded';
+  return (
+    <View ref={current?.rowRef} collapsable={false} style={styles.moves}>
+      {row.fold && (
+        <FoldButton isFolded={isFolded} onPress={() => onFoldChange(row.nodes[0].id, !isFolded)} />
+      )}
+      {row.nodes.map((node, index) => (
+        <MoveToken
+          // By index, so that a recycled row reuses its views.
+          key={index}
+          ref={node.id === current?.nodeId ? current.moveRef : undefined}
+          node={node}
+          hasNumber={index === 0 || getTurn(node.fen) === 'black'}
+          isMainLine={row.depth === 0}
+          isCurrent={node.id === current?.nodeId}
+          onSelect={onSelectNode}
+          onLongPress={onLongPressNode}
+        />
+      ))}
+      {isFolded && <Typography color="muted">…</Typography>}
+    </View>
+  );
+}
+
+/** `current`, `{ nodeId, rowRef, moveRef }`, is given only to the row with the current move. */
+export default memo(function MoveTreeRow(props) {
+  const styles = useStyles(createStyles);
+  const { type, depth } = props.row;
+  return (
+    <View style={styles.row}>
+      {Array.from({ length: Math.min(depth, MAX_INDENT_COUNT) }, (_, index) => (
+        <View key={index} style={styles.indent} />
+      ))}
+      {type === 'comment' ? <Comment {...props} /> : <Moves {...props} />}
+    </View>
+  );
+});
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', paddingHorizontal: 10 },
+    indent: {
+      width: INDENT_WIDTH - 3,
+      marginEnd: 3,
+      borderEndWidth: 2,
+      borderColor: colors.border,
+    },
+    moves: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+    foldButton: { width: 26, height: MOVE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+    comment: {
+      flex: 1,
+      paddingHorizontal: 6,
+      paddingVertical: SPACING.tight,
+      borderRadius: RADII.badge,
+    },
+    pressed: { backgroundColor: colors.fill },
+  });

@@ -1,0 +1,132 @@
+// Lays a game out as the rows of a virtualised list, rebuilding only the lines that an edit touched.
+// A row is `{ key, type, depth }` plus `nodes` and `fold` ('moves') or `nodeId` and `text` ('comment').
+import {
+  getLineTo,
+  getNode,
+  listChangedNodeIds,
+  ROOT_NODE_ID,
+} from '@rookscout/core/chess/game.js';
+
+const MAX_UNFOLDED_DEPTH = 2;
+// Bounds the views that one row mounts, however long the line.
+const MAX_PLIES_PER_ROW = 40;
+
+/** `foldOverrides` maps a variation's first node id to the user's choice. */
+function isVariationFolded(foldOverrides, firstNodeId, depth) {
+  return foldOverrides.get(firstNodeId) ?? depth > MAX_UNFOLDED_DEPTH;
+}
+
+function createCommentRow(node, field, depth) {
+  return { key: `${field}-${node.id}`, type: 'comment', depth, nodeId: node.id, text: node[field] };
+}
+
+/** Returns the ids of the variations that are printed after `node`. */
+function listAlternatives(game, node) {
+  const siblingIds = getNode(game, node.parentId).children;
+  return siblingIds[0] === node.id ? siblingIds.slice(1) : [];
+}
+
+/** Collects moves from `firstNodeId` up to the first comment, variation or full row. */
+function createMovesRow(game, firstNodeId, depth) {
+  let node = getNode(game, firstNodeId);
+  const nodes = [node];
+  while (
+    node.children.length > 0 &&
+    nodes.length < MAX_PLIES_PER_ROW &&
+    !node.comment &&
+    listAlternatives(game, node).length === 0
+  ) {
+    node = getNode(game, node.children[0]);
+    if (node.commentBefore) break;
+    nodes.push(node);
+  }
+  return { key: `moves-${firstNodeId}`, type: 'moves', depth, nodes, fold: null };
+}
+
+function appendLineRows(rows, context, firstNodeId, depth) {
+  const { game } = context;
+  for (let nodeId = firstNodeId; nodeId !== undefined;) {
+    const row = createMovesRow(game, nodeId, depth);
+    const [firstNode] = row.nodes;
+    const lastNode = row.nodes.at(-1);
+    if (firstNode.commentBefore) rows.push(createCommentRow(firstNode, 'commentBefore', depth));
+    rows.push(row);
+    if (lastNode.comment) rows.push(createCommentRow(lastNode, 'comment', depth));
+    for (const variationId of listAlternatives(game, lastNode)) {
+      for (const nestedRow of getVariationRows(context, variationId, depth + 1)) {
+        rows.push(nestedRow);
+      }
+    }
+    nodeId = lastNode.children[0];
+  }
+  return rows;
+}
+
+function buildVariationRows(context, firstNodeId, depth) {
+  const firstRow = createMovesRow(context.game, firstNodeId, depth);
+  const lastNode = firstRow.nodes.at(-1);
+  const isFoldable =
+    lastNode.children.length > 0 || listAlternatives(context.game, lastNode).length > 0;
+  if (isFoldable && isVariationFolded(context.foldOverrides, firstNodeId, depth)) {
+    return [{ ...firstRow, fold: 'folded' }];
+  }
+  const rows = appendLineRows([], context, firstNodeId, depth);
+  if (isFoldable) rows.find((row) => row.type === 'moves').fold = 'unfolded';
+  return rows;
+}
+
+function getVariationRows(context, firstNodeId, depth) {
+  const { cache } = context;
+  if (cache.get(firstNodeId)?.depth !== depth) {
+    cache.set(firstNodeId, { depth, rows: buildVariationRows(context, firstNodeId, depth) });
+  }
+  return cache.get(firstNodeId).rows;
+}
+
+/** Evicts every variation that contains one of `nodeIds`. */
+function invalidateAncestors({ game, cache }, nodeIds) {
+  const visitedIds = new Set();
+  for (const changedId of nodeIds) {
+    let node = getNode(game, changedId);
+    while (node !== undefined && node.parentId !== null && !visitedIds.has(node.id)) {
+      visitedIds.add(node.id);
+      cache.delete(node.id);
+      node = getNode(game, node.parentId);
+    }
+  }
+}
+
+/** Returns `buildRows(game, foldOverrides)`, which caches variations between calls. */
+export function createRowBuilder() {
+  const cache = new Map();
+  let previous = null;
+
+  return function buildRows(game, foldOverrides) {
+    const context = { game, foldOverrides, cache };
+    if (previous !== null) {
+      const toggledIds = [...foldOverrides.keys()].filter(
+        (nodeId) => foldOverrides.get(nodeId) !== previous.foldOverrides.get(nodeId),
+      );
+      invalidateAncestors(context, [...listChangedNodeIds(previous.game, game), ...toggledIds]);
+    }
+    previous = context;
+
+    const root = getNode(game, ROOT_NODE_ID);
+    const rows = root.comment ? [createCommentRow(root, 'comment', 0)] : [];
+    return appendLineRows(rows, context, root.children[0], 0);
+  };
+}
+
+export function findRowIndex(rows, node) {
+  return rows.findIndex((row) => row.nodes?.[node.ply - row.nodes[0].ply] === node);
+}
+
+/** Returns `foldOverrides` with the variations around `nodeId` unfolded; the same Map if all are. */
+export function unfoldLineTo(game, nodeId, foldOverrides) {
+  const foldedIds = getLineTo(game, nodeId)
+    .filter((node) => getNode(game, node.parentId).children[0] !== node.id)
+    .filter((node, index) => isVariationFolded(foldOverrides, node.id, index + 1))
+    .map((node) => node.id);
+  if (foldedIds.length === 0) return foldOverrides;
+  return new Map([...foldOverrides, ...foldedIds.map((foldedId) => [foldedId, false])]);
+}

@@ -1,0 +1,20 @@
+// Shows SAN with figurines, or with the piece letters of a language.
+//   formatNotation('1. Nf3', { notation: 'letters', locale: 'de' }) === '1. Sf3'
+
+const SAN_LETTERS = 'KQRBN';
+const FIGURINES = ['♚', '♛', '♜', '♝', '♞'];
+// Arabic keeps the English letters, because its own would reverse each move's reading order.
+const LETTERS_BY_LOCALE = {
+  de: ['K', 'D', 'T', 'L', 'S'],
+  es: ['R', 'D', 'T', 'A', 'C'],
+  fr: ['R', 'D', 'T', 'F', 'C'],
+  ru: ['Кр', 'Ф', 'Л', 'С', 'К'],
+  zh: ['王', '后', '车', '象', '马'],
+};
+const PIECE_LETTER_PATTERN = /\b[KQRBN](?=[a-h]?[1-8]?x?[a-h][1-8])|(?<=[18]=)[QRBN]/g;
+
+export function formatNotation(text, { notation, locale }) {
+  const symbols = notation === 'figurine' ? FIGURINES : LETTERS_BY_LOCALE[locale];
+  if (symbols === undefined) return text;
+  return text.replace(PIECE_LETTER_PATTERN, (letter) => symbols[SAN_LETTERS.indexOf(letter)]);
+}
