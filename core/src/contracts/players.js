@@ -1,0 +1,122 @@
+// Player search, dossiers, linked accounts and following.
+import { z } from 'zod';
+import { FEDERATIONS } from '../players/federations.js';
+import { NO_TITLE, TITLES } from '../players/player.js';
+import { optionalParameter } from './explorer.js';
+
+export const MAX_NAME_LENGTH = 100;
+export const MAX_ENTRY_COUNT = 500;
+export const MAX_LINKS_PER_PLAYER = 20;
+export const MAX_FOLLOWED_PLAYERS = 500;
+
+const HANDLE_PATTERNS = {
+  fide: /^[1-9]\d{3,8}$/,
+  lichess: /^[a-z0-9][\w-]{1,29}$/i,
+  chesscom: /^[a-z0-9][\w-]{1,29}$/i,
+};
+const PROFILE_URL_PATTERN =
+  /^.*(?:lichess\.org\/@|chess\.com\/member|fide\.com\/profile)\/([^/?#]+).*$/i;
+
+export const LINK_SITES = Object.keys(HANDLE_PATTERNS);
+
+const NameSchema = z.string().trim().max(MAX_NAME_LENGTH);
+const RatingSchema = z.number().int().nullable();
+
+/** See players/player.js for the kinds of id. */
+export const PlayerParamsSchema = z.object({
+  id: z.string().regex(/^(-?[1-9]\d{0,8}|club:[ -\uffff]{1,100})$/),
+});
+
+export const PlayerSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** ISO 3166 alpha-3. */
+  country: z.string().nullable(),
+  /** FIDE's code. */
+  federation: z.string().nullable(),
+  title: z.enum([...TITLES, NO_TITLE]),
+  fideId: z.string().nullable(),
+  birthYear: z.number().int().nullable(),
+  ratings: z.object({ standard: RatingSchema, rapid: RatingSchema, blitz: RatingSchema }),
+  /** Games in the master database. */
+  gameCount: z.number().int(),
+});
+
+/** `name` may be a FIDE id. `country` is an ISO code, else a FIDE code, else a country's name. */
+export const PlayerSearchQuerySchema = z.object({
+  name: optionalParameter(NameSchema),
+  country: optionalParameter(NameSchema),
+  federation: optionalParameter(z.string().toUpperCase().pipe(z.enum(FEDERATIONS))),
+  title: optionalParameter(z.string().toUpperCase().pipe(z.enum(TITLES))),
+  cursor: optionalParameter(z.string()),
+});
+
+export const PlayerReplySchema = z.object({ player: PlayerSchema });
+export const PlayerListReplySchema = z.object({ players: z.array(PlayerSchema) });
+export const PlayerSearchReplySchema = PlayerListReplySchema.extend({
+  nextCursor: z.string().nullable(),
+});
+
+const EntrySchema = z.object({
+  name: NameSchema.min(1),
+  fideId: z
+    .string()
+    .regex(/^\d{1,9}$/)
+    .nullish(),
+  federation: z.enum(FEDERATIONS).nullish(),
+  rating: RatingSchema.optional(),
+});
+
+export const EntryMatchBodySchema = z.object({
+  entries: z.array(EntrySchema).min(1).max(MAX_ENTRY_COUNT),
+});
+
+/** One match for each entry, with its likeliest candidate first. */
+export const EntryMatchReplySchema = z.object({
+  matches: z.array(z.object({ candidates: z.array(PlayerSchema), isCertain: z.boolean() })),
+});
+
+/** `handle` may also be given as `@handle` or as the address of the profile page. */
+export const PlayerLinkInputSchema = z
+  .object({
+    site: z.enum(LINK_SITES),
+    handle: z
+      .string()
+      .trim()
+      .max(200, 'invalid_handle')
+      .transform((text) => text.replace(PROFILE_URL_PATTERN, '$1').replace(/^@/, '')),
+  })
+  .refine(({ site, handle }) => HANDLE_PATTERNS[site].test(handle), {
+    path: ['handle'],
+    error: 'invalid_handle',
+  });
+
+export const PlayerLinkParamsSchema = PlayerParamsSchema.extend({
+  site: z.enum(LINK_SITES),
+  handle: z.string().regex(/^[\w-]{1,30}$/),
+});
+
+/** A private link was added by the user, who alone sees it. The others were loaded by the operator. */
+const PlayerLinkSchema = z.object({
+  playerId: z.string(),
+  site: z.enum(LINK_SITES),
+  handle: z.string(),
+  isPrivate: z.boolean(),
+});
+
+export const PlayerLinksReplySchema = z.object({ links: z.array(PlayerLinkSchema) });
+
+/** masters/preparation/dossierCodec.js reads and writes the fields after `links`. */
+export const DossierReplySchema = z.object({
+  dossier: z.object({
+    player: PlayerSchema,
+    links: z.array(PlayerLinkSchema),
+    /** The names under which the player appears in `games`. */
+    ownNameIds: z.array(z.number().int()),
+    names: z.array(z.string()),
+    /** Name and site. */
+    events: z.array(z.tuple([z.string(), z.string().nullable()])),
+    games: z.string(),
+    masterMoves: z.string(),
+  }),
+});

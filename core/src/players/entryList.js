@@ -1,0 +1,99 @@
+// Reads an entry list or pairings as copied from a results page: tab- or space-separated rows in
+// which names stand between ranks, titles, FIDE ids, federations, ratings and clubs.
+import { isFederation } from './federations.js';
+import { transliterate } from './names.js';
+
+const CELL_SEPARATOR_PATTERN = /[\t|;]|\s{2,}/;
+const TOKEN_PATTERN = /[^\s,()[\]"]+,?/g;
+const TITLE_PATTERN = /^(W?[GIFCN]M|A[GIFC]M|I{1,3}|IV|MK|[MК][KМ]С?|[wW]|U\d\d|S\d\d)$/;
+const PAIRING_RESULT_PATTERN = /\s(?:[01½+-] ?[-–:] ?[01½+-]|vs\.?)\s/;
+const NAME_HEADER_PATTERN =
+  /^((player|full|family|last|first|given) )?(name|surname|players?|white|black|nachname|vorname|teilnehmer|spieler|weiß|schwarz|nombre|apellidos?|jugador|blancas|negras|nom|prénom|joueur|blancs|noirs|имя|фамилия|фио|игрок|участник|белые|черные|姓名|棋手|白方|黑方|الاسم|اللاعب)$/i;
+const NAME_PART_HEADER_PATTERN =
+  /^((first|given) name|vorname|prénom|apellidos?|фамилия|surname)$/i;
+
+const MAX_LINE_LENGTH = 500;
+const MAX_NAME_LENGTH = 100;
+const MIN_RATING = 1000;
+const MAX_RATING = 2999;
+
+const hasLetter = (text) => /[a-z]/.test(transliterate(text));
+const isNameToken = (token) =>
+  hasLetter(token) && !/\d/.test(token) && !TITLE_PATTERN.test(token.replace(/,$/, ''));
+
+/** Fills in the first FIDE id, federation and rating among `tokens`. */
+function buildEntry(name, tokens) {
+  const values = tokens.map((token) => token.replace(/,$/, ''));
+  const isRating = (value) => /^\d{4}$/.test(value) && value >= MIN_RATING && value <= MAX_RATING;
+  return {
+    name: name.replace(/,$/, '').slice(0, MAX_NAME_LENGTH),
+    fideId: values.find((value) => /^\d{6,9}$/.test(value)) ?? null,
+    federation: values.find(isFederation) ?? null,
+    rating: Number(values.find(isRating)) || null,
+  };
+}
+
+const splitTokens = (text) => text.match(TOKEN_PATTERN) ?? [];
+
+/** Returns the first run of name words in a cell. In 'TAN Zhongyi CHN' only CHN is a federation. */
+function findNameTokens(cell) {
+  const tokens = splitTokens(cell);
+  const start = tokens.findIndex(isNameToken);
+  if (start < 0) return [];
+  const isCode = (token) => isFederation(token.replace(/,$/, ''));
+  const endsName = (token, index) => !isNameToken(token) || (index >= start + 2 && isCode(token));
+  const end = tokens.findIndex((token, index) => index > start && endsName(token, index));
+  const nameTokens = tokens.slice(start, end < 0 ? undefined : end);
+  return nameTokens.length === 1 && (isCode(nameTokens[0]) || nameTokens[0].length === 1)
+    ? []
+    : nameTokens;
+}
+
+function readEntry(text, nameCells = text.split(CELL_SEPARATOR_PATTERN)) {
+  const nameTokens = nameCells.map(findNameTokens).find((tokens) => tokens.length > 0);
+  if (!nameTokens) return [];
+  const otherTokens = splitTokens(text).filter((token) => !nameTokens.includes(token));
+  return [buildEntry(nameTokens.join(' '), otherTokens)];
+}
+
+/** Returns `{ nameColumns, isSplitName }` for a header row, and null for any other line. */
+function readHeader(line) {
+  const cells = line.split(line.includes('\t') ? '\t' : /[\s,;|]+/).map((cell) => cell.trim());
+  const nameColumns = cells.flatMap((cell, index) => (NAME_HEADER_PATTERN.test(cell) ? index : []));
+  // Without tabs, 'White, John 2100' is a player.
+  const isPlayerRow = !line.includes('\t') && /\d{3}|^\S+,? \S+$/.test(line.trim());
+  if (nameColumns.length === 0 || isPlayerRow) return null;
+  return { nameColumns, isSplitName: cells.some((cell) => NAME_PART_HEADER_PATTERN.test(cell)) };
+}
+
+function readTableRow(line, { nameColumns, isSplitName }) {
+  const cells = line.split('\t');
+  if (isSplitName) return readEntry(line, [nameColumns.map((column) => cells[column]).join(' ')]);
+  // In pairings, the cells before the second name belong to the first player.
+  return nameColumns.flatMap((column, index) => {
+    const playerCells = cells.slice(index === 0 ? 0 : column, nameColumns[index + 1]);
+    return readEntry(playerCells.join('\t'), cells.slice(column, column + 1));
+  });
+}
+
+function readRow(line, header) {
+  if (header && line.includes('\t')) return readTableRow(line, header);
+  return line.split(PAIRING_RESULT_PATTERN, 2).flatMap((side) => readEntry(side));
+}
+
+/** Returns `[{ name, fideId, federation, rating }]`, with null for what a row does not give. */
+export function parseEntryList(text) {
+  const entries = new Map();
+  let header = null;
+  for (const wholeLine of text.split(/\r\n?|\n/)) {
+    const line = wholeLine.slice(0, MAX_LINE_LENGTH).replace(/[|;]/g, '\t');
+    const lineHeader = readHeader(line);
+    // The lines above the first header are the page's title.
+    if (lineHeader && !header) entries.clear();
+    header = lineHeader ?? header;
+    for (const entry of lineHeader ? [] : readRow(line, header)) {
+      entries.set(JSON.stringify(entry), entry);
+    }
+  }
+  return [...entries.values()];
+}

@@ -1,0 +1,111 @@
+// Ranks candidates for a typed name. A candidate's score is its rating less a penalty, in rating
+// points, for each way in which its name differs from the query.
+import { getSurname, splitNameWords } from './names.js';
+import { toPhoneticKey } from './phoneticKeys.js';
+
+const PENALTIES = {
+  none: 0,
+  transliteration: 120,
+  prefix: 250,
+  initial: 300,
+  transliteratedPrefix: 500,
+  typo: 550,
+  transliteratedTypo: 750,
+  extraWord: 600,
+  missingSurname: 250,
+  partialName: 300,
+};
+
+const MAX_QUERY_WORDS = 6;
+const MAX_WORD_LENGTH = 24;
+const MIN_FUZZY_WORD_LENGTH = 4;
+/** From this many words, one may be absent from the name: a patronymic or a middle name. */
+const MIN_WORDS_WITH_EXTRA = 3;
+
+/** Returns the query's words as `{ text, key }`. */
+export function parseNameQuery(name) {
+  return splitNameWords(name)
+    .slice(0, MAX_QUERY_WORDS)
+    .map((word) => word.slice(0, MAX_WORD_LENGTH))
+    .map((text) => ({ text, key: toPhoneticKey(text) }));
+}
+
+/** One substitution, insertion, deletion or transposition at most. */
+function isWithinOneEdit(left, right) {
+  if (Math.abs(left.length - right.length) > 1) return false;
+  let index = 0;
+  while (index < left.length && left[index] === right[index]) index++;
+  const isEqualAfter = (leftSkip, rightSkip) =>
+    left.slice(index + leftSkip) === right.slice(index + rightSkip);
+  if (isEqualAfter(1, 1) || isEqualAfter(1, 0) || isEqualAfter(0, 1)) return true;
+  return left[index] === right[index + 1] && left[index + 1] === right[index] && isEqualAfter(2, 2);
+}
+
+/** Returns a key of PENALTIES, or null if the words are unrelated. */
+function classifyDifference(queryWord, nameWord, isOnlyWord) {
+  if (queryWord.text === nameWord.text) return 'none';
+  if (queryWord.text.length > 1 && queryWord.key === nameWord.key) return 'transliteration';
+  if (nameWord.text.startsWith(queryWord.text)) return 'prefix';
+  if (!isOnlyWord && nameWord.text === queryWord.text[0]) return 'initial';
+  const isLongKey = queryWord.key.length >= MIN_FUZZY_WORD_LENGTH;
+  if (queryWord.key.length > 1 && nameWord.key.startsWith(queryWord.key)) {
+    return 'transliteratedPrefix';
+  }
+  const mayHaveTypo = queryWord.text.length >= (isOnlyWord ? MIN_FUZZY_WORD_LENGTH : 2);
+  if (mayHaveTypo && isWithinOneEdit(queryWord.text, nameWord.text)) return 'typo';
+  return isLongKey && isWithinOneEdit(queryWord.key, nameWord.key) ? 'transliteratedTypo' : null;
+}
+
+/** Pairs query words with distinct name words, closest pairs first. */
+function pairWords(queryWords, nameWords) {
+  const candidates = [];
+  queryWords.forEach((queryWord, queryIndex) => {
+    nameWords.forEach((nameWord, nameIndex) => {
+      const difference = classifyDifference(queryWord, nameWord, queryWords.length === 1);
+      if (difference) candidates.push({ queryIndex, nameIndex, penalty: PENALTIES[difference] });
+    });
+  });
+  const pairs = [];
+  for (const candidate of candidates.sort((left, right) => left.penalty - right.penalty)) {
+    const sharesWord = ({ queryIndex, nameIndex }) =>
+      queryIndex === candidate.queryIndex || nameIndex === candidate.nameIndex;
+    if (!pairs.some(sharesWord)) pairs.push(candidate);
+  }
+  return pairs;
+}
+
+function compareName(queryWords, { name, searchTerms }) {
+  const keys = searchTerms.trim().split(' ');
+  const nameWords = splitNameWords(name).map((text, index) => ({ text, key: keys[index] }));
+  const pairs = pairWords(queryWords, nameWords);
+  const extraWordCount = queryWords.length - pairs.length;
+  if (extraWordCount > (queryWords.length >= MIN_WORDS_WITH_EXTRA ? 1 : 0)) return null;
+
+  const surnameWordCount = splitNameWords(getSurname(name)).length;
+  const hasSurname = pairs.some(({ nameIndex }) => nameIndex < surnameWordCount);
+  const isWholeName = pairs.length === nameWords.length;
+  const penalty =
+    pairs.reduce((sum, pair) => sum + pair.penalty, extraWordCount * PENALTIES.extraWord) +
+    (hasSurname ? 0 : PENALTIES.missingSurname) +
+    (isWholeName || queryWords.length === 1 ? 0 : PENALTIES.partialName);
+  const hasAllWords =
+    extraWordCount === 0 && pairs.every((pair) => pair.penalty <= PENALTIES.transliteration);
+  return { penalty, hasAllWords, isSameName: hasAllWords && isWholeName };
+}
+
+/**
+ * Returns the records (`{ name, searchTerms, strength }`) that fit the query, best first, as
+ * `{ record, score, hasAllWords, isSameName }`. The two flags disregard transliteration.
+ */
+export function rankByName(queryWords, records) {
+  const matches = [];
+  for (const record of records) {
+    const comparison = compareName(queryWords, record);
+    if (comparison) {
+      matches.push({ ...comparison, record, score: record.strength - comparison.penalty });
+    }
+  }
+  return matches.sort(
+    (left, right) => right.score - left.score || (left.record.name < right.record.name ? -1 : 1),
+  );
+}
