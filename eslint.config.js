@@ -1,6 +1,7 @@
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import neostandard, { resolveIgnoresFromGitignore } from 'neostandard';
+import { hermesRules } from './frontend/eslint.hermes.js';
 
 const APP_LAYERS = ['navigation', 'screens', 'containers', 'hooks', 'store', 'services'];
 const SERVER_ENTRY_LAYERS = ['routes', 'realtime', 'jobs', 'admin'];
@@ -64,7 +65,6 @@ export default [
     ...jsxRules,
     files: ['{frontend,dev}/**/*.js'],
     ignores: [],
-    rules: { ...jsxRules.rules, 'react/jsx-handler-names': 'off' },
   },
   {
     languageOptions: { ecmaVersion: 'latest' },
@@ -72,6 +72,7 @@ export default [
     rules: { 'react/jsx-handler-names': 'off' },
   },
   ...importRules,
+  { files: ['core/src/**', 'frontend/src/**', 'dev/phone/**'], rules: hermesRules },
   {
     files: ['frontend/**', 'dev/browser/**', 'dev/phone/**'],
     plugins: { 'react-hooks': reactHooks },
