@@ -1,4 +1,5 @@
 // Builds the services that the API and the worker hand to routes, socket events and jobs.
+import { createMasterReader } from '@rookscout/core/masters/masterReader.js';
 import { createAccessTokens } from './lib/accounts/accessTokens.js';
 import { createAccounts } from './lib/accounts/accounts.js';
 import { createAttemptLimits } from './lib/accounts/attemptLimits.js';
@@ -10,6 +11,7 @@ import { createSignInCodes } from './lib/accounts/signInCodes.js';
 import { createCursors } from './lib/cursors.js';
 import { createMailer } from './lib/mailer.js';
 import { createMetrics } from './lib/metrics.js';
+import { createPostgresStore } from './lib/masters/postgresStore.js';
 import { createQuotas } from './lib/quotas/quotas.js';
 import { createSocketServer } from './lib/sockets/socketServer.js';
 
@@ -29,6 +31,7 @@ export function createServices(baseServices) {
   services.identityProvider = createIdentityProvider(services);
   services.signIn = createSignIn(services);
   services.accounts = createAccounts(services);
+  services.masters = createMasterReader(createPostgresStore(services.pool));
 
   return services;
 }

@@ -70,6 +70,38 @@ CREATE TABLE "worker_heartbeats" (
 	"seen_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "master_events" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"site" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "master_games" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"data" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "master_index" (
+	"id" bigint PRIMARY KEY NOT NULL,
+	"data" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "master_names" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"fide_id" integer,
+	"game_count" integer DEFAULT 0 NOT NULL,
+	"peak_rating" integer
+);
+--> statement-breakpoint
+CREATE TABLE "master_sources" (
+	"name" text PRIMARY KEY NOT NULL,
+	"game_count" integer NOT NULL,
+	"first_id" integer NOT NULL,
+	"last_id" integer NOT NULL,
+	"game_ids" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "daily_quotas" (
 	"user_id" uuid NOT NULL,
 	"date" date NOT NULL,
@@ -90,4 +122,6 @@ CREATE INDEX "provider_identities_user_index" ON "provider_identities" USING btr
 CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "sign_in_codes_email_index" ON "sign_in_codes" USING btree ("email");
+CREATE INDEX "sign_in_codes_email_index" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "master_events_name" ON "master_events" USING btree ("name");--> statement-breakpoint
+CREATE INDEX "master_names_name" ON "master_names" USING btree ("name");

@@ -1,6 +1,7 @@
 // Every HTTP route. The router, the OpenAPI document and the isolation test all read this table.
 import { createAccountRoutes } from './account.js';
 import { createAuthRoutes } from './auth.js';
+import { createExplorerRoutes } from './explorer.js';
 import { createOperationsRoutes } from './operations.js';
 
 const ROUTE_FACTORIES = [
@@ -8,6 +9,7 @@ const ROUTE_FACTORIES = [
   createOperationsRoutes,
   createAuthRoutes,
   createAccountRoutes,
+  createExplorerRoutes,
 ];
 
 export function createRouteTable(services) {

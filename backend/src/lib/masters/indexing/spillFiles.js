@@ -1,0 +1,73 @@
+// Fixed-width records, partitioned by the top bits of their hash and kept in temporary files.
+// Every record starts with a value and a hash; the rest of its words depend on its type.
+import { closeSync, openSync, readSync, writeFileSync } from 'node:fs';
+
+export const PAIR_WORDS = 2;
+export const HOT_RECORD_WORDS = 4;
+
+const INITIAL_WORD_CAPACITY = 2 ** 16;
+
+export class RecordBuffer {
+  constructor(wordsPerRecord) {
+    this.wordsPerRecord = wordsPerRecord;
+    this.words = new Int32Array(INITIAL_WORD_CAPACITY);
+    this.length = 0;
+  }
+
+  addWords(first, second) {
+    if (this.length === this.words.length) {
+      const grown = new Int32Array(2 * this.length);
+      grown.set(this.words);
+      this.words = grown;
+    }
+    this.words[this.length++] = first;
+    this.words[this.length++] = second;
+  }
+
+  /** Writes the records by partition, keeping their order within each, and empties the buffer. */
+  spill(filePath, partitionBits) {
+    const { words, length, wordsPerRecord } = this;
+    const shift = 32 - partitionBits;
+    const offsets = new Uint32Array(2 ** partitionBits + 1);
+    for (let index = 0; index < length; index += wordsPerRecord) {
+      offsets[(words[index + 1] >>> shift) + 1] += wordsPerRecord;
+    }
+    for (let index = 1; index < offsets.length; index++) offsets[index] += offsets[index - 1];
+
+    const partitioned = new Int32Array(length);
+    const nextOffsets = offsets.slice();
+    for (let index = 0; index < length; index += wordsPerRecord) {
+      const partition = words[index + 1] >>> shift;
+      const offset = nextOffsets[partition];
+      for (let word = 0; word < wordsPerRecord; word++) {
+        partitioned[offset + word] = words[index + word];
+      }
+      nextOffsets[partition] += wordsPerRecord;
+    }
+    writeFileSync(filePath, partitioned);
+    this.length = 0;
+    return { filePath, offsets };
+  }
+}
+
+const countWords = ({ offsets }, partition) => offsets[partition + 1] - offsets[partition];
+
+/** Returns the words of one partition of `spills`, concatenated in order. */
+export function readPartition(spills, partition) {
+  const words = new Int32Array(
+    spills.reduce((sum, spill) => sum + countWords(spill, partition), 0),
+  );
+  let byteOffset = 0;
+  for (const spill of spills) {
+    const byteCount = countWords(spill, partition) * words.BYTES_PER_ELEMENT;
+    const position = spill.offsets[partition] * words.BYTES_PER_ELEMENT;
+    const descriptor = openSync(spill.filePath, 'r');
+    const readCount = readSync(descriptor, words, byteOffset, byteCount, position);
+    closeSync(descriptor);
+    if (readCount !== byteCount) {
+      throw new Error(`Read ${readCount} of ${byteCount} bytes from ${spill.filePath}`);
+    }
+    byteOffset += byteCount;
+  }
+  return words;
+}

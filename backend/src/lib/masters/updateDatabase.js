@@ -1,0 +1,64 @@
+// Every change to the master database is one transaction, and changes run one at a time. Readers
+// see the previous state until it commits, and a killed process leaves nothing behind.
+import { decodeManifest, encodeManifest } from '@rookscout/core/masters/index/manifest.js';
+import { MANIFEST_KEY } from '@rookscout/core/masters/index/rowKeys.js';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { masterIndex } from '../../../db/schema/masters.js';
+import { NameTotals } from './loading/NameTotals.js';
+import { createPostgresStore } from './postgresStore.js';
+import { withWorkerPool } from './workerPool.js';
+
+export async function readManifest(connection) {
+  const rows = await createPostgresStore(connection).readIndexRows([MANIFEST_KEY]);
+  return decodeManifest(rows.get(MANIFEST_KEY));
+}
+
+async function finishUpdate({ client, db, manifest, nameTotals }) {
+  const data = encodeManifest({ ...manifest, revision: manifest.revision + 1 });
+  await db
+    .insert(masterIndex)
+    .values({ id: MANIFEST_KEY, data })
+    .onConflictDoUpdate({ target: masterIndex.id, set: { data } });
+  await nameTotals.save(client);
+  // New statistics make running servers replan queries that they prepared for smaller tables.
+  await client.query(`SET LOCAL default_statistics_target = 2;
+    ANALYZE master_games (id), master_index (id), master_names, master_events;
+    RESET default_statistics_target`);
+}
+
+/** Runs `operation({ client, db })` in a transaction that holds the update lock. */
+export async function withUpdateLock(pool, operation) {
+  const client = await pool.connect();
+  let isCommitted = false;
+  try {
+    await client.query("BEGIN; SELECT pg_advisory_xact_lock(hashtext('master_database'))");
+    const result = await operation({ client, db: drizzle({ client, casing: 'snake_case' }) });
+    await client.query('COMMIT');
+    isCommitted = true;
+    return result;
+  } finally {
+    // Closing the connection rolls back, even in the middle of a COPY.
+    client.release(!isCommitted);
+  }
+}
+
+/** `operation(update)` changes the tables through `update.client`, and `update.manifest` in place. */
+export function updateDatabase(pool, { threadCount, onProgress = () => {} }, operation) {
+  return withUpdateLock(pool, ({ client, db }) =>
+    withWorkerPool(threadCount, async (workers) => {
+      const storedManifest = await readManifest(client);
+      const update = {
+        client,
+        db,
+        workers,
+        onProgress,
+        store: createPostgresStore(client),
+        manifest: { ...storedManifest },
+        nameTotals: new NameTotals(),
+      };
+      const result = await operation(update);
+      if (update.manifest.segments !== storedManifest.segments) await finishUpdate(update);
+      return result;
+    }),
+  );
+}

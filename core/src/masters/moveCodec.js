@@ -1,0 +1,90 @@
+// One byte a move: the moving piece's slot in the high four bits, and in the low four an index
+// into the moves that the piece has from its square on an empty board. A queen has up to 27, so
+// index 15 means that the real index follows in a second byte.
+import { getCastlingIndex, SLOTS_PER_SIDE } from '../board/Board.js';
+import { getOrigin, isCastling, isKingside, makeCastlingMove, makeMove } from '../board/moves.js';
+import {
+  BLACK,
+  EMPTY,
+  KING,
+  makePiece,
+  PAWN,
+  PIECE_CODE_COUNT,
+  PIECE_TYPES,
+  PROMOTION_TYPES,
+  WHITE,
+} from '../board/pieces.js';
+import {
+  BACK_RANKS,
+  getRank,
+  PAWN_ATTACKS,
+  PAWN_START_RANKS,
+  PAWN_STEPS,
+  PIECE_RAYS,
+  SQUARE_COUNT,
+} from '../board/squares.js';
+
+const ESCAPE_INDEX = 15;
+const MOVES_PER_ROW = 32;
+
+// Castling depends on the rook's square, so the table holds these markers in place of the moves.
+const KINGSIDE_MARKER = 0xfffe;
+const QUEENSIDE_MARKER = 0xffff;
+
+const getRowOffset = (piece, origin) => (piece * SQUARE_COUNT + origin) * MOVES_PER_ROW;
+
+function listPawnMoves(color, origin) {
+  if (BACK_RANKS.includes(getRank(origin))) return [];
+  const step = PAWN_STEPS[color];
+  const targets = [origin + step, ...PAWN_ATTACKS[color][origin]];
+  if (getRank(origin) === PAWN_START_RANKS[color]) targets.push(origin + 2 * step);
+  const promotions = BACK_RANKS.includes(getRank(origin + step)) ? PROMOTION_TYPES : [EMPTY];
+  return targets.flatMap((target) => promotions.map((type) => makeMove(origin, target, type)));
+}
+
+function listMoves(color, type, origin) {
+  if (type === PAWN) return listPawnMoves(color, origin);
+  const moves = PIECE_RAYS[type][origin].flat().map((target) => makeMove(origin, target));
+  return type === KING ? [...moves, KINGSIDE_MARKER, QUEENSIDE_MARKER] : moves;
+}
+
+function buildMoveTable() {
+  const table = new Uint16Array(getRowOffset(PIECE_CODE_COUNT, 0));
+  for (const color of [WHITE, BLACK]) {
+    for (const type of PIECE_TYPES) {
+      for (let origin = 0; origin < SQUARE_COUNT; origin++) {
+        table.set(listMoves(color, type, origin), getRowOffset(makePiece(color, type), origin));
+      }
+    }
+  }
+  return table;
+}
+
+const MOVE_TABLE = buildMoveTable();
+
+function getTableEntry(move) {
+  if (!isCastling(move)) return move;
+  return isKingside(move) ? KINGSIDE_MARKER : QUEENSIDE_MARKER;
+}
+
+/** Writes a legal `move`; call it before the move is played on `board`. */
+export function encodeMove(writer, board, move) {
+  const origin = getOrigin(move);
+  const rowOffset = getRowOffset(board.squares[origin], origin);
+  const entry = getTableEntry(move);
+  let index = 0;
+  while (index < MOVES_PER_ROW && MOVE_TABLE[rowOffset + index] !== entry) index++;
+  const slot = board.slotBySquare[origin] % SLOTS_PER_SIDE;
+  writer.writeUint8((slot << 4) | Math.min(index, ESCAPE_INDEX));
+  if (index >= ESCAPE_INDEX) writer.writeUint8(index);
+}
+
+export function decodeMove(reader, board) {
+  const code = reader.readUint8();
+  const origin = board.squareBySlot[board.turn * SLOTS_PER_SIDE + (code >> 4)];
+  const index = (code & 15) === ESCAPE_INDEX ? reader.readUint8() : code & 15;
+  const entry = MOVE_TABLE[getRowOffset(board.squares[origin], origin) + index];
+  if (entry < KINGSIDE_MARKER) return entry;
+  const castlingIndex = getCastlingIndex(board.turn, entry === KINGSIDE_MARKER);
+  return makeCastlingMove(origin, board.castlingRooks[castlingIndex]);
+}
