@@ -8,6 +8,8 @@ import { createPasswords } from './lib/accounts/passwords.js';
 import { createSessions } from './lib/accounts/sessions.js';
 import { createSignIn } from './lib/accounts/signIn.js';
 import { createSignInCodes } from './lib/accounts/signInCodes.js';
+import { createCloudEngine } from './lib/cloud/cloudEngine.js';
+import { createCloudWorker } from './lib/cloud/cloudWorker.js';
 import { createCursors } from './lib/cursors.js';
 import { createMailer } from './lib/mailer.js';
 import { createMetrics } from './lib/metrics.js';
@@ -32,6 +34,8 @@ export function createServices(baseServices) {
   services.signIn = createSignIn(services);
   services.accounts = createAccounts(services);
   services.masters = createMasterReader(createPostgresStore(services.pool));
+  services.cloudWorker = createCloudWorker(services);
+  services.cloudEngine = createCloudEngine(services);
 
   return services;
 }

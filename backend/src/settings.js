@@ -1,6 +1,6 @@
 // The server's settings, by environment variable. Only entry points call the parsers.
 // DATABASE_URL reaches the services as `settings.databaseUrl`.
-import { userInfo } from 'node:os';
+import { availableParallelism, userInfo } from 'node:os';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
@@ -25,6 +25,19 @@ const BaseSettingsSchema = z.object({
 const ServerSettingsSchema = BaseSettingsSchema.extend({
   AUTH_SECRET: SecretSchema,
   BCRYPT_COST: z.coerce.number().int().min(4).max(16).default(11),
+  CLOUD_CURRENCY: z
+    .string()
+    .regex(/^[A-Z]{3}$/, 'must be an ISO 4217 code')
+    .default('EUR'),
+  CLOUD_ENGINE_HASH_MB: z.coerce.number().int().min(1).default(512),
+  CLOUD_ENGINE_SLOTS: z.coerce.number().int().min(0).default(1),
+  CLOUD_ENGINE_THREADS: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .default(Math.max(1, availableParallelism() - 1)),
+  CLOUD_MONTHLY_LIMIT_CENTS: z.coerce.number().int().min(1).max(1e9).default(2000),
+  CLOUD_RATE_CENTS: z.coerce.number().int().min(1).default(5),
   ENGINE_PATH: z.string().default('stockfish'),
   HOST: z.string().optional(),
   MAIL_FROM: z.string('must be the sender of sign-in codes, such as Rookscout <hello@example.org>'),

@@ -6,6 +6,9 @@ export function createDevEnvironment() {
     // Refresh tokens do not depend on the secret, so a restart signs nobody out.
     AUTH_SECRET: randomBytes(32).toString('base64'),
     BCRYPT_COST: '4',
+    CLOUD_ENGINE_HASH_MB: '64',
+    CLOUD_ENGINE_SLOTS: '2',
+    CLOUD_ENGINE_THREADS: '2',
     DATABASE_POOL_SIZE: '6',
     HOST: '127.0.0.1',
     MAIL_FROM: 'Rookscout <hello@rookscout.test>',

@@ -53,6 +53,33 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "cloud_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"worker_id" uuid,
+	"state" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"stopped_at" timestamp (3) with time zone,
+	"stop_reason" text,
+	"billed_minutes" integer DEFAULT 0 NOT NULL,
+	"rate_per_minute_cents" integer NOT NULL,
+	"currency" text NOT NULL,
+	"max_minutes" integer NOT NULL,
+	"limit_reason" text NOT NULL,
+	"last_request_at" timestamp (3) with time zone NOT NULL,
+	"last_heartbeat_at" timestamp (3) with time zone NOT NULL,
+	"disconnected_at" timestamp (3) with time zone,
+	"request" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "engine_workers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"slot_count" integer NOT NULL,
+	"threads" integer NOT NULL,
+	"hash_mb" integer NOT NULL,
+	"last_seen_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -117,11 +144,16 @@ ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cloud_sessions" ADD CONSTRAINT "cloud_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cloud_sessions" ADD CONSTRAINT "cloud_sessions_worker_id_engine_workers_id_fk" FOREIGN KEY ("worker_id") REFERENCES "public"."engine_workers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_quotas" ADD CONSTRAINT "daily_quotas_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "provider_identities_user_index" ON "provider_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_index" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "cloud_sessions_user_index" ON "cloud_sessions" USING btree ("user_id","started_at");--> statement-breakpoint
+CREATE INDEX "cloud_sessions_worker_index" ON "cloud_sessions" USING btree ("worker_id") WHERE worker_id IS NOT NULL;--> statement-breakpoint
+CREATE UNIQUE INDEX "cloud_sessions_one_per_user_index" ON "cloud_sessions" USING btree ("user_id") WHERE state IN ('starting', 'running');--> statement-breakpoint
 CREATE INDEX "master_events_name" ON "master_events" USING btree ("name");--> statement-breakpoint
 CREATE INDEX "master_names_name" ON "master_names" USING btree ("name");

@@ -7,6 +7,7 @@ import { loadEnvironment } from '../environment.js';
 import { createLogger, unwrapQueryError } from '../lib/logger.js';
 import { getDefaultDatabaseUrl, parseBaseSettings, SettingsError } from '../settings.js';
 import { prepareDatabase } from '../startup.js';
+import { registerCloudCommands } from './cloud.js';
 import { registerGameCommands } from './games.js';
 import { registerUserCommands } from './users.js';
 
@@ -34,6 +35,7 @@ function isOperatorError(error) {
 
 const program = new Command('npm run admin --').description('Operate a Rookscout server');
 registerUserCommands(program, withServices);
+registerCloudCommands(program, withServices);
 registerGameCommands(program, withServices);
 
 try {

@@ -1,8 +1,9 @@
 // Every background job, declared as `{ name, run }` with an optional `cron` or `intervalMs`.
 import { createAccountJobs } from './accounts.js';
+import { createCloudJobs } from './cloud.js';
 import { createOperationsJobs } from './operations.js';
 
-const JOB_FACTORIES = [createOperationsJobs, createAccountJobs];
+const JOB_FACTORIES = [createOperationsJobs, createAccountJobs, createCloudJobs];
 
 export function createJobTable(services) {
   return JOB_FACTORIES.flatMap((createJobs) => createJobs(services));

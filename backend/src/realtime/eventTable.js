@@ -1,6 +1,7 @@
 // Every event that a client may send over its socket.
+import { createCloudEvents } from './cloud.js';
 
-const EVENT_FACTORIES = [];
+const EVENT_FACTORIES = [createCloudEvents];
 
 export function createEventTable(services) {
   return EVENT_FACTORIES.flatMap((createEvents) => createEvents(services));

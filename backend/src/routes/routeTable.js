@@ -1,6 +1,7 @@
 // Every HTTP route. The router, the OpenAPI document and the isolation test all read this table.
 import { createAccountRoutes } from './account.js';
 import { createAuthRoutes } from './auth.js';
+import { createCloudRoutes } from './cloud.js';
 import { createExplorerRoutes } from './explorer.js';
 import { createOperationsRoutes } from './operations.js';
 
@@ -10,6 +11,7 @@ const ROUTE_FACTORIES = [
   createAuthRoutes,
   createAccountRoutes,
   createExplorerRoutes,
+  createCloudRoutes,
 ];
 
 export function createRouteTable(services) {

@@ -39,6 +39,10 @@ export const ERROR_STATUSES = {
   // Broadcasts
 
   // Cloud engine
+  cloud_credit_exhausted: 402,
+  cloud_rate_changed: 409,
+  cloud_session_ended: 409,
+  cloud_unavailable: 503,
 
   // Tablebases
 

@@ -7,8 +7,8 @@ export function createEmptyAnalysis(fen) {
   return { fen, depth: 0, nodes: 0, nodesPerSecond: 0, lines: [], isStopped: false };
 }
 
-/** `onUpdate` is called each time the engine has reported exact scores for all `lineCount` lines. */
-export function createAnalysisCollector({ fen, lineCount, onUpdate }) {
+/** `onChange` is called each time the engine has reported exact scores for all `lineCount` lines. */
+export function createAnalysisCollector({ fen, lineCount, onChange }) {
   const turn = getTurn(fen);
   let analysis = createEmptyAnalysis(fen);
   let batch = [];
@@ -27,7 +27,7 @@ export function createAnalysisCollector({ fen, lineCount, onUpdate }) {
       depth: Math.min(...batch.map(({ depth }) => depth)),
       lines: batch.map(({ score, pv }) => ({ ...orientScore(score, turn), pv })),
     };
-    onUpdate(analysis);
+    onChange();
   }
 
   return { addLine, getAnalysis: () => analysis };

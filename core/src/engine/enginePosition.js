@@ -16,6 +16,8 @@ import { createCheckmateScore, DRAW_SCORE } from './score.js';
 export const FIFTY_MOVE_PLY_COUNT = 100;
 // Engines keep the move number in a small integer, and their search does not depend on it.
 const MAX_FULLMOVE_NUMBER = 9999;
+// Stockfish shrinks its score as the halfmove clock rises, well before the fifty-move limit.
+const MAX_CACHEABLE_HALFMOVE_CLOCK = 20;
 
 /** No position before a capture or pawn move can recur, and engines do not accept null moves. */
 function isHistoryBoundary(move) {
@@ -67,7 +69,7 @@ function getFinalScore(fen) {
 }
 
 /** Validates and replays `position`. Returns its canonical start FEN and its moves with FENs. */
-export function replayEnginePosition({ startFen, moves, variant = 'standard' }) {
+function replayEnginePosition({ startFen, moves, variant = 'standard' }) {
   const { fen, problems } = validateFen(startFen, variant);
   if (!fen) throw createPositionError(problems[0], 'startFen');
   const playedMoves = playUciLine(fen, moves, variant);
@@ -98,4 +100,16 @@ export function resolveEnginePosition(position) {
     legalMoveCount,
     finalScore: legalMoveCount === 0 ? getFinalScore(fen) : null,
   };
+}
+
+/**
+ * Returns the fenKey under which an evaluation of `position` holds for any game, or null where
+ * repetition or the fifty-move rule could change it.
+ */
+export function getEvaluationKey(position) {
+  const { startFen, playedMoves, fen } = replayEnginePosition(position);
+  const fenKeys = [startFen, ...playedMoves.map((move) => move.fen)].map(toFenKey);
+  const hasRepetition = new Set(fenKeys).size < fenKeys.length;
+  if (hasRepetition || getHalfmoveClock(fen) > MAX_CACHEABLE_HALFMOVE_CLOCK) return null;
+  return toFenKey(fen);
 }

@@ -12,6 +12,8 @@ import { UciConnection } from './uciConnection.js';
 import { assertPositiveInteger, formatGoCommand, formatPositionCommand } from './uciProtocol.js';
 
 const MAX_ATTEMPTS_PER_SEARCH = 2;
+// The first dozen depths arrive within milliseconds, faster than a screen should redraw.
+const UPDATE_INTERVAL_MS = 150;
 
 function toResourceOptions({ threads, hashMb }) {
   assertPositiveInteger('threads', threads);
@@ -62,7 +64,8 @@ export function createUciClient({ startProcess, threads = 1, hashMb = 16 }) {
 
   /**
    * Searches `position` until the first of `depth`, `nodes` and `movetimeMs` is reached or `signal`
-   * aborts. An abort resolves with what was found, and `onUpdate` is not called after it.
+   * aborts. An abort resolves with what was found. `onUpdate` gets the newest analysis at most
+   * every UPDATE_INTERVAL_MS, and never after the abort or the result.
    */
   async function search({ position, multiPv = 1, signal, onUpdate, ...limits }) {
     assertPositiveInteger('multiPv', multiPv);
@@ -72,11 +75,15 @@ export function createUciClient({ startProcess, threads = 1, hashMb = 16 }) {
 
     const controller = new AbortController();
     const abortSearch = () => controller.abort();
+    let updateTimer = null;
     const collector = createAnalysisCollector({
       fen,
       lineCount: Math.min(multiPv, legalMoveCount),
-      onUpdate: (analysis) => {
-        if (!controller.signal.aborted) onUpdate?.(analysis);
+      onChange: () => {
+        updateTimer ??= setTimeout(() => {
+          updateTimer = null;
+          if (!controller.signal.aborted) onUpdate?.(collector.getAnalysis());
+        }, UPDATE_INTERVAL_MS);
       },
     });
     if (signal?.aborted) abortSearch();
@@ -92,6 +99,7 @@ export function createUciClient({ startProcess, threads = 1, hashMb = 16 }) {
       });
       return { ...collector.getAnalysis(), isStopped: controller.signal.aborted };
     } finally {
+      clearTimeout(updateTimer);
       pendingControllers.delete(controller);
       signal?.removeEventListener('abort', abortSearch);
     }
