@@ -14,6 +14,7 @@ import { createCursors } from './lib/cursors.js';
 import { createMailer } from './lib/mailer.js';
 import { createMetrics } from './lib/metrics.js';
 import { createPostgresStore } from './lib/masters/postgresStore.js';
+import { createPlayers } from './lib/players/players.js';
 import { createQuotas } from './lib/quotas/quotas.js';
 import { createSocketServer } from './lib/sockets/socketServer.js';
 
@@ -36,6 +37,7 @@ export function createServices(baseServices) {
   services.masters = createMasterReader(createPostgresStore(services.pool));
   services.cloudWorker = createCloudWorker(services);
   services.cloudEngine = createCloudEngine(services);
+  services.players = createPlayers(services);
 
   return services;
 }

@@ -129,6 +129,52 @@ CREATE TABLE "master_sources" (
 	"game_ids" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "followed_players" (
+	"user_id" uuid NOT NULL,
+	"player_id" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "followed_players_user_id_player_id_pk" PRIMARY KEY("user_id","player_id")
+);
+--> statement-breakpoint
+CREATE TABLE "player_links" (
+	"user_id" uuid,
+	"player_id" text NOT NULL,
+	"site" text NOT NULL,
+	"handle" text NOT NULL,
+	"lower_case_handle" text GENERATED ALWAYS AS (lower(handle)) STORED,
+	CONSTRAINT "player_links_unique" UNIQUE NULLS NOT DISTINCT("player_id","user_id","site","lower_case_handle")
+);
+--> statement-breakpoint
+CREATE TABLE "player_name_keys" (
+	"key" text NOT NULL,
+	"strength" smallint NOT NULL,
+	"search_terms" text NOT NULL,
+	"player_id" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "player_names" (
+	"name_id" integer PRIMARY KEY NOT NULL,
+	"player_id" integer,
+	"identity_keys" text[]
+);
+--> statement-breakpoint
+CREATE TABLE "players" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"federation" text,
+	"title" text,
+	"womens_title" text,
+	"birth_year" smallint,
+	"standard_rating" smallint,
+	"rapid_rating" smallint,
+	"blitz_rating" smallint,
+	"peak_game_rating" smallint,
+	"game_count" integer DEFAULT 0 NOT NULL,
+	"strength" smallint GENERATED ALWAYS AS (coalesce(standard_rating, rapid_rating, blitz_rating, peak_game_rating, 0)) STORED NOT NULL,
+	"identity_key" text NOT NULL,
+	"search_terms" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "daily_quotas" (
 	"user_id" uuid NOT NULL,
 	"date" date NOT NULL,
@@ -146,6 +192,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cloud_sessions" ADD CONSTRAINT "cloud_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cloud_sessions" ADD CONSTRAINT "cloud_sessions_worker_id_engine_workers_id_fk" FOREIGN KEY ("worker_id") REFERENCES "public"."engine_workers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "followed_players" ADD CONSTRAINT "followed_players_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "player_links" ADD CONSTRAINT "player_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_quotas" ADD CONSTRAINT "daily_quotas_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "provider_identities_user_index" ON "provider_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
@@ -156,4 +204,13 @@ CREATE INDEX "cloud_sessions_user_index" ON "cloud_sessions" USING btree ("user_
 CREATE INDEX "cloud_sessions_worker_index" ON "cloud_sessions" USING btree ("worker_id") WHERE worker_id IS NOT NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "cloud_sessions_one_per_user_index" ON "cloud_sessions" USING btree ("user_id") WHERE state IN ('starting', 'running');--> statement-breakpoint
 CREATE INDEX "master_events_name" ON "master_events" USING btree ("name");--> statement-breakpoint
-CREATE INDEX "master_names_name" ON "master_names" USING btree ("name");
+CREATE INDEX "master_names_name" ON "master_names" USING btree ("name");--> statement-breakpoint
+CREATE INDEX "player_links_user_id_index" ON "player_links" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "player_name_keys_all_index" ON "player_name_keys" USING btree ("key" text_pattern_ops,"strength","search_terms","player_id");--> statement-breakpoint
+CREATE INDEX "player_name_keys_strong_index" ON "player_name_keys" USING btree ("key" text_pattern_ops,"strength","search_terms","player_id") WHERE strength >= 2200;--> statement-breakpoint
+CREATE INDEX "player_name_keys_player_id_index" ON "player_name_keys" USING btree ("player_id");--> statement-breakpoint
+CREATE INDEX "player_names_player_id_index" ON "player_names" USING btree ("player_id");--> statement-breakpoint
+CREATE INDEX "player_names_identity_keys_index" ON "player_names" USING gin ("identity_keys");--> statement-breakpoint
+CREATE INDEX "players_identity_key_index" ON "players" USING btree ("identity_key");--> statement-breakpoint
+CREATE INDEX "players_federation_strength_id_index" ON "players" USING btree ("federation","strength","id");--> statement-breakpoint
+CREATE INDEX "players_titled_index" ON "players" USING btree ("strength","id") WHERE title IS NOT NULL;

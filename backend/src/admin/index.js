@@ -9,6 +9,7 @@ import { getDefaultDatabaseUrl, parseBaseSettings, SettingsError } from '../sett
 import { prepareDatabase } from '../startup.js';
 import { registerCloudCommands } from './cloud.js';
 import { registerGameCommands } from './games.js';
+import { registerPlayerCommands } from './players.js';
 import { registerUserCommands } from './users.js';
 
 /** Wraps a command's action, which then receives the base services before its own arguments. */
@@ -37,6 +38,7 @@ const program = new Command('npm run admin --').description('Operate a Rookscout
 registerUserCommands(program, withServices);
 registerCloudCommands(program, withServices);
 registerGameCommands(program, withServices);
+registerPlayerCommands(program, withServices);
 
 try {
   await program.parseAsync();

@@ -4,6 +4,7 @@ import { createAuthRoutes } from './auth.js';
 import { createCloudRoutes } from './cloud.js';
 import { createExplorerRoutes } from './explorer.js';
 import { createOperationsRoutes } from './operations.js';
+import { createPlayerRoutes } from './players.js';
 
 const ROUTE_FACTORIES = [
   // Routes are matched in this order.
@@ -12,6 +13,7 @@ const ROUTE_FACTORIES = [
   createAccountRoutes,
   createExplorerRoutes,
   createCloudRoutes,
+  createPlayerRoutes,
 ];
 
 export function createRouteTable(services) {

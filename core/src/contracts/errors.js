@@ -35,6 +35,8 @@ export const ERROR_STATUSES = {
   // Library
 
   // Players
+  too_many_links: 409,
+  too_many_followed: 409,
 
   // Broadcasts
 

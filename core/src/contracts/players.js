@@ -106,17 +106,18 @@ const PlayerLinkSchema = z.object({
 
 export const PlayerLinksReplySchema = z.object({ links: z.array(PlayerLinkSchema) });
 
-/** masters/preparation/dossierCodec.js reads and writes the fields after `links`. */
+/** masters/preparation/dossier.js reads and writes the fields after `links`. */
 export const DossierReplySchema = z.object({
   dossier: z.object({
     player: PlayerSchema,
     links: z.array(PlayerLinkSchema),
     /** The names under which the player appears in `games`. */
     ownNameIds: z.array(z.number().int()),
-    names: z.array(z.string()),
+    /** Name and FIDE id. */
+    names: z.array(z.tuple([z.string(), z.number().nullable()])),
     /** Name and site. */
     events: z.array(z.tuple([z.string(), z.string().nullable()])),
     games: z.string(),
-    masterMoves: z.string(),
+    masterBook: z.string(),
   }),
 });

@@ -4,6 +4,7 @@ import { decodeManifest, encodeManifest } from '@rookscout/core/masters/index/ma
 import { MANIFEST_KEY } from '@rookscout/core/masters/index/rowKeys.js';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { masterIndex } from '../../../db/schema/masters.js';
+import { linkNames } from '../players/linkNames.js';
 import { NameTotals } from './loading/NameTotals.js';
 import { createPostgresStore } from './postgresStore.js';
 import { withWorkerPool } from './workerPool.js';
@@ -19,11 +20,12 @@ async function finishUpdate({ client, db, manifest, nameTotals }) {
     .insert(masterIndex)
     .values({ id: MANIFEST_KEY, data })
     .onConflictDoUpdate({ target: masterIndex.id, set: { data } });
-  await nameTotals.save(client);
+  const nameIds = await nameTotals.save(client);
   // New statistics make running servers replan queries that they prepared for smaller tables.
   await client.query(`SET LOCAL default_statistics_target = 2;
     ANALYZE master_games (id), master_index (id), master_names, master_events;
     RESET default_statistics_target`);
+  await linkNames(db, nameIds);
 }
 
 /** Runs `operation({ client, db })` in a transaction that holds the update lock. */

@@ -1,0 +1,58 @@
+// The PostgreSQL queries behind core's player directory.
+import { PROBE_LIMIT, STRONG_RATING } from '@rookscout/core/players/searchProbes.js';
+import { and, desc, eq, inArray, isNotNull, like, or, sql } from 'drizzle-orm';
+import { playerNameKeys, playerNames, players } from '../../../db/schema/players.js';
+
+/** Keys and terms hold only letters, digits, dots and spaces, so they need no escaping in LIKE. */
+function buildProbeQuery({ keys, keyPrefix, termGroups, isStrongOnly }) {
+  const { key, strength, searchTerms, playerId } = playerNameKeys;
+  const condition = and(
+    keys ? sql`${key} = ANY(${sql.param(keys)})` : like(key, `${keyPrefix}%`),
+    isStrongOnly ? sql`${strength} >= ${STRONG_RATING}` : undefined,
+    ...termGroups.map((terms) => or(...terms.map((term) => like(searchTerms, `%${term}%`)))),
+  );
+  return sql`(
+    SELECT ${playerId} FROM ${playerNameKeys} WHERE ${condition}
+    ORDER BY ${strength} DESC LIMIT ${PROBE_LIMIT})`;
+}
+
+export function createPlayerStore(db) {
+  const selectByIds = db
+    .select()
+    .from(players)
+    .where(sql`${players.id} = ANY(${sql.placeholder('ids')})`)
+    .prepare('select_players');
+
+  return {
+    readPlayers: (ids) => selectByIds.execute({ ids }),
+
+    findPlayers(probes) {
+      const candidateIds = sql.join(probes.map(buildProbeQuery), sql` UNION ALL `);
+      return db
+        .select()
+        .from(players)
+        .where(sql`${players.id} = ANY(ARRAY(${candidateIds}))`);
+    },
+
+    listPlayers({ federations, title, offset, limit }) {
+      const condition = and(
+        federations && inArray(players.federation, federations),
+        // With no filter at all, the list is that of the titled players.
+        title || !federations ? isNotNull(players.title) : undefined,
+        title && or(eq(players.title, title), eq(players.womensTitle, title)),
+      );
+      return db
+        .select()
+        .from(players)
+        .where(condition)
+        .orderBy(desc(players.strength), desc(players.id))
+        .offset(offset)
+        .limit(limit);
+    },
+
+    async readNameIds(playerId) {
+      const rows = await db.select().from(playerNames).where(eq(playerNames.playerId, playerId));
+      return rows.map(({ nameId }) => nameId);
+    },
+  };
+}

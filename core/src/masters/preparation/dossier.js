@@ -1,0 +1,75 @@
+// A dossier is all that the app needs about one opponent, as one JSON value (DossierReplySchema).
+// The server and the offline database build it, and the app opens it, at once or days later.
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { ByteReader, ByteWriter } from '../bytes.js';
+import { FIELDS, readField, writeField } from '../gameHeader.js';
+import { decodeMasterBook, encodeMasterBook } from './masterBook.js';
+import { sortNewestFirst, toPlayerGame } from './playerGames.js';
+
+const mapIdsToIndexes = (labelsById) =>
+  new Map([...labelsById.keys()].map((id, index) => [id, index]));
+
+/** Writes each game after the gap to the previous id. Its header then points into the dossier's lists. */
+function encodeGames(packedGames, nameIndexes, eventIndexes) {
+  const renumberedFields = [
+    [FIELDS.whiteNameId, nameIndexes],
+    [FIELDS.blackNameId, nameIndexes],
+    [FIELDS.eventId, eventIndexes],
+  ];
+  const writer = new ByteWriter();
+  packedGames.forEach((game, index) => {
+    const bytes = new Uint8Array(game.bytes);
+    for (const [field, indexes] of renumberedFields) {
+      writeField(bytes, field, indexes.get(readField(bytes, field)));
+    }
+    writer.writeVarint(game.id - (packedGames[index - 1]?.id ?? 0));
+    writer.writeBlock(bytes);
+  });
+  return writer.toBytes();
+}
+
+function decodeGames(bytes) {
+  const packedGames = [];
+  let id = 0;
+  for (const reader = new ByteReader(bytes); reader.hasMore();) {
+    id += reader.readVarint();
+    packedGames.push({ id, bytes: reader.readBlock() });
+  }
+  return packedGames;
+}
+
+/** Of the games of one day, those loaded last are taken as the newest. */
+function toPlayerGames(packedGames, labels, ownNameIds) {
+  return sortNewestFirst(
+    packedGames.map((game) => toPlayerGame(game, labels, ownNameIds)).reverse(),
+  );
+}
+
+/** `nameIds` are the master database's names of `player`, and `masters` is its reader. */
+export async function buildDossier({ player, links, nameIds }, masters) {
+  const packedGames = await masters.readGamesOfNames(nameIds);
+  const labels = await masters.readLabels(packedGames);
+  const masterBook = await encodeMasterBook(toPlayerGames(packedGames, labels, nameIds), masters);
+  const nameIndexes = mapIdsToIndexes(labels.names);
+  return {
+    player,
+    links,
+    ownNameIds: nameIds.filter((id) => nameIndexes.has(id)).map((id) => nameIndexes.get(id)),
+    names: [...labels.names.values()].map(({ name, fideId }) => [name, fideId]),
+    events: [...labels.events.values()].map(({ name, site }) => [name, site]),
+    games: toBase64(encodeGames(packedGames, nameIndexes, mapIdsToIndexes(labels.events))),
+    masterBook: toBase64(masterBook),
+  };
+}
+
+/** Returns `{ games, masterBook }`, with player games newest first. */
+export function openDossier({ ownNameIds, names, events, games, masterBook }) {
+  const labels = {
+    names: new Map(names.map(([name, fideId], id) => [id, { name, fideId }])),
+    events: new Map(events.map(([name, site], id) => [id, { name, site }])),
+  };
+  return {
+    games: toPlayerGames(decodeGames(fromBase64(games)), labels, ownNameIds),
+    masterBook: decodeMasterBook(fromBase64(masterBook)),
+  };
+}

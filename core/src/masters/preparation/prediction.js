@@ -1,0 +1,60 @@
+// How likely a player is to choose each move: their own recent choices, smoothed towards the masters'.
+
+/** `npm run bench -- prediction` tunes these. */
+export const PREDICTION_MODEL = {
+  /** A game this much older than the player's newest counts half; twice as old, a third. */
+  halfWeightDays: 30,
+  /** The masters' choices count as this many games. */
+  priorGameCount: 1,
+};
+
+export function sumRecencyWeights(
+  games,
+  newestDay,
+  halfWeightDays = PREDICTION_MODEL.halfWeightDays,
+) {
+  return games.reduce((sum, { day }) => sum + 1 / (1 + (newestDay - day) / halfWeightDays), 0);
+}
+
+/** Without master statistics, the known moves and "any other move" are equally likely. */
+function computePrior(move, masterStatistics, moveCount) {
+  if (!masterStatistics) return 1 / (moveCount + 1);
+  const masterGames = masterStatistics.moves.find((entry) => entry.move === move)?.games ?? 0;
+  return (masterGames + 1) / (masterStatistics.games + moveCount + 1);
+}
+
+/**
+ * Returns `[{ move, games, probability }]`, likeliest first, for the moves that the player has
+ * chosen in a position and for `otherMoves`. The rest of the probability belongs to unlisted moves.
+ */
+export function predictMoves(
+  { tree, masterBook, model = PREDICTION_MODEL },
+  positionId,
+  otherMoves = [],
+) {
+  const gamesByMove = new Map(otherMoves.map((move) => [move, []]));
+  for (const { move, games } of tree.nodes.get(positionId)?.edges ?? []) {
+    gamesByMove.set(move, games);
+  }
+  const candidates = [...gamesByMove].map(([move, games]) => ({
+    move,
+    games,
+    weight: sumRecencyWeights(games, tree.newestDay, model.halfWeightDays),
+  }));
+  const totalWeight = candidates.reduce((sum, { weight }) => sum + weight, 0);
+  const gameCount = candidates.reduce((sum, { games }) => sum + games.length, 0);
+  const masterStatistics = masterBook.getStatistics(positionId);
+
+  return candidates
+    .map(({ move, games, weight }) => {
+      const ownCount = weight && (gameCount * weight) / totalWeight;
+      const priorCount =
+        model.priorGameCount * computePrior(move, masterStatistics, candidates.length);
+      return {
+        move,
+        games,
+        probability: (ownCount + priorCount) / (gameCount + model.priorGameCount),
+      };
+    })
+    .sort((left, right) => right.probability - left.probability);
+}
