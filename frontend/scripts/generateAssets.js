@@ -1,8 +1,9 @@
-// Copies the fonts and extracts the piece drawings from their packages. Runs after `npm ci`.
+// Takes the fonts, piece drawings and licences from their packages. Runs after `npm ci`.
 import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { DOMParser } from '@xmldom/xmldom';
+import { collectLicenses } from './collectLicenses.js';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../assets/generated');
 const FONT_PACKAGES = {
@@ -46,3 +47,4 @@ function extractPieces() {
 mkdirSync(path.join(OUTPUT_DIRECTORY, 'fonts'), { recursive: true });
 copyFonts();
 extractPieces();
+writeFileSync(path.join(OUTPUT_DIRECTORY, 'licenses.json'), JSON.stringify(collectLicenses()));

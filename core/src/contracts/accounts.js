@@ -11,6 +11,14 @@ const MAX_EMAIL_LENGTH = 254;
 const MAX_PASSWORD_LENGTH = 256;
 const MAX_TOKEN_LENGTH = 16_384;
 
+// ASCII, Arabic-Indic, Persian and full-width digits. Each range starts at a multiple of 16.
+const DIGIT_PATTERN = /[0-9\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
+
+/** A pasted code can carry spaces, and a localised keypad types its own digits. */
+function extractDigits(text) {
+  return (text.match(DIGIT_PATTERN) ?? []).map((digit) => digit.charCodeAt(0) % 16).join('');
+}
+
 const LocaleSchema = z.enum(LOCALES);
 const PasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 const NewPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
@@ -22,7 +30,7 @@ export const PasswordLoginSchema = z.object({ email: EmailSchema, password: Pass
 
 export const CodeLoginSchema = z.object({
   email: EmailSchema,
-  code: z.string().length(CODE_LENGTH),
+  code: z.string().overwrite(extractDigits).length(CODE_LENGTH),
   locale: LocaleSchema.default('en'),
 });
 

@@ -4,11 +4,13 @@ import { useSelector } from 'react-redux';
 import AccessCard from '../components/AccessCard.js';
 import StatusMessage from '../components/StatusMessage.js';
 import { useErrorMessage } from '../hooks/useErrorMessage.js';
+import { useQuotaRetry } from '../hooks/useQuotaRetry.js';
 import { useFormatters } from '../i18n/formatters.js';
 import { isUnreachableError } from '../services/apiError.js';
 import { selectUser } from '../store/sessionSlice.js';
 
-function QuotaExceededCard({ kind, limit, resetsAt }) {
+function QuotaExceededCard({ kind, limit, resetsAt, onRetry }) {
+  useQuotaRetry(resetsAt, onRetry);
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const navigation = useNavigation();
@@ -40,7 +42,9 @@ function QuotaExceededCard({ kind, limit, resetsAt }) {
 export default function QueryError({ error, onRetry, isCompact }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  if (error.code === 'quota_exceeded') return <QuotaExceededCard {...error.details} />;
+  if (error.code === 'quota_exceeded') {
+    return <QuotaExceededCard {...error.details} onRetry={onRetry} />;
+  }
 
   const isUnreachable = isUnreachableError(error);
   return (

@@ -1,7 +1,14 @@
 // Every screen by route name. Each is a function so that inline requires load it on first use.
+import AccountScreen from '../screens/account/AccountScreen.js';
+import ChangePasswordScreen from '../screens/account/ChangePasswordScreen.js';
+import DeleteAccountScreen from '../screens/account/DeleteAccountScreen.js';
+import EmailCodeScreen from '../screens/account/EmailCodeScreen.js';
 import SignInScreen from '../screens/account/SignInScreen.js';
+import SubscriptionScreen from '../screens/account/SubscriptionScreen.js';
 import HomeScreen from '../screens/home/HomeScreen.js';
+import AboutScreen from '../screens/more/AboutScreen.js';
 import MoreScreen from '../screens/more/MoreScreen.js';
+import SettingsScreen from '../screens/more/SettingsScreen.js';
 
 /** Each tab is a stack named `${name}Tab`, whose first route is `name`. */
 export const TABS = [
@@ -10,9 +17,17 @@ export const TABS = [
 ];
 
 /** Opened inside the current tab, with the tab bar visible. */
-export const TAB_STACK_SCREENS = {};
+export const TAB_STACK_SCREENS = {
+  Account: () => AccountScreen,
+  Subscription: () => SubscriptionScreen,
+  Settings: () => SettingsScreen,
+  About: () => AboutScreen,
+};
 
 /** Opened above the tabs. */
 export const FULL_SCREENS = {
   SignIn: () => SignInScreen,
+  EmailCode: () => EmailCodeScreen,
+  ChangePassword: () => ChangePasswordScreen,
+  DeleteAccount: () => DeleteAccountScreen,
 };

@@ -8,7 +8,8 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 export function createApiClient({ apiUrl, sessionStore }) {
   const http = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
-  let pendingRefresh = null;
+  // By refresh token, so that a new session never joins the exchange of the previous one.
+  const pendingRefreshes = new Map();
 
   /** Takes axios's request options plus the reply's zod `schema`, and rejects with an ApiError. */
   async function requestAsGuest({ schema, ...config }) {
@@ -20,8 +21,7 @@ export function createApiClient({ apiUrl, sessionStore }) {
     }
   }
 
-  async function exchangeRefreshToken() {
-    const refreshToken = sessionStore.getSession()?.refreshToken;
+  async function exchangeRefreshToken(refreshToken) {
     if (!refreshToken) {
       throw new ApiError('unauthenticated', 'No session is stored.', { status: 401 });
     }
@@ -44,10 +44,15 @@ export function createApiClient({ apiUrl, sessionStore }) {
   }
 
   function refreshAccessToken() {
-    pendingRefresh ??= exchangeRefreshToken().finally(() => {
-      pendingRefresh = null;
-    });
-    return pendingRefresh;
+    const refreshToken = sessionStore.getSession()?.refreshToken;
+    if (!pendingRefreshes.has(refreshToken)) {
+      const exchange = exchangeRefreshToken(refreshToken);
+      pendingRefreshes.set(
+        refreshToken,
+        exchange.finally(() => pendingRefreshes.delete(refreshToken)),
+      );
+    }
+    return pendingRefreshes.get(refreshToken);
   }
 
   async function getAccessToken() {
@@ -61,6 +66,17 @@ export function createApiClient({ apiUrl, sessionStore }) {
     });
   }
 
+  async function retryRequest(config, accessToken) {
+    try {
+      return await requestWithToken(config, accessToken);
+    } catch (error) {
+      if (error.status === 401 && sessionStore.getSession()?.accessToken === accessToken) {
+        await sessionStore.clearSession({ hasExpired: true });
+      }
+      throw error;
+    }
+  }
+
   async function request(config) {
     const userId = sessionStore.getSession()?.user.id;
     const accessToken = await getAccessToken();
@@ -71,7 +87,7 @@ export function createApiClient({ apiUrl, sessionStore }) {
       // A retry must never be sent as another account.
       if (error.status !== 401 || session?.user.id !== userId) throw error;
       const isAlreadyRefreshed = session.accessToken !== accessToken;
-      return requestWithToken(
+      return retryRequest(
         config,
         isAlreadyRefreshed ? session.accessToken : await refreshAccessToken(),
       );

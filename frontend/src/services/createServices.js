@@ -1,7 +1,9 @@
+import { createAccount } from './account.js';
 import { createApiClient } from './apiClient.js';
 import { createRealtime } from './realtime.js';
 import { createResponseCache } from './responseCache.js';
 import { createSessionStore } from './sessionStore.js';
+import { createSubscription } from './subscription.js';
 
 /** Builds the app's services on the `platform` adapters that an entry point hands in. */
 export function createServices(platform) {
@@ -9,6 +11,8 @@ export function createServices(platform) {
   services.sessionStore = createSessionStore(services);
   services.apiClient = createApiClient(services);
   services.responseCache = createResponseCache(services);
+  services.account = createAccount(services);
+  services.subscription = createSubscription(services);
   services.realtime = createRealtime(services);
   return services;
 }

@@ -3,12 +3,13 @@ import { deviceSlice } from './deviceSlice.js';
 import { serverApi } from './serverApi.js';
 import { sessionSlice, startSession } from './sessionSlice.js';
 import { settingsSlice, startSettings } from './settingsSlice.js';
+import { startAccountSync } from './startAccountSync.js';
 import { startDeviceState } from './startDeviceState.js';
 
 const rootReducer = combineSlices(serverApi, deviceSlice, sessionSlice, settingsSlice);
 
 // Run in order before the first screen, so each awaits only what that screen needs.
-const STARTUP_STEPS = [startDeviceState, startSettings, startSession];
+const STARTUP_STEPS = [startDeviceState, startSettings, startSession, startAccountSync];
 
 /** Thunks and queries receive `services` as their extra argument. */
 export async function createStore(services) {

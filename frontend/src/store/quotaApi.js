@@ -5,6 +5,7 @@ export const { useGetQuotaQuery } = serverApi.injectEndpoints({
   endpoints: (build) => ({
     getQuota: build.query({
       query: () => ({ url: '/quota', schema: QuotaReplySchema, maxAgeMs: 0 }),
+      providesTags: ['Quota'],
     }),
   }),
 });

@@ -1,5 +1,4 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { SessionReplySchema } from '@rookscout/core/contracts/accounts.js';
 import { serverApi } from './serverApi.js';
 
 export const sessionSlice = createSlice({
@@ -11,42 +10,32 @@ export const sessionSlice = createSlice({
   selectors: {
     selectUser: (state) => state.user,
     selectIsSignedIn: (state) => state.user !== null,
+    selectIsSubscriber: (state) => state.user?.tier === 'subscriber',
+    // A subscription whose period has ended counts as none, whatever its last status was.
+    selectSubscriptionStatus: ({ user }) =>
+      user?.tier === 'subscriber' ? user.subscription.status : 'none',
     selectHasSessionExpired: (state) => state.hasExpired,
   },
 });
 
-export const { selectUser, selectIsSignedIn, selectHasSessionExpired } = sessionSlice.selectors;
-
-export function signInWithPassword(credentials) {
-  return async (dispatch, getState, { apiClient, sessionStore }) => {
-    const session = await apiClient.requestAsGuest({
-      method: 'post',
-      url: '/auth/login',
-      data: credentials,
-      schema: SessionReplySchema,
-    });
-    await sessionStore.saveSession(session);
-  };
-}
-
-export function signOut() {
-  return async (dispatch, getState, { apiClient, responseCache, sessionStore }) => {
-    const { refreshToken } = sessionStore.getSession();
-    await sessionStore.clearSession();
-    await responseCache.clearEntries();
-    // Signing out works offline too: the discarded token then expires on the server by itself.
-    apiClient
-      .requestAsGuest({ method: 'post', url: '/auth/logout', data: { refreshToken } })
-      .catch(() => {});
-  };
-}
+export const {
+  selectUser,
+  selectIsSignedIn,
+  selectIsSubscriber,
+  selectSubscriptionStatus,
+  selectHasSessionExpired,
+} = sessionSlice.selectors;
 
 /** Restores the stored session, and drops the loaded server data whenever the account changes. */
 export function startSession(store, { sessionStore }) {
   sessionStore.subscribe((session) => {
-    const previousUserId = selectUser(store.getState())?.id;
+    const previousUser = selectUser(store.getState());
     store.dispatch(sessionSlice.actions.sessionChanged(session));
-    if (session.user?.id !== previousUserId) store.dispatch(serverApi.util.resetApiState());
+    if (session.user?.id !== previousUser?.id) {
+      store.dispatch(serverApi.util.resetApiState());
+    } else if (session.user?.tier !== previousUser?.tier) {
+      store.dispatch(serverApi.util.invalidateTags(['Quota']));
+    }
   });
   return sessionStore.restoreSession();
 }

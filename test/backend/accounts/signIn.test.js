@@ -6,6 +6,7 @@ import { useTestServer } from '../../support/testServer.js';
 
 const PASSWORD = 'first password';
 const NEW_PASSWORD = 'second password';
+const WRONG_CODE = '00000000';
 
 const logLines = [];
 const logStream = new PassThrough().on('data', (line) => logLines.push(String(line)));
@@ -72,7 +73,7 @@ describe('passwords', () => {
     const { email } = await server.createUser({ password: PASSWORD });
     await receiveCode(email, 'set_password');
 
-    await server.guest.post('/auth/password', { email, code: 'guessing', password: NEW_PASSWORD });
+    await server.guest.post('/auth/password', { email, code: WRONG_CODE, password: NEW_PASSWORD });
 
     expect((await logIn({ email, password: NEW_PASSWORD })).status).toBe(401);
     expect((await logIn({ email, password: PASSWORD })).status).toBe(200);
@@ -118,6 +119,14 @@ describe('codes', () => {
     expect(await collectStatuses(3, () => logIn({ email, code }))).toEqual([200, 401, 401]);
   });
 
+  test('a code works when typed in spaced Arabic-Indic digits', async () => {
+    const { email } = await server.createUser();
+    const digits = [...(await receiveCode(email, 'sign_in'))];
+    const code = digits.map((digit) => '٠١٢٣٤٥٦٧٨٩'[digit]).join(' ');
+
+    expect((await logIn({ email, code })).status).toBe(200);
+  });
+
   test('a code expires after 15 minutes', async () => {
     const { email } = await server.createUser();
     const code = await receiveCode(email, 'sign_in');
@@ -131,7 +140,7 @@ describe('codes', () => {
     const { email } = await server.createUser();
     const code = await receiveCode(email, 'sign_in');
 
-    await collectStatuses(5, () => logIn({ email, code: 'guessing' }));
+    await collectStatuses(5, () => logIn({ email, code: WRONG_CODE }));
 
     expect((await logIn({ email, code })).status).toBe(401);
   });

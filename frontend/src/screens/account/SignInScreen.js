@@ -1,65 +1,99 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { PasswordLoginSchema } from '@rookscout/core/contracts/accounts.js';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import BrandMark from '../../components/BrandMark.js';
 import Button from '../../components/Button.js';
-import FormField from '../../components/FormField.js';
 import Notice from '../../components/Notice.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import ScrollContent from '../../components/ScrollContent.js';
 import TopBar from '../../components/TopBar.js';
-import { useErrorMessage } from '../../hooks/useErrorMessage.js';
-import { signInWithPassword } from '../../store/sessionSlice.js';
+import Typography from '../../components/Typography.js';
+import OfflineBanner from '../../containers/OfflineBanner.js';
+import { useServices } from '../../hooks/useServices.js';
+import { selectHasSessionExpired } from '../../store/sessionSlice.js';
+import { useStyles } from '../../theme/AppearanceContext.js';
+import { SPACING } from '../../theme/metrics.js';
+import EmailField from './EmailField.js';
+import FormHeading from './FormHeading.js';
+import PasswordField from './PasswordField.js';
+import ProviderButton from './ProviderButton.js';
+import SubmitButton from './SubmitButton.js';
+import { useAccountForm } from './useAccountForm.js';
 
 export default function SignInScreen({ navigation }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const getErrorMessage = useErrorMessage();
-  const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(PasswordLoginSchema),
+  const { account } = useServices();
+  const styles = useStyles(createStyles);
+  const hasSessionExpired = useSelector(selectHasSessionExpired);
+  const form = useAccountForm({
+    schema: PasswordLoginSchema,
     defaultValues: { email: '', password: '' },
+    onSubmit: (credentials) => account.signIn(credentials).then(closeScreen),
   });
 
-  const submitForm = handleSubmit(async (credentials) => {
-    try {
-      await dispatch(signInWithPassword(credentials));
-      navigation.goBack();
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
-  });
+  // The user may have gone back while a slow reply was on its way.
+  function closeScreen() {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  function startCodeFlow(flow) {
+    navigation.navigate('EmailCode', { flow, email: form.getValues('email') });
+  }
 
   return (
     <ScreenFrame>
       <TopBar title={t('common.signIn')} onBack={navigation.goBack} />
+      <OfflineBanner />
       <ScrollContent isForm>
-        <FormField
-          control={control}
-          name="email"
-          label={t('account.email')}
-          errorText={t('account.emailInvalid')}
-          isLtr
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
+        <FormHeading
+          emblem={<BrandMark size={56} />}
+          title={t('account.welcomeTitle')}
+          message={t('account.welcomeMessage')}
         />
-        <FormField
-          control={control}
-          name="password"
-          label={t('account.password')}
-          errorText={t('account.passwordRequired')}
-          isLtr
-          secureTextEntry
-          autoComplete="current-password"
-          autoCapitalize="none"
-          enterKeyHint="go"
-          onSubmitEditing={submitForm}
+        {hasSessionExpired && <Notice tone="warning" message={t('errors.session_expired')} />}
+        <EmailField
+          control={form.control}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('password')}
         />
-        {formState.errors.root && <Notice tone="danger" message={formState.errors.root.message} />}
-        <Button label={t('common.signIn')} isBusy={formState.isSubmitting} onPress={submitForm} />
+        <PasswordField control={form.control} onSubmitEditing={form.submitForm} />
+        <SubmitButton form={form} label={t('common.signIn')} />
+        <View style={styles.links}>
+          <Button
+            variant="text"
+            label={t('account.flows.register.title')}
+            onPress={() => startCodeFlow('register')}
+          />
+          <Button
+            variant="text"
+            label={t('account.forgotPassword')}
+            onPress={() => startCodeFlow('reset')}
+          />
+        </View>
+        <View style={styles.divider}>
+          <View style={styles.dividerLine} />
+          <Typography variant="detail" color="muted">
+            {t('account.or')}
+          </Typography>
+          <View style={styles.dividerLine} />
+        </View>
+        <Button
+          variant="outline"
+          icon="email-fast-outline"
+          label={t('account.flows.signIn.title')}
+          onPress={() => startCodeFlow('signIn')}
+        />
+        <ProviderButton onSignedIn={closeScreen} />
       </ScrollContent>
     </ScreenFrame>
   );
 }
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
+    divider: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+    dividerLine: { flex: 1, height: 1, backgroundColor: colors.border },
+  });
