@@ -1,3 +1,4 @@
+import { createAnalysisHistory } from './analysisHistory.js';
 import { createAccount } from './account.js';
 import { createApiClient } from './apiClient.js';
 import { createRealtime } from './realtime.js';
@@ -14,5 +15,6 @@ export function createServices(platform) {
   services.account = createAccount(services);
   services.subscription = createSubscription(services);
   services.realtime = createRealtime(services);
+  services.analysisHistory = createAnalysisHistory(services);
   return services;
 }

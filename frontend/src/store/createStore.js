@@ -1,4 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { analysisSlice } from './analysisSlice.js';
 import { deviceSlice } from './deviceSlice.js';
 import { serverApi } from './serverApi.js';
 import { sessionSlice, startSession } from './sessionSlice.js';
@@ -6,7 +7,13 @@ import { settingsSlice, startSettings } from './settingsSlice.js';
 import { startAccountSync } from './startAccountSync.js';
 import { startDeviceState } from './startDeviceState.js';
 
-const rootReducer = combineSlices(serverApi, deviceSlice, sessionSlice, settingsSlice);
+const rootReducer = combineSlices(
+  serverApi,
+  analysisSlice,
+  deviceSlice,
+  sessionSlice,
+  settingsSlice,
+);
 
 // Run in order before the first screen, so each awaits only what that screen needs.
 const STARTUP_STEPS = [startDeviceState, startSettings, startSession, startAccountSync];

@@ -1,0 +1,12 @@
+import { useShowError } from './useErrorMessage.js';
+import { useServices } from './useServices.js';
+
+/** Returns `sharePgn(name, parts)`, which offers an iterable of PGN text as a file to other apps. */
+export function useSharePgn() {
+  const { share } = useServices();
+  const showError = useShowError();
+  return (name, parts) =>
+    share
+      .shareTextFile({ name: `${name}.pgn`, mimeType: 'application/x-chess-pgn', parts })
+      .catch(showError);
+}

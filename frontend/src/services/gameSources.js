@@ -1,0 +1,20 @@
+// Where the analysis board loads a game from by its id, when the user swipes through a list.
+import { readPgnGame } from '@rookscout/core/chess/pgnReader.js';
+import { MasterGameReplySchema } from '@rookscout/core/contracts/explorer.js';
+import { requestWithCache } from './requestWithCache.js';
+
+const MASTER_GAME_MAX_AGE_MS = 24 * 60 * 60 * 1000;
+
+async function loadMasterGame(services, gameId) {
+  const { data } = await requestWithCache(services, {
+    url: `/master-games/${gameId}`,
+    schema: MasterGameReplySchema,
+    maxAgeMs: MASTER_GAME_MAX_AGE_MS,
+  });
+  return readPgnGame(data.game.pgn).game;
+}
+
+/** Each source is `(services, gameId) => Promise<game>`. */
+export const GAME_SOURCES = {
+  masters: loadMasterGame,
+};

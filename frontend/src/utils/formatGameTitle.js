@@ -1,0 +1,5 @@
+/** Returns "Carlsen – Caruana" from PGN names, else the event, else an empty string. */
+export function formatGameTitle({ White, Black, Event = '' }) {
+  const surnames = [White, Black].filter(Boolean).map((name) => name.split(',')[0]);
+  return surnames.length > 0 ? surnames.join(' – ') : Event;
+}

@@ -1,0 +1,26 @@
+import { validateFen } from '@rookscout/core/chess/fenValidation.js';
+import { createGame } from '@rookscout/core/chess/game.js';
+import { readPgnGames } from '@rookscout/core/chess/pgnReader.js';
+
+const FEN_WRAPPING_PATTERN = /^\s*(FEN:?)?[\s"'`“”]*|[\s"'`“”]*$/gi;
+// Several ranks at the start: a mistyped FEN, which must not be read as moves.
+const FEN_START_PATTERN = /^(\w{1,9}\/){4}/;
+const MAX_FEN_TEXT_LENGTH = 200;
+
+function readFenText(text) {
+  const { fen, variant, problems } = validateFen(text);
+  if (fen === null) return { problem: { key: `fenProblems.${problems[0]}` } };
+  return { game: createGame({ startFen: fen, variant }), hasMoreGames: false };
+}
+
+/** Reads a FEN or a PGN as `{ game, hasMoreGames }`, or `{ problem: { key, text } }` to translate. */
+export function readPastedText(text) {
+  const fenText = text.slice(0, MAX_FEN_TEXT_LENGTH).replace(FEN_WRAPPING_PATTERN, '');
+  if (FEN_START_PATTERN.test(fenText)) return readFenText(fenText);
+
+  const [first, second] = readPgnGames(text);
+  if (second !== undefined) return { game: first.game, hasMoreGames: true };
+  if (first?.game) return { game: first.game, hasMoreGames: false };
+  const { code = 'no_game', text: problemText } = first?.problem ?? {};
+  return { problem: { key: `pgnProblems.${code}`, text: problemText } };
+}
