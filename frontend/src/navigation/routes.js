@@ -5,6 +5,7 @@ import DeleteAccountScreen from '../screens/account/DeleteAccountScreen.js';
 import EmailCodeScreen from '../screens/account/EmailCodeScreen.js';
 import SignInScreen from '../screens/account/SignInScreen.js';
 import SubscriptionScreen from '../screens/account/SubscriptionScreen.js';
+import DatabaseScreen from '../screens/database/DatabaseScreen.js';
 import HomeScreen from '../screens/home/HomeScreen.js';
 import AboutScreen from '../screens/more/AboutScreen.js';
 import MoreScreen from '../screens/more/MoreScreen.js';
@@ -13,6 +14,7 @@ import SettingsScreen from '../screens/more/SettingsScreen.js';
 /** Each tab is a stack named `${name}Tab`, whose first route is `name`. */
 export const TABS = [
   { id: 'analyse', name: 'Home', icon: 'chart-box', getScreen: () => HomeScreen },
+  { id: 'database', name: 'Database', icon: 'database', getScreen: () => DatabaseScreen },
   { id: 'more', name: 'More', icon: 'dots-horizontal-circle', getScreen: () => MoreScreen },
 ];
 

@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { analysisSlice } from './analysisSlice.js';
 import { deviceSlice } from './deviceSlice.js';
+import { explorerFilterSlice } from './explorerFilterSlice.js';
 import { serverApi } from './serverApi.js';
 import { sessionSlice, startSession } from './sessionSlice.js';
 import { settingsSlice, startSettings } from './settingsSlice.js';
@@ -11,6 +12,7 @@ const rootReducer = combineSlices(
   serverApi,
   analysisSlice,
   deviceSlice,
+  explorerFilterSlice,
   sessionSlice,
   settingsSlice,
 );

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Notation from '../../components/board/Notation.js';
+import GameRow from '../../components/GameRow.js';
+import UnderlineTabs from '../../components/UnderlineTabs.js';
+import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
+
+/** The top and recent games of an explorer reply. Each opens on the board at `fen`. */
+export default function ExplorerGames({ fen, position, orientation, disabled }) {
+  const { t } = useTranslation();
+  const openAnalysis = useOpenAnalysis();
+  const [listName, setListName] = useState('topGames');
+  const games = position[listName];
+
+  function openGame(index) {
+    const ids = games.map((game) => game.id);
+    openAnalysis({ sequence: { source: 'masters', ids, index }, positionFen: fen, orientation });
+  }
+
+  return (
+    <>
+      <UnderlineTabs
+        tabs={[
+          { value: 'topGames', label: t('explorer.topGames') },
+          { value: 'recentGames', label: t('explorer.recentGames') },
+        ]}
+        value={listName}
+        onChange={setListName}
+      />
+      {games.map(({ id, white, black, result, year, event, san }, index) => (
+        <GameRow
+          key={id}
+          white={white}
+          black={black}
+          result={result}
+          year={year}
+          detail={event}
+          trailing={san && <Notation color="secondary" text={san} />}
+          disabled={disabled}
+          onPress={() => openGame(index)}
+        />
+      ))}
+    </>
+  );
+}

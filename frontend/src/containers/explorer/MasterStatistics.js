@@ -1,0 +1,133 @@
+import { playUci } from '@rookscout/core/chess/rules.js';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import SkeletonRows from '../../components/SkeletonRows.js';
+import StatusMessage from '../../components/StatusMessage.js';
+import Typography from '../../components/Typography.js';
+import { useExplorerQuery } from '../../hooks/useExplorerQuery.js';
+import { countRemaining, useQuota } from '../../hooks/useQuota.js';
+import { clearExplorerFilter, selectHasExplorerFilter } from '../../store/explorerFilterSlice.js';
+import { useAppearance } from '../../theme/AppearanceContext.js';
+import { SPACING } from '../../theme/metrics.js';
+import OfflineBanner from '../OfflineBanner.js';
+import QueryError from '../QueryError.js';
+import ExplorerFilters from './ExplorerFilters.js';
+import ExplorerGames from './ExplorerGames.js';
+import MoveTable, { MoveTableHeader } from './MoveTable.js';
+
+function NoGamesMessage({ engineAction }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const hasFilter = useSelector(selectHasExplorerFilter);
+  const clearAction = {
+    label: t('explorer.clearFilters'),
+    onPress: () => dispatch(clearExplorerFilter()),
+  };
+  return (
+    <StatusMessage
+      isCompact
+      icon="database-search-outline"
+      title={hasFilter ? t('explorer.noFilteredGames') : t('explorer.noGames')}
+      action={hasFilter ? clearAction : engineAction}
+    />
+  );
+}
+
+function DatabaseFooter({ gameCount }) {
+  const { t } = useTranslation();
+  const quota = useQuota().data?.quota;
+  const parts = [
+    t('explorer.databaseSize', { games: t('common.gameCount', { count: gameCount }) }),
+    quota && t('explorer.queriesLeft', { remaining: countRemaining(quota, 'dbQuery') }),
+  ];
+  return (
+    <Typography variant="detail" color="muted" align="center" style={styles.footer}>
+      {parts.filter(Boolean).join(' · ')}
+    </Typography>
+  );
+}
+
+/** The filters, move table and games for one position of standard chess. */
+export default function MasterStatistics({
+  fen,
+  orientation,
+  onPlayMove,
+  engineAction,
+  ScrollComponent,
+  bottomInset,
+  hasGameList = true,
+}) {
+  const { t } = useTranslation();
+  const { colors } = useAppearance();
+  const [chosenFen, setChosenFen] = useState(null);
+  const { data, currentData, error, isFetching, refetch } = useExplorerQuery(fen, {
+    isChosen: fen === chosenFen,
+  });
+  const hasFailed = Boolean(error) && !isFetching && !currentData;
+  // The previous position stays in view, dimmed and disabled, so that the table does not flicker.
+  const position = hasFailed ? undefined : data;
+  const isStale = Boolean(position) && !currentData;
+
+  const scrollRef = useRef(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [fen]);
+
+  function playMove({ uci }) {
+    const move = playUci(fen, uci);
+    setChosenFen(move.fen);
+    onPlayMove(move);
+  }
+
+  function renderContent() {
+    if (hasFailed) return <QueryError isCompact error={error} onRetry={refetch} />;
+    if (!position) return <SkeletonRows isBlock rowHeight={32} />;
+    return (
+      <View aria-busy={isStale} style={isStale && styles.stale}>
+        {position.games === 0 ? (
+          <NoGamesMessage engineAction={engineAction} />
+        ) : (
+          <>
+            <MoveTable position={position} disabled={isStale} onSelectMove={playMove} />
+            {hasGameList && (
+              <ExplorerGames
+                fen={fen}
+                position={position}
+                orientation={orientation}
+                disabled={isStale}
+              />
+            )}
+          </>
+        )}
+        <DatabaseFooter gameCount={position.databaseGames} />
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.panel}>
+      <OfflineBanner cachedAt={currentData?.cachedAt} />
+      <ExplorerFilters />
+      {position?.games > 0 && <MoveTableHeader />}
+      <ScrollComponent ref={scrollRef} contentContainerStyle={{ paddingBottom: bottomInset }}>
+        {renderContent()}
+      </ScrollComponent>
+      {isStale && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.accent}
+          style={styles.spinner}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1 },
+  stale: { opacity: 0.35 },
+  spinner: { position: 'absolute', top: 120, alignSelf: 'center' },
+  footer: { padding: SPACING.gutter },
+});

@@ -1,0 +1,108 @@
+import { getTurn } from '@rookscout/core/chess/fen.js';
+import { formatMoveNumber } from '@rookscout/core/chess/game.js';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import Notation from '../../components/board/Notation.js';
+import DirectionView from '../../components/DirectionView.js';
+import IconButton from '../../components/IconButton.js';
+import Touchable from '../../components/Touchable.js';
+import Typography from '../../components/Typography.js';
+import { useStyles } from '../../theme/AppearanceContext.js';
+import { RADII, SPACING } from '../../theme/metrics.js';
+
+export const MOVE_PATH_HEIGHT = 48;
+// How much of the preceding line stays visible before the current move.
+const LEADING_CONTEXT_WIDTH = 140;
+
+function formatPathMove(node) {
+  const isNumbered = getTurn(node.fen) === 'black' || node.ply === 1;
+  return isNumbered ? `${formatMoveNumber(node)} ${node.san}` : node.san;
+}
+
+export default function MovePathBar({ line, currentNode, onSelectNode }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const scrollRef = useRef(null);
+  const offsetsByNodeId = useRef(new Map());
+
+  function scrollToNode(nodeId) {
+    const offset = offsetsByNodeId.current.get(nodeId) ?? 0;
+    scrollRef.current.scrollTo({ x: Math.max(0, offset - LEADING_CONTEXT_WIDTH) });
+  }
+
+  function recordOffset(nodeId, { nativeEvent }) {
+    offsetsByNodeId.current.set(nodeId, nativeEvent.layout.x);
+    if (nodeId === currentNode.id) scrollToNode(nodeId);
+  }
+
+  useEffect(() => {
+    scrollToNode(currentNode.id);
+  }, [currentNode.id]);
+
+  return (
+    <DirectionView style={styles.bar}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.moves}
+      >
+        {line.length === 0 && (
+          <Typography color="muted" style={styles.hint}>
+            {t('database.playHint')}
+          </Typography>
+        )}
+        {line.map((node) => (
+          <Touchable
+            key={node.id}
+            aria-label={formatPathMove(node)}
+            hitSlop={{ top: SPACING.small, bottom: SPACING.small }}
+            onLayout={(event) => recordOffset(node.id, event)}
+            onPress={() => onSelectNode(node.id)}
+            style={[styles.move, node.id === currentNode.id && styles.currentMove]}
+          >
+            <Notation
+              variant="row"
+              color={node.id === currentNode.id ? 'onAccent' : 'text'}
+              text={formatPathMove(node)}
+            />
+          </Touchable>
+        ))}
+      </ScrollView>
+      <IconButton
+        icon="chevron-left"
+        label={t('board.previousMove')}
+        disabled={currentNode.parentId === null}
+        onPress={() => onSelectNode(currentNode.parentId)}
+      />
+      <IconButton
+        icon="chevron-right"
+        label={t('board.nextMove')}
+        disabled={currentNode.children.length === 0}
+        onPress={() => onSelectNode(currentNode.children[0])}
+      />
+    </DirectionView>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    bar: {
+      height: MOVE_PATH_HEIGHT,
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingRight: SPACING.tight,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.border,
+    },
+    moves: { alignItems: 'center', paddingHorizontal: 10 },
+    hint: { paddingHorizontal: 6 },
+    move: {
+      minHeight: 32,
+      justifyContent: 'center',
+      paddingHorizontal: 6,
+      borderRadius: RADII.badge,
+    },
+    currentMove: { backgroundColor: colors.accent },
+  });

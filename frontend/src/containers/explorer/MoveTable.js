@@ -1,0 +1,129 @@
+// The explorer's table of moves. The header is separate so that a scroll view can pin it.
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Notation from '../../components/board/Notation.js';
+import ResultBar from '../../components/ResultBar.js';
+import Typography from '../../components/Typography.js';
+import { useFormatters } from '../../i18n/formatters.js';
+import { useStyles } from '../../theme/AppearanceContext.js';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics.js';
+
+const MIN_SHOWN_SHARE = 0.01;
+
+function StatisticsCells({ statistics, share }) {
+  const { formatNumber, formatPercent } = useFormatters();
+  const styles = useStyles(createStyles);
+  const { games, white, draw, black, avgRating } = statistics;
+  return (
+    <>
+      <View style={styles.gamesColumn}>
+        <Typography variant="detail" weight={600} align="end">
+          {formatNumber(games)}
+        </Typography>
+        {share !== undefined && (
+          <Typography variant="caption" weight={400} color="muted" align="end" isLtr>
+            {share < MIN_SHOWN_SHARE ? `<${formatPercent(MIN_SHOWN_SHARE)}` : formatPercent(share)}
+          </Typography>
+        )}
+      </View>
+      <ResultBar white={white} draw={draw} black={black} />
+      <Typography variant="detail" color="secondary" align="end" style={styles.ratingColumn}>
+        {avgRating ?? '–'}
+      </Typography>
+    </>
+  );
+}
+
+export function MoveTableHeader() {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const columns = [
+    { label: t('explorer.columns.move'), align: 'start', style: styles.moveColumn },
+    { label: t('explorer.columns.games'), align: 'end', style: styles.gamesColumn },
+    { label: t('explorer.columns.results'), align: 'center', style: styles.resultColumn },
+    { label: t('explorer.columns.rating'), align: 'end', style: styles.ratingColumn },
+  ];
+  return (
+    <View aria-hidden style={[styles.row, styles.header]}>
+      {columns.map(({ label, ...textProps }) => (
+        <Typography
+          key={label}
+          variant="caption"
+          color="secondary"
+          numberOfLines={1}
+          {...textProps}
+        >
+          {label}
+        </Typography>
+      ))}
+    </View>
+  );
+}
+
+export default function MoveTable({ position, disabled, onSelectMove }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  function describeRow(name, { games, white, draw, black, avgRating }) {
+    return t('explorer.rowLabel', {
+      name,
+      games: t('common.gameCount', { count: games }),
+      white,
+      draw,
+      black,
+      rating: avgRating ?? '–',
+    });
+  }
+
+  return (
+    <>
+      {position.moves.map((move) => (
+        <Pressable
+          key={move.uci}
+          role="button"
+          testID="explorer-move"
+          aria-label={describeRow(move.san, move)}
+          disabled={disabled}
+          onPress={() => onSelectMove(move)}
+          style={({ pressed }) => [styles.row, pressed && styles.shaded]}
+        >
+          <View style={styles.moveColumn}>
+            <Notation variant="row" text={move.san} />
+          </View>
+          <StatisticsCells statistics={move} share={move.games / position.games} />
+        </Pressable>
+      ))}
+      <View
+        accessible
+        role="group"
+        testID="explorer-total"
+        aria-label={describeRow(t('explorer.total'), position)}
+        style={[styles.row, styles.shaded]}
+      >
+        <Typography variant="detail" weight={700} color="secondary" style={styles.moveColumn}>
+          {t('explorer.total')}
+        </Typography>
+        <StatisticsCells statistics={position} />
+      </View>
+    </>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    row: {
+      minHeight: MIN_TOUCH_SIZE,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.small,
+      paddingHorizontal: SPACING.gutter,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.recess,
+    },
+    header: { minHeight: 24, backgroundColor: colors.recess },
+    shaded: { backgroundColor: colors.fill },
+    moveColumn: { minWidth: 56, alignItems: 'flex-start' },
+    gamesColumn: { minWidth: 60 },
+    resultColumn: { flex: 1 },
+    ratingColumn: { minWidth: 36 },
+  });

@@ -1,0 +1,20 @@
+import { toFenKey } from '@rookscout/core/chess/fen.js';
+import { useSelector } from 'react-redux';
+import { explorerEndpoint } from '../store/explorerApi.js';
+import { selectExplorerFilter } from '../store/explorerFilterSlice.js';
+import { useDebouncedValue } from './useDebouncedValue.js';
+
+const SETTLE_DELAY_MS = 250;
+
+/**
+ * Master statistics for `fen`. Positions that the user only steps through cost no query, while
+ * one that is already loaded shows at once. `isChosen` skips the delay.
+ */
+export function useExplorerQuery(fen, { isChosen = false } = {}) {
+  const filter = useSelector(selectExplorerFilter);
+  const isSettled = useDebouncedValue(fen, SETTLE_DELAY_MS) === fen || isChosen;
+  // Fixed move counters let transpositions share one cache entry.
+  const params = { fen: `${toFenKey(fen)} 0 1`, ...filter };
+  const { refetch } = explorerEndpoint.useQuerySubscription(params, { skip: !isSettled });
+  return { ...explorerEndpoint.useQueryState(params), refetch };
+}
