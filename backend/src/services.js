@@ -8,6 +8,11 @@ import { createPasswords } from './lib/accounts/passwords.js';
 import { createSessions } from './lib/accounts/sessions.js';
 import { createSignIn } from './lib/accounts/signIn.js';
 import { createSignInCodes } from './lib/accounts/signInCodes.js';
+import { createBroadcastEvaluator } from './lib/broadcasts/broadcastEvaluator.js';
+import { createBroadcastEvents } from './lib/broadcasts/broadcastEvents.js';
+import { createBroadcastFeed } from './lib/broadcasts/feed/broadcastFeed.js';
+import { createOrganiserActions } from './lib/broadcasts/organiserActions.js';
+import { createBroadcastStandings } from './lib/broadcasts/standings/broadcastStandings.js';
 import { createCloudEngine } from './lib/cloud/cloudEngine.js';
 import { createCloudWorker } from './lib/cloud/cloudWorker.js';
 import { createCursors } from './lib/cursors.js';
@@ -38,6 +43,11 @@ export function createServices(baseServices) {
   services.cloudWorker = createCloudWorker(services);
   services.cloudEngine = createCloudEngine(services);
   services.players = createPlayers(services);
+  services.broadcastEvents = createBroadcastEvents(services);
+  services.broadcastFeed = createBroadcastFeed(services);
+  services.broadcastStandings = createBroadcastStandings(services);
+  services.broadcastEvaluator = createBroadcastEvaluator(services);
+  services.organiserActions = createOrganiserActions(services);
 
   return services;
 }

@@ -25,6 +25,8 @@ const BaseSettingsSchema = z.object({
 const ServerSettingsSchema = BaseSettingsSchema.extend({
   AUTH_SECRET: SecretSchema,
   BCRYPT_COST: z.coerce.number().int().min(4).max(16).default(11),
+  BROADCAST_DEEP_NODES: z.coerce.number().int().min(1).default(750_000),
+  BROADCAST_QUICK_NODES: z.coerce.number().int().min(1).default(30_000),
   CLOUD_CURRENCY: z
     .string()
     .regex(/^[A-Z]{3}$/, 'must be an ISO 4217 code')

@@ -53,6 +53,80 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "broadcast_delayed_pushes" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "broadcast_delayed_pushes_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"round_id" uuid NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"entries" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "broadcast_evaluations" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "broadcast_evaluations_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"game_id" uuid NOT NULL,
+	"ply" integer NOT NULL,
+	"pass" smallint DEFAULT 0 NOT NULL,
+	"eval_cp" integer,
+	"mate" integer,
+	"position_digest" text,
+	"lease_expires_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "broadcast_games" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"round_id" uuid NOT NULL,
+	"white_id" uuid NOT NULL,
+	"black_id" uuid NOT NULL,
+	"board_number" integer,
+	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "broadcast_games_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"digest" text NOT NULL,
+	"headers" json NOT NULL,
+	"start_fen" text NOT NULL,
+	"variant" text NOT NULL,
+	"moves" json NOT NULL,
+	"ply" integer NOT NULL,
+	"fen" text NOT NULL,
+	"result" text NOT NULL,
+	"has_illegal_move" boolean NOT NULL,
+	"revision" integer NOT NULL,
+	"moved_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "broadcast_players" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"broadcast_id" uuid NOT NULL,
+	"first_round_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"name_keys" json NOT NULL,
+	"fide_id" text,
+	"title" text,
+	"rating" integer,
+	"team" text
+);
+--> statement-breakpoint
+CREATE TABLE "broadcast_rounds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"broadcast_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "broadcast_rounds_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"status" text DEFAULT 'upcoming' NOT NULL,
+	"sequence" integer DEFAULT 0 NOT NULL,
+	"result_revision" integer DEFAULT 0 NOT NULL,
+	"delayed_push_count" integer DEFAULT 0 NOT NULL,
+	"pushed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "broadcasts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"organiser_id" uuid,
+	"name" text NOT NULL,
+	"location" text,
+	"format" text DEFAULT 'swiss' NOT NULL,
+	"speed" text DEFAULT 'classical' NOT NULL,
+	"tie_breaks" text[],
+	"delay_seconds" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "cloud_sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -190,6 +264,14 @@ ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "broadcast_delayed_pushes" ADD CONSTRAINT "broadcast_delayed_pushes_round_id_broadcast_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."broadcast_rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "broadcast_evaluations" ADD CONSTRAINT "broadcast_evaluations_game_id_broadcast_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."broadcast_games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "broadcast_games" ADD CONSTRAINT "broadcast_games_round_id_broadcast_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."broadcast_rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "broadcast_games" ADD CONSTRAINT "broadcast_games_white_id_broadcast_players_id_fk" FOREIGN KEY ("white_id") REFERENCES "public"."broadcast_players"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "broadcast_games" ADD CONSTRAINT "broadcast_games_black_id_broadcast_players_id_fk" FOREIGN KEY ("black_id") REFERENCES "public"."broadcast_players"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "broadcast_players" ADD CONSTRAINT "broadcast_players_broadcast_id_broadcasts_id_fk" FOREIGN KEY ("broadcast_id") REFERENCES "public"."broadcasts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "broadcast_rounds" ADD CONSTRAINT "broadcast_rounds_broadcast_id_broadcasts_id_fk" FOREIGN KEY ("broadcast_id") REFERENCES "public"."broadcasts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "broadcasts" ADD CONSTRAINT "broadcasts_organiser_id_users_id_fk" FOREIGN KEY ("organiser_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cloud_sessions" ADD CONSTRAINT "cloud_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cloud_sessions" ADD CONSTRAINT "cloud_sessions_worker_id_engine_workers_id_fk" FOREIGN KEY ("worker_id") REFERENCES "public"."engine_workers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "followed_players" ADD CONSTRAINT "followed_players_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -200,6 +282,17 @@ CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id");--> s
 CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_index" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "broadcast_delayed_pushes_round_id_received_at_index" ON "broadcast_delayed_pushes" USING btree ("round_id","received_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "broadcast_evaluations_game_id_ply_index" ON "broadcast_evaluations" USING btree ("game_id","ply");--> statement-breakpoint
+CREATE INDEX "broadcast_evaluations_position_digest_pass_index" ON "broadcast_evaluations" USING btree ("position_digest","pass");--> statement-breakpoint
+CREATE INDEX "broadcast_evaluations_pending_index" ON "broadcast_evaluations" USING btree ("id") WHERE pass = 0;--> statement-breakpoint
+CREATE INDEX "broadcast_games_round_id_index" ON "broadcast_games" USING btree ("round_id");--> statement-breakpoint
+CREATE INDEX "broadcast_games_white_id_index" ON "broadcast_games" USING btree ("white_id");--> statement-breakpoint
+CREATE INDEX "broadcast_games_black_id_index" ON "broadcast_games" USING btree ("black_id");--> statement-breakpoint
+CREATE INDEX "broadcast_players_broadcast_id_index" ON "broadcast_players" USING btree ("broadcast_id");--> statement-breakpoint
+CREATE INDEX "broadcast_rounds_broadcast_id_index" ON "broadcast_rounds" USING btree ("broadcast_id");--> statement-breakpoint
+CREATE INDEX "broadcast_rounds_status_index" ON "broadcast_rounds" USING btree ("status");--> statement-breakpoint
+CREATE INDEX "broadcasts_organiser_id_index" ON "broadcasts" USING btree ("organiser_id");--> statement-breakpoint
 CREATE INDEX "cloud_sessions_user_index" ON "cloud_sessions" USING btree ("user_id","started_at");--> statement-breakpoint
 CREATE INDEX "cloud_sessions_worker_index" ON "cloud_sessions" USING btree ("worker_id") WHERE worker_id IS NOT NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "cloud_sessions_one_per_user_index" ON "cloud_sessions" USING btree ("user_id") WHERE state IN ('starting', 'running');--> statement-breakpoint

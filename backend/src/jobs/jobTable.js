@@ -1,9 +1,15 @@
 // Every background job, declared as `{ name, run }` with an optional `cron` or `intervalMs`.
 import { createAccountJobs } from './accounts.js';
+import { createBroadcastJobs } from './broadcasts.js';
 import { createCloudJobs } from './cloud.js';
 import { createOperationsJobs } from './operations.js';
 
-const JOB_FACTORIES = [createOperationsJobs, createAccountJobs, createCloudJobs];
+const JOB_FACTORIES = [
+  createOperationsJobs,
+  createAccountJobs,
+  createCloudJobs,
+  createBroadcastJobs,
+];
 
 export function createJobTable(services) {
   return JOB_FACTORIES.flatMap((createJobs) => createJobs(services));

@@ -1,9 +1,11 @@
 // Every HTTP route. The router, the OpenAPI document and the isolation test all read this table.
 import { createAccountRoutes } from './account.js';
 import { createAuthRoutes } from './auth.js';
+import { createBroadcastRoutes } from './broadcasts.js';
 import { createCloudRoutes } from './cloud.js';
 import { createExplorerRoutes } from './explorer.js';
 import { createOperationsRoutes } from './operations.js';
+import { createOrganiserRoutes } from './organiser.js';
 import { createPlayerRoutes } from './players.js';
 
 const ROUTE_FACTORIES = [
@@ -14,6 +16,8 @@ const ROUTE_FACTORIES = [
   createExplorerRoutes,
   createCloudRoutes,
   createPlayerRoutes,
+  createBroadcastRoutes,
+  createOrganiserRoutes,
 ];
 
 export function createRouteTable(services) {

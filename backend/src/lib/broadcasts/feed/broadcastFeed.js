@@ -1,0 +1,113 @@
+// Receives the organisers' pushes. With a delay, a push is parsed at once, so that its sender
+// learns of problems, and then waits in a table of its own until it is due.
+import { AppError } from '@rookscout/core/contracts/errors.js';
+import { asc, desc, eq, lte, sql } from 'drizzle-orm';
+import {
+  broadcastDelayedPushes as delayedPushes,
+  broadcastRounds as rounds,
+  broadcasts,
+} from '../../../../db/schema/broadcasts.js';
+import { lockOwnRound, lockRound, updateRound } from '../rounds.js';
+import { applyPush } from './applyPush.js';
+import { readStoredGames } from './feedRows.js';
+import { parseFeed } from './parseFeed.js';
+import { splitFeed } from './splitFeed.js';
+
+// A game with an illegal move is parsed on every push, so that every reply reports it.
+function collectKnownDigests(games) {
+  return new Set(games.filter((game) => !game.hasIllegalMove).map((game) => game.digest));
+}
+
+async function readLastDelayedGames(transaction, roundId) {
+  const [{ entries }] = await transaction
+    .select({ entries: delayedPushes.entries })
+    .from(delayedPushes)
+    .where(eq(delayedPushes.roundId, roundId))
+    .orderBy(desc(delayedPushes.id))
+    .limit(1);
+  return entries.map(({ digest, game }) => ({ ...game, digest }));
+}
+
+const listDigests = (entries) => entries.map((entry) => entry.digest);
+
+export function createBroadcastFeed(services) {
+  const { db, clock, logger, broadcastEvents } = services;
+
+  async function delayPush(transaction, round, entries) {
+    await transaction
+      .insert(delayedPushes)
+      .values({ roundId: round.id, receivedAt: clock.now(), entries });
+    await updateRound(transaction, round.id, { delayedPushCount: round.delayedPushCount + 1 });
+  }
+
+  async function receivePush(transaction, round, feed) {
+    const hasDelayedPushes = round.delayedPushCount > 0;
+    const storedGames = await readStoredGames(transaction, round.id, listDigests(feed.sections));
+    const previousGames = hasDelayedPushes
+      ? await readLastDelayedGames(transaction, round.id)
+      : storedGames;
+    const { entries, problems } = await parseFeed(feed, collectKnownDigests(previousGames));
+    const reply = { gameCount: entries.length, delaySeconds: round.delaySeconds, problems };
+
+    // A file with no usable game is no sign that the feed works.
+    if (entries.length === 0) return { reply };
+    if (round.delaySeconds > 0 || hasDelayedPushes) {
+      await delayPush(transaction, round, entries);
+      return { reply };
+    }
+    return {
+      reply,
+      update: await applyPush(services, transaction, { round, entries, storedGames }),
+    };
+  }
+
+  async function pushPgn(user, roundId, bytes) {
+    const feed = splitFeed(bytes);
+    const { reply, update } = await db.transaction(async (transaction) =>
+      receivePush(transaction, await lockOwnRound(transaction, user, roundId), feed),
+    );
+    if (update) await broadcastEvents.emitUpdate(update);
+    return reply;
+  }
+
+  /** Releases the round's oldest push, unless another worker has released `pushId` meanwhile. */
+  async function releasePush(transaction, { pushId, roundId }) {
+    const round = await lockRound(transaction, roundId);
+    const [push] = await transaction
+      .select()
+      .from(delayedPushes)
+      .where(eq(delayedPushes.roundId, roundId))
+      .orderBy(asc(delayedPushes.id))
+      .limit(1);
+    if (push?.id !== pushId) return null;
+
+    await transaction.delete(delayedPushes).where(eq(delayedPushes.id, pushId));
+    await updateRound(transaction, roundId, { delayedPushCount: round.delayedPushCount - 1 });
+    const storedGames = await readStoredGames(transaction, roundId, listDigests(push.entries));
+    try {
+      return await applyPush(services, transaction, { round, entries: push.entries, storedGames });
+    } catch (error) {
+      // A refusal comes before any write. Dropping the push keeps it from blocking the queue.
+      if (!(error instanceof AppError)) throw error;
+      logger.error(`Dropped a delayed push of round ${roundId}`, error);
+      return null;
+    }
+  }
+
+  async function releaseDuePushes() {
+    const dueTime = sql`${clock.now()}::timestamptz - ${broadcasts.delaySeconds} * interval '1 second'`;
+    const duePushes = await db
+      .select({ pushId: delayedPushes.id, roundId: rounds.id })
+      .from(delayedPushes)
+      .innerJoin(rounds, eq(rounds.id, delayedPushes.roundId))
+      .innerJoin(broadcasts, eq(broadcasts.id, rounds.broadcastId))
+      .where(lte(delayedPushes.receivedAt, dueTime))
+      .orderBy(asc(delayedPushes.id));
+    for (const duePush of duePushes) {
+      const update = await db.transaction((transaction) => releasePush(transaction, duePush));
+      if (update) await broadcastEvents.emitUpdate(update);
+    }
+  }
+
+  return { pushPgn, releaseDuePushes };
+}

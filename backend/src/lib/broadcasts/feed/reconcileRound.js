@@ -1,0 +1,105 @@
+// Works out what a push changes in a round. Pure: applyPush.js reads and writes the rows.
+// A game that is missing from a push is left as it is, since the file may be half written.
+import { randomUUID } from 'node:crypto';
+import { playUciLine } from '@rookscout/core/chess/rules.js';
+import { countCommonMoves, isFinished, matchGames } from './matchGames.js';
+import { createPlayerRoster } from './playerRoster.js';
+
+const BOARD_NUMBER_PATTERN = /^\d+\.(\d{1,4})\b/;
+const CENTRED_KING_PATTERN = /^K[de][45]/;
+const KING_COUNT = 2;
+
+function readBoardNumber({ Round: label }) {
+  const match = BOARD_NUMBER_PATTERN.exec(label);
+  return match && Number(match[1]);
+}
+
+function describeNewGame(feedGame, now) {
+  const ply = feedGame.moves.length;
+  return {
+    game: { ...feedGame, id: randomUUID(), ply, revision: 0, movedAt: ply > 0 ? now : null },
+    keptPlyCount: 0,
+    isPairingChanged: true,
+    isOutcomeChanged: isFinished(feedGame),
+  };
+}
+
+/** Arbiters signal the result by centring the kings, which the board may first record as moves. */
+function isResultSignalWithdrawn(storedGame, feedGame, commonCount) {
+  const ucis = storedGame.moves.slice(commonCount).map((move) => move.uci);
+  if (commonCount < feedGame.moves.length || ucis.length > KING_COUNT) return false;
+  const withdrawnMoves = playUciLine(feedGame.fen, ucis, feedGame.variant);
+  return (
+    withdrawnMoves.length > 0 && withdrawnMoves.every(({ san }) => CENTRED_KING_PATTERN.test(san))
+  );
+}
+
+function describeUpdate(storedGame, feedGame, now) {
+  const commonCount = countCommonMoves(storedGame, feedGame);
+  // An illegal move in place of a published one is a glitch of the feed, not a withdrawal.
+  const isGlitch =
+    feedGame.hasIllegalMove &&
+    feedGame.startFen === storedGame.startFen &&
+    commonCount === feedGame.moves.length;
+  const { moves, fen, variant } = isGlitch ? storedGame : feedGame;
+  const keptPlyCount = isGlitch ? moves.length : commonCount;
+  const isCorrected =
+    feedGame.startFen !== storedGame.startFen ||
+    keptPlyCount < storedGame.ply ||
+    storedGame.moves.some((move, index) => move.clockSeconds !== moves[index].clockSeconds);
+  const keepsResult =
+    !isFinished(feedGame) && isResultSignalWithdrawn(storedGame, feedGame, commonCount);
+  const isPairingChanged = ['whiteId', 'blackId', 'boardNumber'].some(
+    (field) => feedGame[field] !== storedGame[field],
+  );
+  return {
+    game: {
+      ...feedGame,
+      id: storedGame.id,
+      moves,
+      fen,
+      variant,
+      ply: moves.length,
+      result: keepsResult ? storedGame.result : feedGame.result,
+      revision: storedGame.revision + (isCorrected ? 1 : 0),
+      movedAt: moves.length === storedGame.ply ? storedGame.movedAt : now,
+    },
+    keptPlyCount,
+    hasWithdrawnMoves: keptPlyCount < storedGame.ply,
+    isPairingChanged,
+    isOutcomeChanged: isFinished(storedGame) || isFinished(feedGame),
+  };
+}
+
+function getRoundStatus(games) {
+  if (games.length > 0 && games.every(isFinished)) return 'finished';
+  return games.some((game) => game.ply > 0) ? 'live' : 'upcoming';
+}
+
+/** Returns the round's status and game count once `changedGames` have replaced their rows. */
+export function summarizeRound(storedGames, changedGames = []) {
+  const gamesById = new Map([...storedGames, ...changedGames].map((game) => [game.id, game]));
+  return { status: getRoundStatus([...gamesById.values()]), gameCount: gamesById.size };
+}
+
+/**
+ * `feedGames` are the games of the push whose digests no stored game has. Of `storedGames`, only
+ * those with `moves` can be replaced: the others are in the push unchanged.
+ */
+export function reconcileRound({ round, players, storedGames, feedGames, now }) {
+  const roster = createPlayerRoster({ round, players, storedGames });
+  const pairedGames = feedGames.map(({ white, black, ...game }) => ({
+    ...game,
+    ...roster.resolvePairing({ white, black }),
+    roundId: round.id,
+    boardNumber: readBoardNumber(game.headers),
+  }));
+  const matches = matchGames(
+    pairedGames,
+    storedGames.filter((game) => game.moves),
+  );
+  const changes = pairedGames.map((game) =>
+    matches.has(game) ? describeUpdate(matches.get(game), game, now) : describeNewGame(game, now),
+  );
+  return { changes, changedPlayers: roster.listChangedPlayers() };
+}

@@ -1,0 +1,40 @@
+// Ranks competitors by points and then by tie-breaks, each of which splits the ties left so far.
+
+export const sum = (values) => values.reduce((total, value) => total + value, 0);
+
+/** Splits `entries` into groups of equal `getValue(entry)`, highest first. */
+export function groupByValue(entries, getValue) {
+  const groups = new Map();
+  for (const entry of entries) {
+    const value = getValue(entry);
+    if (!groups.has(value)) groups.set(value, []);
+    groups.get(value).push(entry);
+  }
+  return [...groups].sort(([left], [right]) => right - left).map(([, group]) => group);
+}
+
+/** Makes a tie-break of a figure that is computed for one entry, where more is better. */
+export function breakTiesBy(computeValue) {
+  return (tiedEntries) => {
+    for (const entry of tiedEntries) entry.tieBreakValues.push(computeValue(entry));
+    return groupByValue(tiedEntries, (entry) => entry.tieBreakValues.at(-1));
+  };
+}
+
+/**
+ * Entries have `name`, `points` and an empty `tieBreakValues`. A tie-break appends its value to
+ * each of the tied entries and returns them in groups. Entries that stay tied share a rank.
+ */
+export function rankEntries(entries, tieBreaks) {
+  const alphabetical = entries.toSorted((left, right) => left.name.localeCompare(right.name, 'en'));
+  const groups = tieBreaks.reduce(
+    (tiedGroups, breakTies) => tiedGroups.flatMap((group) => breakTies(group)),
+    groupByValue(alphabetical, (entry) => entry.points),
+  );
+  const rankedEntries = [];
+  for (const group of groups) {
+    const rank = rankedEntries.length + 1;
+    rankedEntries.push(...group.map((entry) => ({ ...entry, rank })));
+  }
+  return rankedEntries;
+}
