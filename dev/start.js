@@ -1,6 +1,5 @@
 // `npm run dev`: the database, the API, the worker and the app's browser build.
 import { parseArgs } from 'node:util';
-import { loadEnvironment } from '../backend/src/environment.js';
 import { getDefaultDatabaseUrl } from '../backend/src/settings.js';
 import { runUntilStopped } from '../backend/src/startup.js';
 import { DEV_ACCOUNTS } from './server/accounts.js';
@@ -10,7 +9,8 @@ import { startDevServer } from './server/startDevServer.js';
 const DEFAULT_API_PORT = 4000;
 const DEFAULT_WEB_PORT = 5173;
 
-const environment = loadEnvironment();
+// backend/.env is not read: it may name a production database, which must get no test logins.
+const environment = process.env;
 const { values: flags } = parseArgs({
   options: { 'no-browser-build': { type: 'boolean' }, reset: { type: 'boolean' } },
 });
