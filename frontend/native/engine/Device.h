@@ -1,10 +1,13 @@
 #pragma once
 
+#include <sys/mman.h>
 #include <unistd.h>
 
 #include <cstdint>
 
 namespace rookscout {
+
+constexpr int kBytesPerMb = 1024 * 1024;
 
 // Counts configured cores, since a phone takes idle ones offline.
 inline int getCpuCount() {
@@ -12,9 +15,19 @@ inline int getCpuCount() {
 }
 
 inline int getMemoryMb() {
-  constexpr int64_t kBytesPerMb = 1024 * 1024;
   const int64_t pageCount = sysconf(_SC_PHYS_PAGES);
   return static_cast<int>(pageCount * sysconf(_SC_PAGESIZE) / kBytesPerMb);
+}
+
+// Stockfish calls exit() or writes through a null pointer when a large allocation fails.
+inline bool canAllocateMb(int megabytes) {
+  const size_t byteCount = static_cast<size_t>(megabytes) * kBytesPerMb;
+  void* memory = mmap(nullptr, byteCount, PROT_READ | PROT_WRITE, MAP_PRIVATE | MAP_ANON, -1, 0);
+  if (memory == MAP_FAILED) {
+    return false;
+  }
+  munmap(memory, byteCount);
+  return true;
 }
 
 } // namespace rookscout

@@ -23,22 +23,25 @@ using Stockfish::UCIEngine;
 
 constexpr auto kChess960Option = "UCI_Chess960";
 constexpr int kDefaultHashMb = 16;
-// Stockfish calls exit() when it cannot allocate the hash table, so the table stays well within
-// both the address space and the device's memory.
+// The system ends an app that uses too much memory, so the hash table gets only a share of it.
 constexpr int kMaxHashMb = Stockfish::Is64Bit ? 1024 : 128;
 constexpr int kMemoryToHashRatio = 8;
+// Upper bounds of the address space that the networks and one search thread take.
+constexpr int kStartupMb = 320;
+constexpr int kThreadMb = 48;
 
 struct SpinOption {
   int defaultValue;
   int maximum;
+  int megabytesPerUnit;
 };
 
 std::map<std::string, SpinOption> getSpinOptions() {
   const int maxHashMb = std::clamp(getMemoryMb() / kMemoryToHashRatio, kDefaultHashMb, kMaxHashMb);
   return {
-      {"Hash", {kDefaultHashMb, maxHashMb}},
-      {"MultiPV", {1, Stockfish::MAX_MOVES}},
-      {"Threads", {1, getCpuCount()}},
+      {"Hash", {kDefaultHashMb, maxHashMb, 1}},
+      {"MultiPV", {1, Stockfish::MAX_MOVES, 0}},
+      {"Threads", {1, getCpuCount(), kThreadMb}},
   };
 }
 
@@ -50,7 +53,11 @@ std::string readOptionValue(CommandReader& reader, const std::string& name) {
   }
   const auto spinOptions = getSpinOptions();
   requireValid(spinOptions.contains(name), "unknown option");
-  return std::to_string(reader.readInteger(1, spinOptions.at(name).maximum));
+  const SpinOption& option = spinOptions.at(name);
+  const int value = reader.readInteger(1, option.maximum);
+  const int requiredMb = value * option.megabytesPerUnit;
+  requireValid(requiredMb == 0 || canAllocateMb(requiredMb), "not enough memory");
+  return std::to_string(value);
 }
 
 Stockfish::Search::LimitsType readSearchLimits(CommandReader& reader) {
@@ -90,6 +97,9 @@ std::unique_ptr<Engine> createEngine() {
     Stockfish::Bitboards::init();
     Stockfish::Position::init();
   });
+  if (!canAllocateMb(kStartupMb)) {
+    throw std::runtime_error("not enough memory");
+  }
   return std::make_unique<Engine>();
 }
 

@@ -17,13 +17,14 @@ const SPEC_DIRECTORY = path.join(
   'android/app/build/generated/source/codegen/jni/react/renderer/components/RookscoutSpecs',
 );
 // The baseline of Android's x86-64 ABI. Its vectors have 128 bits, as NEON's do.
-const HOST_TARGET_FLAGS = process.arch === 'x64' ? '-march=x86-64-v2' : '';
+export const HOST_DEFINITIONS =
+  process.arch === 'x64' ? { CMAKE_CXX_FLAGS: '-march=x86-64-v2' } : {};
 
-async function buildWithCmake(buildDirectory, definitions) {
+export async function buildWithCmake(sourceDirectory, buildDirectory, definitions) {
   const options = Object.entries({ CMAKE_CXX_COMPILER: 'clang++', ...definitions }).map(
     ([name, value]) => `-D${name}=${value}`,
   );
-  await execa`cmake -S ${import.meta.dirname} -B ${buildDirectory} ${options}`;
+  await execa`cmake -S ${sourceDirectory} -B ${buildDirectory} ${options}`;
   await execa`cmake --build ${buildDirectory} --parallel ${availableParallelism()}`;
 }
 
@@ -50,14 +51,14 @@ async function bundleHostScript() {
 
 export async function buildForHost() {
   await Promise.all([generateSpec(), bundleHostScript()]);
-  await buildWithCmake(HOST_BUILD_DIRECTORY, {
-    CMAKE_CXX_FLAGS: HOST_TARGET_FLAGS,
+  await buildWithCmake(import.meta.dirname, HOST_BUILD_DIRECTORY, {
+    ...HOST_DEFINITIONS,
     SPEC_DIR: SPEC_DIRECTORY,
   });
 }
 
 export async function buildForArm64() {
-  await buildWithCmake(ARM64_BUILD_DIRECTORY, {
+  await buildWithCmake(import.meta.dirname, ARM64_BUILD_DIRECTORY, {
     CMAKE_SYSTEM_NAME: 'Linux',
     CMAKE_CXX_COMPILER_TARGET: 'aarch64-linux-gnu',
     CMAKE_EXE_LINKER_FLAGS: '-static',

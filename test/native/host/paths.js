@@ -1,6 +1,7 @@
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 
-export const REPOSITORY_DIRECTORY = path.join(import.meta.dirname, '../../..');
+export const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url));
 export const STOCKFISH_PACKAGE_DIRECTORY = path.join(
   REPOSITORY_DIRECTORY,
   'node_modules/dawikk-stock/cpp',
