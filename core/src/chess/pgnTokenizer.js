@@ -21,6 +21,8 @@ export const TOKEN = Object.freeze({
   UNKNOWN: 8,
 });
 const NO_TOKEN = -1;
+const BLANK_LINE_PATTERN = /\n\r?\n/;
+const MAX_SEARCHED_TAG_LENGTH = 2000;
 
 const [SPACE, DOT, ZERO, ONE, NINE, UPPER_A, UPPER_Z, LOWER_A, LOWER_Z] = Array.from(
   ' .019AZaz',
@@ -199,7 +201,7 @@ export class PgnTokenizer {
     const match = this.match(PATTERNS.tag) ?? this.match(PATTERNS.malformedTag);
     if (!match) return this.scanIrregularToken();
     const name = match[1];
-    if (this.hasMovetext || name === this.firstTagName) return this.endGame();
+    if (this.hasMovetext || this.isTagOfNextGame(name)) return this.endGame();
 
     this.end = this.start + match[0].length;
     this.firstTagName ??= name;
@@ -207,6 +209,16 @@ export class PgnTokenizer {
     this.tagValue = match[2].includes('\\') ? match[2].replace(/\\(["\\])/g, '$1') : match[2];
     if (name === 'Result') this.resultTagValue = this.tagValue;
     return TOKEN.TAG;
+  }
+
+  // A game without movetext ends where its first tag repeats, or any tag does after a blank line.
+  isTagOfNextGame(name) {
+    if (name === this.firstTagName) return true;
+    const { text, start, end, gameStart } = this;
+    if (start - end < 2 || !BLANK_LINE_PATTERN.test(text.slice(end, start))) return false;
+    return text
+      .slice(gameStart, Math.min(start, gameStart + MAX_SEARCHED_TAG_LENGTH))
+      .includes(`[${name} `);
   }
 
   scanComment() {

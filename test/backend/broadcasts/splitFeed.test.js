@@ -49,3 +49,8 @@ test('every game read from a corrupted file has two players', async () => {
   });
   await fc.assert(property, { seed: 7, numRuns: 200 });
 });
+
+test('pairings are told apart when only the first has an Event tag', async () => {
+  const pgn = '[Event "E"]\n[White "A"]\n[Black "B"]\n\n[White "C"]\n[Black "D"]\n';
+  expect(await readGames(Buffer.from(pgn))).toHaveLength(2);
+});
