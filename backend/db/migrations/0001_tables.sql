@@ -179,7 +179,7 @@ CREATE TABLE "master_events" (
 --> statement-breakpoint
 CREATE TABLE "master_games" (
 	"id" integer PRIMARY KEY NOT NULL,
-	"data" "bytea" NOT NULL
+	"games" "bytea"[] NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "master_index" (

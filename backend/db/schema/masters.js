@@ -2,9 +2,10 @@
 import { bigint, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { bytea } from '../columns.js';
 
+// A row is a block of games with consecutive ids: see lib/masters/gameBlocks.js.
 export const masterGames = pgTable('master_games', {
   id: integer().primaryKey(),
-  data: bytea().notNull(),
+  games: bytea().array().notNull(),
 });
 
 export const masterIndex = pgTable('master_index', {

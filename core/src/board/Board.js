@@ -8,14 +8,17 @@ import {
   getPromotion,
   getTarget,
   isCastling,
+  NO_MOVE,
 } from './moves.js';
 import {
   EMPTY,
   getPieceColor,
   getPieceType,
   KING,
+  KNIGHT,
   makePiece,
   PAWN,
+  PIECE_CODE_COUNT,
   ROOK,
   WHITE,
 } from './pieces.js';
@@ -33,6 +36,8 @@ export class Board {
     this.squares = new Uint8Array(SQUARE_COUNT);
     this.slotBySquare = new Uint8Array(SQUARE_COUNT);
     this.squareBySlot = new Int8Array(2 * SLOTS_PER_SIDE);
+    /** For each piece code, a bit per slot of its side that holds such a piece. */
+    this.slotsByPiece = new Uint16Array(PIECE_CODE_COUNT);
     this.castlingRooks = new Int8Array(CASTLING_INDEX_COUNT);
     /** The castling rights that end when a move leaves or enters each square. */
     this.rightsBySquare = new Uint8Array(SQUARE_COUNT);
@@ -42,24 +47,29 @@ export class Board {
   clear() {
     this.squares.fill(EMPTY);
     this.squareBySlot.fill(NO_SQUARE);
+    this.slotsByPiece.fill(0);
     this.rightsBySquare.fill(0);
     this.turn = WHITE;
     this.castlingRights = 0;
     /** Set only when an en passant capture is legal. */
     this.enPassantSquare = NO_SQUARE;
     this.pieceCount = 0;
+    /** The last move if it changed only its own two squares, else NO_MOVE. */
+    this.lastMove = NO_MOVE;
   }
 
   copyFrom(other) {
     this.squares.set(other.squares);
     this.slotBySquare.set(other.slotBySquare);
     this.squareBySlot.set(other.squareBySlot);
+    this.slotsByPiece.set(other.slotsByPiece);
     this.castlingRooks.set(other.castlingRooks);
     this.rightsBySquare.set(other.rightsBySquare);
     this.turn = other.turn;
     this.castlingRights = other.castlingRights;
     this.enPassantSquare = other.enPassantSquare;
     this.pieceCount = other.pieceCount;
+    this.lastMove = other.lastMove;
     return this;
   }
 
@@ -71,6 +81,7 @@ export class Board {
     const lastSlot = isKing ? kingSlot : kingSlot + SLOTS_PER_SIDE - 1;
     if (slot < 0 || slot > lastSlot) return false;
     this.setPiece(piece, square, slot);
+    this.toggleSlot(piece, square);
     this.pieceCount++;
     return true;
   }
@@ -100,6 +111,19 @@ export class Board {
     return this.squareBySlot[color * SLOTS_PER_SIDE];
   }
 
+  getNonPawnSlots(color) {
+    let slots = 0;
+    for (let type = KNIGHT; type <= KING; type++) {
+      slots |= this.slotsByPiece[makePiece(color, type)];
+    }
+    return slots;
+  }
+
+  /** Returns the square of the lowest bit of `slots`, a mask as in `slotsByPiece`. */
+  getFirstSlotSquare(color, slots) {
+    return this.squareBySlot[color * SLOTS_PER_SIDE + 31 - Math.clz32(slots & -slots)];
+  }
+
   /** Plays a legal move. There is no undo: copy the board first. */
   play(move) {
     const { squares, turn, enPassantSquare } = this;
@@ -109,6 +133,7 @@ export class Board {
     this.castlingRights &= ~(this.rightsBySquare[origin] | this.rightsBySquare[target]);
     this.enPassantSquare = NO_SQUARE;
     this.turn = turn ^ 1;
+    this.lastMove = isCastling(move) || target === enPassantSquare ? NO_MOVE : move;
     if (isCastling(move)) {
       this.castle(move, turn);
       return;
@@ -122,7 +147,15 @@ export class Board {
     const step = PAWN_STEPS[turn];
     if (target === enPassantSquare) this.removePiece(target - step);
     else if (target - origin === 2 * step) this.offerEnPassant(origin + step);
-    else if (getPromotion(move) !== EMPTY) squares[target] = makePiece(turn, getPromotion(move));
+    else if (getPromotion(move) !== EMPTY) {
+      this.promote(target, makePiece(turn, getPromotion(move)));
+    }
+  }
+
+  promote(square, piece) {
+    this.toggleSlot(this.squares[square], square);
+    this.toggleSlot(piece, square);
+    this.squares[square] = piece;
   }
 
   castle(move, color) {
@@ -140,7 +173,12 @@ export class Board {
     this.squareBySlot[slot] = square;
   }
 
+  toggleSlot(piece, square) {
+    this.slotsByPiece[piece] ^= 1 << (this.slotBySquare[square] & (SLOTS_PER_SIDE - 1));
+  }
+
   removePiece(square) {
+    this.toggleSlot(this.squares[square], square);
     this.squares[square] = EMPTY;
     this.squareBySlot[this.slotBySquare[square]] = NO_SQUARE;
     this.pieceCount--;

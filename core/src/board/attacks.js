@@ -1,56 +1,40 @@
 // Attack detection and king safety on the typed-array board.
-import {
-  BISHOP,
-  EMPTY,
-  getPieceType,
-  KING,
-  KNIGHT,
-  makePiece,
-  PAWN,
-  QUEEN,
-  ROOK,
-} from './pieces.js';
-import {
-  BISHOP_RAYS,
-  KING_TARGETS,
-  KNIGHT_TARGETS,
-  PAWN_ATTACKS,
-  PAWN_STEPS,
-  ROOK_RAYS,
-} from './squares.js';
+import { getOrigin, getTarget, NO_MOVE } from './moves.js';
+import { EMPTY, getPieceColor, getPieceType, KING, makePiece, PAWN, QUEEN } from './pieces.js';
+import { canReach, PAWN_ATTACKS, PAWN_STEPS } from './squares.js';
 
-function hasPieceOn(squares, candidates, piece) {
-  for (let index = 0; index < candidates.length; index++) {
-    if (squares[candidates[index]] === piece) return true;
-  }
-  return false;
-}
-
-function hasSliderOn(squares, rays, slider, queen) {
-  for (let rayIndex = 0; rayIndex < rays.length; rayIndex++) {
-    const ray = rays[rayIndex];
-    for (let index = 0; index < ray.length; index++) {
-      const piece = squares[ray[index]];
-      if (piece === slider || piece === queen) return true;
-      if (piece !== EMPTY) break;
+export function isSquareAttacked(board, square, byColor) {
+  const { squares } = board;
+  for (let slots = board.getNonPawnSlots(byColor); slots !== 0; slots &= slots - 1) {
+    const origin = board.getFirstSlotSquare(byColor, slots);
+    const piece = squares[origin];
+    // During a trial capture, the square of the captured piece holds the capturing one.
+    if (
+      canReach(squares, getPieceType(piece), origin, square) &&
+      getPieceColor(piece) === byColor
+    ) {
+      return true;
     }
   }
+  const pawnSquares = PAWN_ATTACKS[byColor ^ 1][square];
+  for (let index = 0; index < pawnSquares.length; index++) {
+    if (squares[pawnSquares[index]] === makePiece(byColor, PAWN)) return true;
+  }
   return false;
-}
-
-export function isSquareAttacked(squares, square, byColor) {
-  const queen = makePiece(byColor, QUEEN);
-  return (
-    hasSliderOn(squares, ROOK_RAYS[square], makePiece(byColor, ROOK), queen) ||
-    hasSliderOn(squares, BISHOP_RAYS[square], makePiece(byColor, BISHOP), queen) ||
-    hasPieceOn(squares, KNIGHT_TARGETS[square], makePiece(byColor, KNIGHT)) ||
-    hasPieceOn(squares, PAWN_ATTACKS[byColor ^ 1][square], makePiece(byColor, PAWN)) ||
-    hasPieceOn(squares, KING_TARGETS[square], makePiece(byColor, KING))
-  );
 }
 
 export function isInCheck(board, color) {
-  return isSquareAttacked(board.squares, board.getKingSquare(color), color ^ 1);
+  return isSquareAttacked(board, board.getKingSquare(color), color ^ 1);
+}
+
+/** A cheap test that rules out a check after most moves: neither end of the move sees the king. */
+function mayBeInCheck({ squares, lastMove }, kingSquare) {
+  if (lastMove === NO_MOVE) return true;
+  const type = getPieceType(squares[getTarget(lastMove)]);
+  return (
+    canReach(squares, type === PAWN ? KING : type, kingSquare, getTarget(lastMove)) ||
+    canReach(squares, QUEEN, kingSquare, getOrigin(lastMove))
+  );
 }
 
 /** Tests whether a pseudo-legal move, other than castling, leaves the mover's king unattacked. */
@@ -58,14 +42,17 @@ export function isKingSafeAfter(board, origin, target) {
   const { squares, turn } = board;
   const piece = squares[origin];
   const isEnPassant = target === board.enPassantSquare && getPieceType(piece) === PAWN;
+  const isKing = getPieceType(piece) === KING;
+  const kingSquare = isKing ? target : board.getKingSquare(turn);
+  const mayExposeKing = isKing || isEnPassant || canReach(squares, QUEEN, kingSquare, origin);
+  if (!mayExposeKing && !mayBeInCheck(board, kingSquare)) return true;
+
   const capturedSquare = isEnPassant ? target - PAWN_STEPS[turn] : target;
   const captured = squares[capturedSquare];
-  const kingSquare = getPieceType(piece) === KING ? target : board.getKingSquare(turn);
-
   squares[origin] = EMPTY;
   squares[capturedSquare] = EMPTY;
   squares[target] = piece;
-  const isSafe = !isSquareAttacked(squares, kingSquare, turn ^ 1);
+  const isSafe = !isSquareAttacked(board, kingSquare, turn ^ 1);
   squares[target] = EMPTY;
   squares[capturedSquare] = captured;
   squares[origin] = piece;

@@ -45,7 +45,7 @@ export function findCastlingMove(board, isKingside) {
   const rookSquare = board.castlingRooks[index];
   const move = makeCastlingMove(kingSquare, rookSquare);
   const isEmpty = (square) => squares[square] === EMPTY;
-  const isPassable = (square) => isEmpty(square) && !isSquareAttacked(squares, square, turn ^ 1);
+  const isPassable = (square) => isEmpty(square) && !isSquareAttacked(board, square, turn ^ 1);
 
   // Both pieces are lifted: in Chess960 either may stand on the other's path.
   squares[kingSquare] = EMPTY;

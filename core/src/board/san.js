@@ -1,6 +1,6 @@
 // Reads and writes standard algebraic notation on the typed-array board.
 import { isInCheck, isKingSafeAfter } from './attacks.js';
-import { Board, SLOTS_PER_SIDE } from './Board.js';
+import { Board } from './Board.js';
 import { findCastlingMove, generateLegalMoves, hasOpponentPiece } from './legalMoves.js';
 import {
   getOrigin,
@@ -22,6 +22,7 @@ import {
 } from './pieces.js';
 import {
   BACK_RANKS,
+  canReach,
   formatSquare,
   getFile,
   getRank,
@@ -29,8 +30,6 @@ import {
   NO_SQUARE,
   PAWN_START_RANKS,
   PAWN_STEPS,
-  PIECE_STEPS,
-  SQUARE_COUNT,
 } from './squares.js';
 
 const UNSPECIFIED = -1;
@@ -51,27 +50,17 @@ const CASTLING_LETTERS = buildCharacterTable('O0o');
 const MOVED_TYPES = buildCharacterTable('PNBRQK', PIECE_TYPES);
 const PROMOTED_TYPES = buildCharacterTable('QRBNqrbn', [...PROMOTION_TYPES, ...PROMOTION_TYPES]);
 
-/** Tests a move of a piece other than a pawn; `target` must be empty or hold an opponent's piece. */
-function canPieceMove(board, type, origin, target) {
-  const step = PIECE_STEPS[type][origin * SQUARE_COUNT + target];
-  if (step === 0) return false;
-  for (let square = origin + step; square !== target; square += step) {
-    if (board.squares[square] !== EMPTY) return false;
-  }
-  return isKingSafeAfter(board, origin, target);
-}
-
 function findPieceMove(board, type, originFile, originRank, target) {
-  const { squares, squareBySlot, turn } = board;
+  const { squares, turn } = board;
   if (squares[target] !== EMPTY && !hasOpponentPiece(board, target)) return NO_MOVE;
-  const piece = makePiece(turn, type);
   let move = NO_MOVE;
-  for (let slot = turn * SLOTS_PER_SIDE; slot < (turn + 1) * SLOTS_PER_SIDE; slot++) {
-    const origin = squareBySlot[slot];
-    if (origin === NO_SQUARE || squares[origin] !== piece) continue;
+  for (let slots = board.slotsByPiece[makePiece(turn, type)]; slots !== 0; slots &= slots - 1) {
+    const origin = board.getFirstSlotSquare(turn, slots);
     if (originFile !== UNSPECIFIED && originFile !== getFile(origin)) continue;
     if (originRank !== UNSPECIFIED && originRank !== getRank(origin)) continue;
-    if (!canPieceMove(board, type, origin, target)) continue;
+    if (!canReach(squares, type, origin, target) || !isKingSafeAfter(board, origin, target)) {
+      continue;
+    }
     if (move !== NO_MOVE) return NO_MOVE;
     move = makeMove(origin, target);
   }

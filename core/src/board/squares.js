@@ -1,5 +1,5 @@
 // Square indexes (a1 = 0, b1 = 1, … h8 = 63) and the move geometry of an empty board.
-import { BISHOP, KING, KNIGHT, QUEEN, ROOK } from './pieces.js';
+import { BISHOP, EMPTY, KING, KNIGHT, QUEEN, ROOK } from './pieces.js';
 
 export const SQUARE_COUNT = 64;
 export const NO_SQUARE = -1;
@@ -42,40 +42,43 @@ function buildRayTable(steps, maxLength) {
   );
 }
 
-const flattenRays = (rayTable) => rayTable.map((rays) => rays.flat());
-
-export const ROOK_RAYS = buildRayTable(ROOK_STEPS, 7);
-export const BISHOP_RAYS = buildRayTable(BISHOP_STEPS, 7);
-
 /** `PIECE_RAYS[type][square]` lists rays, nearest square first. Pawns have no entry. */
 export const PIECE_RAYS = [];
 PIECE_RAYS[KNIGHT] = buildRayTable(KNIGHT_STEPS, 1);
-PIECE_RAYS[BISHOP] = BISHOP_RAYS;
-PIECE_RAYS[ROOK] = ROOK_RAYS;
+PIECE_RAYS[BISHOP] = buildRayTable(BISHOP_STEPS, 7);
+PIECE_RAYS[ROOK] = buildRayTable(ROOK_STEPS, 7);
 PIECE_RAYS[QUEEN] = buildRayTable(QUEEN_STEPS, 7);
 PIECE_RAYS[KING] = buildRayTable(QUEEN_STEPS, 1);
-
-export const KNIGHT_TARGETS = flattenRays(PIECE_RAYS[KNIGHT]);
-export const KING_TARGETS = flattenRays(PIECE_RAYS[KING]);
 
 /** `PAWN_ATTACKS[color][square]` lists the squares that a pawn of that colour attacks. */
 export const PAWN_ATTACKS = [1, -1].map((forward) => {
   const steps = BISHOP_STEPS.filter(([, rankStep]) => rankStep === forward);
-  return flattenRays(buildRayTable(steps, 1));
+  return buildRayTable(steps, 1).map((rays) => rays.flat());
 });
 
-function buildStepTable(rayTable) {
-  const steps = new Int8Array(SQUARE_COUNT * SQUARE_COUNT);
-  rayTable.forEach((rays, origin) => {
-    for (const ray of rays) {
-      for (const target of ray) steps[origin * SQUARE_COUNT + target] = ray[0] - origin;
-    }
+const getStepIndex = (type, origin, target) => (type << 12) | (origin << 6) | target;
+
+function buildStepTable() {
+  const steps = new Int8Array(getStepIndex(PIECE_RAYS.length, 0, 0));
+  PIECE_RAYS.forEach((rayTable, type) => {
+    rayTable.forEach((rays, origin) => {
+      for (const ray of rays) {
+        for (const target of ray) steps[getStepIndex(type, origin, target)] = ray[0] - origin;
+      }
+    });
   });
   return steps;
 }
 
-/**
- * `PIECE_STEPS[type][origin * 64 + target]` is the index difference of one step from `origin`
- * towards `target`, or 0 if the piece cannot make that move.
- */
-export const PIECE_STEPS = PIECE_RAYS.map(buildStepTable);
+/** The index difference of one step towards the target, or 0 if the piece has no such move. */
+const PIECE_STEPS = buildStepTable();
+
+/** Tests whether a piece other than a pawn attacks `target` from `origin`, given the blockers. */
+export function canReach(squares, type, origin, target) {
+  const step = PIECE_STEPS[getStepIndex(type, origin, target)];
+  if (step === 0) return false;
+  for (let square = origin + step; square !== target; square += step) {
+    if (squares[square] !== EMPTY) return false;
+  }
+  return true;
+}

@@ -61,6 +61,7 @@ export const ExplorerReplySchema = StatisticsSchema.extend({
   topGames: z.array(PositionGameSchema),
   recentGames: z.array(PositionGameSchema),
   databaseGames: z.number().int(),
+  hasSampleGames: z.boolean(),
 });
 
 export const MasterGameParamsSchema = z.object({

@@ -124,9 +124,13 @@ export class PositionKeys {
     const { values } = this;
     const oldOffset = getWeightOffset(oldPiece, oldSquare);
     const newOffset = getWeightOffset(newPiece, newSquare);
-    for (let index = 0; index < KEY_COUNT; index++) {
-      values[index] += WEIGHTS[newOffset + index] - WEIGHTS[oldOffset + index];
-    }
+    // Unrolled over KEY_COUNT: this is the innermost step of indexing.
+    values[0] += WEIGHTS[newOffset] - WEIGHTS[oldOffset];
+    values[1] += WEIGHTS[newOffset + 1] - WEIGHTS[oldOffset + 1];
+    values[2] += WEIGHTS[newOffset + 2] - WEIGHTS[oldOffset + 2];
+    values[3] += WEIGHTS[newOffset + 3] - WEIGHTS[oldOffset + 3];
+    values[4] += WEIGHTS[newOffset + 4] - WEIGHTS[oldOffset + 4];
+    values[5] += WEIGHTS[newOffset + 5] - WEIGHTS[oldOffset + 5];
   }
 
   updateStateWeight(board) {

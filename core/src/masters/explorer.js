@@ -76,14 +76,11 @@ async function listRankedGames({ store, readLabels }, statistics, position, know
 
 /** `position` is a Board, or null for a position that no game can reach. */
 export async function explorePosition(database, position, filters) {
-  const {
-    hotSegments = [],
-    candidateIds = [],
-    databaseGames,
-  } = await database.readIndex(async (index) => {
-    const [lookup] = await lookUpPositions(index, position ? [position] : []);
-    return { ...lookup, databaseGames: countGames(index.segments) };
-  });
+  const { lookups, segments, hasSampleGames } = await database.readIndex(async (index) => ({
+    ...index,
+    lookups: await lookUpPositions(index, position ? [position] : []),
+  }));
+  const { hotSegments = [], candidateIds = [] } = lookups[0] ?? {};
   const { statistics, occurrences } = collectStatistics({
     position,
     hotSegments,
@@ -96,7 +93,8 @@ export async function explorePosition(database, position, filters) {
     ...summarizeCounts(sumCounts(moveCounts)),
     moves: listMoves(moveCounts, position),
     ...(await listRankedGames(database, statistics, position, occurrences)),
-    databaseGames,
+    databaseGames: countGames(segments),
+    hasSampleGames,
   };
 }
 

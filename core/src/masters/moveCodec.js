@@ -2,7 +2,16 @@
 // into the moves that the piece has from its square on an empty board. A queen has up to 27, so
 // index 15 means that the real index follows in a second byte.
 import { getCastlingIndex, SLOTS_PER_SIDE } from '../board/Board.js';
-import { getOrigin, isCastling, isKingside, makeCastlingMove, makeMove } from '../board/moves.js';
+import {
+  getOrigin,
+  getPromotion,
+  getTarget,
+  isCastling,
+  isKingside,
+  makeCastlingMove,
+  makeMove,
+  NO_MOVE,
+} from '../board/moves.js';
 import {
   BLACK,
   EMPTY,
@@ -62,19 +71,39 @@ function buildMoveTable() {
 
 const MOVE_TABLE = buildMoveTable();
 
-function getTableEntry(move) {
-  if (!isCastling(move)) return move;
-  return isKingside(move) ? KINGSIDE_MARKER : QUEENSIDE_MARKER;
+/** Maps a piece, origin and target to the index of the first such move in its row. */
+function buildIndexTable() {
+  const table = new Uint8Array(PIECE_CODE_COUNT * SQUARE_COUNT * SQUARE_COUNT);
+  for (let offset = MOVE_TABLE.length - 1; offset >= 0; offset--) {
+    const move = MOVE_TABLE[offset];
+    if (move === NO_MOVE || move >= KINGSIDE_MARKER) continue;
+    table[Math.floor(offset / MOVES_PER_ROW) * SQUARE_COUNT + getTarget(move)] =
+      offset % MOVES_PER_ROW;
+  }
+  return table;
+}
+
+const INDEX_TABLE = buildIndexTable();
+
+function findMoveIndex(piece, move) {
+  const origin = getOrigin(move);
+  if (!isCastling(move)) {
+    const index = INDEX_TABLE[(piece * SQUARE_COUNT + origin) * SQUARE_COUNT + getTarget(move)];
+    return getPromotion(move) === EMPTY
+      ? index
+      : index + PROMOTION_TYPES.indexOf(getPromotion(move));
+  }
+  const rowOffset = getRowOffset(piece, origin);
+  return (
+    MOVE_TABLE.indexOf(isKingside(move) ? KINGSIDE_MARKER : QUEENSIDE_MARKER, rowOffset) - rowOffset
+  );
 }
 
 /** Writes a legal `move`; call it before the move is played on `board`. */
 export function encodeMove(writer, board, move) {
   const origin = getOrigin(move);
-  const rowOffset = getRowOffset(board.squares[origin], origin);
-  const entry = getTableEntry(move);
-  let index = 0;
-  while (index < MOVES_PER_ROW && MOVE_TABLE[rowOffset + index] !== entry) index++;
-  const slot = board.slotBySquare[origin] % SLOTS_PER_SIDE;
+  const index = findMoveIndex(board.squares[origin], move);
+  const slot = board.slotBySquare[origin] - board.turn * SLOTS_PER_SIDE;
   writer.writeUint8((slot << 4) | Math.min(index, ESCAPE_INDEX));
   if (index >= ESCAPE_INDEX) writer.writeUint8(index);
 }

@@ -1,12 +1,16 @@
 // The master reader's store on PostgreSQL. `connection` is a pool or a client.
 // These are the server's hottest queries, so they are prepared statements that bypass Drizzle.
+import { GAMES_PER_BLOCK } from './gameBlocks.js';
 
 // The sub-select hides the array from the planner, which then keeps one generic plan instead of
 // planning each call.
 const matchIds = (parameter, type) => `id = ANY((SELECT ${parameter}::${type}[])::${type}[])`;
 
 const SELECT_INDEX_ROWS = `SELECT id::float8, data FROM master_index WHERE ${matchIds('$1', 'bigint')}`;
-const SELECT_GAMES = `SELECT id, data FROM master_games WHERE ${matchIds('$1', 'int')}`;
+const SELECT_GAMES = `
+  SELECT game_id, (
+    SELECT games[game_id % ${GAMES_PER_BLOCK}] FROM master_games WHERE id = game_id / ${GAMES_PER_BLOCK}
+  ) FROM unnest((SELECT $1::int[])) AS game_id`;
 const SELECT_LABELS = `
   SELECT id, name, fide_id, NULL AS site FROM master_names WHERE ${matchIds('$1', 'int')}
   UNION ALL
@@ -26,7 +30,7 @@ export function createPostgresStore(connection) {
 
     async readGames(ids) {
       const rows = await selectRows('select_master_games', SELECT_GAMES, [ids]);
-      return rows.map(([id, bytes]) => ({ id, bytes }));
+      return rows.filter(([, bytes]) => bytes !== null).map(([id, bytes]) => ({ id, bytes }));
     },
 
     async readLabels({ nameIds, eventIds }) {

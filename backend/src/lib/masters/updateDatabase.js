@@ -2,12 +2,16 @@
 // see the previous state until it commits, and a killed process leaves nothing behind.
 import { decodeManifest, encodeManifest } from '@rookscout/core/masters/index/manifest.js';
 import { MANIFEST_KEY } from '@rookscout/core/masters/index/rowKeys.js';
+import { eq } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { masterIndex } from '../../../db/schema/masters.js';
+import { masterIndex, masterSources } from '../../../db/schema/masters.js';
 import { linkNames } from '../players/linkNames.js';
 import { NameTotals } from './loading/NameTotals.js';
 import { createPostgresStore } from './postgresStore.js';
 import { withWorkerPool } from './workerPool.js';
+
+/** While a source has this name, the app says that the database includes invented games. */
+export const SAMPLE_SOURCE = 'sample';
 
 export async function readManifest(connection) {
   const rows = await createPostgresStore(connection).readIndexRows([MANIFEST_KEY]);
@@ -15,7 +19,9 @@ export async function readManifest(connection) {
 }
 
 async function finishUpdate({ client, db, manifest, nameTotals }) {
-  const data = encodeManifest({ ...manifest, revision: manifest.revision + 1 });
+  const hasSampleGames =
+    (await db.$count(masterSources, eq(masterSources.name, SAMPLE_SOURCE))) > 0;
+  const data = encodeManifest({ ...manifest, revision: manifest.revision + 1, hasSampleGames });
   await db
     .insert(masterIndex)
     .values({ id: MANIFEST_KEY, data })

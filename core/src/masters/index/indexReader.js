@@ -5,7 +5,7 @@ import { MANIFEST_KEY } from './rowKeys.js';
 
 class StaleManifestError extends Error {}
 
-/** Returns `readIndex(operation)`, which resolves to `operation({ segments, readRows })`. */
+/** Returns `readIndex(operation)`, which resolves to `operation({ segments, hasSampleGames, readRows })`. */
 export function createIndexReader(store) {
   let latestManifest = null;
 
@@ -16,7 +16,7 @@ export function createIndexReader(store) {
   }
 
   async function runOperation(operation) {
-    const { revision, segments } = latestManifest ?? (await fetchRows([])).manifest;
+    const { revision, segments, hasSampleGames } = latestManifest ?? (await fetchRows([])).manifest;
     let isVerified = false;
     async function readRows(keys) {
       const { rows, manifest } = await fetchRows(keys);
@@ -24,7 +24,7 @@ export function createIndexReader(store) {
       isVerified = true;
       return rows;
     }
-    const result = await operation({ segments, readRows });
+    const result = await operation({ segments, hasSampleGames, readRows });
     if (!isVerified) await readRows([]);
     return result;
   }

@@ -7,17 +7,23 @@ export const FORMAT_VERSION = 1;
 /** Postings hold a game's id minus the segment's `firstId` in at most this many bits. */
 export const LOCAL_ID_BITS = 24;
 
-export const EMPTY_MANIFEST = { revision: 0, nextGameId: 1, segments: [] };
+export const EMPTY_MANIFEST = { revision: 0, nextGameId: 1, hasSampleGames: false, segments: [] };
 
 const SEGMENT_FIELDS = ['id', 'firstId', 'lastId', 'gameCount', 'bucketBits'];
 
 export const countGames = (segments) =>
   segments.reduce((total, segment) => total + segment.gameCount, 0);
 
-export function encodeManifest({ revision, nextGameId, segments }) {
+export function encodeManifest({ revision, nextGameId, hasSampleGames, segments }) {
   const writer = new ByteWriter();
   const segmentValues = segments.flatMap((segment) => SEGMENT_FIELDS.map((name) => segment[name]));
-  for (const value of [FORMAT_VERSION, revision, nextGameId, ...segmentValues]) {
+  for (const value of [
+    FORMAT_VERSION,
+    revision,
+    nextGameId,
+    Number(hasSampleGames),
+    ...segmentValues,
+  ]) {
     writer.writeVarint(value);
   }
   return writer.toBytes();
@@ -31,7 +37,12 @@ export function decodeManifest(bytes) {
   if (formatVersion !== FORMAT_VERSION) {
     throw new Error(`Master database format is ${formatVersion}, expected ${FORMAT_VERSION}`);
   }
-  const manifest = { revision: reader.readVarint(), nextGameId: reader.readVarint(), segments: [] };
+  const manifest = {
+    revision: reader.readVarint(),
+    nextGameId: reader.readVarint(),
+    hasSampleGames: reader.readVarint() === 1,
+    segments: [],
+  };
   while (reader.hasMore()) {
     const entries = SEGMENT_FIELDS.map((name) => [name, reader.readVarint()]);
     manifest.segments.push(Object.fromEntries(entries));

@@ -11,6 +11,8 @@ import { PAIR_WORDS } from './spillFiles.js';
 const MAX_KEY_COUNT = 250;
 const MIN_KEY_COUNT = 16;
 
+/** A key at the limit is sampled about this often, which estimates it within a sixth. */
+const SAMPLES_AT_LIMIT = 36;
 const DISTINCT_KEYS_PER_GAME = 256;
 /** Collisions add at most this fraction of the key count limit to an average counter. */
 const COUNTER_NOISE = 1 / 8;
@@ -39,6 +41,7 @@ function createBuildState(games, gameCount, databaseGameCount) {
   return {
     games,
     maxKeyCount,
+    sampleInterval: Math.ceil(maxKeyCount / SAMPLES_AT_LIMIT),
     counters: createSharedArray(Uint8Array, 2 ** countBits(counterCount, 16, 28)),
     partitionBits: countBits(gameCount / GAMES_PER_PARTITION, 2, 9),
     headerColumns: {

@@ -1,7 +1,8 @@
-// Step 1 of a segment build: estimate how many games share each key.
-// Threads share the counters without locks. A lost increment or a collision only changes which key
+// Step 1 of a segment build: estimate how many games share each key, from a sample of them.
+// Threads share the counters without locks. A wrong estimate only changes which key
 // step 2 picks for a position, never whether the position is found.
 import { isCountedInStatistics } from '@rookscout/core/masters/gameHeader.js';
+import { mixInt32 } from '@rookscout/core/masters/hash.js';
 import { KEY_COUNT } from '@rookscout/core/masters/PositionKeys.js';
 import { computeLooseFingerprint } from '../fingerprints.js';
 import { forEachSharedGame } from '../GameTable.js';
@@ -12,29 +13,24 @@ const MAX_COUNT = 255;
 /** The length of `counters` is a power of two. */
 export const getKeyCount = (counters, key) => counters[key & (counters.length - 1)];
 
-function incrementKeyCount(counters, key) {
+function addToKeyCount(counters, key, increment) {
   const index = key & (counters.length - 1);
-  const count = counters[index];
-  if (count < MAX_COUNT) counters[index] = count + 1;
+  counters[index] = Math.min(MAX_COUNT, counters[index] + increment);
 }
 
-export function countKeys({ games, range, counters }) {
+/** Reads one game in `sampleInterval`, and counts it that many times. */
+export function countKeys({ games, range, counters, sampleInterval }) {
   const gameKeys = new GameKeys();
   const { keys } = gameKeys;
-  const changedKeys = new Int32Array(keys.length);
 
   forEachSharedGame(games, range, (localId, bytes) => {
-    incrementKeyCount(counters, computeLooseFingerprint(bytes));
+    if (mixInt32(localId) % sampleInterval !== 0) return;
+    addToKeyCount(counters, computeLooseFingerprint(bytes), sampleInterval);
     if (!isCountedInStatistics(bytes)) return;
     gameKeys.readGame(bytes);
-    // Collecting first, without a branch, lets the cache misses on the counters overlap.
-    let changedCount = 0;
     for (let index = 0; index < gameKeys.positionCount * KEY_COUNT; index++) {
-      changedKeys[changedCount] = keys[index];
-      changedCount += index < KEY_COUNT ? 1 : (keys[index] !== keys[index - KEY_COUNT]) | 0;
-    }
-    for (let index = 0; index < changedCount; index++) {
-      incrementKeyCount(counters, changedKeys[index]);
+      const isChanged = index < KEY_COUNT || keys[index] !== keys[index - KEY_COUNT];
+      if (isChanged) addToKeyCount(counters, keys[index], sampleInterval);
     }
   });
 }

@@ -2,7 +2,14 @@
 import { FIELDS, readField } from '@rookscout/core/masters/gameHeader.js';
 import { countGames } from '@rookscout/core/masters/index/manifest.js';
 import { getFirstSegmentKey } from '@rookscout/core/masters/index/rowKeys.js';
-import { insertGames, insertIndexRows, scanGames } from '../blobTables.js';
+import { copyRows } from '../binaryCopy.js';
+import {
+  deleteBlocks,
+  GAMES_PER_BLOCK,
+  getBlockId,
+  insertGames,
+  scanGames,
+} from '../gameBlocks.js';
 import { GameTable } from '../GameTable.js';
 import { buildSegment } from '../indexing/buildSegment.js';
 import { allocateSegmentId, planMerge } from '../indexing/segmentPlan.js';
@@ -43,7 +50,7 @@ async function replaceSegments(update, { replaced, range, games, pendingWrite })
     databaseGameCount: countGames(manifest.segments) - countGames(replaced) + range.gameCount,
     async writeRows(rowBatches) {
       await pendingWrite;
-      await insertIndexRows(client, rowBatches);
+      await copyRows(client, { target: 'master_index (id, data)', idLength: 8 }, rowBatches);
     },
   });
   await dropSegments(update, replaced);
@@ -58,7 +65,8 @@ export async function appendGames(update, table) {
   if (table.rowCount === 0) return;
   const firstId = manifest.nextGameId;
   const added = { firstId, lastId: firstId + table.rowCount - 1, gameCount: table.rowCount };
-  manifest.nextGameId = added.lastId + 1;
+  // The next load starts a block of its own.
+  manifest.nextGameId = (getBlockId(added.lastId) + 1) * GAMES_PER_BLOCK;
   assignIdsByDate(table, firstId);
 
   const { replaced, range } = planMerge(manifest.segments, added);
@@ -82,32 +90,39 @@ export async function appendGames(update, table) {
   ]);
 }
 
+function* listGamesInBlocks(table, blockIds) {
+  for (let row = 0; row < table.rowCount; row++) {
+    const id = table.ids.values[row];
+    if (blockIds.has(getBlockId(id))) yield { id, bytes: table.getBytes(row) };
+  }
+}
+
+async function removeFromSegment(update, segment, removedFlags) {
+  const { client, nameTotals } = update;
+  const remaining = new GameTable();
+  const changedBlockIds = new Set();
+  await scanGames(client, segment, (id, bytes) => {
+    if (removedFlags[id] === 1) {
+      changedBlockIds.add(getBlockId(id));
+      nameTotals.countGame(bytes, -1);
+    } else {
+      remaining.addGame(id, bytes);
+    }
+  });
+  await deleteBlocks(client, changedBlockIds);
+  await insertGames(client, listGamesInBlocks(remaining, changedBlockIds));
+
+  const range = { firstId: segment.firstId, lastId: segment.lastId, gameCount: remaining.rowCount };
+  if (remaining.rowCount === 0) await dropSegments(update, [segment]);
+  else await replaceSegments(update, { replaced: [segment], range, games: remaining.share(range) });
+}
+
 /** `removedFlags[id]` is 1 for each game to remove. Returns their number. */
 export async function removeGames(update, removedFlags) {
-  const { client, manifest, nameTotals } = update;
-  let removedCount = 0;
-  for (const segment of manifest.segments) {
-    const { firstId, lastId } = segment;
-    if (!removedFlags.subarray(firstId, lastId + 1).includes(1)) continue;
-
-    const table = new GameTable();
-    const removedIds = [];
-    await scanGames(client, segment, (id, bytes) => {
-      if (removedFlags[id] === 1) {
-        removedIds.push(id);
-        nameTotals.countGame(bytes, -1);
-      } else {
-        table.addGame(id, bytes);
-      }
-    });
-    await client.query('DELETE FROM master_games WHERE id = ANY((SELECT $1::int[])::int[])', [
-      `{${removedIds.join()}}`,
-    ]);
-    removedCount += removedIds.length;
-
-    const range = { firstId, lastId, gameCount: table.rowCount };
-    if (table.rowCount === 0) await dropSegments(update, [segment]);
-    else await replaceSegments(update, { replaced: [segment], range, games: table.share(range) });
+  const { segments } = update.manifest;
+  for (const segment of segments) {
+    const isAffected = removedFlags.subarray(segment.firstId, segment.lastId + 1).includes(1);
+    if (isAffected) await removeFromSegment(update, segment, removedFlags);
   }
-  return removedCount;
+  return countGames(segments) - countGames(update.manifest.segments);
 }
