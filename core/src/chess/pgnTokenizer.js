@@ -21,7 +21,6 @@ export const TOKEN = Object.freeze({
   UNKNOWN: 8,
 });
 const NO_TOKEN = -1;
-const BLANK_LINE_PATTERN = /\n\r?\n/;
 const MAX_SEARCHED_TAG_LENGTH = 2000;
 
 const [SPACE, DOT, ZERO, ONE, NINE, UPPER_A, UPPER_Z, LOWER_A, LOWER_Z] = Array.from(
@@ -214,11 +213,10 @@ export class PgnTokenizer {
   // A game without movetext ends where its first tag repeats, or any tag does after a blank line.
   isTagOfNextGame(name) {
     if (name === this.firstTagName) return true;
-    const { text, start, end, gameStart } = this;
-    if (start - end < 2 || !BLANK_LINE_PATTERN.test(text.slice(end, start))) return false;
-    return text
-      .slice(gameStart, Math.min(start, gameStart + MAX_SEARCHED_TAG_LENGTH))
-      .includes(`[${name} `);
+    const { text, start, gameStart } = this;
+    if (!text.endsWith('\n\n', start) && !text.endsWith('\n\r\n', start)) return false;
+    const earlierTags = text.slice(gameStart, Math.min(start, gameStart + MAX_SEARCHED_TAG_LENGTH));
+    return earlierTags.includes(`[${name} `);
   }
 
   scanComment() {
