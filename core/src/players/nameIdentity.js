@@ -1,7 +1,8 @@
 // Decides which player a name without a FIDE id stands for. Unlike search this is strict: no typos
 // and no alternative spellings, because a wrong link would merge two people's games.
 import { isFederation } from './federations.js';
-import { splitNameWords } from './names.js';
+import { isAscii, normalizeName, splitNameWords } from './names.js';
+import { toPhoneticKey } from './phoneticKeys.js';
 
 const FEDERATION_SUFFIX_PATTERN = /\(([A-Z]{3})\)/;
 // Game collections abbreviate given names directly after the comma: 'Ivanov,Ale'.
@@ -52,4 +53,19 @@ export function listNamesakes(writtenName, players) {
       hasSameWordOrder(writtenName, player.name) &&
       (!isFederation(federation) || (player.federation ?? federation) === federation),
   );
+}
+
+const toSortedKeys = (name) => splitNameWords(name).map(toPhoneticKey).sort().join(' ');
+
+/** 'Jürgen Müller' is 'Mueller, Juergen', but 'Meier' is not 'Meyer': nothing was transliterated. */
+function isSameName(name, otherName) {
+  const toComparable = isAscii(name + otherName) ? normalizeName : toSortedKeys;
+  return toComparable(name) === toComparable(otherName);
+}
+
+/** Tests a name from the user's files, and its FIDE id if tagged, against a player and their links. */
+export function isNameOfPlayer({ name, fideId }, { player, links }) {
+  const handles = links.map(({ handle }) => handle.toLowerCase());
+  if (handles.includes(fideId) || handles.includes(name.toLowerCase())) return true;
+  return fideId && player.fideId ? fideId === player.fideId : isSameName(name, player.name);
 }

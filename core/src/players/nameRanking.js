@@ -2,6 +2,7 @@
 // points, for each way in which its name differs from the query.
 import { getSurname, splitNameWords } from './names.js';
 import { toPhoneticKey } from './phoneticKeys.js';
+import { buildSearchTerms } from './searchProbes.js';
 
 const PENALTIES = {
   none: 0,
@@ -108,4 +109,20 @@ export function rankByName(queryWords, records) {
   return matches.sort(
     (left, right) => right.score - left.score || (left.record.name < right.record.name ? -1 : 1),
   );
+}
+
+/** Indexes Players that are already on the device; returns `findPlayers(name)`, closest name first. */
+export function createLocalSearch(players) {
+  const records = players.map((player) => ({
+    player,
+    name: player.name,
+    searchTerms: buildSearchTerms(player),
+    strength: 0,
+  }));
+  return function findPlayers(name) {
+    const queryWords = parseNameQuery(name);
+    return queryWords.length > 0
+      ? rankByName(queryWords, records).map(({ record }) => record.player)
+      : [];
+  };
 }

@@ -6,9 +6,11 @@ const PARENTHESES_PATTERN = /\([^()]*\)/g;
 // A Chinese name is written without spaces, and its first character is the surname.
 const CHINESE_NAME_PATTERN = /^([\u4e00-\u9fff])([\u4e00-\u9fff]{1,2})$/;
 
+export const isAscii = (text) => ASCII_PATTERN.test(text);
+
 /** Returns `text` in lower-case ASCII. */
 export function transliterate(text) {
-  if (ASCII_PATTERN.test(text)) return text.toLowerCase();
+  if (isAscii(text)) return text.toLowerCase();
   return anyAscii(text.trim().replace(CHINESE_NAME_PATTERN, '$1 $2')).toLowerCase();
 }
 

@@ -34,3 +34,5 @@ export function toPlayer(record) {
 export function createClubPlayer(playerId) {
   return toPlayer({ id: playerId, name: playerId.slice(CLUB_ID_PREFIX.length) });
 }
+
+export const getMainRating = ({ ratings }) => ratings.standard ?? ratings.rapid ?? ratings.blitz;

@@ -58,7 +58,7 @@ function listGaps({ root, nodes }, tree) {
         ucis: [...listUcisTo(node), formatUci(move)],
         probability: computeReachProbability(root, child),
         results: summarizeResults(positionGames),
-        lastDate: positionGames[0].date,
+        lastYear: positionGames[0].year,
       });
     }
   }

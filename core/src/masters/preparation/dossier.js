@@ -73,3 +73,7 @@ export function openDossier({ ownNameIds, names, events, games, masterBook }) {
     masterBook: decodeMasterBook(fromBase64(masterBook)),
   };
 }
+
+export function createEmptyDossier(player) {
+  return { player, links: [], ownNameIds: [], names: [], events: [], games: '', masterBook: '' };
+}

@@ -2,6 +2,7 @@
 import { PgnTokenizer } from '../../chess/pgnTokenizer.js';
 import { ByteWriter } from '../bytes.js';
 import { HEADER_BYTES, readHeader } from '../gameHeader.js';
+import { mixInt32 } from '../hash.js';
 import { HeaderEncoder, splitLabel } from '../packing/HeaderEncoder.js';
 import { packGame } from '../packing/packGame.js';
 import { sortNewestFirst, toPlayerGame } from './playerGames.js';
@@ -13,19 +14,28 @@ function toLabelMap(labelTable, qualifierName) {
   );
 }
 
+/** Derived from the game itself, so that it stays the same when the user's files change. */
+function computeNegativeId(bytes) {
+  const moveBytes = bytes.subarray(HEADER_BYTES);
+  return (
+    -1 - (moveBytes.reduce((hash, byte) => mixInt32(hash + byte), readHeader(bytes).date) >>> 0)
+  );
+}
+
 function packGames(pgn) {
   const headerEncoder = new HeaderEncoder();
   const packedGames = [];
   for (const tokenizer = new PgnTokenizer(pgn); tokenizer.nextGame();) {
     const writer = new ByteWriter();
     if (packGame(writer, tokenizer, headerEncoder).problem) continue;
-    packedGames.push({ id: -1 - packedGames.length, bytes: writer.toBytes() });
+    const bytes = writer.toBytes();
+    packedGames.push({ id: computeNegativeId(bytes), bytes });
   }
   const names = toLabelMap(headerEncoder.names, 'fideId');
   return { packedGames, labels: { names, events: toLabelMap(headerEncoder.events, 'site') } };
 }
 
-/** Returns the player games in `pgn`, with negative ids. `isOwnName({ name, fideId })` finds the player. */
+/** Returns the player's finished games in `pgn`, with negative ids. `isOwnName({ name, fideId })` finds the player. */
 export function readImportedGames(pgn, isOwnName) {
   const { packedGames, labels } = packGames(pgn);
   const ownNameIds = [...labels.names.keys()].filter((id) => isOwnName(labels.names.get(id)));
@@ -34,10 +44,9 @@ export function readImportedGames(pgn, isOwnName) {
       const { whiteNameId, blackNameId } = readHeader(bytes);
       return ownNameIds.includes(whiteNameId) || ownNameIds.includes(blackNameId);
     })
-    .map((game) => toPlayerGame(game, labels, ownNameIds));
+    .map((game) => toPlayerGame(game, labels, ownNameIds))
+    .filter(({ score }) => score !== null);
 }
-
-export const isImportedGame = (game) => game.id < 0;
 
 const getFingerprint = ({ color, date, bytes }) =>
   `${color} ${date} ${String.fromCharCode.apply(null, bytes.subarray(HEADER_BYTES))}`;

@@ -3,7 +3,7 @@ import { formatFenKey } from '../../board/boardFen.js';
 import { parseSan } from '../../board/san.js';
 import { ByteReader, ByteWriter } from '../bytes.js';
 import { buildOpeningTree } from './openingTree.js';
-import { playMove, START_POSITION } from './positions.js';
+import { COLORS, playMove, START_POSITION } from './positions.js';
 
 const MAX_POSITIONS_PER_COLOR = 300;
 /** The masters' most played moves are kept, and any other that occurs in the player's games. */
@@ -27,9 +27,7 @@ function selectPositions(games) {
   }
 
   const entries = new Map();
-  for (const node of ['white', 'black'].flatMap((color) =>
-    selectNodes(buildOpeningTree(games, color)),
-  )) {
+  for (const node of COLORS.flatMap((color) => selectNodes(buildOpeningTree(games, color)))) {
     const playedMoves = [
       ...(entries.get(node.id)?.playedMoves ?? []),
       ...node.edges.map(({ move }) => move),
@@ -46,11 +44,12 @@ function writeEntry(writer, { position, playedMoves }, masterMoves) {
   writer.writeInt32(toBookKey(position.id));
   writer.writeVarint(masterMoves.reduce((sum, { games }) => sum + games, 0));
   writer.writeUint8(keptMoves.length);
-  for (const { move, games, white, draw } of keptMoves) {
+  for (const { move, games, white, draw, avgRating } of keptMoves) {
     writer.writeUint16(move);
     writer.writeVarint(games);
     writer.writeUint8(white);
     writer.writeUint8(draw);
+    writer.writeUint16(avgRating ?? 0);
   }
 }
 
@@ -72,10 +71,11 @@ function readMove(reader) {
   const games = reader.readVarint();
   const white = reader.readUint8();
   const draw = reader.readUint8();
-  return { move, games, white, draw, black: 100 - white - draw };
+  const avgRating = reader.readUint16() || null;
+  return { move, games, white, draw, black: 100 - white - draw, avgRating };
 }
 
-/** `getStatistics(positionId)` returns `{ games, moves: [{ move, games, white, draw, black }] }` or null. */
+/** `getStatistics(positionId)` returns `{ games, moves }` or null. A move has the explorer's counts. */
 export function decodeMasterBook(bytes) {
   const statisticsByKey = new Map();
   for (const reader = new ByteReader(bytes); reader.hasMore();) {

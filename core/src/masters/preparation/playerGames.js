@@ -7,6 +7,8 @@ const WHITE_SCORES = { '1-0': 1, '1/2-1/2': 0.5, '0-1': 0, '*': null };
 const WHITE_ADVANTAGE_POINTS = 35;
 const RATING_SCALE = 450;
 
+export const GAME_SOURCES = ['masters', 'files'];
+
 const DAYS_PER_YEAR = 365.25;
 
 function predictWhiteScore({ whiteRating, blackRating }) {
@@ -30,6 +32,7 @@ export function toPlayerGame({ id, bytes }, labels, ownNameIds) {
     id,
     bytes,
     labels,
+    source: id < 0 ? 'files' : 'masters',
     color: isWhite ? 'white' : 'black',
     score: fromOwnSide(WHITE_SCORES[header.result]),
     expectedScore: fromOwnSide(predictWhiteScore(header)),
@@ -47,7 +50,7 @@ export function toPlayerGame({ id, bytes }, labels, ownNameIds) {
 export const sortNewestFirst = (games) => [...games].sort((left, right) => right.date - left.date);
 
 /** Each filter is optional. `score` is 1, 0.5 or 0. */
-export function filterGames(games, { color, score, speed, sinceYear, untilYear, eco }) {
+export function filterGames(games, { color, score, speed, sinceYear, untilYear, eco, source }) {
   const isAllowed = (expected, value) => (expected ?? value) === value;
   return games.filter(
     (game) =>
@@ -55,6 +58,7 @@ export function filterGames(games, { color, score, speed, sinceYear, untilYear, 
       isAllowed(score, game.score) &&
       isAllowed(speed, game.speed) &&
       isAllowed(eco, game.eco) &&
+      isAllowed(source, game.source) &&
       (!sinceYear || game.year >= sinceYear) &&
       (!untilYear || (game.year !== null && game.year <= untilYear)),
   );

@@ -30,7 +30,7 @@ export function describePosition({ tree, masterBook }, fen, repertoire) {
   const moves = (node?.edges ?? []).map(({ move, games }) => ({
     ...describeMove(move),
     results: summarizeResults(games),
-    lastDate: games[0].date,
+    lastYear: games[0].year,
     masterShare: getMasterShare(move),
     isInRepertoire: repertoire ? isInRepertoire(repertoire, position, move) : null,
   }));
@@ -38,7 +38,7 @@ export function describePosition({ tree, masterBook }, fen, repertoire) {
     games: node?.games ?? [],
     moves: moves.sort((left, right) => right.results.gameCount - left.results.gameCount),
     masters: masters && {
-      games: masters.games,
+      ...masters,
       moves: masters.moves.map(({ move, ...counts }) => ({ ...describeMove(move), ...counts })),
     },
   };

@@ -20,5 +20,7 @@ export function playMove(position, move) {
   return toPosition(board, keys);
 }
 
+export const COLORS = ['white', 'black'];
+
 /** The side to move after `ply` half-moves from the start. */
-export const getColorAtPly = (ply) => (ply % 2 === 0 ? 'white' : 'black');
+export const getColorAtPly = (ply) => COLORS[ply % 2];

@@ -3,9 +3,8 @@ import { formatFenKey } from '../../board/boardFen.js';
 import { NO_MOVE } from '../../board/moves.js';
 import { SPEEDS } from '../facets.js';
 import { GameReplay } from '../GameReplay.js';
-import { isImportedGame } from './importedGames.js';
 import { MAX_TREE_PLY } from './openingTree.js';
-import { isCountedGame, summarizeResults } from './playerGames.js';
+import { GAME_SOURCES, isCountedGame, summarizeResults } from './playerGames.js';
 import { createAssessor } from './weakSpots.js';
 
 const MIN_GRAPH_POINTS = 2;
@@ -56,11 +55,9 @@ function listMonthlyRatings(games) {
  * mix: it takes the slowest speed with enough points, from master games if it can.
  */
 export function buildRatingHistory(games) {
-  for (const isImported of [false, true]) {
+  for (const source of GAME_SOURCES) {
     for (const speed of SPEEDS) {
-      const pool = games.filter(
-        (game) => game.speed === speed && isImportedGame(game) === isImported,
-      );
+      const pool = games.filter((game) => game.speed === speed && game.source === source);
       const points = listMonthlyRatings(pool);
       if (points.length >= MIN_GRAPH_POINTS) return { speed, points };
     }

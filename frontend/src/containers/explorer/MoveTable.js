@@ -34,15 +34,9 @@ function StatisticsCells({ statistics, share }) {
   );
 }
 
-export function MoveTableHeader() {
-  const { t } = useTranslation();
+/** Each of `columns` is a `label` with Typography props. */
+export function MoveTableHeading({ columns }) {
   const styles = useStyles(createStyles);
-  const columns = [
-    { label: t('explorer.columns.move'), align: 'start', style: styles.moveColumn },
-    { label: t('explorer.columns.games'), align: 'end', style: styles.gamesColumn },
-    { label: t('explorer.columns.results'), align: 'center', style: styles.resultColumn },
-    { label: t('explorer.columns.rating'), align: 'end', style: styles.ratingColumn },
-  ];
   return (
     <View aria-hidden style={[styles.row, styles.header]}>
       {columns.map(({ label, ...textProps }) => (
@@ -60,7 +54,30 @@ export function MoveTableHeader() {
   );
 }
 
-export default function MoveTable({ position, disabled, onSelectMove }) {
+export function MoveTableRow(pressableProps) {
+  const styles = useStyles(createStyles);
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      style={({ pressed }) => [styles.row, pressed && styles.shaded]}
+    />
+  );
+}
+
+export function MoveTableHeader() {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const columns = [
+    { label: t('explorer.columns.move'), align: 'start', style: styles.moveColumn },
+    { label: t('explorer.columns.games'), align: 'end', style: styles.gamesColumn },
+    { label: t('explorer.columns.results'), align: 'center', style: styles.resultColumn },
+    { label: t('explorer.columns.rating'), align: 'end', style: styles.ratingColumn },
+  ];
+  return <MoveTableHeading columns={columns} />;
+}
+
+export default function MoveTable({ position, hasTotal = true, disabled, onSelectMove }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
 
@@ -78,33 +95,33 @@ export default function MoveTable({ position, disabled, onSelectMove }) {
   return (
     <>
       {position.moves.map((move) => (
-        <Pressable
+        <MoveTableRow
           key={move.uci}
-          role="button"
           testID="explorer-move"
           aria-label={describeRow(move.san, move)}
           disabled={disabled}
           onPress={() => onSelectMove(move)}
-          style={({ pressed }) => [styles.row, pressed && styles.shaded]}
         >
           <View style={styles.moveColumn}>
             <Notation variant="row" text={move.san} />
           </View>
           <StatisticsCells statistics={move} share={move.games / position.games} />
-        </Pressable>
+        </MoveTableRow>
       ))}
-      <View
-        accessible
-        role="group"
-        testID="explorer-total"
-        aria-label={describeRow(t('explorer.total'), position)}
-        style={[styles.row, styles.shaded]}
-      >
-        <Typography variant="detail" weight={700} color="secondary" style={styles.moveColumn}>
-          {t('explorer.total')}
-        </Typography>
-        <StatisticsCells statistics={position} />
-      </View>
+      {hasTotal && (
+        <View
+          accessible
+          role="group"
+          testID="explorer-total"
+          aria-label={describeRow(t('explorer.total'), position)}
+          style={[styles.row, styles.shaded]}
+        >
+          <Typography variant="detail" weight={700} color="secondary" style={styles.moveColumn}>
+            {t('explorer.total')}
+          </Typography>
+          <StatisticsCells statistics={position} />
+        </View>
+      )}
     </>
   );
 }
