@@ -1,5 +1,6 @@
 // Builds the services that the API and the worker hand to routes, socket events and jobs.
 import { createMasterReader } from '@rookscout/core/masters/masterReader.js';
+import { setImmediate } from 'node:timers/promises';
 import { createAccessTokens } from './lib/accounts/accessTokens.js';
 import { createAccounts } from './lib/accounts/accounts.js';
 import { createAttemptLimits } from './lib/accounts/attemptLimits.js';
@@ -56,5 +57,7 @@ export function createServices(baseServices) {
 export async function closeServices({ io, pool, ...services }) {
   for (const service of Object.values(services).reverse()) await service?.close?.();
   await io.sockets.adapter.close();
+  // The adapter queues a last query without awaiting it, and an ended pool would strand that.
+  await setImmediate();
   await pool.end();
 }

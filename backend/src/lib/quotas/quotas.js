@@ -7,6 +7,9 @@ import { dailyQuotas } from '../../../db/schema/quotas.js';
 import { formatUtcDate, getNextUtcMidnight } from '../time.js';
 
 const NO_USAGE = { searchCount: 0, prepCount: 0, dbQueryCount: 0, countedKeys: [] };
+// A disk flush takes longer than most counted queries. Without it, a PostgreSQL crash forgets the
+// counts of its last moments, which favours the user.
+const COMMIT_ASYNCHRONOUSLY = sql`set_config('synchronous_commit', 'off', true)`;
 
 /** One atomic statement that counts a use, and returns no row when the limit forbids it. */
 function prepareIncrement(db, countField) {
@@ -29,7 +32,7 @@ function prepareIncrement(db, countField) {
       },
       setWhere: sql`${count} < ${sql.placeholder('limit')} OR ${isCounted}`,
     })
-    .returning({ count })
+    .returning({ count, commitMode: COMMIT_ASYNCHRONOUSLY })
     .prepare(`increment_${countField}`);
 }
 
