@@ -171,6 +171,84 @@ CREATE TABLE "worker_heartbeats" (
 	"seen_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "libraries" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"change_number" bigint DEFAULT 0 NOT NULL,
+	"purged_change_number" bigint DEFAULT 0 NOT NULL,
+	"next_index_entry" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "library_files" (
+	"user_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"change_number" bigint NOT NULL,
+	"field_times" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"deleted_at" bigint,
+	"folder_id" text,
+	"name" text NOT NULL,
+	"repertoire_color" text,
+	"game_count" integer NOT NULL,
+	"size_bytes" bigint NOT NULL,
+	CONSTRAINT "library_files_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "library_folders" (
+	"user_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"change_number" bigint NOT NULL,
+	"field_times" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"deleted_at" bigint,
+	"parent_id" text,
+	"name" text NOT NULL,
+	CONSTRAINT "library_folders_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "library_games" (
+	"user_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"change_number" bigint NOT NULL,
+	"field_times" jsonb NOT NULL,
+	"deleted" boolean NOT NULL,
+	"deleted_at" bigint,
+	"file_id" text,
+	"sort_key" bigint NOT NULL,
+	"conflict_of" text,
+	"revision" bigint NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"writer_id" text,
+	"writer_sequence" bigint,
+	"index_entry" integer,
+	"size_bytes" integer NOT NULL,
+	"review" text,
+	"pgn" text,
+	CONSTRAINT "library_games_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "library_imports" (
+	"user_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"reply" json NOT NULL,
+	"created_at" bigint NOT NULL,
+	CONSTRAINT "library_imports_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "position_buckets" (
+	"user_id" uuid NOT NULL,
+	"bucket" smallint NOT NULL,
+	"segment" integer NOT NULL,
+	"postings" "bytea" NOT NULL,
+	CONSTRAINT "position_buckets_user_id_bucket_segment_pk" PRIMARY KEY("user_id","bucket","segment")
+);
+--> statement-breakpoint
+CREATE TABLE "position_entries" (
+	"user_id" uuid NOT NULL,
+	"entry" integer NOT NULL,
+	"position_keys" "bytea" NOT NULL,
+	CONSTRAINT "position_entries_user_id_entry_pk" PRIMARY KEY("user_id","entry")
+);
+--> statement-breakpoint
 CREATE TABLE "master_events" (
 	"id" integer PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -274,6 +352,13 @@ ALTER TABLE "broadcast_rounds" ADD CONSTRAINT "broadcast_rounds_broadcast_id_bro
 ALTER TABLE "broadcasts" ADD CONSTRAINT "broadcasts_organiser_id_users_id_fk" FOREIGN KEY ("organiser_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cloud_sessions" ADD CONSTRAINT "cloud_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cloud_sessions" ADD CONSTRAINT "cloud_sessions_worker_id_engine_workers_id_fk" FOREIGN KEY ("worker_id") REFERENCES "public"."engine_workers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "libraries" ADD CONSTRAINT "libraries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "library_files" ADD CONSTRAINT "library_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "library_folders" ADD CONSTRAINT "library_folders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "library_games" ADD CONSTRAINT "library_games_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "library_imports" ADD CONSTRAINT "library_imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "position_buckets" ADD CONSTRAINT "position_buckets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "position_entries" ADD CONSTRAINT "position_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "followed_players" ADD CONSTRAINT "followed_players_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "player_links" ADD CONSTRAINT "player_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_quotas" ADD CONSTRAINT "daily_quotas_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -296,6 +381,15 @@ CREATE INDEX "broadcasts_organiser_id_index" ON "broadcasts" USING btree ("organ
 CREATE INDEX "cloud_sessions_user_index" ON "cloud_sessions" USING btree ("user_id","started_at");--> statement-breakpoint
 CREATE INDEX "cloud_sessions_worker_index" ON "cloud_sessions" USING btree ("worker_id") WHERE worker_id IS NOT NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "cloud_sessions_one_per_user_index" ON "cloud_sessions" USING btree ("user_id") WHERE state IN ('starting', 'running');--> statement-breakpoint
+CREATE INDEX "library_files_changes" ON "library_files" USING btree ("user_id","change_number");--> statement-breakpoint
+CREATE INDEX "library_files_tombstones" ON "library_files" USING btree ("deleted_at") WHERE "library_files"."deleted_at" is not null;--> statement-breakpoint
+CREATE INDEX "library_folders_changes" ON "library_folders" USING btree ("user_id","change_number");--> statement-breakpoint
+CREATE INDEX "library_folders_tombstones" ON "library_folders" USING btree ("deleted_at") WHERE "library_folders"."deleted_at" is not null;--> statement-breakpoint
+CREATE INDEX "library_games_changes" ON "library_games" USING btree ("user_id","change_number");--> statement-breakpoint
+CREATE INDEX "library_games_tombstones" ON "library_games" USING btree ("deleted_at") WHERE "library_games"."deleted_at" is not null;--> statement-breakpoint
+CREATE INDEX "library_games_by_file" ON "library_games" USING btree ("user_id","file_id","sort_key","id");--> statement-breakpoint
+CREATE INDEX "library_games_conflicts" ON "library_games" USING btree ("user_id","conflict_of") WHERE "library_games"."conflict_of" is not null;--> statement-breakpoint
+CREATE INDEX "library_games_by_entry" ON "library_games" USING btree ("user_id","index_entry");--> statement-breakpoint
 CREATE INDEX "master_events_name" ON "master_events" USING btree ("name");--> statement-breakpoint
 CREATE INDEX "master_names_name" ON "master_names" USING btree ("name");--> statement-breakpoint
 CREATE INDEX "player_links_user_id_index" ON "player_links" USING btree ("user_id");--> statement-breakpoint

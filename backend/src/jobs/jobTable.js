@@ -2,6 +2,7 @@
 import { createAccountJobs } from './accounts.js';
 import { createBroadcastJobs } from './broadcasts.js';
 import { createCloudJobs } from './cloud.js';
+import { createLibraryJobs } from './library.js';
 import { createOperationsJobs } from './operations.js';
 
 const JOB_FACTORIES = [
@@ -9,6 +10,7 @@ const JOB_FACTORIES = [
   createAccountJobs,
   createCloudJobs,
   createBroadcastJobs,
+  createLibraryJobs,
 ];
 
 export function createJobTable(services) {

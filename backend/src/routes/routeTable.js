@@ -4,7 +4,9 @@ import { createAuthRoutes } from './auth.js';
 import { createBroadcastRoutes } from './broadcasts.js';
 import { createCloudRoutes } from './cloud.js';
 import { createExplorerRoutes } from './explorer.js';
+import { createFileRoutes } from './files.js';
 import { createOperationsRoutes } from './operations.js';
+import { createSyncRoutes } from './sync.js';
 import { createOrganiserRoutes } from './organiser.js';
 import { createPlayerRoutes } from './players.js';
 
@@ -13,6 +15,8 @@ const ROUTE_FACTORIES = [
   createOperationsRoutes,
   createAuthRoutes,
   createAccountRoutes,
+  createSyncRoutes,
+  createFileRoutes,
   createExplorerRoutes,
   createCloudRoutes,
   createPlayerRoutes,

@@ -8,13 +8,18 @@ function updateNode(game, nodeId, fields) {
   return { ...game, moveTree: writeNode(game.moveTree, { ...getNode(game, nodeId), ...fields }) };
 }
 
+/** Reorders or unlinks the children of `nodeId`. */
+export function setChildren(game, nodeId, children) {
+  return updateNode(game, nodeId, { children });
+}
+
 /** Adds `move` as the last child of `parentId`, even if another child has the same move. */
 export function appendMove(game, parentId, move) {
   const parent = getNode(game, parentId);
   const node = createNode(game.moveTree.nextNodeId, parent, move);
   const gameWithNode = { ...game, moveTree: writeNode(game.moveTree, node) };
   const children = [...parent.children, node.id];
-  return { game: updateNode(gameWithNode, parentId, { children }), nodeId: node.id };
+  return { game: setChildren(gameWithNode, parentId, children), nodeId: node.id };
 }
 
 /** Adds `move` after `parentId`, or finds the child that already has it. */
@@ -33,7 +38,7 @@ export function addLine(game, parentId, moves) {
 function moveAmongSiblings(game, { id, parentId }, index) {
   const children = getNode(game, parentId).children.filter((childId) => childId !== id);
   children.splice(index, 0, id);
-  return updateNode(game, parentId, { children });
+  return setChildren(game, parentId, children);
 }
 
 function listVariationStarts(game, nodeId) {
@@ -60,9 +65,9 @@ export function promoteToMainLine(game, nodeId) {
 /** Deletes `nodeId` and all that follows it. For the root, deletes every move. */
 export function deleteNode(game, nodeId) {
   const { parentId } = getNode(game, nodeId);
-  if (parentId === null) return updateNode(game, nodeId, { children: [] });
+  if (parentId === null) return setChildren(game, nodeId, []);
   const children = getNode(game, parentId).children.filter((id) => id !== nodeId);
-  return updateNode(game, parentId, { children });
+  return setChildren(game, parentId, children);
 }
 
 /** Sets any of comment, commentBefore, nags, arrows, squares, clockSeconds and commands. */

@@ -93,7 +93,9 @@ export function formatCommands({ commands, clockSeconds, squares, arrows }) {
   if (clockSeconds !== null) entries.push(['clk', formatClock(clockSeconds)]);
   if (squares.length > 0) entries.push(['csl', formatShapes(squares)]);
   if (arrows.length > 0) entries.push(['cal', formatShapes(arrows)]);
-  return entries.map(([name, value]) => `[%${name} ${String(value).replace(/[[\]{}]/g, '')}]`);
+  return entries.map(
+    ([name, value]) => `[%${name} ${String(value).replace(/[[\]{}]|[^ -\uffff]/g, '')}]`,
+  );
 }
 
 /** Appends the moves that could not be played to a comment, where a repair can find them again. */

@@ -178,10 +178,9 @@ class MovetextReader {
     let type = tokenizer.nextToken();
     while (!endsLine(type) && this.isWithinLimits()) type = tokenizer.nextToken();
 
-    const unreadText = text.slice(previousTokenEnd, tokenizer.start).trim();
-    const isWholeVariation = lineDepth > 0 && !this.hasMoveInLine();
-    const unreadMoves = isWholeVariation ? `(${unreadText})` : unreadText;
+    const unreadMoves = text.slice(previousTokenEnd, tokenizer.start);
     this.pendingComment = flagComment(this.pendingComment, unreadMoves);
+    this.flushPendingComment();
     return type;
   }
 }

@@ -107,12 +107,30 @@ class MovetextWriter {
     }
   }
 
-  writeVariation(nodeId) {
+  writeLine(nodeId) {
     const node = getNode(this.game, nodeId);
-    this.prefix = '(';
     this.writeContinuation(node, this.writeMove(node, true));
+  }
+
+  writeVariation(nodeId) {
+    this.prefix = '(';
+    this.writeLine(nodeId);
     this.writeSuffix(')');
   }
+}
+
+/** Returns the movetext of `nodeId` and all that follows it. */
+export function writeMovetextFrom(game, nodeId) {
+  const writer = new MovetextWriter(game);
+  writer.writeLine(nodeId);
+  return writer.text;
+}
+
+/** Returns the movetext of all that follows `nodeId`. */
+export function writeMovetextAfter(game, nodeId) {
+  const writer = new MovetextWriter(game);
+  writer.writeContinuation(getNode(game, nodeId), true);
+  return writer.text;
 }
 
 export function writePgn(game) {

@@ -33,6 +33,12 @@ export const ERROR_STATUSES = {
   // Master database
 
   // Library
+  invalid_game: 400,
+  no_games: 400,
+  game_too_large: 413,
+  import_too_large: 413,
+  too_many_games: 413,
+  too_many_files: 413,
 
   // Players
   too_many_links: 409,

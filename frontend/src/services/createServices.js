@@ -1,6 +1,7 @@
 import { createAnalysisHistory } from './analysisHistory.js';
 import { createAccount } from './account.js';
 import { createApiClient } from './apiClient.js';
+import { createLibraries } from './library/libraries.js';
 import { createRealtime } from './realtime.js';
 import { createResponseCache } from './responseCache.js';
 import { createSessionStore } from './sessionStore.js';
@@ -14,6 +15,7 @@ export function createServices(platform) {
   services.responseCache = createResponseCache(services);
   services.account = createAccount(services);
   services.subscription = createSubscription(services);
+  services.libraries = createLibraries(services);
   services.realtime = createRealtime(services);
   services.analysisHistory = createAnalysisHistory(services);
   return services;

@@ -2,11 +2,13 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { analysisSlice } from './analysisSlice.js';
 import { deviceSlice } from './deviceSlice.js';
 import { explorerFilterSlice } from './explorerFilterSlice.js';
+import { librarySlice } from './librarySlice.js';
 import { serverApi } from './serverApi.js';
 import { sessionSlice, startSession } from './sessionSlice.js';
 import { settingsSlice, startSettings } from './settingsSlice.js';
 import { startAccountSync } from './startAccountSync.js';
 import { startDeviceState } from './startDeviceState.js';
+import { startSync } from './startSync.js';
 
 const rootReducer = combineSlices(
   serverApi,
@@ -15,10 +17,11 @@ const rootReducer = combineSlices(
   explorerFilterSlice,
   sessionSlice,
   settingsSlice,
+  librarySlice,
 );
 
 // Run in order before the first screen, so each awaits only what that screen needs.
-const STARTUP_STEPS = [startDeviceState, startSettings, startSession, startAccountSync];
+const STARTUP_STEPS = [startDeviceState, startSettings, startSession, startAccountSync, startSync];
 
 /** Thunks and queries receive `services` as their extra argument. */
 export async function createStore(services) {

@@ -1,5 +1,4 @@
-import { AppError } from '@rookscout/core/contracts/errors.js';
-import { TIER_LIMITS } from '@rookscout/core/contracts/tiers.js';
+import { requireStorage, TIER_LIMITS } from '@rookscout/core/contracts/tiers.js';
 import { eq, sql } from 'drizzle-orm';
 import { users } from '../../../db/schema/accounts.js';
 
@@ -13,12 +12,5 @@ export async function changeStorageUsage(transaction, user, deltaBytes) {
     .set({ storageUsedBytes: sql`${users.storageUsedBytes} + ${deltaBytes}` })
     .where(eq(users.id, user.id))
     .returning({ requiredBytes: users.storageUsedBytes });
-  const limitBytes = TIER_LIMITS[user.tier].storageBytes;
-  if (deltaBytes > 0 && requiredBytes > limitBytes) {
-    throw new AppError(
-      'storage_exceeded',
-      `Storing this needs ${requiredBytes} bytes in all; the limit is ${limitBytes}`,
-      { limitBytes, requiredBytes },
-    );
-  }
+  if (deltaBytes > 0) requireStorage(requiredBytes, TIER_LIMITS[user.tier].storageBytes);
 }

@@ -1,0 +1,83 @@
+// Applies the edits that a device sends. The rules themselves are in core/src/library.
+import { setImmediate } from 'node:timers/promises';
+import { readPgnGames } from '@rookscout/core/chess/pgnReader.js';
+import { AppError } from '@rookscout/core/contracts/errors.js';
+import { applyContainerEdit, repairContainers } from '@rookscout/core/library/containerRules.js';
+import { applyGameEdit } from '@rookscout/core/library/gameRules.js';
+import { toStoredGame } from '@rookscout/core/library/storedGame.js';
+import { formatFile, formatFolder, formatGame } from './records.js';
+import { loadSnapshot, saveSnapshot } from './snapshotStore.js';
+
+function readContent({ deleted, pgn }) {
+  if (deleted) return { pgn: null };
+  if (pgn === undefined) return {};
+  const [first, second] = readPgnGames(pgn.toWellFormed());
+  if (!first?.game || second) {
+    return { error: new AppError('invalid_game', 'pgn must hold exactly one readable game') };
+  }
+  return toStoredGame(first.game) ?? { error: new AppError('game_too_large', 'pgn is too long') };
+}
+
+// Games are parsed before the library is locked, and other requests get a turn between them.
+async function prepareEdit(edit, writerId) {
+  if (edit.type !== 'game') return edit;
+  await setImmediate();
+  const review = edit.review && JSON.stringify(edit.review);
+  return { ...edit, ...readContent(edit), review, writerId };
+}
+
+function listTouchedIds(edits) {
+  const listIds = (matches) => edits.filter(matches).map((edit) => edit.id);
+  return {
+    gameIds: listIds(({ type }) => type === 'game'),
+    fileIds: [
+      ...listIds(({ type }) => type === 'file'),
+      ...edits.flatMap(({ fileId }) => fileId ?? []),
+    ],
+    deletedFolderIds: listIds(({ type, deleted }) => type === 'folder' && deleted),
+  };
+}
+
+/** Returns the AppError that refuses `edit`, if any. */
+function tryEdit(snapshot, edit) {
+  if (edit.error) return edit.error;
+  try {
+    if (edit.type === 'game') applyGameEdit(snapshot, edit);
+    else applyContainerEdit(snapshot, edit);
+    return null;
+  } catch (error) {
+    if (error instanceof AppError) return error;
+    throw error;
+  }
+}
+
+function formatResult(snapshot, edit) {
+  const record = snapshot.getRecord(edit.type, edit.id);
+  if (edit.type === 'folder') return { folder: formatFolder(record) };
+  if (edit.type === 'file') return { file: formatFile(record) };
+  const isPgnKnown =
+    record.pgn === edit.pgn || (!edit.pgn && record.revision === edit.baseRevision);
+  return { game: formatGame(record, { isPgnKnown }) };
+}
+
+/** Returns, for each edit, its record as it now stands or an AppError. A refusal blocks no other edit. */
+export async function applyEdits({ db, clock }, user, { writerId, edits }) {
+  const preparedEdits = [];
+  for (const edit of edits) preparedEdits.push(await prepareEdit(edit, writerId));
+
+  return db.transaction(async (transaction) => {
+    const now = clock.now().getTime();
+    const snapshot = await loadSnapshot(transaction, user, { now, ...listTouchedIds(edits) });
+    const errors = preparedEdits.map((edit) => tryEdit(snapshot, edit));
+    repairContainers(snapshot);
+    await saveSnapshot(transaction, user, snapshot);
+    return edits.map((edit, index) => errors[index] ?? formatResult(snapshot, edit));
+  });
+}
+
+export async function applySingleGameEdit(services, user, { writerId, ...edit }) {
+  const edits = [{ updatedAt: services.clock.now().getTime(), ...edit, type: 'game' }];
+  const [result] = await applyEdits(services, user, { writerId, edits });
+  if (result instanceof AppError) throw result;
+  return result;
+}

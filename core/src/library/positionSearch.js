@@ -1,0 +1,77 @@
+// Finds a position in a user's games, through sidelines and transpositions.
+import { toFenKey } from '../chess/fen.js';
+import { validateFen } from '../chess/fenValidation.js';
+import { getNode, getNodePath, listNodes } from '../chess/game.js';
+import { splitFlaggedComment } from '../chess/pgnComment.js';
+import { AppError } from '../contracts/errors.js';
+import { MAX_INDEX_ENTRY } from '../contracts/library.js';
+import { findCandidateEntries } from './positionIndex.js';
+import { computePositionKey } from './positionKeys.js';
+import { readStoredGame } from './storedGame.js';
+
+const PAGE_SIZE = 50;
+
+async function verifyCandidates(store, entries, fen) {
+  const keyPrefix = `${toFenKey(fen)} `;
+  const rows = await store.readGames(entries);
+  return rows
+    .sort((left, right) => right.indexEntry - left.indexEntry)
+    .map((row) => {
+      const game = readStoredGame(row.pgn);
+      return { row, game, nodes: listNodes(game).filter((node) => node.fen.startsWith(keyPrefix)) };
+    })
+    .filter(({ nodes }) => nodes.length > 0);
+}
+
+/** Returns a page of `{ row, game, nodes }` for the games that have the position `fenText`. */
+export async function findPositionMatches(store, fenText, cursor) {
+  const { fen, problems } = validateFen(fenText);
+  if (!fen) throw new AppError('invalid_request', `fen is not a legal position: ${problems}`);
+
+  const matches = [];
+  const key = computePositionKey(fen);
+  for await (const entries of findCandidateEntries(store, key, cursor ?? MAX_INDEX_ENTRY)) {
+    // One match more than a page shows that there is a next page.
+    while (entries.length > 0 && matches.length <= PAGE_SIZE) {
+      const candidates = entries.splice(0, Math.max(PAGE_SIZE + 1 - matches.length, PAGE_SIZE / 2));
+      matches.push(...(await verifyCandidates(store, candidates, fen)));
+    }
+    if (matches.length > PAGE_SIZE) break;
+  }
+  const nextCursor = matches.length > PAGE_SIZE ? matches[PAGE_SIZE - 1].row.indexEntry : null;
+  return { matches: matches.slice(0, PAGE_SIZE), nextCursor };
+}
+
+/** Locates a match's first node, which is on the main line if any is. */
+export function locateMatch({ game, nodes }) {
+  const path = getNodePath(game, nodes[0].id);
+  return { ply: path.length, path, isMainLine: path.every((childIndex) => childIndex === 0) };
+}
+
+const getNoteText = (node) => splitFlaggedComment(node.comment).text;
+const listDistinct = (values) => [...new Set(values)];
+
+/** Lists the comments that a match has on the position itself, with the path of each. */
+export function listPositionNotes({ game, nodes }) {
+  return nodes
+    .filter(getNoteText)
+    .map((node) => ({ comment: getNoteText(node), path: getNodePath(game, node.id) }));
+}
+
+/** Lists the moves played from the position in `matches`, most frequent first. */
+export function summarizeMoves(matches) {
+  const occurrencesBySan = new Map();
+  for (const { game, nodes } of matches) {
+    for (const childId of nodes.flatMap((node) => node.children)) {
+      const node = getNode(game, childId);
+      occurrencesBySan.set(node.san, [...(occurrencesBySan.get(node.san) ?? []), { game, node }]);
+    }
+  }
+  return Array.from(occurrencesBySan, ([san, occurrences]) => ({
+    san,
+    uci: occurrences[0].node.uci,
+    gameCount: listDistinct(occurrences.map(({ game }) => game)).length,
+    nags: listDistinct(occurrences.flatMap(({ node }) => node.nags)),
+    comments: listDistinct(occurrences.map(({ node }) => getNoteText(node)).filter(Boolean)),
+  })).sort((left, right) => right.gameCount - left.gameCount);
+}

@@ -1,0 +1,33 @@
+import { useEffect, useReducer, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { selectLibraryChangeCount } from '../store/librarySlice.js';
+import { useLibrary } from './useLibrary.js';
+
+/**
+ * Runs the memoised `loadData(library)`, and again after every change to the library. The previous
+ * `data` stays while the next loads, unless it is another account's.
+ */
+export function useLibraryQuery(loadData) {
+  const library = useLibrary();
+  const changeCount = useSelector(selectLibraryChangeCount);
+  const [reloadCount, reload] = useReducer((count) => count + 1, 0);
+  const [result, setResult] = useState({});
+
+  useEffect(() => {
+    let isCurrent = true;
+    const finishLoad = (outcome) => isCurrent && setResult({ library, loadData, ...outcome });
+    Promise.resolve(library)
+      .then(loadData)
+      .then(
+        (data) => finishLoad({ data }),
+        (error) => finishLoad({ error }),
+      );
+    return () => {
+      isCurrent = false;
+    };
+  }, [library, loadData, changeCount, reloadCount]);
+
+  const ownResult = result.library === library ? result : {};
+  const { data, error } = ownResult;
+  return { data, error, isLoading: ownResult.loadData !== loadData, reload };
+}
