@@ -83,7 +83,7 @@ export async function appendGames(update, table) {
     }
   }
   // PostgreSQL takes in the games while the workers index them.
-  const pendingWrite = insertGames(client, [listAddedGames()]);
+  const pendingWrite = insertGames(client, listAddedGames());
   await Promise.all([
     pendingWrite,
     replaceSegments(update, { replaced, range, games, pendingWrite }),
