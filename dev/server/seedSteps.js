@@ -2,8 +2,10 @@
 // is idempotent and quick when its data is there.
 import { seedAccounts } from './accounts.js';
 import { seedGames } from './games.js';
+import { seedPlayers } from './players.js';
 
 export const SEED_STEPS = [
   { name: 'accounts', run: seedAccounts },
+  { name: 'players', run: seedPlayers },
   { name: 'games', run: seedGames },
 ];

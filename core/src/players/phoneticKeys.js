@@ -43,17 +43,22 @@ export function toPhoneticPrefix(wordPrefix) {
   return prefix;
 }
 
-/** Lists `key` and every key that is one deletion, transposition, substitution or insertion away. */
-export function listNeighborKeys(key) {
-  const neighbors = new Set([key]);
-  for (let index = 0; index <= key.length; index++) {
-    const head = key.slice(0, index);
-    const tail = key.slice(index);
-    neighbors.add(head + tail.slice(1));
-    if (tail.length > 1) neighbors.add(head + tail[1] + tail[0] + tail.slice(2));
-    for (const letter of KEY_ALPHABET) {
-      neighbors.add(head + letter + tail.slice(1)).add(head + letter + tail);
-    }
+/** Lists the deletions and transpositions of `text`, and its substitutions and insertions of `letters`. */
+function listEdits(text, letters) {
+  const edits = [];
+  for (let index = 0; index <= text.length; index++) {
+    const head = text.slice(0, index);
+    const tail = text.slice(index);
+    edits.push(head + tail.slice(1));
+    if (tail.length > 1) edits.push(head + tail[1] + tail[0] + tail.slice(2));
+    for (const letter of letters) edits.push(head + letter + tail.slice(1), head + letter + tail);
   }
-  return [...neighbors];
+  return edits;
+}
+
+/** Lists the keys that `word` could have had without one typo, its own included. */
+export function listNeighborKeys(word) {
+  // A typo that splits or forms a digraph changes the key by more than one edit.
+  const keysOfEdits = listEdits(word, '').map(toPhoneticKey);
+  return [...new Set([...listEdits(toPhoneticKey(word), KEY_ALPHABET), ...keysOfEdits])];
 }

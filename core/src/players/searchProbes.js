@@ -62,7 +62,7 @@ export function buildTypoProbes(queryWords, filters) {
       .filter((word) => word !== leadWord)
       .map((word) => toTermPrefix(word).slice(0, MIN_SELECTIVE_PREFIX_LENGTH + 1));
     return {
-      keys: listNeighborKeys(leadWord.key).filter((key) => key.length > 1),
+      keys: listNeighborKeys(leadWord.text).filter((key) => key.length > 1),
       termGroups: otherPrefixes.length > 0 ? [otherPrefixes, ...filterGroups] : filterGroups,
     };
   });

@@ -4,7 +4,7 @@ import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { ByteReader, ByteWriter } from '../bytes.js';
 import { FIELDS, readField, writeField } from '../gameHeader.js';
 import { decodeMasterBook, encodeMasterBook } from './masterBook.js';
-import { sortNewestFirst, toPlayerGame } from './playerGames.js';
+import { toPlayerGames } from './playerGames.js';
 
 const mapIdsToIndexes = (labelsById) =>
   new Map([...labelsById.keys()].map((id, index) => [id, index]));
@@ -36,13 +36,6 @@ function decodeGames(bytes) {
     packedGames.push({ id, bytes: reader.readBlock() });
   }
   return packedGames;
-}
-
-/** Of the games of one day, those loaded last are taken as the newest. */
-function toPlayerGames(packedGames, labels, ownNameIds) {
-  return sortNewestFirst(
-    packedGames.map((game) => toPlayerGame(game, labels, ownNameIds)).reverse(),
-  );
 }
 
 /** `nameIds` are the master database's names of `player`, and `masters` is its reader. */

@@ -49,6 +49,13 @@ export function toPlayerGame({ id, bytes }, labels, ownNameIds) {
 /** Games of one day keep their order. */
 export const sortNewestFirst = (games) => [...games].sort((left, right) => right.date - left.date);
 
+/** Of the games of one day, those loaded last are taken as the newest. */
+export function toPlayerGames(packedGames, labels, ownNameIds) {
+  return sortNewestFirst(
+    packedGames.map((game) => toPlayerGame(game, labels, ownNameIds)).reverse(),
+  );
+}
+
 /** Each filter is optional. `score` is 1, 0.5 or 0. */
 export function filterGames(games, { color, score, speed, sinceYear, untilYear, eco, source }) {
   const isAllowed = (expected, value) => (expected ?? value) === value;
