@@ -1,3 +1,4 @@
+import { PGN_MIME_TYPE } from '@rookscout/core/contracts/library.js';
 import { useShowError } from './useErrorMessage.js';
 import { useServices } from './useServices.js';
 
@@ -6,7 +7,5 @@ export function useSharePgn() {
   const { share } = useServices();
   const showError = useShowError();
   return (name, parts) =>
-    share
-      .shareTextFile({ name: `${name}.pgn`, mimeType: 'application/x-chess-pgn', parts })
-      .catch(showError);
+    share.shareTextFile({ name: `${name}.pgn`, mimeType: PGN_MIME_TYPE, parts }).catch(showError);
 }

@@ -1,12 +1,6 @@
 // Keeps analyses in the device database. A draft (edited, and in no file) stays until the user
 // deletes it; of the games that were only viewed or are in a file, the newest few are kept.
-import {
-  findNodeByPath,
-  formatMoveNumber,
-  getNode,
-  getNodePath,
-} from '@rookscout/core/chess/game.js';
-import { readPgnGame } from '@rookscout/core/chess/pgnReader.js';
+import { formatMoveNumber, getNode, getNodePath } from '@rookscout/core/chess/game.js';
 import { writePgn } from '@rookscout/core/chess/pgnWriter.js';
 import { Mutex } from 'async-mutex';
 import { withMigrations } from './migrateDatabase.js';
@@ -64,7 +58,7 @@ function describeView({ game, nodeId, orientation }) {
   };
 }
 
-export function createAnalysisHistory({ openDatabase }) {
+export function createAnalysisHistory({ openDatabase, sessionStore }) {
   const database = withMigrations(openDatabase('analysis.sqlite'), MIGRATIONS);
   const mutex = new Mutex();
   let lastSaved = null;
@@ -91,11 +85,10 @@ export function createAnalysisHistory({ openDatabase }) {
     );
     if (rows.length === 0) return null;
     const [row] = rows;
-    const { game } = readPgnGame(row.pgn);
     const { path, orientation } = JSON.parse(row.view);
     return {
-      game,
-      nodeId: findNodeByPath(game, path).id,
+      pgn: row.pgn,
+      path,
       orientation,
       isEdited: Boolean(row.is_draft),
       libraryGameId: row.library_game_id,
@@ -120,6 +113,13 @@ export function createAnalysisHistory({ openDatabase }) {
     lastSaved = null;
     await database.execute('DELETE FROM analyses WHERE id = ?', [id]);
   }
+
+  sessionStore.subscribe(({ deletedUserId }) => {
+    if (!deletedUserId) return;
+    database
+      .execute('DELETE FROM analyses WHERE owner_id = ?', [deletedUserId])
+      .catch(console.warn);
+  });
 
   return {
     saveAnalysis,

@@ -2,7 +2,7 @@
 // Games are immutable, so an edit arrives as a new game and undo keeps the old one.
 import { createSlice } from '@reduxjs/toolkit';
 import { getOppositeColor } from '@rookscout/core/chess/fen.js';
-import { getNode, ROOT_NODE_ID } from '@rookscout/core/chess/game.js';
+import { findNodeByPath, getNode, getNodePath, ROOT_NODE_ID } from '@rookscout/core/chess/game.js';
 
 const MAX_UNDO_COUNT = 200;
 
@@ -11,6 +11,10 @@ const INITIAL_ANALYSIS = {
   orientation: 'white',
   isViewed: false,
   isEdited: false,
+  // `{ id, version, game }` of the file's game that edits are saved to, as last loaded or saved.
+  libraryGame: null,
+  wasUnlinked: false,
+  reloadCount: 0,
   undoStack: [],
   redoStack: [],
 };
@@ -61,6 +65,18 @@ export const analysisSlice = createSlice({
       if (!isAmendment) analysis.undoStack.push({ game: analysis.game, nodeId: analysis.nodeId });
       if (analysis.undoStack.length > MAX_UNDO_COUNT) analysis.undoStack.shift();
       Object.assign(analysis, { game, nodeId, isEdited: true, redoStack: [] });
+    }),
+    linkLibraryGame: forAnalysis((analysis, { libraryGame }) => {
+      Object.assign(analysis, { libraryGame, wasUnlinked: false });
+    }),
+    unlinkLibraryGame: forAnalysis((analysis) => {
+      Object.assign(analysis, { libraryGame: null, wasUnlinked: true });
+    }),
+    reloadLibraryGame: forAnalysis((analysis, { libraryGame }) => {
+      const { game } = libraryGame;
+      const nodeId = findNodeByPath(game, getNodePath(analysis.game, analysis.nodeId)).id;
+      Object.assign(analysis, { game, nodeId, libraryGame, undoStack: [], redoStack: [] });
+      analysis.reloadCount += 1;
     }),
     undoEdit: forAnalysis((analysis) => {
       restoreSnapshot(analysis, analysis.undoStack, analysis.redoStack);

@@ -1,8 +1,9 @@
 // Thunks that open analyses, and move them between the store and the device database.
 import { nanoid } from '@reduxjs/toolkit';
 import { START_FEN, toFenKey } from '@rookscout/core/chess/fen.js';
-import { getNode, listNodes, ROOT_NODE_ID } from '@rookscout/core/chess/game.js';
+import { findNodeByPath, getNode, listNodes, ROOT_NODE_ID } from '@rookscout/core/chess/game.js';
 import { splitFlaggedComment } from '@rookscout/core/chess/pgnComment.js';
+import { readPgnGame } from '@rookscout/core/chess/pgnReader.js';
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { GAME_SOURCES } from '../services/gameSources.js';
 import { analysisActions, selectAnalysis } from './analysisSlice.js';
@@ -33,20 +34,82 @@ export function createAnalysis({ game, nodeId, positionFen, orientation = 'white
   };
 }
 
-async function loadFromSource(services, { source, gameId, positionFen, orientation = 'white' }) {
-  const game = await GAME_SOURCES[source](services, gameId);
-  return { game, nodeId: findLandingNodeId(game, positionFen), orientation };
+async function findLibraryGame({ libraries }, id) {
+  const record = await libraries.getLibrary().getGame(id);
+  return record && { id, version: record.version, game: record.game };
 }
 
-/** Reopens a stored analysis, or else starts it from `origin`: `{ source, gameId, … }`. */
+async function loadSourceGame(services, { source, gameId }) {
+  if (source !== 'library') return { game: await GAME_SOURCES[source](services, gameId) };
+  const libraryGame = await findLibraryGame(services, gameId);
+  if (!libraryGame) throw new AppError('not_found', `No game has id ${gameId}`);
+  return { game: libraryGame.game, libraryGame };
+}
+
+async function loadFromOrigin(services, origin) {
+  const { game, libraryGame = null } = await loadSourceGame(services, origin);
+  const nodeId = findLandingNodeId(game, origin.positionFen);
+  return { game, libraryGame, nodeId, orientation: origin.orientation ?? 'white' };
+}
+
+/** A file's game is read from the file, where sync may have changed it since. */
+async function restoreAnalysis(services, { libraryGameId, pgn, path, ...stored }) {
+  const libraryGame = libraryGameId && (await findLibraryGame(services, libraryGameId));
+  const game = libraryGame?.game ?? readPgnGame(pgn).game;
+  return { ...stored, game, libraryGame, nodeId: findNodeByPath(game, path).id };
+}
+
+/**
+ * Reopens a stored analysis, or else starts it from `origin`: `{ source, gameId, positionFen,
+ * orientation }`, where `source` is 'library' or one of GAME_SOURCES.
+ */
 export function loadAnalysis(analysisId, origin) {
   return async (dispatch, getState, services) => {
     const ownerId = selectUserId(getState());
     const stored = await services.analysisHistory.findAnalysis(analysisId, ownerId);
     if (!stored && !origin) throw new AppError('not_found', `No analysis has id ${analysisId}`);
-    const analysis = stored ?? (await loadFromSource(services, origin));
+    const analysis = await (stored
+      ? restoreAnalysis(services, stored)
+      : loadFromOrigin(services, origin));
     dispatch(analysisActions.addAnalysis({ ...analysis, id: analysisId, ownerId }));
   };
+}
+
+function saveToLibrary(analysisId) {
+  return async (dispatch, getState, { libraries }) => {
+    const { game, libraryGame } = selectAnalysis(getState(), analysisId) ?? {};
+    if (!libraryGame || libraryGame.game === game) return;
+    try {
+      const { version } = await libraries.getLibrary().saveGame({ ...libraryGame, game });
+      dispatch(
+        analysisActions.linkLibraryGame({
+          analysisId,
+          libraryGame: { id: libraryGame.id, version, game },
+        }),
+      );
+    } catch (error) {
+      if (!(error instanceof AppError)) throw error;
+      // The library refuses the game for good, as after signing out, so it becomes a draft.
+      dispatch(analysisActions.unlinkLibraryGame({ analysisId }));
+    }
+  };
+}
+
+/** Takes over a change that sync, a merge or another screen made to the analysis's file game. */
+export function refreshFromLibrary(analysisId) {
+  return (dispatch, getState, services) =>
+    services.analysisHistory.runExclusive(async () => {
+      const linkedGame = selectAnalysis(getState(), analysisId)?.libraryGame;
+      if (!linkedGame) return;
+      const version = await services.libraries.getLibrary().getGameVersion(linkedGame.id);
+      if (version === linkedGame.version) return;
+      const libraryGame = await findLibraryGame(services, linkedGame.id);
+      // An edit that is not saved yet stays, and saving it keeps the other version as a conflict.
+      const isUnchanged = selectAnalysis(getState(), analysisId)?.game === linkedGame.game;
+      if (libraryGame && isUnchanged) {
+        dispatch(analysisActions.reloadLibraryGame({ analysisId, libraryGame }));
+      }
+    });
 }
 
 function isBlank({ game, isEdited }) {
@@ -57,6 +120,7 @@ function isBlank({ game, isEdited }) {
 export function saveAnalysis(analysisId) {
   return (dispatch, getState, { analysisHistory }) =>
     analysisHistory.runExclusive(async () => {
+      await dispatch(saveToLibrary(analysisId));
       const analysis = selectAnalysis(getState(), analysisId);
       if (analysis === undefined || isBlank(analysis)) return;
       const ownerId = analysis.ownerId ?? selectUserId(getState());

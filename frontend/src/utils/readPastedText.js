@@ -7,6 +7,11 @@ const FEN_WRAPPING_PATTERN = /^\s*(FEN:?)?[\s"'`“”]*|[\s"'`“”]*$/gi;
 const FEN_START_PATTERN = /^(\w{1,9}\/){4}/;
 const MAX_FEN_TEXT_LENGTH = 200;
 
+/** Removes the quotes and the "FEN:" label that a copied FEN may come with. */
+export function unwrapFen(text) {
+  return text.trimStart().slice(0, MAX_FEN_TEXT_LENGTH).replace(FEN_WRAPPING_PATTERN, '');
+}
+
 function readFenText(text) {
   const { fen, variant, problems } = validateFen(text);
   if (fen === null) return { problem: { key: `fenProblems.${problems[0]}` } };
@@ -15,12 +20,11 @@ function readFenText(text) {
 
 /** Reads a FEN or a PGN as `{ game, hasMoreGames }`, or `{ problem: { key, text } }` to translate. */
 export function readPastedText(text) {
-  const fenText = text.slice(0, MAX_FEN_TEXT_LENGTH).replace(FEN_WRAPPING_PATTERN, '');
+  const fenText = unwrapFen(text);
   if (FEN_START_PATTERN.test(fenText)) return readFenText(fenText);
 
   const [first, second] = readPgnGames(text);
-  if (second !== undefined) return { game: first.game, hasMoreGames: true };
-  if (first?.game) return { game: first.game, hasMoreGames: false };
+  if (first?.game) return { game: first.game, hasMoreGames: second !== undefined };
   const { code = 'no_game', text: problemText } = first?.problem ?? {};
   return { problem: { key: `pgnProblems.${code}`, text: problemText } };
 }

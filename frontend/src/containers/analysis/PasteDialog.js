@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
+import Dialog from '../../components/Dialog.js';
+import { useSnackbar } from '../../components/Snackbar.js';
+import TextField from '../../components/TextField.js';
+import { useErrorMessage } from '../../hooks/useErrorMessage.js';
+import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
+import { useServices } from '../../hooks/useServices.js';
+import { readPastedText } from '../../utils/readPastedText.js';
+
+/** Takes a PGN or a FEN, and opens it as a new analysis. */
+export default function PasteDialog({ onClose }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const showSnackbar = useSnackbar();
+  const { clipboard } = useServices();
+  const getErrorMessage = useErrorMessage();
+  const openAnalysis = useOpenAnalysis();
+  const [text, setText] = useState('');
+  const [errorText, setErrorText] = useState(null);
+
+  function openText(pastedText) {
+    const { game, hasMoreGames, problem } = readPastedText(pastedText);
+    if (problem) {
+      setText(pastedText);
+      setErrorText(t(problem.key, { text: problem.text }));
+      return;
+    }
+    onClose();
+    openAnalysis({ game });
+    if (hasMoreGames) {
+      const action = {
+        label: t('analysis.paste.importAll'),
+        onPress: () => navigate('Import', { text: pastedText }),
+      };
+      showSnackbar({ message: t('analysis.paste.firstGameOpened'), action });
+    }
+  }
+
+  function handleChangeText(nextText) {
+    setText(nextText);
+    setErrorText(null);
+  }
+
+  const openClipboard = () =>
+    clipboard.readText().then(openText, (error) => setErrorText(getErrorMessage(error)));
+
+  const footer =
+    text === '' ? (
+      <Button
+        icon="content-paste"
+        label={t('analysis.paste.fromClipboard')}
+        onPress={openClipboard}
+      />
+    ) : (
+      <Button label={t('analysis.paste.open')} onPress={() => openText(text)} />
+    );
+  return (
+    <Dialog
+      title={t('analysis.paste.title')}
+      hasUnsavedInput={text !== ''}
+      footer={footer}
+      onClose={onClose}
+    >
+      <TextField
+        label={t('analysis.paste.label')}
+        placeholder="1. e4 e5 2. Nf3"
+        multiline
+        isLtr
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={text}
+        error={errorText}
+        onChangeText={handleChangeText}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import LibraryGameRow from './LibraryGameRow.js';
+
+/** A game that reaches a position: its file, and where in the game that is. */
+export default function PositionHitRow({ hit, onPress }) {
+  const { t } = useTranslation();
+  const detailParts = [
+    hit.fileName,
+    hit.ply === 0
+      ? t('analysis.startPosition')
+      : t('positionSearch.atMove', { number: Math.ceil(hit.ply / 2) }),
+    !hit.isMainLine && t('positionSearch.inVariation'),
+  ];
+  return (
+    <LibraryGameRow
+      summary={hit}
+      detail={detailParts.filter(Boolean).join(' · ')}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { useSnackbar } from '../../components/Snackbar.js';
+import { useShowError } from '../../hooks/useErrorMessage.js';
+import { useLibrary } from '../../hooks/useLibrary.js';
+
+/** Returns a function that merges a kept version into its game, and reports the outcome. */
+export function useMergeConflict() {
+  const { t } = useTranslation();
+  const library = useLibrary();
+  const showSnackbar = useSnackbar();
+  const showError = useShowError();
+  return (conflict) =>
+    library.mergeConflict(conflict.id).then(({ gameId }) => {
+      showSnackbar({ message: gameId === conflict.gameId ? t('sync.merged') : t('sync.restored') });
+    }, showError);
+}
