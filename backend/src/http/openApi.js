@@ -1,7 +1,7 @@
 // Builds the OpenAPI document from the route declarations and their zod contracts.
 import { ERROR_STATUSES, ErrorReplySchema } from '@rookscout/core/contracts/errors.js';
 import { z } from 'zod';
-import { JSON_TYPE } from './requestBody.js';
+import { getMaxBodyBytes, JSON_TYPE } from './requestBody.js';
 
 const ACCESS_DESCRIPTIONS = {
   public: 'Needs no session.',
@@ -45,7 +45,10 @@ function describeOperation(route) {
       ...describeParameters(route.params, 'path'),
       ...describeParameters(route.query, 'query'),
     ],
-    requestBody: hasBody && { content: describeContent(route.body, route.bodyType) },
+    requestBody: hasBody && {
+      description: `At most ${getMaxBodyBytes(route)} bytes.`,
+      content: describeContent(route.body, route.bodyType),
+    },
     responses: {
       200: { description: 'Success', content: describeContent(route.reply, route.replyType) },
       default: { $ref: '#/components/responses/Failure' },

@@ -6,6 +6,8 @@ import { parseInput } from '../lib/validation.js';
 export const JSON_TYPE = 'application/json';
 const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
 
+export const getMaxBodyBytes = (route) => route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES;
+
 function convertParserError(error, limit) {
   switch (error.status) {
     case 413:
@@ -21,10 +23,11 @@ function convertParserError(error, limit) {
 }
 
 /** Returns a function that reads a request's body: validated JSON, or a Buffer for `bodyType`. */
-export function createBodyReader({ body: schema, bodyType, maxBodyBytes }) {
+export function createBodyReader(route) {
+  const { body: schema, bodyType } = route;
   if (!schema && !bodyType) return () => undefined;
   const type = bodyType ?? JSON_TYPE;
-  const limit = maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES;
+  const limit = getMaxBodyBytes(route);
   const parseBody = promisify(bodyType ? express.raw({ type, limit }) : express.json({ limit }));
 
   return async (request, response) => {

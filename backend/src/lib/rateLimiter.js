@@ -1,12 +1,32 @@
-// Fixed-window rate limits, counted in PostgreSQL so that all API processes share them.
-// A rule is `{ name, points, durationSeconds }`.
+// Fixed-window rate limits. A rule is `{ name, points, durationSeconds }`, and a limiter's
+// `consume(subject)` counts one attempt or throws rate_limited.
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { getTableName } from 'drizzle-orm';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { rateLimitCounters } from '../../db/schema/infrastructure.js';
 import { computeSignature, deriveKey } from './crypto.js';
 import { SECOND_MS } from './time.js';
 
+async function consumePoint(limiter, key) {
+  try {
+    await limiter.consume(key);
+  } catch (rejection) {
+    if (!(rejection instanceof RateLimiterRes)) throw rejection;
+    throw new AppError(
+      'rate_limited',
+      `Exceeded ${limiter.points} attempts in ${limiter.duration} seconds (${limiter.keyPrefix})`,
+      { retryAfterSeconds: Math.ceil(rejection.msBeforeNext / SECOND_MS) },
+    );
+  }
+}
+
+/** Counts in this process, for a subject that stays with one process. */
+export function createLocalRateLimiter({ name, points, durationSeconds }) {
+  const limiter = new RateLimiterMemory({ keyPrefix: name, points, duration: durationSeconds });
+  return { consume: (subject) => consumePoint(limiter, subject) };
+}
+
+/** Counts in PostgreSQL, so that all API processes share the limit. */
 export function createRateLimiter({ pool, settings }, { name, points, durationSeconds }) {
   const limiter = new RateLimiterPostgres({
     storeClient: pool,
@@ -23,20 +43,7 @@ export function createRateLimiter({ pool, settings }, { name, points, durationSe
   const hashSubject = (subject) => computeSignature(subjectKey, subject);
 
   return {
-    /** Counts one attempt by `subject`, or throws rate_limited. */
-    async consume(subject) {
-      try {
-        await limiter.consume(hashSubject(subject));
-      } catch (rejection) {
-        if (!(rejection instanceof RateLimiterRes)) throw rejection;
-        throw new AppError(
-          'rate_limited',
-          `Exceeded ${points} attempts in ${durationSeconds} seconds (${name})`,
-          { retryAfterSeconds: Math.ceil(rejection.msBeforeNext / SECOND_MS) },
-        );
-      }
-    },
-
+    consume: (subject) => consumePoint(limiter, hashSubject(subject)),
     refund: (subject) => limiter.reward(hashSubject(subject)),
   };
 }

@@ -1,13 +1,17 @@
 // Authenticates sockets, and serves the events declared as `{ event, payload, handler }`.
 import { convertToAppError } from '../lib/failures.js';
+import { createLocalRateLimiter } from '../lib/rateLimiter.js';
 import { getSessionRoom, getUserRoom } from '../lib/sockets/rooms.js';
 import { parseInput } from '../lib/validation.js';
 import { createEventTable } from './eventTable.js';
 
-function createEventListener(socket, { payload: schema, handler }, logger) {
+const EVENT_RATE_RULE = { name: 'events per socket', points: 200, durationSeconds: 10 };
+
+function createEventListener(socket, { payload: schema, handler }, { logger, rateLimiter }) {
   return async (...values) => {
     const acknowledge = typeof values.at(-1) === 'function' ? values.pop() : null;
     try {
+      await rateLimiter.consume(socket.id);
       const payload = schema && parseInput(schema, values[0], 'payload');
       const reply = await handler({ payload, user: socket.data.user, socket });
       acknowledge?.(reply ?? {});
@@ -21,6 +25,7 @@ function createEventListener(socket, { payload: schema, handler }, logger) {
 export function acceptSockets(httpServer, services) {
   const { io, sessions, logger } = services;
   const declarations = createEventTable(services);
+  const rateLimiter = createLocalRateLimiter(EVENT_RATE_RULE);
 
   io.use(async (socket, next) => {
     try {
@@ -36,7 +41,10 @@ export function acceptSockets(httpServer, services) {
     const { user } = socket.data;
     socket.join([getUserRoom(user.id), getSessionRoom(user.sessionId)]);
     for (const declaration of declarations) {
-      socket.on(declaration.event, createEventListener(socket, declaration, logger));
+      socket.on(
+        declaration.event,
+        createEventListener(socket, declaration, { logger, rateLimiter }),
+      );
     }
   });
 
