@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider as StoreProvider } from 'react-redux';
 import { SnackbarProvider } from './src/components/Snackbar.js';
 import AppearanceRoot from './src/containers/AppearanceRoot.js';
+import CloudSessionAnnouncer from './src/containers/engine/CloudSessionAnnouncer.js';
 import { ServicesContext } from './src/hooks/useServices.js';
 import { createI18n } from './src/i18n/createI18n.js';
 import RootNavigator from './src/navigation/RootNavigator.js';
@@ -36,6 +37,7 @@ export default function App({ platform }) {
               <AppearanceRoot>
                 <SnackbarProvider>
                   <RootNavigator />
+                  <CloudSessionAnnouncer />
                 </SnackbarProvider>
               </AppearanceRoot>
             </I18nextProvider>

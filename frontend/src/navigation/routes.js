@@ -5,6 +5,7 @@ import DeleteAccountScreen from '../screens/account/DeleteAccountScreen.js';
 import EmailCodeScreen from '../screens/account/EmailCodeScreen.js';
 import SignInScreen from '../screens/account/SignInScreen.js';
 import SubscriptionScreen from '../screens/account/SubscriptionScreen.js';
+import CloudEngineScreen from '../screens/cloud/CloudEngineScreen.js';
 import DatabaseScreen from '../screens/database/DatabaseScreen.js';
 import HomeScreen from '../screens/home/HomeScreen.js';
 import AboutScreen from '../screens/more/AboutScreen.js';
@@ -22,6 +23,7 @@ export const TABS = [
 export const TAB_STACK_SCREENS = {
   Account: () => AccountScreen,
   Subscription: () => SubscriptionScreen,
+  CloudEngine: () => CloudEngineScreen,
   Settings: () => SettingsScreen,
   About: () => AboutScreen,
 };

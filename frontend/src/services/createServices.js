@@ -1,6 +1,10 @@
 import { createAnalysisHistory } from './analysisHistory.js';
 import { createAccount } from './account.js';
 import { createApiClient } from './apiClient.js';
+import { createCloudEngine } from './engine/cloudEngine.js';
+import { openEngineDatabase } from './engine/engineDatabase.js';
+import { createEngineScheduler } from './engine/engineScheduler.js';
+import { createEvaluationCache } from './engine/evaluationCache.js';
 import { createLibraries } from './library/libraries.js';
 import { createRealtime } from './realtime.js';
 import { createResponseCache } from './responseCache.js';
@@ -18,5 +22,9 @@ export function createServices(platform) {
   services.libraries = createLibraries(services);
   services.realtime = createRealtime(services);
   services.analysisHistory = createAnalysisHistory(services);
+  services.cloudEngine = createCloudEngine(services);
+  services.engineScheduler = createEngineScheduler(services);
+  services.engineDatabase = openEngineDatabase(services);
+  services.evaluationCache = createEvaluationCache(services);
   return services;
 }

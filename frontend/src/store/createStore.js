@@ -8,6 +8,7 @@ import { sessionSlice, startSession } from './sessionSlice.js';
 import { settingsSlice, startSettings } from './settingsSlice.js';
 import { startAccountSync } from './startAccountSync.js';
 import { startDeviceState } from './startDeviceState.js';
+import { startEngines } from './startEngines.js';
 import { startSync } from './startSync.js';
 
 const rootReducer = combineSlices(
@@ -21,7 +22,14 @@ const rootReducer = combineSlices(
 );
 
 // Run in order before the first screen, so each awaits only what that screen needs.
-const STARTUP_STEPS = [startDeviceState, startSettings, startSession, startAccountSync, startSync];
+const STARTUP_STEPS = [
+  startDeviceState,
+  startSettings,
+  startSession,
+  startAccountSync,
+  startSync,
+  startEngines,
+];
 
 /** Thunks and queries receive `services` as their extra argument. */
 export async function createStore(services) {

@@ -11,6 +11,7 @@ export const settingsSlice = createSlice({
     boardTheme: 'green',
     notation: 'figurine',
     isHapticsEnabled: true,
+    engineLineCount: 3,
     engineThreads: 1,
     engineHashMb: 64,
   },

@@ -24,6 +24,7 @@ function describeEvaluation(score, result) {
 export default function EvaluationBar({
   score,
   result,
+  isPending = false,
   isVertical = false,
   thickness = 8,
   orientation = 'white',
@@ -46,7 +47,8 @@ export default function EvaluationBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
-      aria-valuetext={text}
+      aria-valuetext={isPending ? undefined : text}
+      aria-busy={isPending}
       style={[
         styles.track,
         isVertical ? { width: thickness } : { height: thickness },

@@ -1,0 +1,77 @@
+import { playNullMove } from '@rookscout/core/chess/rules.js';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import DirectionView from '../../components/DirectionView.js';
+import EngineLine, { ENGINE_LINE_HEIGHT } from '../../components/engine/EngineLine.js';
+import Notice from '../../components/Notice.js';
+import { useErrorMessage } from '../../hooks/useErrorMessage.js';
+import { useObservable } from '../../hooks/useObservable.js';
+import { useStyles } from '../../theme/AppearanceContext.js';
+import { SPACING } from '../../theme/metrics.js';
+import EngineStrip from './EngineStrip.js';
+
+function EngineFailure({ error, onRetry }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const getErrorMessage = useErrorMessage();
+  if (error.problem) {
+    return (
+      <Notice tone="warning" message={t(`fenProblems.${error.problem}`)} style={styles.notice} />
+    );
+  }
+  const action = { label: t('common.retry'), onPress: onRetry };
+  return (
+    <Notice tone="danger" message={getErrorMessage(error)} action={action} style={styles.notice} />
+  );
+}
+
+function ThreatLine({ line, fen, variant, onPlayMoves }) {
+  const nullMove = playNullMove(fen, variant);
+  return (
+    <EngineLine
+      isThreat
+      line={line}
+      fen={nullMove.fen}
+      variant={variant}
+      onPlayMoves={(moves) => onPlayMoves([nullMove, ...moves])}
+    />
+  );
+}
+
+function EngineLines({ engine, rowCount, onPlayMoves }) {
+  const styles = useStyles(createStyles);
+  const { lines, threat, error } = useObservable(engine.analysis);
+  if (error) return <EngineFailure error={error} onRetry={engine.retrySearch} />;
+
+  const hasThreat = engine.isThreatShown && threat?.pv.length > 0;
+  const shownLines = lines.filter(({ pv }) => pv.length > 0).slice(0, rowCount - Number(hasThreat));
+  const lineProps = { fen: engine.fen, variant: engine.variant, onPlayMoves };
+  return (
+    <DirectionView style={[styles.lines, { minHeight: rowCount * ENGINE_LINE_HEIGHT }]}>
+      {hasThreat && <ThreatLine {...lineProps} line={threat} />}
+      {shownLines.map((line, index) => (
+        <EngineLine key={index} {...lineProps} line={line} />
+      ))}
+    </DirectionView>
+  );
+}
+
+/** The controls and lines of a useEngineAnalysis handle. `lineCount` is how many lines fit. */
+export default memo(function EnginePanel({ engine, lineCount = engine.multiPv, onPlayMoves }) {
+  const styles = useStyles(createStyles);
+  const rowCount = Math.min(lineCount, engine.multiPv + Number(engine.isThreatShown));
+  return (
+    <View style={styles.panel}>
+      <EngineStrip engine={engine} />
+      {engine.isOn && <EngineLines engine={engine} rowCount={rowCount} onPlayMoves={onPlayMoves} />}
+    </View>
+  );
+});
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    panel: { borderBottomWidth: 1, borderBottomColor: colors.recess },
+    lines: { marginBottom: SPACING.tight },
+    notice: { marginHorizontal: SPACING.gap, marginBottom: SPACING.small },
+  });

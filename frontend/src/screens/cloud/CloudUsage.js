@@ -1,0 +1,103 @@
+import { isSessionBilled } from '@rookscout/core/engine/cloudBilling.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Card from '../../components/Card.js';
+import IconButton from '../../components/IconButton.js';
+import ListRow from '../../components/ListRow.js';
+import Meter from '../../components/Meter.js';
+import Section from '../../components/Section.js';
+import Typography from '../../components/Typography.js';
+import { useShowError } from '../../hooks/useErrorMessage.js';
+import { useObservable } from '../../hooks/useObservable.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useFormatters } from '../../i18n/formatters.js';
+import { useStopRemoteCloudSessionMutation } from '../../store/cloudApi.js';
+import { SPACING } from '../../theme/metrics.js';
+
+const NEARLY_SPENT_FRACTION = 0.9;
+
+function MonthCard({ month, currency }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const fraction = month.costCents / month.limitCents;
+  return (
+    <Card style={styles.monthCard}>
+      <View style={styles.monthFigures}>
+        <Typography testID="cloud-month-total" variant="figure">
+          {formatMoney(month.costCents, currency)}
+        </Typography>
+        <Typography color="muted">
+          {t('cloud.monthLimit', { limit: formatMoney(month.limitCents, currency) })}
+        </Typography>
+      </View>
+      <Meter
+        label={t('cloud.thisMonth')}
+        fraction={fraction}
+        color={fraction >= NEARLY_SPENT_FRACTION ? 'danger' : 'accent'}
+      />
+    </Card>
+  );
+}
+
+function SessionRow({ session }) {
+  const { t } = useTranslation();
+  const { formatDateTime, formatMoney } = useFormatters();
+  const showError = useShowError();
+  const [stopRemoteSession] = useStopRemoteCloudSessionMutation();
+  const ownSessionId = useObservable(useServices().cloudEngine, (state) => state.session?.id);
+  const isOnOtherDevice = isSessionBilled(session) && session.id !== ownSessionId;
+  const outcome = session.stopReason
+    ? t(`cloud.stopReasons.${session.stopReason}`)
+    : t(`cloud.states.${session.state}`);
+  return (
+    <ListRow
+      label={formatDateTime(session.startedAt)}
+      detail={`${t('cloud.minutes', { minutes: session.billedMinutes })} · ${outcome}`}
+      trailing={
+        <Typography variant="row">{formatMoney(session.costCents, session.currency)}</Typography>
+      }
+      action={
+        isOnOtherDevice && (
+          <IconButton
+            icon="stop-circle-outline"
+            color="danger"
+            label={t('cloud.stop')}
+            onPress={() => stopRemoteSession(session.id).unwrap().catch(showError)}
+          />
+        )
+      }
+    />
+  );
+}
+
+/** The month's total and the recent sessions. */
+export default function CloudUsage({ status, style }) {
+  const { t } = useTranslation();
+  const { month, currency, sessions } = status;
+  return (
+    <View style={[styles.sections, style]}>
+      <Section title={t('cloud.thisMonth')}>
+        <MonthCard month={month} currency={currency} />
+      </Section>
+      <Section title={t('cloud.sessions')}>
+        <Card isFlush={sessions.length > 0}>
+          {sessions.length === 0 && <Typography color="muted">{t('cloud.noSessions')}</Typography>}
+          {sessions.map((session) => (
+            <SessionRow key={session.id} session={session} />
+          ))}
+        </Card>
+      </Section>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: SPACING.section },
+  monthCard: { gap: SPACING.small },
+  monthFigures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+});
