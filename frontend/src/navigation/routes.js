@@ -6,6 +6,8 @@ import EmailCodeScreen from '../screens/account/EmailCodeScreen.js';
 import SignInScreen from '../screens/account/SignInScreen.js';
 import SubscriptionScreen from '../screens/account/SubscriptionScreen.js';
 import CloudEngineScreen from '../screens/cloud/CloudEngineScreen.js';
+import ClockScreen from '../screens/clock/ClockScreen.js';
+import NewGameScreen from '../screens/newGame/NewGameScreen.js';
 import DatabaseScreen from '../screens/database/DatabaseScreen.js';
 import HomeScreen from '../screens/home/HomeScreen.js';
 import AboutScreen from '../screens/more/AboutScreen.js';
@@ -30,6 +32,8 @@ export const TAB_STACK_SCREENS = {
 
 /** Opened above the tabs. */
 export const FULL_SCREENS = {
+  NewGame: () => NewGameScreen,
+  Clock: () => ClockScreen,
   SignIn: () => SignInScreen,
   EmailCode: () => EmailCodeScreen,
   ChangePassword: () => ChangePasswordScreen,

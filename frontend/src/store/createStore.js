@@ -1,5 +1,6 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { analysisSlice } from './analysisSlice.js';
+import { chessClockSlice, startChessClock } from './chessClockSlice.js';
 import { deviceSlice } from './deviceSlice.js';
 import { explorerFilterSlice } from './explorerFilterSlice.js';
 import { librarySlice } from './librarySlice.js';
@@ -14,6 +15,7 @@ import { startSync } from './startSync.js';
 const rootReducer = combineSlices(
   serverApi,
   analysisSlice,
+  chessClockSlice,
   deviceSlice,
   explorerFilterSlice,
   sessionSlice,
@@ -25,6 +27,7 @@ const rootReducer = combineSlices(
 const STARTUP_STEPS = [
   startDeviceState,
   startSettings,
+  startChessClock,
   startSession,
   startAccountSync,
   startSync,

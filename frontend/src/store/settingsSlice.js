@@ -1,7 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { DEFAULT_LOCALE, findSupportedLocale } from '../i18n/locales.js';
-
-const STORAGE_KEY = 'settings';
+import { persistSlice, readPersistedSlice } from './persistSlice.js';
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -29,15 +28,8 @@ export async function startSettings(store, { storage, localization, device }) {
     updateSettings({
       locale: findSupportedLocale(localization.getPreferredLanguages()),
       engineThreads: Math.max(1, Math.floor(device.cpuCount / 2)),
-      ...JSON.parse(await storage.getItem(STORAGE_KEY)),
+      ...(await readPersistedSlice(storage, settingsSlice)),
     }),
   );
-
-  let storedSettings = selectSettings(store.getState());
-  store.subscribe(() => {
-    const settings = selectSettings(store.getState());
-    if (settings === storedSettings) return;
-    storedSettings = settings;
-    storage.setItem(STORAGE_KEY, JSON.stringify(settings)).catch(console.warn);
-  });
+  persistSlice(store, storage, settingsSlice);
 }

@@ -1,0 +1,106 @@
+import { formatTimeControl, PRESET_CONTROLS } from '@rookscout/core/clock/timeControls.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import Chip from '../../components/Chip.js';
+import Dialog from '../../components/Dialog.js';
+import IconButton from '../../components/IconButton.js';
+import ListRow from '../../components/ListRow.js';
+import Notice from '../../components/Notice.js';
+import Section from '../../components/Section.js';
+import {
+  removeCustomControl,
+  saveCustomControl,
+  selectChessClock,
+} from '../../store/chessClockSlice.js';
+import { SPACING } from '../../theme/metrics.js';
+import TimeControlForm from './TimeControlForm.js';
+
+function TimeControlList({ currentControl, onSelect }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { customControls } = useSelector(selectChessClock);
+
+  const getOptionProps = (control) => ({
+    label: t('clock.controlText', { text: formatTimeControl(control) }),
+    isSelected: formatTimeControl(control) === formatTimeControl(currentControl),
+    onPress: () => onSelect(control),
+  });
+
+  return (
+    <>
+      {Object.entries(PRESET_CONTROLS).map(([speed, controls]) => (
+        <Section key={speed} title={t(`speeds.${speed}`)} style={styles.presetSection}>
+          <View style={styles.chips}>
+            {controls.map((control) => (
+              <Chip key={formatTimeControl(control)} {...getOptionProps(control)} />
+            ))}
+          </View>
+        </Section>
+      ))}
+      {customControls.length > 0 && (
+        <Section title={t('clock.savedControls')}>
+          <Card isFlush>
+            {customControls.map((control) => (
+              <ListRow
+                key={formatTimeControl(control)}
+                {...getOptionProps(control)}
+                action={
+                  <IconButton
+                    icon="trash-can-outline"
+                    color="muted"
+                    label={t('common.delete')}
+                    onPress={() => dispatch(removeCustomControl(control))}
+                  />
+                }
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}
+
+export default function TimeControlDialog({ currentControl, isGameInProgress, onSelect, onClose }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [isEditing, setIsEditing] = useState(false);
+
+  function selectControl(control) {
+    onSelect(control);
+    onClose();
+  }
+
+  function saveControl(control) {
+    dispatch(saveCustomControl(control));
+    selectControl(control);
+  }
+
+  return (
+    <Dialog title={t('clock.timeControl')} hasUnsavedInput={isEditing} onClose={onClose}>
+      {isGameInProgress && <Notice tone="warning" message={t('clock.resetMessage')} />}
+      {isEditing ? (
+        <TimeControlForm initialControl={currentControl} onSubmit={saveControl} />
+      ) : (
+        <>
+          <TimeControlList currentControl={currentControl} onSelect={selectControl} />
+          <Button
+            variant="tonal"
+            icon="pencil-outline"
+            label={t('clock.custom')}
+            onPress={() => setIsEditing(true)}
+          />
+        </>
+      )}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  presetSection: { gap: 0 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.small },
+});

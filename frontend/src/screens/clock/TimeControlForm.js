@@ -1,0 +1,107 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import FormField from '../../components/FormField.js';
+import Section from '../../components/Section.js';
+import ToggleRow from '../../components/ToggleRow.js';
+import { SPACING } from '../../theme/metrics.js';
+import {
+  FIELD_RANGES,
+  PERIOD_FIELDS,
+  SIDE_FIELDS,
+  TimeControlFormSchema,
+  toFormValues,
+} from './timeControlSchema.js';
+
+function FieldGroup({ control, title, groupName, fieldNames }) {
+  const { t } = useTranslation();
+  const groupErrors = useFormState({ control }).errors[groupName];
+  return (
+    <Section title={title}>
+      <View role="group" aria-label={title} style={styles.fields}>
+        {fieldNames.map((name) => (
+          <FormField
+            key={name}
+            control={control}
+            name={`${groupName}.${name}`}
+            label={t(`clock.fields.${name}`)}
+            errorText={
+              groupErrors?.[name]?.type === 'custom'
+                ? t('clock.baseTimeRequired')
+                : t('common.integerRange', FIELD_RANGES[name])
+            }
+            inputMode="numeric"
+            maxLength={3}
+            selectTextOnFocus
+            style={styles.field}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+export default function TimeControlForm({ initialControl, onSubmit }) {
+  const { t } = useTranslation();
+  const { control, handleSubmit, getValues, setValue, watch } = useForm({
+    resolver: zodResolver(TimeControlFormSchema),
+    defaultValues: toFormValues(initialControl),
+  });
+  const [hasEqualSides, hasSecondPeriod] = watch(['hasEqualSides', 'hasSecondPeriod']);
+
+  function setHasEqualSides(value) {
+    setValue('black', { ...getValues('white') });
+    setValue('hasEqualSides', value);
+  }
+
+  return (
+    <>
+      <FieldGroup
+        control={control}
+        title={hasEqualSides ? t('clock.bothPlayers') : t('colors.white')}
+        groupName="white"
+        fieldNames={SIDE_FIELDS}
+      />
+      {!hasEqualSides && (
+        <FieldGroup
+          control={control}
+          title={t('colors.black')}
+          groupName="black"
+          fieldNames={SIDE_FIELDS}
+        />
+      )}
+      {hasSecondPeriod && (
+        <FieldGroup
+          control={control}
+          title={t('clock.secondPeriod')}
+          groupName="secondPeriod"
+          fieldNames={PERIOD_FIELDS}
+        />
+      )}
+      <Card isFlush>
+        <ToggleRow
+          label={t('clock.equalSides')}
+          value={hasEqualSides}
+          onValueChange={setHasEqualSides}
+        />
+        <ToggleRow
+          label={t('clock.secondPeriod')}
+          value={hasSecondPeriod}
+          onValueChange={(value) => setValue('hasSecondPeriod', value)}
+        />
+      </Card>
+      <Button
+        label={t('common.save')}
+        onPress={handleSubmit((timeControl) => onSubmit(timeControl))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
+  field: { flexBasis: '40%', flexGrow: 1 },
+});

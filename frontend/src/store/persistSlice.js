@@ -1,0 +1,15 @@
+/** Writes a slice's state to storage whenever it changes from now on. */
+export function persistSlice(store, storage, slice) {
+  let storedState = slice.selectSlice(store.getState());
+  store.subscribe(() => {
+    const state = slice.selectSlice(store.getState());
+    if (state === storedState) return;
+    storedState = state;
+    storage.setItem(slice.name, JSON.stringify(state)).catch(console.warn);
+  });
+}
+
+/** Resolves to the state that persistSlice last wrote, or null. */
+export async function readPersistedSlice(storage, slice) {
+  return JSON.parse(await storage.getItem(slice.name));
+}
