@@ -322,7 +322,8 @@ CREATE TABLE "players" (
 	"blitz_rating" smallint,
 	"peak_game_rating" smallint,
 	"game_count" integer DEFAULT 0 NOT NULL,
-	"strength" smallint GENERATED ALWAYS AS (coalesce(standard_rating, rapid_rating, blitz_rating, peak_game_rating, 0)) STORED NOT NULL,
+	"strength" smallint GENERATED ALWAYS AS (coalesce(standard_rating, rapid_rating, blitz_rating,
+          CASE WHEN id < 0 AND peak_game_rating > 2400 THEN 2400 ELSE peak_game_rating END, 0)) STORED NOT NULL,
 	"identity_key" text NOT NULL,
 	"search_terms" text NOT NULL
 );

@@ -29,10 +29,12 @@ export const players = pgTable(
     blitzRating: smallint(),
     peakGameRating: smallint(),
     gameCount: integer().notNull().default(0),
+    // The rating that search ranks by. It is capped without a FIDE id, or engines would come first.
     strength: smallint()
       .notNull()
       .generatedAlwaysAs(
-        sql`coalesce(standard_rating, rapid_rating, blitz_rating, peak_game_rating, 0)`,
+        sql`coalesce(standard_rating, rapid_rating, blitz_rating,
+          CASE WHEN id < 0 AND peak_game_rating > 2400 THEN 2400 ELSE peak_game_rating END, 0)`,
       ),
     identityKey: text().notNull(),
     searchTerms: text().notNull(),

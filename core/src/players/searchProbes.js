@@ -53,14 +53,17 @@ export function buildPrefixProbes(queryWords, filters) {
   ];
 }
 
-/** Finds the names with one edit in a query word, and the start of any other query word. */
+/** Finds the names with one edit in a query word, and the start or initial of any other. */
 export function buildTypoProbes(queryWords, filters) {
   const filterGroups = listFilterGroups(filters);
   const leadWords = sortLongestFirst(queryWords).slice(0, MAX_TYPO_PROBES);
   return leadWords.map((leadWord) => {
     const otherPrefixes = queryWords
       .filter((word) => word !== leadWord)
-      .map((word) => toTermPrefix(word).slice(0, MIN_SELECTIVE_PREFIX_LENGTH + 1));
+      .flatMap((word) => [
+        toTermPrefix(word).slice(0, MIN_SELECTIVE_PREFIX_LENGTH + 1),
+        toWholeTerm(toPhoneticKey(word.text[0])),
+      ]);
     return {
       keys: listNeighborKeys(leadWord.text).filter((key) => key.length > 1),
       termGroups: otherPrefixes.length > 0 ? [otherPrefixes, ...filterGroups] : filterGroups,

@@ -17,4 +17,5 @@ async function loadMasterGame(services, gameId) {
 /** Each source is `(services, gameId) => Promise<game>`. */
 export const GAME_SOURCES = {
   masters: loadMasterGame,
+  opponent: ({ opponents }, gameId) => opponents.loadGame(gameId),
 };

@@ -7,7 +7,7 @@ const WHITE_SCORES = { '1-0': 1, '1/2-1/2': 0.5, '0-1': 0, '*': null };
 const WHITE_ADVANTAGE_POINTS = 35;
 const RATING_SCALE = 450;
 
-export const GAME_SOURCES = ['masters', 'files'];
+export const PLAYER_GAME_SOURCES = ['masters', 'files'];
 
 const DAYS_PER_YEAR = 365.25;
 

@@ -4,7 +4,7 @@ import { NO_MOVE } from '../../board/moves.js';
 import { SPEEDS } from '../facets.js';
 import { GameReplay } from '../GameReplay.js';
 import { MAX_TREE_PLY } from './openingTree.js';
-import { GAME_SOURCES, isCountedGame, summarizeResults } from './playerGames.js';
+import { PLAYER_GAME_SOURCES, isCountedGame, summarizeResults } from './playerGames.js';
 import { createAssessor } from './weakSpots.js';
 
 const MIN_GRAPH_POINTS = 2;
@@ -55,7 +55,7 @@ function listMonthlyRatings(games) {
  * mix: it takes the slowest speed with enough points, from master games if it can.
  */
 export function buildRatingHistory(games) {
-  for (const source of GAME_SOURCES) {
+  for (const source of PLAYER_GAME_SOURCES) {
     for (const speed of SPEEDS) {
       const pool = games.filter((game) => game.speed === speed && game.source === source);
       const points = listMonthlyRatings(pool);

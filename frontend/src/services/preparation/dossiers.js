@@ -1,0 +1,77 @@
+// Downloads dossiers and keeps them. A saved one is always read first, so bad wifi delays nothing.
+import { PlayerLinksReplySchema } from '@rookscout/core/contracts/players.js';
+import { createEmptyDossier } from '@rookscout/core/masters/preparation/dossier.js';
+import { createClubPlayer, isClubPlayerId } from '@rookscout/core/players/player.js';
+import { getPlayerUrl } from './playerSource.js';
+
+const MAX_FRESH_AGE_MS = 10 * 60 * 1000;
+const DOWNLOAD_CONCURRENCY = 3;
+
+export const isDossierFresh = ({ savedAt }) => Math.abs(Date.now() - savedAt) < MAX_FRESH_AGE_MS;
+
+export function createDossiers({ apiClient, playerSource, preparationStores }) {
+  async function downloadDossier(playerId, store = preparationStores.getStore()) {
+    const { dossier } = await playerSource.readDossier(playerId);
+    const record = { dossier, savedAt: Date.now() };
+    await store.saveDossier(record);
+    return record;
+  }
+
+  /** A club opponent's games are on the device, so their links can arrive later. */
+  async function createFirstRecord(playerId, store) {
+    if (!isClubPlayerId(playerId)) return downloadDossier(playerId, store);
+    const record = { dossier: createEmptyDossier(createClubPlayer(playerId)), savedAt: 0 };
+    await store.saveDossier(record);
+    return record;
+  }
+
+  /** Resolves to `{ dossier, savedAt }`, and makes the player a recent opponent. */
+  async function readDossier(playerId) {
+    const store = preparationStores.getStore();
+    const record =
+      (await store.readDossier(playerId)) ?? (await createFirstRecord(playerId, store));
+    await store.markOpened(playerId);
+    return record;
+  }
+
+  /** Stops at the first failure and rejects with it. What was downloaded stays. */
+  async function downloadDossiers(playerIds, onSaved) {
+    const store = preparationStores.getStore();
+    const pendingIds = [...playerIds];
+    let failure = null;
+    async function downloadPending() {
+      while (pendingIds.length > 0 && !failure) {
+        await downloadDossier(pendingIds.shift(), store).then(
+          onSaved,
+          (error) => (failure ??= error),
+        );
+      }
+    }
+    await Promise.all(Array.from({ length: DOWNLOAD_CONCURRENCY }, downloadPending));
+    if (failure) throw failure;
+  }
+
+  async function changeLinks(playerId, config) {
+    const store = preparationStores.getStore();
+    const { links } = await apiClient.request({ ...config, schema: PlayerLinksReplySchema });
+    const { dossier, savedAt } = await readDossier(playerId);
+    // A FIDE link decides a club opponent's master games, so that dossier is due again.
+    await store.saveDossier({
+      dossier: { ...dossier, links },
+      savedAt: isClubPlayerId(playerId) ? 0 : savedAt,
+    });
+  }
+
+  return {
+    readDossier,
+    downloadDossier,
+    downloadDossiers,
+    addLink: ({ playerId, ...data }) =>
+      changeLinks(playerId, { method: 'post', url: `${getPlayerUrl(playerId)}/links`, data }),
+    removeLink: ({ playerId, site, handle }) =>
+      changeLinks(playerId, {
+        method: 'delete',
+        url: `${getPlayerUrl(playerId)}/links/${site}/${handle}`,
+      }),
+  };
+}

@@ -1,0 +1,32 @@
+// The three questions that the app asks about players. Each resolves to its route's reply.
+import {
+  DossierReplySchema,
+  EntryMatchReplySchema,
+  PlayerSearchReplySchema,
+} from '@rookscout/core/contracts/players.js';
+import { requestWithCache } from '../requestWithCache.js';
+
+const SEARCH_MAX_AGE_MS = 6 * 60 * 60 * 1000;
+
+export const getPlayerUrl = (playerId) => `/players/${encodeURIComponent(playerId)}`;
+
+export function createPlayerSource(services) {
+  const { apiClient } = services;
+  return {
+    async searchPlayers(params) {
+      const config = { url: '/players', params, schema: PlayerSearchReplySchema };
+      return (await requestWithCache(services, { ...config, maxAgeMs: SEARCH_MAX_AGE_MS })).data;
+    },
+
+    matchEntries: (entries) =>
+      apiClient.request({
+        method: 'post',
+        url: '/players/match',
+        data: { entries },
+        schema: EntryMatchReplySchema,
+      }),
+
+    readDossier: (playerId) =>
+      apiClient.request({ url: `${getPlayerUrl(playerId)}/dossier`, schema: DossierReplySchema }),
+  };
+}
