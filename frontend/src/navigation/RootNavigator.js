@@ -13,6 +13,7 @@ import { HasTabBarContext, useWindowLayout } from '../theme/layout.js';
 import { FULL_SCREENS, TAB_STACK_SCREENS, TABS } from './routes.js';
 import ScreenErrorBoundary from './ScreenErrorBoundary.js';
 import TabBar from './TabBar.js';
+import { useConflictAnnouncement, useIncomingFiles } from './useLibraryEvents.js';
 
 const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 // Boards reach the screen's edge, where iOS's back swipe would take an a-file piece's drag.
@@ -39,7 +40,9 @@ function TabStack({ tab }) {
   );
 }
 
-function MainTabs() {
+function MainTabs({ navigation }) {
+  useIncomingFiles(navigation);
+  useConflictAnnouncement(navigation);
   const { isWide } = useWindowLayout();
   return (
     <HasTabBarContext value>

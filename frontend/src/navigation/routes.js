@@ -5,24 +5,36 @@ import DeleteAccountScreen from '../screens/account/DeleteAccountScreen.js';
 import EmailCodeScreen from '../screens/account/EmailCodeScreen.js';
 import SignInScreen from '../screens/account/SignInScreen.js';
 import SubscriptionScreen from '../screens/account/SubscriptionScreen.js';
-import CloudEngineScreen from '../screens/cloud/CloudEngineScreen.js';
+import AnalysisScreen from '../screens/analysis/AnalysisScreen.js';
+import RecentAnalysesScreen from '../screens/analysis/RecentAnalysesScreen.js';
 import ClockScreen from '../screens/clock/ClockScreen.js';
-import NewGameScreen from '../screens/newGame/NewGameScreen.js';
+import CloudEngineScreen from '../screens/cloud/CloudEngineScreen.js';
 import DatabaseScreen from '../screens/database/DatabaseScreen.js';
+import PositionEditorScreen from '../screens/editor/PositionEditorScreen.js';
+import FileGamesScreen from '../screens/files/FileGamesScreen.js';
+import FilesScreen from '../screens/files/FilesScreen.js';
+import PositionSearchScreen from '../screens/files/PositionSearchScreen.js';
+import SyncIssuesScreen from '../screens/files/SyncIssuesScreen.js';
 import HomeScreen from '../screens/home/HomeScreen.js';
+import ImportScreen from '../screens/import/ImportScreen.js';
 import AboutScreen from '../screens/more/AboutScreen.js';
 import MoreScreen from '../screens/more/MoreScreen.js';
 import SettingsScreen from '../screens/more/SettingsScreen.js';
+import NewGameScreen from '../screens/newGame/NewGameScreen.js';
 
 /** Each tab is a stack named `${name}Tab`, whose first route is `name`. */
 export const TABS = [
   { id: 'analyse', name: 'Home', icon: 'chart-box', getScreen: () => HomeScreen },
   { id: 'database', name: 'Database', icon: 'database', getScreen: () => DatabaseScreen },
+  { id: 'files', name: 'Files', icon: 'folder', getScreen: () => FilesScreen },
   { id: 'more', name: 'More', icon: 'dots-horizontal-circle', getScreen: () => MoreScreen },
 ];
 
 /** Opened inside the current tab, with the tab bar visible. */
 export const TAB_STACK_SCREENS = {
+  RecentAnalyses: () => RecentAnalysesScreen,
+  FileGames: () => FileGamesScreen,
+  SyncIssues: () => SyncIssuesScreen,
   Account: () => AccountScreen,
   Subscription: () => SubscriptionScreen,
   CloudEngine: () => CloudEngineScreen,
@@ -32,6 +44,10 @@ export const TAB_STACK_SCREENS = {
 
 /** Opened above the tabs. */
 export const FULL_SCREENS = {
+  Analysis: () => AnalysisScreen,
+  PositionEditor: () => PositionEditorScreen,
+  PositionSearch: () => PositionSearchScreen,
+  Import: () => ImportScreen,
   NewGame: () => NewGameScreen,
   Clock: () => ClockScreen,
   SignIn: () => SignInScreen,

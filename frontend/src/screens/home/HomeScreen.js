@@ -5,24 +5,32 @@ import ScrollContent from '../../components/ScrollContent.js';
 import Section from '../../components/Section.js';
 import TopBar from '../../components/TopBar.js';
 import { APP_NAME } from '../../config/appName.js';
+import AdoptionCard from '../../containers/files/AdoptionCard.js';
 import OfflineBanner from '../../containers/OfflineBanner.js';
 import SignInGate from '../../containers/SignInGate.js';
+import { useRecentAnalyses } from '../../hooks/useRecentAnalyses.js';
+import EarlierAnalyses from './EarlierAnalyses.js';
 import QuotaTiles from './QuotaTiles.js';
+import ResumeCard from './ResumeCard.js';
 import ToolGrid from './ToolGrid.js';
 
 export default function HomeScreen() {
   const { t } = useTranslation();
+  const recentAnalyses = useRecentAnalyses();
   return (
     <ScreenFrame>
       <TopBar title={APP_NAME} leading={<BrandMark size={30} />} />
       <OfflineBanner />
       <ScrollContent>
+        <AdoptionCard />
+        <ResumeCard summaries={recentAnalyses} />
         <SignInGate isInline message={t('home.guestMessage')}>
           <QuotaTiles />
         </SignInGate>
         <Section title={t('tools.title')}>
           <ToolGrid />
         </Section>
+        <EarlierAnalyses summaries={recentAnalyses} />
       </ScrollContent>
     </ScreenFrame>
   );

@@ -1,0 +1,36 @@
+import { toggleArrow, toggleSquare } from '@rookscout/core/chess/gameEdits.js';
+import { listMoveSquares } from '../../components/board/boardGeometry.js';
+import { findMoveJudgement } from '../../components/moveTree/nagStyles.js';
+import ConnectedBoard from '../../containers/board/ConnectedBoard.js';
+import { useEngineArrows } from '../../hooks/useEngineAnalysis.js';
+import { useAppearance } from '../../theme/AppearanceContext.js';
+
+/** The board at `node`, with its shapes and symbol. With a `drawingColor`, touches draw. */
+export default function AnalysisBoard({ node, engine, drawingColor, controls, ...boardProps }) {
+  const { colors } = useAppearance();
+  const engineArrows = useEngineArrows(engine);
+  const judgement = findMoveJudgement(node.nags);
+  const [, targetSquare] = listMoveSquares(node.uci);
+  const badge = judgement &&
+    targetSquare && {
+      square: targetSquare,
+      symbol: judgement.symbol,
+      color: colors[judgement.colorRole],
+    };
+  const drawing = drawingColor && {
+    color: drawingColor,
+    onDrawArrow: (arrow) => controls.updateGame((game) => toggleArrow(game, node.id, arrow)),
+    onMarkSquare: (mark) => controls.updateGame((game) => toggleSquare(game, node.id, mark)),
+  };
+  return (
+    <ConnectedBoard
+      {...boardProps}
+      fen={node.fen}
+      lastMove={node.uci}
+      arrows={[...engineArrows, ...node.arrows]}
+      markedSquares={node.squares}
+      badge={badge}
+      drawing={drawing}
+    />
+  );
+}

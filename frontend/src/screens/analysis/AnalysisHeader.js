@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import TopBar from '../../components/TopBar.js';
+import { formatGameTitle } from '../../utils/formatGameTitle.js';
+import { formatResult } from '../../utils/formatResult.js';
+
+/** Names the players, the event and the game's index in its sequence. Children are the actions. */
+export default function AnalysisHeader({ game, paging, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { headers = {}, result = '*', variant } = game ?? {};
+  const title = formatGameTitle(headers) || t('analysis.title');
+  const subtitleParts = [
+    paging?.count > 1 && t('analysis.gameIndex', { number: paging.index + 1, total: paging.count }),
+    result !== '*' && t('analysis.result', { result: formatResult(result) }),
+    variant === 'chess960' && t('tools.chess960'),
+    headers.Event !== title && headers.Event,
+  ];
+  return (
+    <TopBar
+      title={title}
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      onBack={navigation.goBack}
+    >
+      {children}
+    </TopBar>
+  );
+}

@@ -1,0 +1,59 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useTranslation } from 'react-i18next';
+import BoardLayout from '../../components/board/BoardLayout.js';
+import { useBoardLayoutMode } from '../../components/board/useBoardLayoutMode.js';
+import UnderlineTabs from '../../components/UnderlineTabs.js';
+import ExplorerPanel from '../../containers/explorer/ExplorerPanel.js';
+import MyFilesPanel from '../../containers/files/MyFilesPanel.js';
+import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import { MIN_PANEL_HEIGHT } from './analysisLayout.js';
+import ReferenceSheet from './ReferenceSheet.js';
+
+const REFERENCE_PANELS = { explorer: ExplorerPanel, files: MyFilesPanel };
+const REFERENCE_NAMES = Object.keys(REFERENCE_PANELS);
+
+/**
+ * A BoardLayout with the moves and the reference panels: in a sheet on an upright phone, in tabs
+ * on its side, and side by side on a tablet.
+ */
+export default function AnalysisPanels({ workspace, referenceProps, children, ...layoutProps }) {
+  const { t } = useTranslation();
+  const { panel, setPanel } = workspace;
+  const mode = useBoardLayoutMode();
+  const isLandscape = mode === 'landscape';
+  const isReferenceOpen = panel !== 'moves';
+  const referenceName = isReferenceOpen ? panel : REFERENCE_NAMES[0];
+  const ReferencePanel = REFERENCE_PANELS[referenceName];
+  useHardwareBack(mode === 'portrait' && isReferenceOpen, () => setPanel('moves'));
+
+  const renderTabs = (names, value) => (
+    <UnderlineTabs
+      tabs={names.map((name) => ({ value: name, label: t(`analysis.panels.${name}`) }))}
+      value={value}
+      onChange={setPanel}
+    />
+  );
+  const renderReference = (ScrollComponent) => (
+    <>
+      {renderTabs(REFERENCE_NAMES, referenceName)}
+      <ReferencePanel {...referenceProps} ScrollComponent={ScrollComponent} />
+    </>
+  );
+  const renderSheet = ({ panelHeight }) => (
+    <ReferenceSheet restingHeight={panelHeight} onClose={() => setPanel('moves')}>
+      {renderReference(BottomSheetScrollView)}
+    </ReferenceSheet>
+  );
+
+  return (
+    <BoardLayout
+      {...layoutProps}
+      minPanelHeight={MIN_PANEL_HEIGHT}
+      secondary={renderReference()}
+      renderOverlay={isReferenceOpen ? renderSheet : undefined}
+    >
+      {isLandscape && renderTabs(['moves', ...REFERENCE_NAMES], panel)}
+      {isLandscape && isReferenceOpen ? <ReferencePanel {...referenceProps} /> : children}
+    </BoardLayout>
+  );
+}

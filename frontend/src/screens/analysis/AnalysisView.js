@@ -1,0 +1,121 @@
+import { getNode } from '@rookscout/core/chess/game.js';
+import { useEffect, useState } from 'react';
+import EngineEvaluationBar from '../../containers/engine/EngineEvaluationBar.js';
+import EnginePanel from '../../containers/engine/EnginePanel.js';
+import { useEngineAnalysis } from '../../hooks/useEngineAnalysis.js';
+import AnalysisBoard from './AnalysisBoard.js';
+import AnalysisDialog from './AnalysisDialog.js';
+import AnalysisHeader from './AnalysisHeader.js';
+import { useEngineLineCount } from './analysisLayout.js';
+import AnalysisNotice from './AnalysisNotice.js';
+import AnalysisPanels from './AnalysisPanels.js';
+import AnalysisToolbar from './AnalysisToolbar.js';
+import HeaderActions from './HeaderActions.js';
+import MovesPanel from './MovesPanel.js';
+import { useAnalysisControls } from './useAnalysisControls.js';
+import { useAutosave } from './useAutosave.js';
+import { useRepair } from './useRepair.js';
+
+function useWorkspaceEngine({ game, nodeId }, { isEngineOn, setIsEngineOn }) {
+  const engine = useEngineAnalysis({ game, nodeId, isInitiallyOn: isEngineOn });
+  useEffect(() => setIsEngineOn(engine.isOn), [setIsEngineOn, engine.isOn]);
+  return engine;
+}
+
+export default function AnalysisView({ analysis, workspace, paging }) {
+  const { game, nodeId, orientation } = analysis;
+  const node = getNode(game, nodeId);
+  const controls = useAnalysisControls(analysis.id);
+  const autosave = useAutosave(analysis);
+  const repair = useRepair(analysis, controls);
+  const engine = useWorkspaceEngine(repair.position, workspace);
+  const boardNode = getNode(repair.position.game, repair.position.nodeId);
+  const playMoves = repair.isActive ? repair.playMoves : controls.playMoves;
+  const playMove = (move) => playMoves([move]);
+  const engineLineCount = useEngineLineCount();
+  const [drawingColor, setDrawingColor] = useState(null);
+  const [dialog, setDialog] = useState(null);
+  const openDialog = (name, dialogNodeId = nodeId) => setDialog({ name, nodeId: dialogNodeId });
+
+  const header = (
+    <AnalysisHeader game={game} paging={paging}>
+      <HeaderActions analysis={analysis} controls={controls} onOpenDialog={openDialog} />
+    </AnalysisHeader>
+  );
+  const renderBoard = (size) => (
+    <AnalysisBoard
+      size={size}
+      node={boardNode}
+      variant={game.variant}
+      orientation={orientation}
+      engine={engine}
+      drawingColor={repair.isActive ? null : drawingColor}
+      controls={controls}
+      onMove={playMove}
+      onTouchChange={(isTouching) => paging?.setSwipeEnabled(!isTouching)}
+    />
+  );
+  const toolbar = (
+    <AnalysisToolbar
+      node={node}
+      controls={controls}
+      workspace={workspace}
+      drawingColor={drawingColor}
+      onChangeDrawingColor={setDrawingColor}
+      onAnnotate={() => openDialog('annotation')}
+    />
+  );
+  const referenceProps = {
+    fen: boardNode.fen,
+    variant: game.variant,
+    orientation,
+    onPlayMove: playMove,
+    onRequestEngine: () => {
+      engine.setIsOn(true);
+      workspace.setPanel('moves');
+    },
+  };
+
+  return (
+    <>
+      <AnalysisPanels
+        header={header}
+        renderBoard={renderBoard}
+        renderEvaluationBar={({ isVertical }) => (
+          <EngineEvaluationBar engine={engine} isVertical={isVertical} orientation={orientation} />
+        )}
+        summary={
+          <EnginePanel engine={engine} lineCount={engineLineCount} onPlayMoves={playMoves} />
+        }
+        toolbar={toolbar}
+        workspace={workspace}
+        referenceProps={referenceProps}
+      >
+        <AnalysisNotice
+          analysis={analysis}
+          autosave={autosave}
+          repair={repair}
+          isDrawing={drawingColor !== null}
+          onOpenDialog={openDialog}
+        />
+        <MovesPanel
+          game={game}
+          node={node}
+          onSelectNode={controls.goToNode}
+          onLongPressNode={(pressedNodeId) => openDialog('moveMenu', pressedNodeId)}
+        />
+      </AnalysisPanels>
+      {dialog && (
+        <AnalysisDialog
+          dialog={dialog}
+          analysis={analysis}
+          paging={paging}
+          controls={controls}
+          repair={repair}
+          onOpenDialog={openDialog}
+          onClose={() => setDialog(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,122 @@
+import { getNode } from '@rookscout/core/chess/game.js';
+import { annotateNode, toggleNag } from '@rookscout/core/chess/gameEdits.js';
+import { findNagDefinition, NAGS } from '@rookscout/core/chess/nags.js';
+import { flagComment, splitFlaggedComment } from '@rookscout/core/chess/pgnComment.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button.js';
+import Dialog from '../../components/Dialog.js';
+import DirectionView from '../../components/DirectionView.js';
+import NagSymbol from '../../components/moveTree/NagSymbol.js';
+import Section from '../../components/Section.js';
+import TextField from '../../components/TextField.js';
+import Touchable from '../../components/Touchable.js';
+import { useStyles } from '../../theme/AppearanceContext.js';
+import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics.js';
+import { useMoveTitle } from './useMoveTitle.js';
+
+const NAG_GROUPS = ['move', 'position', 'observation'];
+
+function NagGroup({ group, nags, onToggle }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const definitions = NAGS.filter((definition) => definition.group === group);
+  const selected = nags.map(findNagDefinition).filter((definition) => definition?.group === group);
+  return (
+    <Section
+      title={t(`analysis.nagGroups.${group}`)}
+      detail={selected.map(({ name }) => t(`nags.${name}`)).join(', ')}
+    >
+      <DirectionView style={styles.symbols}>
+        {definitions.map((definition) => {
+          const isSelected = selected.includes(definition);
+          return (
+            <Touchable
+              key={definition.nag}
+              role="checkbox"
+              aria-label={t(`nags.${definition.name}`)}
+              aria-checked={isSelected}
+              onPress={() => onToggle(definition.nag)}
+              style={[styles.symbol, isSelected && styles.selected]}
+            >
+              <NagSymbol
+                nag={definition.nag}
+                variant="heading"
+                color={isSelected ? 'onAccent' : 'text'}
+              />
+            </Touchable>
+          );
+        })}
+      </DirectionView>
+    </Section>
+  );
+}
+
+/** Edits the comments and symbols of a move. Each change is applied at once, as one step of undo. */
+export default function AnnotationDialog({ game, nodeId, controls, onClose }) {
+  const { t } = useTranslation();
+  const node = getNode(game, nodeId);
+  const title = useMoveTitle(node);
+  const [initialNode] = useState(node);
+  const { text: initialComment, unreadMoves } = splitFlaggedComment(initialNode.comment);
+
+  const updateGame = (update) => controls.updateGame(update, { isAmendment: node !== initialNode });
+  const annotate = (fields) => updateGame((current) => annotateNode(current, nodeId, fields));
+
+  function handleChangeComment(text) {
+    const comment = text.trim();
+    annotate({ comment: unreadMoves === null ? comment : flagComment(comment, unreadMoves) });
+  }
+
+  return (
+    <Dialog
+      title={title}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+      onClose={onClose}
+    >
+      {Boolean(initialNode.commentBefore) && (
+        <TextField
+          label={t('analysis.commentBefore')}
+          multiline
+          defaultValue={initialNode.commentBefore}
+          onChangeText={(text) => annotate({ commentBefore: text.trim() })}
+        />
+      )}
+      <TextField
+        label={t('analysis.comment')}
+        multiline
+        defaultValue={initialComment}
+        onChangeText={handleChangeComment}
+      />
+      {node.parentId !== null &&
+        NAG_GROUPS.map((group) => (
+          <NagGroup
+            key={group}
+            group={group}
+            nags={node.nags}
+            onToggle={(nag) => updateGame((current) => toggleNag(current, nodeId, nag))}
+          />
+        ))}
+    </Dialog>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    symbols: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      borderRadius: RADII.input,
+      backgroundColor: colors.fill,
+    },
+    symbol: {
+      width: '12.5%',
+      minWidth: MIN_TOUCH_SIZE,
+      minHeight: MIN_TOUCH_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADII.input,
+    },
+    selected: { backgroundColor: colors.accent },
+  });

@@ -1,0 +1,16 @@
+import { useWindowDimensions } from 'react-native';
+import { useBoardLayoutMode } from '../../components/board/useBoardLayoutMode.js';
+import { useContentInsets } from '../../theme/layout.js';
+
+/** The engine strip with one line, over the shortest useful move list. */
+export const MIN_PANEL_HEIGHT = 168;
+
+// Header, toolbar, the engine with three lines, and the shortest useful move list.
+const MIN_HEIGHT_FOR_THREE_LINES = 356;
+
+export function useEngineLineCount() {
+  const { width, height } = useWindowDimensions();
+  const insets = useContentInsets();
+  const boardHeight = useBoardLayoutMode() === 'portrait' ? width : 0;
+  return height - insets.top - insets.bottom - boardHeight >= MIN_HEIGHT_FOR_THREE_LINES ? 3 : 1;
+}

@@ -1,0 +1,30 @@
+import { addLine } from '@rookscout/core/chess/gameEdits.js';
+import { useMemo } from 'react';
+import { useDispatch } from 'react-redux';
+import { analysisActions, editAnalysis, undoEditsSince } from '../../store/analysisSlice.js';
+
+/** The store's actions, bound to one analysis. */
+export function useAnalysisControls(analysisId) {
+  const dispatch = useDispatch();
+  return useMemo(() => {
+    const bindAction = (createAction) => () => dispatch(createAction({ analysisId }));
+    const applyEdit = (edit, options) => dispatch(editAnalysis(analysisId, edit, options));
+    const playMoves = (moves) => applyEdit((game, nodeId) => addLine(game, nodeId, moves));
+    return {
+      goToNode: (nodeId) => dispatch(analysisActions.goToNode({ analysisId, nodeId })),
+      stepForward: bindAction(analysisActions.stepForward),
+      stepBack: bindAction(analysisActions.stepBack),
+      flipBoard: bindAction(analysisActions.flipBoard),
+      undoEdit: bindAction(analysisActions.undoEdit),
+      redoEdit: bindAction(analysisActions.redoEdit),
+      undoEditsSince: (game) => dispatch(undoEditsSince(analysisId, game)),
+      linkLibraryGame: (libraryGame) =>
+        dispatch(analysisActions.linkLibraryGame({ analysisId, libraryGame })),
+      applyEdit,
+      /** Applies `update(game, nodeId)`, which returns a game, and stays on the current move. */
+      updateGame: (update, options) =>
+        applyEdit((game, nodeId) => ({ game: update(game, nodeId) }), options),
+      playMoves,
+    };
+  }, [dispatch, analysisId]);
+}

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Card from '../../components/Card.js';
+import Chip from '../../components/Chip.js';
+import IconButton from '../../components/IconButton.js';
+import ListRow from '../../components/ListRow.js';
+import Section from '../../components/Section.js';
+import SegmentPicker from '../../components/SegmentPicker.js';
+import ToggleRow from '../../components/ToggleRow.js';
+import { useCopyText } from '../../hooks/useCopyText.js';
+import { SPACING } from '../../theme/metrics.js';
+import { editorActions } from './editorState.js';
+
+function ChipSection({ title, children }) {
+  if (children.length === 0) return null;
+  return (
+    <Section title={title} style={styles.chipSection}>
+      <View style={styles.chips}>{children}</View>
+    </Section>
+  );
+}
+
+/** The parts of a position that are not pieces. `position` is what describePosition returns. */
+export default function PositionOptions({ state, position, onEdit, onEnterFen }) {
+  const { t } = useTranslation();
+  const copyText = useCopyText();
+  const { fen, castlingOptions, enPassantSquares, enPassant } = position;
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <SegmentPicker
+        label={t('editor.sideToMove')}
+        options={['white', 'black'].map((color) => ({
+          value: color,
+          label: t(`editor.toMove.${color}`),
+        }))}
+        value={state.setup.turn}
+        onChange={(turn) => onEdit(editorActions.setTurn(turn))}
+      />
+      <ChipSection title={t('editor.castling')}>
+        {castlingOptions.map(({ right, isGranted }) => (
+          <Chip
+            key={right}
+            label={t(`editor.castlingRights.${right}`)}
+            isSelected={isGranted}
+            onPress={() => onEdit(editorActions.setCastlingRight({ right, isGranted: !isGranted }))}
+          />
+        ))}
+      </ChipSection>
+      <ChipSection title={t('editor.enPassant')}>
+        {enPassantSquares.map((square) => (
+          <Chip
+            key={square}
+            label={square}
+            isSelected={square === enPassant}
+            onPress={() => onEdit(editorActions.setEnPassant(square === enPassant ? null : square))}
+          />
+        ))}
+      </ChipSection>
+      <Card isFlush>
+        <ListRow
+          testID="editor-fen"
+          label={t('editor.enterFen')}
+          detail={fen}
+          onPress={onEnterFen}
+          action={
+            <IconButton
+              icon="content-copy"
+              color="accent"
+              label={t('analysis.copyFen')}
+              onPress={() => copyText(fen)}
+            />
+          }
+        />
+        <ToggleRow
+          label={t('editor.chess960Castling')}
+          value={state.variant === 'chess960'}
+          onValueChange={(isOn) => onEdit(editorActions.setVariant(isOn ? 'chess960' : 'standard'))}
+        />
+      </Card>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.gap, padding: SPACING.gap },
+  chipSection: { gap: 0 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+});

@@ -1,0 +1,121 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import IconButton from '../../components/IconButton.js';
+import SearchField from '../../components/SearchField.js';
+import StatusMessage from '../../components/StatusMessage.js';
+import TopBar from '../../components/TopBar.js';
+import { useFileTree } from '../../hooks/useFileTree.js';
+import { useFormatters } from '../../i18n/formatters.js';
+import { SPACING } from '../../theme/metrics.js';
+import EntryDialog from './EntryDialog.js';
+import FilesFrame from './FilesFrame.js';
+import GameList from './GameList.js';
+import GameSelectionBar from './GameSelectionBar.js';
+import LibraryList from './LibraryList.js';
+import SortButton from './SortButton.js';
+import { GAME_SORTS, useFileGames } from './useFileGames.js';
+import { useSelection } from './useSelection.js';
+
+function FileHeader({ file, folders, selection, navigation }) {
+  const { t } = useTranslation();
+  const { formatBytes } = useFormatters();
+  const [dialog, setDialog] = useState(null);
+  const subtitleParts = [
+    file.repertoireColor && t(`files.repertoires.${file.repertoireColor}`),
+    t('common.gameCount', { count: file.gameCount }),
+    formatBytes(file.sizeBytes),
+  ];
+  const selectAction = file.gameCount > 0 && {
+    icon: 'checkbox-multiple-marked-circle-outline',
+    label: t('files.selectGames'),
+    onPress: () => selection.selectIds([]),
+  };
+  return (
+    <TopBar
+      title={file.name}
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      onBack={navigation.goBack}
+    >
+      <IconButton
+        icon="dots-vertical"
+        label={t('common.moreActions')}
+        onPress={() => setDialog({ entry: { ...file, kind: 'file' }, step: 'menu' })}
+      />
+      {dialog && (
+        <EntryDialog
+          dialog={dialog}
+          folders={folders}
+          leadingActions={[selectAction]}
+          onDeleted={navigation.goBack}
+          onChange={setDialog}
+        />
+      )}
+    </TopBar>
+  );
+}
+
+/** The games of the file `params.fileId`. */
+export default function FileGamesScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { fileId } = route.params;
+  const treeQuery = useFileTree();
+  const selection = useSelection();
+  const [filterText, setFilterText] = useState('');
+  const [sort, setSort] = useState(GAME_SORTS[0]);
+  const games = useFileGames({ fileId, sort, filterText });
+  const { folders, files } = treeQuery.data ?? {};
+  const file = files?.find(({ id }) => id === fileId);
+  const frameProps = {
+    folders,
+    onSelectFolder: (folderId) => navigation.popTo('Files', { folderId }),
+  };
+
+  if (file === undefined) {
+    const emptyState = (
+      <StatusMessage icon="file-remove-outline" title={t('files.missingFileTitle')} />
+    );
+    return (
+      <FilesFrame
+        {...frameProps}
+        header={<TopBar title={t('tabs.names.files')} onBack={navigation.goBack} />}
+      >
+        <LibraryList query={treeQuery} data={[]} emptyState={emptyState} />
+      </FilesFrame>
+    );
+  }
+
+  const header = selection.isActive ? (
+    <GameSelectionBar selection={selection} file={file} listAllIds={games.listAllIds} />
+  ) : (
+    <FileHeader file={file} folders={folders} selection={selection} navigation={navigation} />
+  );
+  const controls = (
+    <View style={styles.controls}>
+      <SearchField
+        label={t('files.filterGames')}
+        value={filterText}
+        onChangeText={setFilterText}
+        style={styles.filter}
+      />
+      <SortButton sorts={GAME_SORTS} value={sort} onChange={setSort} />
+    </View>
+  );
+  return (
+    <FilesFrame {...frameProps} header={header} folderId={file.folderId}>
+      <GameList file={file} games={games} selection={selection} controls={controls} />
+    </FilesFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.tight,
+    paddingVertical: SPACING.small,
+    paddingStart: SPACING.gutter,
+    paddingEnd: SPACING.tight,
+  },
+  filter: { flex: 1 },
+});

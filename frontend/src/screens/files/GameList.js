@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { createGame } from '@rookscout/core/chess/game.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import StatusMessage from '../../components/StatusMessage.js';
+import LibraryGameRow from '../../containers/files/LibraryGameRow.js';
+import { useShowError } from '../../hooks/useErrorMessage.js';
+import { useLibrary } from '../../hooks/useLibrary.js';
+import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
+import { useWindowLayout } from '../../theme/layout.js';
+import AddButton, { ADD_BUTTON_CLEARANCE } from './AddButton.js';
+import GamePreview from './GamePreview.js';
+import LibraryList from './LibraryList.js';
+import SelectionMark from './SelectionMark.js';
+import { getSelectableRowProps } from './useSelection.js';
+
+const MIN_PREVIEW_WINDOW_WIDTH = 1000;
+
+/** The rows of `games` (from useFileGames) under `controls`, with a preview on a wide tablet. */
+export default function GameList({ file, games, selection, controls }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const library = useLibrary();
+  const showError = useShowError();
+  const openAnalysis = useOpenAnalysis();
+  const hasPreview = useWindowLayout().width >= MIN_PREVIEW_WINDOW_WIDTH;
+  const [tappedId, setTappedId] = useState(null);
+  const summaries = games.query.data ?? [];
+  const previewId = hasPreview && (summaries.find(({ id }) => id === tappedId) ?? summaries[0])?.id;
+
+  function openSequence(ids, gameId) {
+    const sequence = { source: 'library', ids, index: ids.indexOf(gameId) };
+    if (sequence.index >= 0) {
+      openAnalysis({ sequence, orientation: file.repertoireColor ?? 'white' });
+    }
+  }
+
+  const openGame = (gameId) =>
+    games.listAllIds().then((ids) => openSequence(ids, gameId), showError);
+  const addGame = () =>
+    library
+      .createGame({ fileId: file.id, game: createGame() })
+      .then(({ id }) => openSequence([id], id), showError);
+  const handleTap = (gameId) =>
+    hasPreview && gameId !== previewId ? setTappedId(gameId) : openGame(gameId);
+
+  const importAction = {
+    icon: 'tray-arrow-down',
+    label: t('import.title'),
+    onPress: () => navigate('Import', { fileId: file.id }),
+  };
+  const emptyState =
+    file.gameCount === 0 ? (
+      <StatusMessage
+        icon="file-document-outline"
+        title={t('files.emptyFileTitle')}
+        message={t('files.emptyMessage')}
+        action={importAction}
+      />
+    ) : (
+      <StatusMessage
+        icon="magnify"
+        title={t('files.noMatchTitle')}
+        message={t('files.noMatchMessage')}
+      />
+    );
+  const renderRow = ({ item }) => (
+    <LibraryGameRow
+      summary={item}
+      leading={selection.isActive && <SelectionMark isSelected={selection.hasId(item.id)} />}
+      isSelected={item.id === previewId}
+      {...getSelectableRowProps(selection, item.id, () => handleTap(item.id))}
+    />
+  );
+
+  return (
+    <View style={styles.columns}>
+      <View style={styles.list}>
+        {file.gameCount > 0 && controls}
+        <LibraryList
+          key={games.criteriaKey}
+          query={games.query}
+          data={summaries}
+          renderItem={renderRow}
+          emptyState={emptyState}
+          bottomClearance={ADD_BUTTON_CLEARANCE}
+          onEndReached={games.loadMore}
+          onEndReachedThreshold={2}
+        />
+        {!selection.isActive && (
+          <AddButton
+            actions={[{ icon: 'plus', label: t('tools.newGame'), onPress: addGame }, importAction]}
+          />
+        )}
+      </View>
+      {Boolean(previewId) && <GamePreview gameId={previewId} onOpen={() => openGame(previewId)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  list: { flex: 1 },
+});

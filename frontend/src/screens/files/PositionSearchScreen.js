@@ -1,0 +1,76 @@
+import { getTurn } from '@rookscout/core/chess/fen.js';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import BoardLayout from '../../components/board/BoardLayout.js';
+import MiniBoard from '../../components/board/MiniBoard.js';
+import StatusMessage from '../../components/StatusMessage.js';
+import TopBar from '../../components/TopBar.js';
+import PositionHitRow from '../../containers/files/PositionHitRow.js';
+import { useOpenPositionHit } from '../../containers/files/useOpenPositionHit.js';
+import { useShowError } from '../../hooks/useErrorMessage.js';
+import { useLibrary } from '../../hooks/useLibrary.js';
+import { useLibraryQuery } from '../../hooks/useLibraryQuery.js';
+import LibraryList from './LibraryList.js';
+
+const MAX_BOARD_HEIGHT_RATIO = 0.25;
+
+/** The first page follows the library; once the user scrolls further, the list stays as loaded. */
+function usePositionHits(fen) {
+  const library = useLibrary();
+  const showError = useShowError();
+  const query = useLibraryQuery(useCallback((current) => current.searchPosition(fen), [fen]));
+  const [extendedResult, setExtendedResult] = useState(null);
+  const { hits = [], nextCursor = null } =
+    (extendedResult?.library === library ? extendedResult : query.data) ?? {};
+
+  function loadMore() {
+    if (nextCursor === null) return;
+    library.searchPosition(fen, { cursor: nextCursor }).then((page) => {
+      setExtendedResult({ library, hits: [...hits, ...page.hits], nextCursor: page.nextCursor });
+    }, showError);
+  }
+
+  return { query, hits, hasMore: nextCursor !== null, loadMore };
+}
+
+/** The games of all files that reach `params.fen`, in any line and by any move order. */
+export default function PositionSearchScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { fen, orientation } = route.params;
+  const { query, hits, hasMore, loadMore } = usePositionHits(fen);
+  const openHit = useOpenPositionHit({ hits, fen, orientation });
+  const countText = hasMore
+    ? t('positionSearch.moreThan', { total: hits.length })
+    : t('common.gameCount', { count: hits.length });
+  const subtitleParts = [t(`editor.toMove.${getTurn(fen)}`), query.data && countText];
+
+  return (
+    <BoardLayout
+      header={
+        <TopBar
+          title={t('positionSearch.title')}
+          subtitle={subtitleParts.filter(Boolean).join(' · ')}
+          onBack={navigation.goBack}
+        />
+      }
+      maxBoardHeightRatio={MAX_BOARD_HEIGHT_RATIO}
+      renderBoard={(size) => <MiniBoard fen={fen} orientation={orientation} size={size} />}
+    >
+      <LibraryList
+        query={query}
+        data={hits}
+        renderItem={({ item }) => (
+          <PositionHitRow hit={item} onPress={() => openHit(item.gameId)} />
+        )}
+        onEndReached={loadMore}
+        emptyState={
+          <StatusMessage
+            icon="folder-search-outline"
+            title={t('positionSearch.emptyTitle')}
+            message={t('positionSearch.emptyMessage')}
+          />
+        }
+      />
+    </BoardLayout>
+  );
+}

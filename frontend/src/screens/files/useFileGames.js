@@ -1,0 +1,48 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
+import { useLibrary } from '../../hooks/useLibrary.js';
+import { useLibraryQuery } from '../../hooks/useLibraryQuery.js';
+
+const FIRST_PAGE_SIZE = 100;
+const FILTER_DELAY_MS = 200;
+const ORDERS_BY_SORT = {
+  file: { sort: 'file' },
+  newest: { sort: 'date', isDescending: true },
+  oldest: { sort: 'date' },
+  white: { sort: 'white' },
+  black: { sort: 'black' },
+  event: { sort: 'event' },
+  updated: { sort: 'updated', isDescending: true },
+};
+
+export const GAME_SORTS = Object.keys(ORDERS_BY_SORT);
+
+/** The summaries of a file's games, as far as the user has scrolled. */
+export function useFileGames({ fileId, sort, filterText }) {
+  const library = useLibrary();
+  const settledFilterText = useDebouncedValue(filterText, FILTER_DELAY_MS);
+  const criteria = useMemo(
+    () => ({ fileId, filterText: settledFilterText, ...ORDERS_BY_SORT[sort] }),
+    [fileId, settledFilterText, sort],
+  );
+  const [extent, setExtent] = useState(null);
+  const limit = extent?.criteria === criteria ? extent.limit : FIRST_PAGE_SIZE;
+  const query = useLibraryQuery(
+    useCallback(
+      (currentLibrary) => currentLibrary.listGames({ ...criteria, limit }),
+      [criteria, limit],
+    ),
+  );
+
+  // One query keeps all loaded rows current, and doubling its limit keeps the total work linear.
+  function loadMore() {
+    if (query.data?.length === limit) setExtent({ criteria, limit: 2 * limit });
+  }
+
+  return {
+    query,
+    criteriaKey: JSON.stringify(criteria),
+    loadMore,
+    listAllIds: () => library.listGameIds(criteria),
+  };
+}
