@@ -3,14 +3,16 @@
 import { isFederation } from './federations.js';
 import { transliterate } from './names.js';
 
-const CELL_SEPARATOR_PATTERN = /[\t|;]|\s{2,}/;
+const CELL_SEPARATOR_PATTERN = /\t|\s{2,}/;
 const TOKEN_PATTERN = /[^\s,()[\]"]+,?/g;
 const TITLE_PATTERN = /^(W?[GIFCN]M|A[GIFC]M|I{1,3}|IV|MK|[MК][KМ]С?|[wW]|U\d\d|S\d\d)$/;
-const PAIRING_RESULT_PATTERN = /\s(?:[01½+-] ?[-–:] ?[01½+-]|vs\.?)\s/;
+const PAIRING_RESULT_PATTERN = /\s(?:[01½+-] ?[-–:] ?[01½+-]|[-–]|vs\.?)\s/;
+const BYE_PATTERN = /^(bye|not paired|spielfrei|nicht ausgelost|exempt|libre)$/i;
 const NAME_HEADER_PATTERN =
   /^((player|full|family|last|first|given) )?(name|surname|players?|white|black|nachname|vorname|teilnehmer|spieler|weiß|schwarz|nombre|apellidos?|jugador|blancas|negras|nom|prénom|joueur|blancs|noirs|имя|фамилия|фио|игрок|участник|белые|черные|姓名|棋手|白方|黑方|الاسم|اللاعب)$/i;
 const NAME_PART_HEADER_PATTERN =
   /^((first|given) name|vorname|prénom|apellidos?|фамилия|surname)$/i;
+const OTHER_HEADER_PATTERN = /\b(rtg\w?|rating|elo|fed|fide\w*|club|result|title)\b|рейт/i;
 
 const MAX_LINE_LENGTH = 500;
 const MAX_NAME_LENGTH = 100;
@@ -51,19 +53,23 @@ function findNameTokens(cell) {
 
 function readEntry(text, nameCells = text.split(CELL_SEPARATOR_PATTERN)) {
   const nameTokens = nameCells.map(findNameTokens).find((tokens) => tokens.length > 0);
-  if (!nameTokens) return [];
+  if (!nameTokens || BYE_PATTERN.test(nameTokens.join(' '))) return [];
   const otherTokens = splitTokens(text).filter((token) => !nameTokens.includes(token));
   return [buildEntry(nameTokens.join(' '), otherTokens)];
 }
 
-/** Returns `{ nameColumns, isSplitName }` for a header row, and null for any other line. */
+/** Returns `{ nameColumns, hasTabs, isSplitName }` for a header row, and null for any other line. */
 function readHeader(line) {
   const cells = line.split(line.includes('\t') ? '\t' : /[\s,;|]+/).map((cell) => cell.trim());
   const nameColumns = cells.flatMap((cell, index) => (NAME_HEADER_PATTERN.test(cell) ? index : []));
-  // Without tabs, 'White, John 2100' is a player.
-  const isPlayerRow = !line.includes('\t') && /\d{3}|^\S+,? \S+$/.test(line.trim());
+  // Without tabs, 'White, John' is a player.
+  const isPlayerRow = !line.includes('	') && !OTHER_HEADER_PATTERN.test(line);
   if (nameColumns.length === 0 || isPlayerRow) return null;
-  return { nameColumns, isSplitName: cells.some((cell) => NAME_PART_HEADER_PATTERN.test(cell)) };
+  return {
+    nameColumns,
+    hasTabs: line.includes('\t'),
+    isSplitName: cells.some((cell) => NAME_PART_HEADER_PATTERN.test(cell)),
+  };
 }
 
 function readTableRow(line, { nameColumns, isSplitName }) {
@@ -77,7 +83,8 @@ function readTableRow(line, { nameColumns, isSplitName }) {
 }
 
 function readRow(line, header) {
-  if (header && line.includes('\t')) return readTableRow(line, header);
+  // Below a table's header, a line without cells is the page's footer.
+  if (header?.hasTabs) return line.includes('\t') ? readTableRow(line, header) : [];
   return line.split(PAIRING_RESULT_PATTERN, 2).flatMap((side) => readEntry(side));
 }
 

@@ -1,0 +1,79 @@
+import { EntryMatchBodySchema } from '@rookscout/core/contracts/players.js';
+import { parseEntryList } from '@rookscout/core/players/entryList.js';
+import fc from 'fast-check';
+
+const listNames = (lines) => parseEntryList(lines.join('\n')).map(({ name }) => name);
+
+test('a copied starting rank table gives each name with its id, federation and rating', () => {
+  const text = [
+    'Harbour Open 2026',
+    'Starting rank',
+    'No.\t\tName\tFideID\tFED\tRtg\tClub/City',
+    '1\tGM\tBerg, Magnus\t1500001\tNOR\t2612\tOslo SK 1911',
+    '2\t\tNowak Anna\t\tPOL\t0\tHetman Krakow',
+    'Tournament results server, all rights reserved',
+  ].join('\r\n');
+  expect(parseEntryList(text)).toEqual([
+    { name: 'Berg, Magnus', fideId: '1500001', federation: 'NOR', rating: 2612 },
+    { name: 'Nowak Anna', fideId: null, federation: 'POL', rating: null },
+  ]);
+});
+
+test.each([
+  '1 GM Berg, Magnus 1500001 NOR 2612 Oslo SK',
+  '1.   GM   Berg, Magnus   NOR   2612   1500001',
+  '1,GM,"Berg, Magnus",1500001,NOR,2612',
+  '1;GM;Berg, Magnus;1500001;NOR;2612',
+  '| 1 | NOR | GM | Berg, Magnus | 2612 | 1500001 |',
+  '1\u00a0GM\u00a0Berg, Magnus (NOR, 2612) 1500001',
+])('the row %j is read without a header', (line) => {
+  expect(parseEntryList(line)).toEqual([
+    { name: 'Berg, Magnus', fideId: '1500001', federation: 'NOR', rating: 2612 },
+  ]);
+});
+
+test('pairings give both players, each with their own rating', () => {
+  const text =
+    'Bo.\tWhite\tRtg\tResult\tBlack\tRtg\n1\tBerg, Magnus\t2612\t½ - ½\tNowak, Anna\t2204';
+  expect(parseEntryList(text).map(({ name, rating }) => [name, rating])).toEqual([
+    ['Berg, Magnus', 2612],
+    ['Nowak, Anna', 2204],
+  ]);
+});
+
+test.each(['1 - 0', '-', 'vs'])('plain pairings are split at "%s"', (separator) => {
+  expect(listNames([`1 Berg, Magnus 2612 ${separator} Nowak, Anna 2204`])).toEqual([
+    'Berg, Magnus',
+    'Nowak, Anna',
+  ]);
+});
+
+test('a bye is not a player', () => {
+  expect(listNames(['White\tResult\tBlack', 'Berg, Magnus\t1\tbye'])).toEqual(['Berg, Magnus']);
+});
+
+test('separate surname and given name columns are joined', () => {
+  expect(listNames(['Nr\tNachname\tVorname\tElo', '1\tMüller\tJürgen\t2010'])).toEqual([
+    'Müller Jürgen',
+  ]);
+});
+
+test('a surname that looks like a federation or a heading is kept', () => {
+  expect(listNames(['TAN Zhongyi CHN 2540', 'White, John Paul', 'Black, James 2200'])).toEqual([
+    'TAN Zhongyi',
+    'White, John Paul',
+    'Black, James',
+  ]);
+});
+
+test('whatever is pasted, the entries fit the request schema', () => {
+  const cell = fc.oneof(
+    fc.string({ unit: 'grapheme' }),
+    fc.constantFrom('\t', '\n', 'Name', 'GER', '0000000', '2400'),
+  );
+  const fitsSchema = (cells) => {
+    const entries = parseEntryList(cells.join(' '));
+    return entries.length === 0 || EntryMatchBodySchema.safeParse({ entries }).success;
+  };
+  fc.assert(fc.property(fc.array(cell), fitsSchema), { seed: 1 });
+});
