@@ -20,18 +20,33 @@ import ImportScreen from '../screens/import/ImportScreen.js';
 import AboutScreen from '../screens/more/AboutScreen.js';
 import MoreScreen from '../screens/more/MoreScreen.js';
 import SettingsScreen from '../screens/more/SettingsScreen.js';
+import DossierScreen from '../screens/prepare/dossier/DossierScreen.js';
+import NewPackScreen from '../screens/prepare/packs/NewPackScreen.js';
+import PackScreen from '../screens/prepare/packs/PackScreen.js';
+import PlayerProfileScreen from '../screens/prepare/profile/PlayerProfileScreen.js';
+import PrepareScreen from '../screens/prepare/search/PrepareScreen.js';
+import OpponentTreeScreen from '../screens/prepare/tree/OpponentTreeScreen.js';
 import NewGameScreen from '../screens/newGame/NewGameScreen.js';
 
 /** Each tab is a stack named `${name}Tab`, whose first route is `name`. */
 export const TABS = [
   { id: 'analyse', name: 'Home', icon: 'chart-box', getScreen: () => HomeScreen },
   { id: 'database', name: 'Database', icon: 'database', getScreen: () => DatabaseScreen },
+  { id: 'prepare', name: 'Prepare', icon: 'account-search', getScreen: () => PrepareScreen },
   { id: 'files', name: 'Files', icon: 'folder', getScreen: () => FilesScreen },
   { id: 'more', name: 'More', icon: 'dots-horizontal-circle', getScreen: () => MoreScreen },
 ];
 
+/** In both lists below, since full screens such as a live game lead to them too. */
+const PLAYER_SCREENS = {
+  PlayerProfile: () => PlayerProfileScreen,
+  Dossier: () => DossierScreen,
+};
+
 /** Opened inside the current tab, with the tab bar visible. */
 export const TAB_STACK_SCREENS = {
+  ...PLAYER_SCREENS,
+  Pack: () => PackScreen,
   RecentAnalyses: () => RecentAnalysesScreen,
   FileGames: () => FileGamesScreen,
   SyncIssues: () => SyncIssuesScreen,
@@ -44,6 +59,9 @@ export const TAB_STACK_SCREENS = {
 
 /** Opened above the tabs. */
 export const FULL_SCREENS = {
+  ...PLAYER_SCREENS,
+  OpponentTree: () => OpponentTreeScreen,
+  NewPack: () => NewPackScreen,
   Analysis: () => AnalysisScreen,
   PositionEditor: () => PositionEditorScreen,
   PositionSearch: () => PositionSearchScreen,

@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Notation from '../../../components/board/Notation.js';
+import Typography from '../../../components/Typography.js';
+import { useOpeningBook } from '../../../hooks/useOpeningBook.js';
+import { formatMoves } from '../../../utils/formatMoves.js';
+
+const MAX_SHOWN_PLIES = 12;
+
+/** The opening's name over the moves of a finding. Of a long line, only the end is shown. */
+export default function FindingLine({ moves }) {
+  const openingBook = useOpeningBook();
+  const opening = useMemo(
+    () =>
+      moves
+        .map(({ fen }) => openingBook?.findOpening(fen))
+        .filter(Boolean)
+        .at(-1),
+    [moves, openingBook],
+  );
+  const ellipsis = moves.length > MAX_SHOWN_PLIES ? '… ' : '';
+  return (
+    <View style={styles.container}>
+      {opening && (
+        <Typography variant="detail" weight={600} color="secondary" numberOfLines={1} isLtr>
+          {opening.name}
+        </Typography>
+      )}
+      <Notation
+        variant="detail"
+        color="secondary"
+        text={ellipsis + formatMoves(moves.slice(-MAX_SHOWN_PLIES))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 1 },
+});

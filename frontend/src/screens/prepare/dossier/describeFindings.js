@@ -1,0 +1,97 @@
+// Words each finding once, for the cards, the lists and the annotated game alike.
+//   description = { ucis, moves, sentence, evidence }
+import { START_FEN } from '@rookscout/core/chess/fen.js';
+import { playUciLine } from '@rookscout/core/chess/rules.js';
+import { formatMoves } from '../../../utils/formatMoves.js';
+import { joinDetails } from '../../../utils/joinDetails.js';
+
+export function describeFindings(findings, { t, formatPercent, formatNotation }) {
+  const formatMove = (move) => formatNotation(formatMoves([move]));
+  const countGames = ({ results }) => t('common.gameCount', { count: results.gameCount });
+  const describeScore = ({ results }) =>
+    t('dossier.evidence.score', { score: formatPercent(results.score) });
+
+  function describeChance({ probability }) {
+    if (probability === undefined) return null;
+    return probability < 0.01
+      ? t('dossier.evidence.unlikely')
+      : t('dossier.evidence.chance', { chance: formatPercent(probability) });
+  }
+
+  function describeLikelyLine(line, [first, second]) {
+    const values = {
+      first: formatMove(first),
+      second: formatMove(second),
+      chance: formatPercent(line.firstMoveProbability),
+    };
+    return {
+      sentence: t(`dossier.likelyAs.${findings.opponentColor}`, values),
+      evidence: joinDetails(
+        t('dossier.evidence.mainLine', { games: countGames(line) }),
+        describeScore(line),
+      ),
+    };
+  }
+
+  function describeWeakSpot(spot, moves) {
+    const values = {
+      move: formatMove(moves.at(-1)),
+      score: formatPercent(spot.results.score),
+      expected: formatPercent(spot.expectedScore),
+    };
+    return {
+      sentence: t('dossier.sentences.weakSpot', values),
+      evidence: joinDetails(
+        describeChance(spot),
+        countGames(spot),
+        !spot.isClear && t('dossier.evidence.mayBeChance'),
+      ),
+    };
+  }
+
+  function describeGap(gap, moves) {
+    return {
+      sentence: t('dossier.sentences.gap', { move: formatMove(moves.at(-1)) }),
+      evidence: joinDetails(
+        describeChance(gap),
+        countGames(gap),
+        gap.lastYear && t('dossier.evidence.lastPlayed', { year: gap.lastYear }),
+      ),
+    };
+  }
+
+  function describePreparedLine(line, moves) {
+    return {
+      sentence: t('dossier.sentences.prepared', { move: formatMove(moves.at(-1)) }),
+      evidence: joinDetails(describeChance(line), countGames(line), describeScore(line)),
+    };
+  }
+
+  function describeChange({ kind, recent, earlier }, moves) {
+    const formatShare = ({ count, total }) => `${count}/${total}`;
+    return {
+      sentence: t(`dossier.changes.${kind}`, { move: formatMove(moves.at(-1)) }),
+      evidence: t('dossier.evidence.change', {
+        recent: formatShare(recent),
+        earlier: formatShare(earlier),
+      }),
+    };
+  }
+
+  function describeAll(list, describe) {
+    return (list ?? []).map((finding) => {
+      const moves = playUciLine(START_FEN, finding.ucis);
+      return { ucis: finding.ucis, moves, ...describe(finding, moves) };
+    });
+  }
+
+  const { likelyLines, weakSpots, changes, crossing } = findings;
+  return {
+    likelyLines: describeAll(likelyLines, describeLikelyLine),
+    weakSpots: describeAll(weakSpots, describeWeakSpot),
+    changes: describeAll(changes, describeChange),
+    gaps: describeAll(crossing?.gaps, describeGap),
+    preparedLines: describeAll(crossing?.lines, describePreparedLine),
+    reachableWeakSpots: describeAll(crossing?.weakSpots, describeWeakSpot),
+  };
+}
