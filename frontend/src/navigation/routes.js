@@ -27,6 +27,9 @@ import PlayerProfileScreen from '../screens/prepare/profile/PlayerProfileScreen.
 import PrepareScreen from '../screens/prepare/search/PrepareScreen.js';
 import OpponentTreeScreen from '../screens/prepare/tree/OpponentTreeScreen.js';
 import NewGameScreen from '../screens/newGame/NewGameScreen.js';
+import FileReviewScreen from '../screens/review/FileReviewScreen.js';
+import RetryMistakesScreen from '../screens/review/RetryMistakesScreen.js';
+import ReviewScreen from '../screens/review/ReviewScreen.js';
 
 /** Each tab is a stack named `${name}Tab`, whose first route is `name`. */
 export const TABS = [
@@ -63,6 +66,9 @@ export const FULL_SCREENS = {
   OpponentTree: () => OpponentTreeScreen,
   NewPack: () => NewPackScreen,
   Analysis: () => AnalysisScreen,
+  Review: () => ReviewScreen,
+  RetryMistakes: () => RetryMistakesScreen,
+  FileReview: () => FileReviewScreen,
   PositionEditor: () => PositionEditorScreen,
   PositionSearch: () => PositionSearchScreen,
   Import: () => ImportScreen,

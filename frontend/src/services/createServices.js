@@ -13,6 +13,8 @@ import { createPreparationStores } from './preparation/preparationStore.js';
 import { createRepertoires } from './preparation/repertoires.js';
 import { createRealtime } from './realtime.js';
 import { createResponseCache } from './responseCache.js';
+import { createFileReviews } from './review/fileReviews.js';
+import { createGameReviews } from './review/gameReviews.js';
 import { createSessionStore } from './sessionStore.js';
 import { createSubscription } from './subscription.js';
 
@@ -36,5 +38,7 @@ export function createServices(platform) {
   services.engineScheduler = createEngineScheduler(services);
   services.engineDatabase = openEngineDatabase(services);
   services.evaluationCache = createEvaluationCache(services);
+  services.gameReviews = createGameReviews(services);
+  services.fileReviews = createFileReviews(services);
   return services;
 }

@@ -1,7 +1,13 @@
 // Colour roles for the light and dark themes. LOOK.md explains where each is used.
 
 // Results and evaluations keep the pieces' colours in both themes.
-const SIDE_COLORS = { whiteSide: '#ffffff', drawSide: '#a3a9ae', blackSide: '#131619' };
+const SIDE_COLORS = {
+  whiteSide: '#ffffff',
+  drawSide: '#a3a9ae',
+  blackSide: '#131619',
+  // A green that has a contrast of 3 with both sides.
+  graphCursor: '#1f9d4d',
+};
 
 export const PALETTES = {
   light: {

@@ -8,6 +8,7 @@ import { listEvaluatedMoves } from './reviewRecord.js';
 
 export const PASS_NODE_COUNTS = { 1: 18_000, 2: 70_000, 3: 220_000 };
 
+const FIRST_PASS_SHARE = 0.35;
 const MIN_SWING = 4;
 const BORDERLINE_MARGIN = 2.5;
 
@@ -50,10 +51,16 @@ export function isReviewComplete(review) {
   return listPendingSearches(review).length === 0;
 }
 
-/** Estimates the share of the nodes that is spent, from 0 to 1. */
+/** Estimates the share of the work that is done, from 0 to 1. */
 export function estimateReviewProgress(review) {
+  const finishedSearches = review.evaluations.filter(Boolean);
+  const firstPassProgress = finishedSearches.length / review.evaluations.length;
+  if (firstPassProgress < 1) return FIRST_PASS_SHARE * firstPassProgress;
+
   const countNodes = (searches) =>
     searches.reduce((sum, { pass }) => sum + PASS_NODE_COUNTS[pass], 0);
-  const spentNodeCount = countNodes(review.evaluations.filter(Boolean));
-  return spentNodeCount / (spentNodeCount + countNodes(listPendingSearches(review)));
+  const pendingNodeCount = countNodes(listPendingSearches(review));
+  if (pendingNodeCount === 0) return 1;
+  const spentNodeCount = countNodes(finishedSearches.filter(({ pass }) => pass > 1));
+  return 1 - ((1 - FIRST_PASS_SHARE) * pendingNodeCount) / (spentNodeCount + pendingNodeCount);
 }

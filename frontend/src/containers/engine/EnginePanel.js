@@ -1,30 +1,13 @@
 import { playNullMove } from '@rookscout/core/chess/rules.js';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import DirectionView from '../../components/DirectionView.js';
 import EngineLine, { ENGINE_LINE_HEIGHT } from '../../components/engine/EngineLine.js';
-import Notice from '../../components/Notice.js';
-import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useObservable } from '../../hooks/useObservable.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { SPACING } from '../../theme/metrics.js';
+import EngineFailure from './EngineFailure.js';
 import EngineStrip from './EngineStrip.js';
-
-function EngineFailure({ error, onRetry }) {
-  const { t } = useTranslation();
-  const styles = useStyles(createStyles);
-  const getErrorMessage = useErrorMessage();
-  if (error.problem) {
-    return (
-      <Notice tone="warning" message={t(`fenProblems.${error.problem}`)} style={styles.notice} />
-    );
-  }
-  const action = { label: t('common.retry'), onPress: onRetry };
-  return (
-    <Notice tone="danger" message={getErrorMessage(error)} action={action} style={styles.notice} />
-  );
-}
 
 function ThreatLine({ line, fen, variant, onPlayMoves }) {
   const nullMove = playNullMove(fen, variant);
@@ -42,7 +25,9 @@ function ThreatLine({ line, fen, variant, onPlayMoves }) {
 function EngineLines({ engine, rowCount, onPlayMoves }) {
   const styles = useStyles(createStyles);
   const { lines, threat, error } = useObservable(engine.analysis);
-  if (error) return <EngineFailure error={error} onRetry={engine.retrySearch} />;
+  if (error) {
+    return <EngineFailure error={error} onRetry={engine.retrySearch} style={styles.notice} />;
+  }
 
   const hasThreat = engine.isThreatShown && threat?.pv.length > 0;
   const shownLines = lines.filter(({ pv }) => pv.length > 0).slice(0, rowCount - Number(hasThreat));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getNode } from '@rookscout/core/chess/game.js';
+import { getNode, ROOT_NODE_ID } from '@rookscout/core/chess/game.js';
 import { useTranslation } from 'react-i18next';
 import ActionMenu from '../../components/ActionMenu.js';
 import { useMoveTitle } from './useMoveTitle.js';
@@ -14,6 +14,11 @@ export default function GameMenu({ analysis, paging, controls, onOpenDialog, onC
   const position = { fen: node.fen, variant: game.variant, orientation };
   const actions = [
     redoStack.length > 0 && { icon: 'redo', label: t('analysis.redo'), onPress: controls.redoEdit },
+    getNode(game, ROOT_NODE_ID).children.length > 0 && {
+      icon: 'chart-areaspline',
+      label: t('review.title'),
+      onPress: () => navigation.push('Review', { analysisId: analysis.id }),
+    },
     {
       icon: 'source-branch',
       label: t('analysis.editMove'),

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ActionMenu from '../../components/ActionMenu.js';
 import { useShowError } from '../../hooks/useErrorMessage.js';
@@ -9,6 +10,7 @@ import { useItemActions } from './useItemActions.js';
 
 function EntryMenu({ entry, leadingActions = [], onChangeStep, onDeleted, onClose }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { deleteItems, exportItems } = useItemActions();
   const items = toLibraryItems([entry]);
 
@@ -21,6 +23,13 @@ function EntryMenu({ entry, leadingActions = [], onChangeStep, onDeleted, onClos
     ...leadingActions,
     { icon: 'pencil-outline', label: t('files.rename'), onPress: () => onChangeStep('rename') },
     { icon: 'folder-move-outline', label: t('files.move'), onPress: () => onChangeStep('move') },
+    entry.kind === 'file' &&
+      entry.gameCount > 0 && {
+        icon: 'chart-areaspline',
+        label: t('review.reviewFile'),
+        onPress: () =>
+          navigation.navigate('FileReview', { fileId: entry.id, fileName: entry.name }),
+      },
     entry.gameCount > 0 && {
       icon: 'share-variant-outline',
       label: t('files.export'),

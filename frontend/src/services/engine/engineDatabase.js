@@ -16,6 +16,12 @@ const MIGRATIONS = [
         lines TEXT NOT NULL,
         UNIQUE (fen_key, variant, multi_pv)
       )`,
+      `CREATE TABLE reviews (
+        id INTEGER PRIMARY KEY,
+        line_key TEXT NOT NULL UNIQUE,
+        owner_id TEXT,
+        review TEXT NOT NULL
+      )`,
     ],
   },
 ];

@@ -1,0 +1,56 @@
+// The review of one game, from loading what is stored to saving the result.
+// State: `review`, `error` and a `status` of 'loading', 'running', 'stopped', 'complete' or 'failed'.
+import {
+  estimateReviewProgress,
+  isReviewComplete,
+} from '@rookscout/core/engine/review/reviewPlan.js';
+import { createReview } from '@rookscout/core/engine/review/reviewRecord.js';
+import { runReview } from '@rookscout/core/engine/review/runReview.js';
+import { createObservable } from '../createObservable.js';
+
+/** `loadReviews()` resolves to the stored candidates, of which the furthest one is resumed. */
+export function createReviewTask({ game, loadReviews, saveReview, evaluatePosition }) {
+  const { getState, updateState, subscribe } = createObservable({
+    status: 'loading',
+    review: createReview(game),
+    progress: 0,
+    error: null,
+  });
+  let controller = null;
+
+  // Deeper searches uncover more work, but a progress bar should not run backwards.
+  function showProgress(review) {
+    updateState({
+      review,
+      progress: Math.max(getState().progress, estimateReviewProgress(review)),
+    });
+  }
+
+  async function loadFurthestReview() {
+    return [getState().review, ...(await loadReviews())]
+      .map((storedReview) => createReview(game, storedReview))
+      .sort((left, right) => estimateReviewProgress(right) - estimateReviewProgress(left))[0];
+  }
+
+  async function runTask() {
+    controller = new AbortController();
+    const { signal } = controller;
+    try {
+      const storedReview = await loadFurthestReview();
+      showProgress(storedReview);
+      if (!isReviewComplete(storedReview)) updateState({ status: 'running', error: null });
+      const options = { game, evaluatePosition, signal, onProgress: showProgress };
+      const review = await runReview({ ...options, review: storedReview });
+      await saveReview(review);
+      updateState({
+        review,
+        error: null,
+        status: isReviewComplete(review) ? 'complete' : 'stopped',
+      });
+    } catch (error) {
+      updateState({ status: 'failed', error });
+    }
+  }
+
+  return { getState, subscribe, runTask, stopTask: () => controller?.abort() };
+}
