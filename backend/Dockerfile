@@ -13,7 +13,8 @@ COPY package.json package-lock.json .npmrc ./
 COPY core/package.json core/
 COPY backend/package.json backend/
 COPY frontend/package.json frontend/
-RUN npm ci --omit=dev --ignore-scripts --workspace=backend --workspace=core
+# Without --legacy-peer-deps, Drizzle's optional peers would pull in React Native.
+RUN npm ci --omit=dev --ignore-scripts --legacy-peer-deps --workspace=backend --workspace=core
 
 COPY core core
 COPY backend backend

@@ -1,11 +1,9 @@
 import { waitUntil } from '../support/waitUntil.js';
+import { fillField, pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 const PASSWORD = 'first password';
 const NEW_PASSWORD = 'second password';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
-const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
 
 async function openSignIn(app) {
   await app.open();

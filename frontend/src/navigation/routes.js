@@ -6,6 +6,7 @@ import EmailCodeScreen from '../screens/account/EmailCodeScreen.js';
 import SignInScreen from '../screens/account/SignInScreen.js';
 import SubscriptionScreen from '../screens/account/SubscriptionScreen.js';
 import AnalysisScreen from '../screens/analysis/AnalysisScreen.js';
+import ProBoardScreen from '../screens/analysis/ProBoardScreen.js';
 import RecentAnalysesScreen from '../screens/analysis/RecentAnalysesScreen.js';
 import ClockScreen from '../screens/clock/ClockScreen.js';
 import CloudEngineScreen from '../screens/cloud/CloudEngineScreen.js';
@@ -66,6 +67,7 @@ export const FULL_SCREENS = {
   OpponentTree: () => OpponentTreeScreen,
   NewPack: () => NewPackScreen,
   Analysis: () => AnalysisScreen,
+  ProBoard: () => ProBoardScreen,
   Review: () => ReviewScreen,
   RetryMistakes: () => RetryMistakesScreen,
   FileReview: () => FileReviewScreen,

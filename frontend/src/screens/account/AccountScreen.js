@@ -1,4 +1,3 @@
-import { TIER_LIMITS } from '@rookscout/core/contracts/tiers.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -11,6 +10,7 @@ import AccountRow from '../../containers/account/AccountRow.js';
 import DeleteAccountRow from '../../containers/account/DeleteAccountRow.js';
 import SubscriptionRow from '../../containers/account/SubscriptionRow.js';
 import { useServices } from '../../hooks/useServices.js';
+import { useStorageUsage } from '../../hooks/useStorageUsage.js';
 import { useFormatters } from '../../i18n/formatters.js';
 import AccountFrame from './AccountFrame.js';
 import { usePendingAction } from './usePendingAction.js';
@@ -71,6 +71,7 @@ function SecuritySection({ user, navigation }) {
 export default function AccountScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatBytes, formatDate } = useFormatters();
+  const { usedBytes, limitBytes } = useStorageUsage();
   return (
     <AccountFrame title={t('account.title')}>
       {(user) => (
@@ -81,7 +82,10 @@ export default function AccountScreen({ navigation }) {
             <ListRow
               icon="cloud-outline"
               label={t('subscription.features.storage')}
-              value={formatBytes(TIER_LIMITS[user.tier].storageBytes)}
+              value={t('files.storageUsage', {
+                used: formatBytes(usedBytes),
+                limit: formatBytes(limitBytes),
+              })}
             />
           </Card>
           <SecuritySection user={user} navigation={navigation} />

@@ -41,6 +41,11 @@ export default function GameMenu({ analysis, paging, controls, onOpenDialog, onC
       onPress: () => navigation.push('PositionSearch', position),
     },
     {
+      icon: 'fullscreen',
+      label: t('proBoard.title'),
+      onPress: () => navigation.push('ProBoard', { analysisId: analysis.id }),
+    },
+    {
       icon: 'share-variant-outline',
       label: t('analysis.shareOrCopy'),
       onPress: () => onOpenDialog('share'),
