@@ -2,6 +2,7 @@
 import { parseArgs } from 'node:util';
 import { getDefaultDatabaseUrl } from '../backend/src/settings.js';
 import { runUntilStopped } from '../backend/src/startup.js';
+import { startReplay } from './broadcast/startReplay.js';
 import { DEV_ACCOUNTS } from './server/accounts.js';
 import { dropDatabase } from './server/databases.js';
 import { startDevServer } from './server/startDevServer.js';
@@ -36,13 +37,19 @@ await runUntilStopped(async () => {
   const databaseUrl = environment.DATABASE_URL || getDefaultDatabaseUrl(environment);
   if (flags.reset) await dropDatabase(databaseUrl);
   console.log('Preparing the database…');
+  const seed = environment.DEV_SEED ? environment.DEV_SEED.split(',') : undefined;
   const server = await startDevServer({
     databaseUrl,
     port: environment.PORT || DEFAULT_API_PORT,
-    seed: environment.DEV_SEED ? environment.DEV_SEED.split(',') : undefined,
+    seed,
     environment,
   });
+  const hasReplay = seed?.includes('broadcasts') ?? true;
+  const stopReplay = hasReplay ? await startReplay(server.url) : null;
   const app = flags['no-browser-build'] ? null : await startApp(server.url);
   printSummary(server, app);
-  return () => Promise.all([app?.close(), server.stop()]);
+  return async () => {
+    await stopReplay?.();
+    await Promise.all([app?.close(), server.stop()]);
+  };
 });

@@ -8,12 +8,15 @@ function hasUserContent(node) {
   return [comment, commentBefore, nags, arrows, squares, children].some(({ length }) => length > 0);
 }
 
+function findChild(game, parentId, uci) {
+  const children = getNode(game, parentId).children.map((id) => getNode(game, id));
+  return children.find((node) => node.uci === uci);
+}
+
 function addLiveMove(game, parentId, { uci, clockSeconds }) {
-  const parent = getNode(game, parentId);
-  const existingNode = parent.children
-    .map((id) => getNode(game, id))
-    .find((node) => node.uci === uci);
-  const added = addMove(game, parentId, existingNode ?? playUci(parent.fen, uci, game.variant));
+  const move =
+    findChild(game, parentId, uci) ?? playUci(getNode(game, parentId).fen, uci, game.variant);
+  const added = addMove(game, parentId, move);
   if (getNode(added.game, added.nodeId).clockSeconds === clockSeconds) return added;
   return { game: annotateNode(added.game, added.nodeId, { clockSeconds }), nodeId: added.nodeId };
 }
@@ -48,4 +51,15 @@ export function mergeLiveMoves({ game, liveNodeId }, moves) {
 export function createLiveGame({ headers, startFen, variant, moves }) {
   const game = createGame({ headers, startFen, variant });
   return mergeLiveMoves({ game, liveNodeId: ROOT_NODE_ID }, moves);
+}
+
+/** Returns the nodes of `moves`, as far as `game` has them. */
+export function findLiveLine(game, moves) {
+  const line = [];
+  for (const { uci } of moves) {
+    const node = findChild(game, line.at(-1)?.id ?? ROOT_NODE_ID, uci);
+    if (!node) break;
+    line.push(node);
+  }
+  return line;
 }

@@ -4,12 +4,20 @@ import SkeletonRows from '../components/SkeletonRows.js';
 import OfflineBanner from './OfflineBanner.js';
 import QueryError from './QueryError.js';
 
-export default function QueryBoundary({ query, skeleton = <SkeletonRows />, isCompact, children }) {
+export default function QueryBoundary({
+  query,
+  skeleton = <SkeletonRows />,
+  isCompact,
+  hasBanner = true,
+  children,
+}) {
   const { currentData, error, isFetching, refetch } = query;
   if (currentData !== undefined) {
     return (
       <>
-        {Boolean(currentData?.cachedAt) && <OfflineBanner cachedAt={currentData.cachedAt} />}
+        {hasBanner && Boolean(currentData?.cachedAt) && (
+          <OfflineBanner cachedAt={currentData.cachedAt} />
+        )}
         {children(currentData)}
       </>
     );

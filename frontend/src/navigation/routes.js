@@ -7,7 +7,11 @@ import SignInScreen from '../screens/account/SignInScreen.js';
 import SubscriptionScreen from '../screens/account/SubscriptionScreen.js';
 import AnalysisScreen from '../screens/analysis/AnalysisScreen.js';
 import ProBoardScreen from '../screens/analysis/ProBoardScreen.js';
+import LiveGameScreen from '../screens/analysis/live/LiveGameScreen.js';
 import RecentAnalysesScreen from '../screens/analysis/RecentAnalysesScreen.js';
+import BroadcastEventScreen from '../screens/broadcasts/BroadcastEventScreen.js';
+import BroadcastPlayerScreen from '../screens/broadcasts/BroadcastPlayerScreen.js';
+import BroadcastsScreen from '../screens/broadcasts/BroadcastsScreen.js';
 import ClockScreen from '../screens/clock/ClockScreen.js';
 import CloudEngineScreen from '../screens/cloud/CloudEngineScreen.js';
 import DatabaseScreen from '../screens/database/DatabaseScreen.js';
@@ -37,6 +41,7 @@ export const TABS = [
   { id: 'analyse', name: 'Home', icon: 'chart-box', getScreen: () => HomeScreen },
   { id: 'database', name: 'Database', icon: 'database', getScreen: () => DatabaseScreen },
   { id: 'prepare', name: 'Prepare', icon: 'account-search', getScreen: () => PrepareScreen },
+  { id: 'broadcasts', name: 'Broadcasts', icon: 'trophy', getScreen: () => BroadcastsScreen },
   { id: 'files', name: 'Files', icon: 'folder', getScreen: () => FilesScreen },
   { id: 'more', name: 'More', icon: 'dots-horizontal-circle', getScreen: () => MoreScreen },
 ];
@@ -52,6 +57,8 @@ export const TAB_STACK_SCREENS = {
   ...PLAYER_SCREENS,
   Pack: () => PackScreen,
   RecentAnalyses: () => RecentAnalysesScreen,
+  BroadcastEvent: () => BroadcastEventScreen,
+  BroadcastPlayer: () => BroadcastPlayerScreen,
   FileGames: () => FileGamesScreen,
   SyncIssues: () => SyncIssuesScreen,
   Account: () => AccountScreen,
@@ -67,6 +74,8 @@ export const FULL_SCREENS = {
   OpponentTree: () => OpponentTreeScreen,
   NewPack: () => NewPackScreen,
   Analysis: () => AnalysisScreen,
+  LiveGame: () => LiveGameScreen,
+  BroadcastPlayer: () => BroadcastPlayerScreen,
   ProBoard: () => ProBoardScreen,
   Review: () => ReviewScreen,
   RetryMistakes: () => RetryMistakesScreen,

@@ -1,6 +1,7 @@
 import { createAnalysisHistory } from './analysisHistory.js';
 import { createAccount } from './account.js';
 import { createApiClient } from './apiClient.js';
+import { createBroadcastRooms } from './broadcastRooms.js';
 import { createCloudEngine } from './engine/cloudEngine.js';
 import { openEngineDatabase } from './engine/engineDatabase.js';
 import { createEngineScheduler } from './engine/engineScheduler.js';
@@ -33,6 +34,7 @@ export function createServices(platform) {
   services.opponents = createOpponents(services);
   services.repertoires = createRepertoires();
   services.realtime = createRealtime(services);
+  services.broadcastRooms = createBroadcastRooms(services);
   services.analysisHistory = createAnalysisHistory(services);
   services.cloudEngine = createCloudEngine(services);
   services.engineScheduler = createEngineScheduler(services);

@@ -66,6 +66,9 @@ export const analysisSlice = createSlice({
       if (analysis.undoStack.length > MAX_UNDO_COUNT) analysis.undoStack.shift();
       Object.assign(analysis, { game, nodeId, isEdited: true, redoStack: [] });
     }),
+    setLiveGame: forAnalysis((analysis, { game, nodeId, liveMoves }) => {
+      Object.assign(analysis, { game, nodeId, liveMoves });
+    }),
     linkLibraryGame: forAnalysis((analysis, { libraryGame }) => {
       Object.assign(analysis, { libraryGame, wasUnlinked: false });
     }),

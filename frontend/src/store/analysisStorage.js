@@ -39,7 +39,8 @@ async function findLibraryGame({ libraries }, id) {
   return record && { id, version: record.version, game: record.game };
 }
 
-async function loadSourceGame(services, { source, gameId }) {
+async function loadSourceGame(services, { game, source, gameId }) {
+  if (game) return { game };
   if (source !== 'library') return { game: await GAME_SOURCES[source](services, gameId) };
   const libraryGame = await findLibraryGame(services, gameId);
   if (!libraryGame) throw new AppError('not_found', `No game has id ${gameId}`);
@@ -61,7 +62,7 @@ async function restoreAnalysis(services, { libraryGameId, pgn, path, ...stored }
 
 /**
  * Reopens a stored analysis, or else starts it from `origin`: `{ source, gameId, positionFen,
- * orientation }`, where `source` is 'library' or one of GAME_SOURCES.
+ * orientation }`, where `source` is 'library' or one of GAME_SOURCES. A `game` replaces the source.
  */
 export function loadAnalysis(analysisId, origin) {
   return async (dispatch, getState, services) => {

@@ -3,13 +3,16 @@ import EvaluationBar from '../../components/board/EvaluationBar.js';
 import { useEngineScore } from '../../hooks/useEngineAnalysis.js';
 import { useObservable } from '../../hooks/useObservable.js';
 
-/** The evaluation bar of a useEngineAnalysis handle. Other props go to EvaluationBar. */
-export default function EngineEvaluationBar({ engine, ...barProps }) {
+/**
+ * The evaluation bar of a useEngineAnalysis handle. It shows `knownScore` while the engine has none.
+ * Other props go to EvaluationBar.
+ */
+export default function EngineEvaluationBar({ engine, knownScore, ...barProps }) {
   const score = useEngineScore(engine);
   const isSearching = useObservable(engine.analysis, (state) => state.isSearching);
   // Until a new position has a score the bar stays put, instead of swinging through the middle.
   const isPending = engine.isOn && isSearching && score === null;
   const [shownScore, setShownScore] = useState(score);
   if (!isPending && shownScore !== score) setShownScore(score);
-  return <EvaluationBar {...barProps} score={shownScore} isPending={isPending} />;
+  return <EvaluationBar {...barProps} score={shownScore ?? knownScore} isPending={isPending} />;
 }

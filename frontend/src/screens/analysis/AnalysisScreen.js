@@ -1,14 +1,11 @@
-import { useState } from 'react';
 import AnalysisPage from './AnalysisPage.js';
 import GamePager from './GamePager.js';
+import { useWorkspace } from './useWorkspace.js';
 
 /** Opened through hooks/useOpenAnalysis.js, with one analysis or a sequence of games. */
 export default function AnalysisScreen({ route }) {
   const { analysisId, sequence, positionFen, orientation } = route.params;
-  const [panel, setPanel] = useState(route.params.panel ?? 'moves');
-  const [isEngineOn, setIsEngineOn] = useState(route.params.startsEngine ?? false);
-  // Held here, so that it carries over from game to game.
-  const workspace = { panel, setPanel, isEngineOn, setIsEngineOn };
+  const workspace = useWorkspace(route.params);
 
   if (!sequence) return <AnalysisPage analysisId={analysisId} workspace={workspace} />;
 

@@ -22,7 +22,16 @@ function useWorkspaceEngine({ game, nodeId }, { isEngineOn, setIsEngineOn }) {
   return engine;
 }
 
-export default function AnalysisView({ analysis, workspace, paging }) {
+/** A live game adds player rows, the server's `knownScore`, and its notices as `children`. */
+export default function AnalysisView({
+  analysis,
+  workspace,
+  paging,
+  aboveBoard,
+  belowBoard,
+  knownScore,
+  children,
+}) {
   const { game, nodeId, orientation } = analysis;
   const node = getNode(game, nodeId);
   const controls = useAnalysisControls(analysis.id);
@@ -32,7 +41,7 @@ export default function AnalysisView({ analysis, workspace, paging }) {
   const boardNode = getNode(repair.position.game, repair.position.nodeId);
   const playMoves = repair.isActive ? repair.playMoves : controls.playMoves;
   const playMove = (move) => playMoves([move]);
-  const engineLineCount = useEngineLineCount();
+  const engineLineCount = useEngineLineCount({ hasPlayerRows: Boolean(aboveBoard) });
   const [drawingColor, setDrawingColor] = useState(null);
   const [dialog, setDialog] = useState(null);
   const openDialog = (name, dialogNodeId = nodeId) => setDialog({ name, nodeId: dialogNodeId });
@@ -81,8 +90,15 @@ export default function AnalysisView({ analysis, workspace, paging }) {
       <AnalysisPanels
         header={header}
         renderBoard={renderBoard}
+        aboveBoard={aboveBoard}
+        belowBoard={belowBoard}
         renderEvaluationBar={({ isVertical }) => (
-          <EngineEvaluationBar engine={engine} isVertical={isVertical} orientation={orientation} />
+          <EngineEvaluationBar
+            engine={engine}
+            knownScore={knownScore}
+            isVertical={isVertical}
+            orientation={orientation}
+          />
         )}
         summary={
           <EnginePanel engine={engine} lineCount={engineLineCount} onPlayMoves={playMoves} />
@@ -91,6 +107,7 @@ export default function AnalysisView({ analysis, workspace, paging }) {
         workspace={workspace}
         referenceProps={referenceProps}
       >
+        {children}
         <AnalysisNotice
           analysis={analysis}
           autosave={autosave}

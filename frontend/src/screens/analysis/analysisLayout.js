@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { PLAYER_ROW_HEIGHT } from '../../components/board/boardLayoutMetrics.js';
 import { useBoardLayoutMode } from '../../components/board/useBoardLayoutMode.js';
 import { useContentInsets } from '../../theme/layout.js';
 
@@ -8,9 +9,10 @@ export const MIN_PANEL_HEIGHT = 168;
 // Header, toolbar, the engine with three lines, and the shortest useful move list.
 const MIN_HEIGHT_FOR_THREE_LINES = 356;
 
-export function useEngineLineCount() {
+export function useEngineLineCount({ hasPlayerRows }) {
   const { width, height } = useWindowDimensions();
   const insets = useContentInsets();
-  const boardHeight = useBoardLayoutMode() === 'portrait' ? width : 0;
+  const playerRowsHeight = hasPlayerRows ? 2 * PLAYER_ROW_HEIGHT : 0;
+  const boardHeight = useBoardLayoutMode() === 'portrait' ? width + playerRowsHeight : 0;
   return height - insets.top - insets.bottom - boardHeight >= MIN_HEIGHT_FOR_THREE_LINES ? 3 : 1;
 }

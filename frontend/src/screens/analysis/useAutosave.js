@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
+import { useIsVisible } from '../../hooks/useIsVisible.js';
 import { analysisActions } from '../../store/analysisSlice.js';
 import { refreshFromLibrary, saveAnalysis } from '../../store/analysisStorage.js';
-import { selectIsForeground } from '../../store/deviceSlice.js';
 import { selectLibraryChangeCount } from '../../store/librarySlice.js';
 
 // Longer than a piece's slide, so that writing a large game cannot delay the frames of a move.
@@ -17,8 +16,7 @@ const VIEW_DELAY_MS = 600;
  */
 export function useAutosave({ id: analysisId, game, nodeId, orientation, libraryGame }) {
   const dispatch = useDispatch();
-  const isForeground = useSelector(selectIsForeground);
-  const isVisible = useIsFocused() && isForeground;
+  const isVisible = useIsVisible();
   const libraryChangeCount = useSelector(selectLibraryChangeCount);
   const [error, setError] = useState(null);
   const save = useLatestCallback(() => {

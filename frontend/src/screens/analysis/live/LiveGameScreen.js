@@ -1,0 +1,47 @@
+import FeedBanner from '../../../containers/broadcasts/FeedBanner.js';
+import { useKeepAwake } from '../../../hooks/useKeepAwake.js';
+import {
+  useClockTiming,
+  useLiveBoards,
+  useLiveBroadcast,
+  useLiveGame,
+} from '../../../hooks/useLiveBroadcast.js';
+import AnalysisPlaceholder from '../AnalysisPlaceholder.js';
+import LiveAnalysis from './LiveAnalysis.js';
+
+/** A broadcast game on the analysis board. */
+export default function LiveGameScreen({ navigation, route }) {
+  const { broadcastId, roundId, gameId, orientation } = route.params;
+  const { broadcast, connection } = useLiveBroadcast(broadcastId);
+  const round = broadcast?.rounds.find(({ id }) => id === roundId);
+  const boardsQuery = useLiveBoards(broadcastId, roundId);
+  const board = boardsQuery.currentData?.boards.find((candidate) => candidate.gameId === gameId);
+  const gameQuery = useLiveGame(gameId, board);
+  const { game, cachedAt } = gameQuery.currentData ?? {};
+  const timing = useClockTiming(round, connection);
+  const isLive = round?.status !== 'finished' && board?.result === '*';
+  useKeepAwake(isLive);
+
+  if (!game || !board) {
+    const retry = () => [gameQuery, boardsQuery].forEach((query) => query.refetch());
+    return <AnalysisPlaceholder error={gameQuery.error ?? boardsQuery.error} onRetry={retry} />;
+  }
+
+  // Stable, so that the user's lines are there again when they return to the game.
+  const analysisId = `broadcast:${gameId}:${game.variant}:${game.startFen}`;
+  return (
+    <LiveAnalysis
+      key={analysisId}
+      analysisId={analysisId}
+      broadcastGame={game}
+      board={board}
+      isLive={isLive}
+      timing={timing}
+      orientation={orientation}
+      banner={<FeedBanner round={round} connection={connection} cachedAt={cachedAt} />}
+      onOpenPlayer={({ id }) =>
+        navigation.navigate('BroadcastPlayer', { broadcastId, playerId: id })
+      }
+    />
+  );
+}

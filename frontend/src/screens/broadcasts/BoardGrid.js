@@ -1,0 +1,137 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import SkeletonRows from '../../components/SkeletonRows.js';
+import StatusMessage from '../../components/StatusMessage.js';
+import QueryBoundary from '../../containers/QueryBoundary.js';
+import { useFollowedPlayers } from '../../hooks/useFollowedPlayers.js';
+import { useFormatters } from '../../i18n/formatters.js';
+import { useContentInsets, useWindowLayout } from '../../theme/layout.js';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics.js';
+import BoardCard from './BoardCard.js';
+import { createNameFilter } from './createNameFilter.js';
+import NoMatchMessage from './NoMatchMessage.js';
+
+const MIN_TABLET_CARD_WIDTH = 200;
+const PHONE_COLUMN_COUNTS = { portrait: 2, landscape: 4 };
+// Each cell adds half a gap on both sides of its card.
+const SIDE_PADDING = SPACING.gutter - SPACING.gap / 2;
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+const getBoardKey = (board) => board.gameId;
+
+function useGridMetrics(width) {
+  const { isTablet, isLandscape } = useWindowLayout();
+  const innerWidth = width - 2 * SIDE_PADDING;
+  const columnCount = isTablet
+    ? Math.floor(innerWidth / (MIN_TABLET_CARD_WIDTH + SPACING.gap))
+    : PHONE_COLUMN_COUNTS[isLandscape ? 'landscape' : 'portrait'];
+  return { columnCount, cardWidth: Math.floor(innerWidth / columnCount) - SPACING.gap };
+}
+
+/** Filters the boards, and puts those of followed players first. Nothing else changes the order. */
+function useArrangedBoards(boards, searchText, isFollowed) {
+  // A move replaces its board but not the board's players, so each is examined only once.
+  const examinePlayer = useMemo(() => {
+    const matchesSearch = createNameFilter(searchText);
+    return weakMapMemoize((player) => ({
+      isMatch: matchesSearch(player.name, player.team),
+      isFollowed: isFollowed(player),
+    }));
+  }, [searchText, isFollowed]);
+
+  return useMemo(() => {
+    const hasPlayer = (board, property) =>
+      examinePlayer(board.white)[property] || examinePlayer(board.black)[property];
+    const matchingBoards = boards.filter((board) => hasPlayer(board, 'isMatch'));
+    return [
+      ...matchingBoards.filter((board) => hasPlayer(board, 'isFollowed')),
+      ...matchingBoards.filter((board) => !hasPlayer(board, 'isFollowed')),
+    ];
+  }, [boards, examinePlayer]);
+}
+
+function NoBoardsMessage({ round, hasBoards }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  if (hasBoards) return <NoMatchMessage />;
+  return (
+    <StatusMessage
+      icon="calendar-clock-outline"
+      title={t('broadcasts.noPairings')}
+      message={t('broadcasts.roundStart', { date: formatDateTime(round.startsAt) })}
+    />
+  );
+}
+
+function BoardList({
+  boards,
+  round,
+  searchText,
+  columnCount,
+  cardWidth,
+  timing,
+  onOpenGame,
+  onOpenPlayer,
+}) {
+  const { bottom } = useContentInsets();
+  const { isFollowed } = useFollowedPlayers();
+  const arrangedBoards = useArrangedBoards(boards, searchText, isFollowed);
+  const renderCard = useCallback(
+    ({ item }) => (
+      <BoardCard
+        board={item}
+        width={cardWidth}
+        timing={timing}
+        isFollowed={isFollowed}
+        onOpenGame={onOpenGame}
+        onOpenPlayer={onOpenPlayer}
+      />
+    ),
+    [cardWidth, timing, isFollowed, onOpenGame, onOpenPlayer],
+  );
+  return (
+    <FlashList
+      key={`${round.id}:${columnCount}`}
+      data={arrangedBoards}
+      numColumns={columnCount}
+      renderItem={renderCard}
+      keyExtractor={getBoardKey}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      ListEmptyComponent={<NoBoardsMessage round={round} hasBoards={boards.length > 0} />}
+      contentContainerStyle={{ ...styles.content, paddingBottom: bottom + SPACING.gap }}
+    />
+  );
+}
+
+export default function BoardGrid({ query, width, ...listProps }) {
+  const metrics = useGridMetrics(width);
+  const skeleton = (
+    <View style={styles.skeleton}>
+      {Array.from({ length: metrics.columnCount }, (_, index) => (
+        <SkeletonRows
+          key={index}
+          isBlock
+          rowCount={2}
+          rowHeight={metrics.cardWidth + MIN_TOUCH_SIZE}
+          style={styles.skeletonColumn}
+        />
+      ))}
+    </View>
+  );
+  return (
+    <QueryBoundary query={query} skeleton={skeleton} hasBanner={false}>
+      {({ boards }) => <BoardList boards={boards} {...metrics} {...listProps} />}
+    </QueryBoundary>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SIDE_PADDING, paddingTop: SPACING.gap },
+  skeleton: { flexDirection: 'row', paddingHorizontal: SIDE_PADDING, overflow: 'hidden' },
+  skeletonColumn: { flex: 1, paddingHorizontal: SPACING.gap / 2 },
+});

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import ScreenFrame from '../../components/ScreenFrame.js';
+import ScrollContent from '../../components/ScrollContent.js';
+import Section from '../../components/Section.js';
+import SkeletonRows from '../../components/SkeletonRows.js';
+import StatusMessage from '../../components/StatusMessage.js';
+import TopBar from '../../components/TopBar.js';
+import QueryBoundary from '../../containers/QueryBoundary.js';
+import SignInGate from '../../containers/SignInGate.js';
+import { useBroadcastList } from '../../hooks/useLiveBroadcast.js';
+import { useWindowLayout } from '../../theme/layout.js';
+import { SPACING } from '../../theme/metrics.js';
+import EventCard from './EventCard.js';
+import { getEventStatus } from './rounds.js';
+
+const SECTION_STATUSES = ['live', 'ongoing', 'upcoming', 'finished'];
+
+function EventSection({ status, broadcasts }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isWide } = useWindowLayout();
+  if (broadcasts.length === 0) return null;
+  return (
+    <Section title={t(`broadcasts.sections.${status}`)}>
+      <View style={styles.cards}>
+        {broadcasts.map((broadcast) => (
+          <EventCard
+            key={broadcast.id}
+            broadcast={broadcast}
+            onPress={() => navigation.navigate('BroadcastEvent', { broadcastId: broadcast.id })}
+            style={isWide ? styles.halfWidth : styles.fullWidth}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+function EventList() {
+  const { t } = useTranslation();
+  const query = useBroadcastList();
+  return (
+    <QueryBoundary query={query} skeleton={<SkeletonRows isBlock rowCount={3} rowHeight={116} />}>
+      {({ broadcasts }) => (
+        <ScrollContent>
+          {broadcasts.length === 0 && (
+            <StatusMessage
+              icon="trophy-outline"
+              title={t('broadcasts.emptyTitle')}
+              message={t('broadcasts.emptyMessage')}
+              action={{
+                label: t('broadcasts.checkAgain'),
+                isBusy: query.isFetching,
+                onPress: query.refetch,
+              }}
+            />
+          )}
+          {SECTION_STATUSES.map((status) => (
+            <EventSection
+              key={status}
+              status={status}
+              broadcasts={broadcasts.filter((broadcast) => getEventStatus(broadcast) === status)}
+            />
+          ))}
+        </ScrollContent>
+      )}
+    </QueryBoundary>
+  );
+}
+
+export default function BroadcastsScreen() {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame>
+      <TopBar title={t('tabs.names.broadcasts')} />
+      <SignInGate icon="trophy-outline" message={t('broadcasts.signIn')}>
+        <EventList />
+      </SignInGate>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: SPACING.gap,
+  },
+  fullWidth: { width: '100%' },
+  halfWidth: { width: '49.2%' },
+});

@@ -1,0 +1,120 @@
+// Thunks that keep the cached replies of broadcastsApi up to date from the socket's events.
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { createEventSequencer } from '../services/eventSequencer.js';
+import { broadcastsApi, RESULTS_TAG } from './broadcastsApi.js';
+
+const { endpoints } = broadcastsApi;
+const { updateQueryData, invalidateTags } = broadcastsApi.util;
+const REFETCH = { subscribe: false, forceRefetch: true };
+
+const getResultsVersion = ({ broadcast }) =>
+  broadcast.rounds.map((round) => round.resultRevision).join();
+
+function storeBroadcast(reply) {
+  return (dispatch, getState) => {
+    const { id } = reply.broadcast;
+    const current = endpoints.getBroadcast.select(id)(getState()).data;
+    if (!current) {
+      dispatch(endpoints.getBroadcast.initiate(id, REFETCH));
+      return;
+    }
+    const broadcast = copyWithStructuralSharing(current.broadcast, reply.broadcast);
+    if (broadcast === current.broadcast && !current.cachedAt) return;
+    dispatch(updateQueryData('getBroadcast', id, () => ({ ...reply, broadcast })));
+    if (current.cachedAt || getResultsVersion(current) !== getResultsVersion(reply)) {
+      dispatch(invalidateTags([RESULTS_TAG]));
+    }
+  };
+}
+
+/** Follows an event's rounds and results. Returns a function that stops. */
+export function followBroadcast(broadcastId, { onServerTime, onDisconnect }) {
+  return (dispatch, getState, { broadcastRooms }) =>
+    broadcastRooms.watchBroadcast(broadcastId, {
+      onDisconnect,
+      onBroadcast(reply) {
+        dispatch(storeBroadcast(reply));
+        onServerTime(Date.parse(reply.serverTime));
+      },
+    });
+}
+
+function applyBoardEvent({ roundId, sequence, ...position }) {
+  return updateQueryData('getBoards', roundId, (round) => {
+    round.sequence = sequence;
+    const board = round.boards.find(({ gameId }) => gameId === position.gameId);
+    if (board) Object.assign(board, position);
+  });
+}
+
+function storeMoveScore({ gameId, revision, ply, ...score }) {
+  return updateQueryData('getBroadcastGame', gameId, ({ game }) => {
+    const move = game.moves[ply - 1];
+    if (move && game.revision === revision) Object.assign(move, score);
+  });
+}
+
+function applyEvaluationsEvent({ roundId, sequence, evaluations }) {
+  const storeBoardScores = updateQueryData('getBoards', roundId, (round) => {
+    round.sequence = sequence;
+    for (const { gameId, revision, ply, ...score } of evaluations) {
+      const board = round.boards.find((candidate) => candidate.gameId === gameId);
+      const isNewest = board?.revision === revision && ply >= (board.evalPly ?? board.ply);
+      if (isNewest) Object.assign(board, score, { evalPly: ply });
+    }
+  });
+  return (dispatch) => {
+    dispatch(storeBoardScores);
+    for (const evaluation of evaluations) dispatch(storeMoveScore(evaluation));
+  };
+}
+
+/** Follows a round's boards, and refetches them after each join and gap. Returns a function that stops. */
+export function followBoards(broadcastId, roundId) {
+  return (dispatch, getState, { broadcastRooms }) => {
+    const selectBoards = endpoints.getBoards.select(roundId);
+    const sequencer = createEventSequencer({
+      getSequence: () => selectBoards(getState()).data?.sequence,
+      refetch: () => dispatch(endpoints.getBoards.initiate(roundId, REFETCH)),
+    });
+    const createListener = (applyEvent) => (event) => {
+      if (event.roundId !== roundId) return;
+      sequencer.addEvent(event.sequence, () => dispatch(applyEvent(event)));
+    };
+    const stopWatching = broadcastRooms.watchBroadcast(broadcastId, {
+      onJoin: sequencer.resynchronize,
+      onBoard: createListener(applyBoardEvent),
+      onEvaluations: createListener(applyEvaluationsEvent),
+      onBroadcast({ broadcast }) {
+        const round = broadcast.rounds.find(({ id }) => id === roundId);
+        if (round) sequencer.expectSequence(round.sequence);
+      },
+    });
+    return () => {
+      stopWatching();
+      sequencer.stop();
+    };
+  };
+}
+
+/** Brings a game's moves up to its board: from the board's recent moves, or else by a refetch. */
+export function catchUpWithBoard({ gameId, revision, ply, recentMoves }) {
+  return (dispatch, getState) => {
+    const { game } = endpoints.getBroadcastGame.select(gameId)(getState()).data;
+    const missingCount = ply - game.moves.length;
+    if (revision < game.revision || (revision === game.revision && missingCount <= 0)) return;
+
+    if (revision > game.revision || missingCount > recentMoves.length) {
+      dispatch(endpoints.getBroadcastGame.initiate(gameId, REFETCH));
+      return;
+    }
+    const newMoves = recentMoves
+      .slice(-missingCount)
+      .map((move) => ({ ...move, evalCp: null, mate: null }));
+    dispatch(
+      updateQueryData('getBroadcastGame', gameId, (reply) => {
+        reply.game.moves.push(...newMoves);
+      }),
+    );
+  };
+}
