@@ -1,30 +1,30 @@
 // The app's real library and sync services on in-memory stand-ins: one device, for tests and benchmarks.
-import { readPgnGame } from '@rookscout/core/chess/pgnReader.js';
-import { writePgn } from '@rookscout/core/chess/pgnWriter.js';
+import path from 'node:path';
 import { createApiClient } from '../../frontend/src/services/apiClient.js';
 import { createLibraries } from '../../frontend/src/services/library/libraries.js';
 import { createMemoryStorage } from './memoryStorage.js';
+import { formatMovetext, parseGame } from './movetext.js';
 import { openTestDatabase } from './openTestDatabase.js';
-
-export const parseGame = (text) => readPgnGame(text).game;
-
-/** Returns the moves and result of `game` on one line. */
-export function formatMovetext(game) {
-  const pgn = writePgn(game);
-  return pgn.slice(pgn.indexOf('\n\n')).trim().replace(/\s+/g, ' ');
-}
 
 /**
  * `user` comes from `server.createUser()`; without one the device is a guest's. `wrapServices` may
- * decorate the services that the libraries are built on, to inject faults.
+ * decorate the services that the libraries are built on, to inject faults. With a `directory` the
+ * databases are files in it.
  */
-export function createTestDevice({ server, user, wrapServices = (services) => services } = {}) {
+export function createTestDevice({
+  server,
+  user,
+  directory,
+  wrapServices = (services) => services,
+} = {}) {
   const storage = createMemoryStorage();
   const databases = new Map();
-  const device = { user, storage, databases, clockSkewMs: 0 };
+  const device = { user, storage, databases, wrapServices, clockSkewMs: 0 };
 
   function openDatabase(name) {
-    if (!databases.has(name)) databases.set(name, openTestDatabase());
+    if (!databases.has(name)) {
+      databases.set(name, openTestDatabase(directory && path.join(directory, name)));
+    }
     return databases.get(name);
   }
 
@@ -43,7 +43,7 @@ export function createTestDevice({ server, user, wrapServices = (services) => se
     const apiClient = createApiClient({ apiUrl: server?.url, sessionStore });
     const getTime = () => (server?.clock.now().getTime() ?? Date.now()) + device.clockSkewMs;
     device.libraries = createLibraries(
-      wrapServices({ openDatabase, storage, sessionStore, apiClient, getTime }),
+      device.wrapServices({ openDatabase, storage, sessionStore, apiClient, getTime }),
     );
   };
   device.restart();

@@ -2,12 +2,10 @@
 import { isMoveLike } from './moveText.js';
 import { createNode, createRootNode } from './moveTree.js';
 import { extractCommands, flagComment, joinComments } from './pgnComment.js';
+import { MAX_GAME_LENGTH, MAX_NODE_COUNT, MAX_VARIATION_DEPTH } from './pgnLimits.js';
 import { TOKEN } from './pgnTokenizer.js';
 import { createPosition } from './position.js';
 
-export const MAX_GAME_LENGTH = 2_000_000;
-const MAX_NODE_COUNT = 100_000;
-const MAX_VARIATION_DEPTH = 250;
 const MAX_PROBLEM_TEXT_LENGTH = 80;
 
 export function createProblem(code, text = '') {
@@ -86,11 +84,25 @@ class MovetextReader {
     return isMoveLike(text) ? 'foreign_piece_letters' : 'unreadable_move';
   }
 
-  readMove() {
-    const description = this.parseMove(this.tokenizer.getTokenText());
+  classifyUnplayedMove(text) {
+    const description = this.parseMove(text);
     if (!description) return this.classifyUnreadableToken();
-    const move = this.position.playMove(description);
-    if (!move) return this.position.isAmbiguous(description) ? 'ambiguous_move' : 'illegal_move';
+    return this.position.isAmbiguous(description) ? 'ambiguous_move' : 'illegal_move';
+  }
+
+  playMoveText(text) {
+    const description = this.parseMove(text);
+    return description && this.position.playMove(description);
+  }
+
+  playAsLowerCaseBishop(text) {
+    return /^bx?[a-h]/.test(text) ? this.playMoveText(`B${text.slice(1)}`) : null;
+  }
+
+  readMove() {
+    const text = this.tokenizer.getTokenText();
+    const move = this.playMoveText(text) ?? this.playAsLowerCaseBishop(text);
+    if (!move) return this.classifyUnplayedMove(text);
 
     const parent = this.node;
     const node = createNode(this.nodes.length, parent, move);

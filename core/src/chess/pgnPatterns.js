@@ -10,7 +10,7 @@ const CHECK_MARK = `(?:[#†‡]|\\+\\+?(?!${DASH}|/))?`;
 const HALF = '(?:1[/\\u2044]2|½|0[.,]5)';
 const SCORE_SEPARATOR = `${BLANK}?(?:${DASH}|:)${BLANK}?`;
 const QUOTE = '["“”„«»\']';
-const TAG_NAME = '\\[\\s*([A-Za-z0-9][\\w+#=:-]*)';
+const TAG_NAME = '\\[\\s*([A-Za-z0-9][\\w+#=:-]*)\\??';
 
 const NAG_SPELLINGS = [...NAGS_BY_SPELLING.keys()]
   .filter((spelling) => !/^[A-Za-z]/.test(spelling))
@@ -30,6 +30,9 @@ export const PATTERNS = {
     `${TAG_NAME}${BLANK}*${QUOTE}(.*?)${QUOTE}?${BLANK}{0,9}\\]?${BLANK}{0,99}(?=[\\r\\n\\u2028\\u2029]|$)`,
   ),
   tagSection: /[\r\n]\[Event "|(?:\n\r?\n|\r\r)\[[A-Za-z]\w* "/g,
+  adjacentComment: /[ \t]{0,9}\r?\n?[ \t]{0,9}\{/y,
+  // Text without squares, up to the end or to the start of the next game.
+  title: /(?:(?![a-h][1-8])[^{}]){1,500}?(?=\s{0,99}$|[\r\n]\s{0,99}(?:\[|1\.))/y,
   nestedComment: /\{[^{}]*(?:\{[^{}]*\}[^{}]*){1,20}\}/y,
   move: createStickyPattern(
     `${WORD}(?:(?:${DASH}|[:=/@])${WORD}){0,3}(?:\\([QRBN]\\))?:?${CHECK_MARK}(?:\\.p\\.?${CHECK_MARK})?`,
@@ -51,6 +54,7 @@ export const PATTERNS = {
     '[.…,+#`"“”]+',
     `${DASH}{3,}`,
     '\\[#\\]',
+    '<br ?/?>',
   ),
   unknownText: /[^][^\s(){}[]{0,40}/y,
 };

@@ -6,14 +6,16 @@ import { validateFen } from './fenValidation.js';
 import { deriveResultFields } from './game.js';
 import { ENGLISH_ALPHABET, FOREIGN_ALPHABETS, parseMoveText } from './moveText.js';
 import { createMoveTree } from './moveTree.js';
-import { createProblem, MAX_GAME_LENGTH, readMovetext } from './pgnMovetext.js';
+import { MAX_GAME_LENGTH } from './pgnLimits.js';
+import { createProblem, readMovetext } from './pgnMovetext.js';
 import { isPlaceholderTag, normalizeTagName } from './pgnTags.js';
 import { PgnTokenizer, TOKEN } from './pgnTokenizer.js';
 import { parseResult } from './result.js';
 import { parseVariantTag } from './variant.js';
 
 const MAX_CACHED_MOVE_COUNT = 20_000;
-const FOREIGN_MOVE_PATTERN = /[ACDFGHJLPSTVWКЛСФ][pр]?[a-h1-8]?[xх:]?[a-hасе][1-8]/;
+const FOREIGN_MOVE_PATTERN =
+  /[ACDFGHJLPSTVWКЛСФ][pр]?[a-h1-8]?[xх:]?[a-hасе][1-8]|[18]=?[ACDFGHJLPSTVWКЛСФ]/;
 
 // A file repeats a few thousand distinct move texts, so each is parsed once.
 function createMoveParser(alphabet) {

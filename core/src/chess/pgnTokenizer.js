@@ -5,6 +5,7 @@
 //   while (tokenizer.nextGame()) {
 //     while (tokenizer.nextToken() !== TOKEN.GAME_END) console.log(tokenizer.getTokenText());
 //   }
+import { isMoveLike } from './moveText.js';
 import { NAGS_BY_SPELLING } from './nags.js';
 import { findGameStart, findLineEnd, skipWhitespace } from './pgnGameStart.js';
 import { PATTERNS } from './pgnPatterns.js';
@@ -42,6 +43,7 @@ export class PgnTokenizer {
 
     this.isGameOver = true;
     this.hasMovetext = false;
+    this.hasResult = false;
     this.mainLineMoveCount = 0;
     this.firstTagName = null;
     this.resultTagValue = '';
@@ -57,6 +59,7 @@ export class PgnTokenizer {
     this.end = this.gameStart;
     this.depth = 0;
     this.hasMovetext = false;
+    this.hasResult = false;
     this.mainLineMoveCount = 0;
     this.firstTagName = null;
     this.resultTagValue = '';
@@ -137,7 +140,7 @@ export class PgnTokenizer {
     if (this.consume(PATTERNS.ignoredWord)) return NO_TOKEN;
     if (!this.consume(PATTERNS.move)) return this.scanUnknownToken();
     const nag = NAGS_BY_SPELLING.get(this.getTokenText());
-    if (nag === undefined) return TOKEN.MOVE;
+    if (nag === undefined) return this.startsTitle() ? this.endGame() : TOKEN.MOVE;
     this.nag = nag;
     return TOKEN.NAG;
   }
@@ -158,13 +161,25 @@ export class PgnTokenizer {
 
   // Games without tags or results are told apart by a line that numbers its moves from 1 again.
   startsHeaderlessGame() {
-    return this.mainLineMoveCount > 1 && this.depth === 0 && this.isAtLineStart();
+    const isAfterFirstMove = this.mainLineMoveCount > 1 && this.depth === 0;
+    return isAfterFirstMove && this.firstTagName === null && this.isAtLineStart();
+  }
+
+  // A game without a result also ends at a paragraph of prose, such as the next game's title.
+  startsTitle() {
+    if (!this.hasMovetext || this.depth > 0 || !this.isAtLineStart()) return false;
+    const precedingText = this.text.slice(Math.max(0, this.start - 4), this.start);
+    const isParagraphStart = /\n\s*\n|\r\r/.test(precedingText);
+    return (
+      isParagraphStart && !isMoveLike(this.getTokenText()) && this.match(PATTERNS.title) !== null
+    );
   }
 
   scanIrregularToken() {
     if (this.consumeResult()) {
       // Some annotators end a quoted game with its result inside a variation.
-      if (this.depth === 0) this.isGameOver = true;
+      this.hasResult = this.depth === 0;
+      this.endGameAfterResult();
       return TOKEN.RESULT;
     }
     if (this.consume(PATTERNS.nag)) {
@@ -234,6 +249,7 @@ export class PgnTokenizer {
     this.end = this.isCommentUnterminated ? this.nextTagSection : this.nextClosingBrace + 1;
     if (this.isCommentUnterminated) this.hasMovetext = true;
     else if (text.lastIndexOf('{', this.end - 1) > start) this.consume(PATTERNS.nestedComment);
+    this.endGameAfterResult();
     return TOKEN.COMMENT;
   }
 
@@ -266,6 +282,13 @@ export class PgnTokenizer {
     if (!pattern.test(this.text)) return false;
     this.end = pattern.lastIndex;
     return true;
+  }
+
+  // A comment right after the result, such as the reason for it, still belongs to the game.
+  endGameAfterResult() {
+    if (!this.hasResult) return;
+    PATTERNS.adjacentComment.lastIndex = this.end;
+    this.isGameOver = !PATTERNS.adjacentComment.test(this.text);
   }
 
   endGame() {

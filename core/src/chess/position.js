@@ -3,44 +3,37 @@
 // without the SAN, FENs and BigInt hashes that its public calls compute for every legal move.
 //   createPosition(fen, variant).playMove(parseMoveText('e4')) → { san, uci, fen }
 import { Chess } from 'chess.js';
+import {
+  FILE_MASK,
+  findPawnOrigins,
+  findPieceOrigins,
+  formatRow,
+  isAttacked,
+  isAttackedThrough,
+  LAST_ROW,
+  PIECE_LETTERS,
+  ROW_MASK,
+  ROW_SHIFT,
+  SQUARE_NAMES,
+  toSquareIndex,
+} from './board0x88.js';
 import { findCastlingRooks, formatCastlingRights } from './castlingRights.js';
 import { FILE_LETTERS, parseFen } from './fen.js';
 import { NULL_MOVE_UCI, UNSPECIFIED } from './moveText.js';
 
-// chess.js's move flags, and its 0x88 board: a8 is index 0 and a row is 16 indexes wide.
+// chess.js's move flags.
 const EN_PASSANT_FLAG = 8;
+const PROMOTION_FLAG = 16;
 const CASTLING_FLAGS = { kingside: 32, queenside: 64 };
 const ANY_CASTLING_FLAG = CASTLING_FLAGS.kingside | CASTLING_FLAGS.queenside;
 const NULL_MOVE_FLAG = 128;
-const OFF_BOARD_MASK = 0x88;
-const ROW_MASK = 0x70;
-const FILE_MASK = 7;
-const ROW_SHIFT = 4;
-const ROW_WIDTH = 16;
-const LAST_ROW = 7;
+const SPECIAL_SAN_FLAGS = PROMOTION_FLAG | ANY_CASTLING_FLAG | NULL_MOVE_FLAG;
+const MULTI_PIECE_FLAGS = EN_PASSANT_FLAG | ANY_CASTLING_FLAG;
 
-const SQUARE_NAMES = Array.from(
-  { length: 128 },
-  (_, index) => FILE_LETTERS[index & FILE_MASK] + (8 - (index >> ROW_SHIFT)),
-);
-const OPPONENTS = { w: 'b', b: 'w' };
-const WHITE_LETTERS = { p: 'P', n: 'N', b: 'B', r: 'R', q: 'Q', k: 'K' };
 const WHITE_CASTLING_TEXTS = { 0: '', 32: 'K', 64: 'Q', 96: 'KQ' };
 const BLACK_CASTLING_TEXTS = { 0: '', 32: 'k', 64: 'q', 96: 'kq' };
 
-const KNIGHT_STEPS = [-33, -31, -18, -14, 14, 18, 31, 33];
-const DIAGONAL_STEPS = [-17, -15, 15, 17];
-const STRAIGHT_STEPS = [-16, -1, 1, 16];
-const STEPS_BY_PIECE = {
-  n: KNIGHT_STEPS,
-  b: DIAGONAL_STEPS,
-  r: STRAIGHT_STEPS,
-  q: [...DIAGONAL_STEPS, ...STRAIGHT_STEPS],
-};
-
-function toSquareIndex(file, rank) {
-  return ((LAST_ROW - rank) << ROW_SHIFT) + file;
-}
+const getOpponent = (color) => (color === 'w' ? 'b' : 'w');
 
 function matchesDescription(move, { fromFile, fromRank, promotion }) {
   return (
@@ -48,6 +41,16 @@ function matchesDescription(move, { fromFile, fromRank, promotion }) {
     (fromRank === UNSPECIFIED || fromRank === LAST_ROW - (move.from >> ROW_SHIFT)) &&
     (move.promotion ?? null) === promotion
   );
+}
+
+function findOnlyMatch(moves, description) {
+  if (moves.length === 1) return matchesDescription(moves[0], description) ? moves[0] : null;
+  const matches = moves.filter((move) => matchesDescription(move, description));
+  return matches.length === 1 ? matches[0] : null;
+}
+
+function formatUci({ from, to, promotion = '', flags }) {
+  return flags & NULL_MOVE_FLAG ? NULL_MOVE_UCI : SQUARE_NAMES[from] + SQUARE_NAMES[to] + promotion;
 }
 
 function getCastlingTargets({ from, flags }) {
@@ -61,22 +64,25 @@ class StandardPosition extends Chess {
     super(fen, { skipValidation: true });
     this.rowTexts = fen.split(' ', 1)[0].split('/');
     this.changedRowMask = 0;
+    this.mayBeInCheck = true;
   }
 
   /** Plays the one legal move that fits `description`. Returns null if none or several fit. */
   playMove(description) {
     const candidates = this.listCandidates(description);
-    const matches = candidates.filter((move) => matchesDescription(move, description));
-    if (matches.length !== 1) return null;
+    const move = findOnlyMatch(candidates, description);
+    if (move === null) return null;
 
-    const move = matches[0];
-    const san = this._moveToSan(move, candidates);
+    const isPlain = candidates.length === 1 && !(move.flags & SPECIAL_SAN_FLAGS);
+    const chessJsSan = isPlain ? null : this._moveToSan(move, candidates);
     this._makeMove(move);
-    if (this._isKingAttacked(move.color)) {
+    const wasKingExposed = this.mayBeInCheck || move.piece === 'k';
+    if (this.isKingAttackedAfter(move, move.color, wasKingExposed)) {
       this._undoMove();
       return null;
     }
-    return { san, uci: this.formatUci(move), fen: this.fen() };
+    this.mayBeInCheck = this.isKingAttackedAfter(move, this._turn, false);
+    return { san: chessJsSan ?? this.formatPlainSan(move), uci: formatUci(move), fen: this.fen() };
   }
 
   isAmbiguous(description) {
@@ -86,10 +92,12 @@ class StandardPosition extends Chess {
 
   /** Takes back the last move, and returns a value that `redoMove` accepts. */
   undoMove() {
+    this.mayBeInCheck = true;
     return this._undoMove();
   }
 
   redoMove(move) {
+    this.mayBeInCheck = true;
     this._makeMove(move);
   }
 
@@ -99,7 +107,7 @@ class StandardPosition extends Chess {
       from: SQUARE_NAMES[move.from],
       to: SQUARE_NAMES[move.to],
       promotion: move.promotion ?? null,
-      uci: this.formatUci(move),
+      uci: formatUci(move),
       san: this._moveToSan(move, moves),
       isCapture: move.captured !== undefined,
       castling: move.flags & ANY_CASTLING_FLAG ? this.describeCastling(move) : null,
@@ -107,12 +115,16 @@ class StandardPosition extends Chess {
   }
 
   fen() {
-    for (let row = 0; this.changedRowMask !== 0; row++, this.changedRowMask >>= 1) {
-      if (this.changedRowMask & 1) this.rowTexts[row] = this.formatRow(row);
+    for (let row = 0, mask = this.changedRowMask; mask !== 0; row++, mask >>= 1) {
+      if (mask & 1) this.rowTexts[row] = formatRow(this._board, row);
     }
+    this.changedRowMask = 0;
     const enPassant = this.canCaptureEnPassant() ? SQUARE_NAMES[this._epSquare] : '-';
-    const rights = `${this._turn} ${this.formatCastling() || '-'} ${enPassant}`;
-    return `${this.rowTexts.join('/')} ${rights} ${this._halfMoves} ${this._moveNumber}`;
+    const placement = this.rowTexts.join('/');
+    const castling = this.formatCastling() || '-';
+    return [placement, this._turn, castling, enPassant, this._halfMoves, this._moveNumber].join(
+      ' ',
+    );
   }
 
   /** Lists the moves of one piece type to one square. A lone candidate may still be illegal. */
@@ -129,9 +141,14 @@ class StandardPosition extends Chess {
     const type = piece ?? this._board[toSquareIndex(fromFile, fromRank)]?.type;
     if (type === undefined) return [];
     const candidates = [];
-    for (const origin of this.findOrigins(type, target, fromFile)) {
-      for (const move of this.generateMovesFrom(origin)) {
-        if (move.to === target && move.piece === type) candidates.push(move);
+    const origins = this.findOrigins(type, target, fromFile);
+    for (let originIndex = 0; originIndex < origins.length; originIndex++) {
+      const moves = this.generateMovesFrom(origins[originIndex]);
+      for (let index = moves.length - 1; index >= 0; index--) {
+        const move = moves[index];
+        if (move.to !== target || move.piece !== type) continue;
+        candidates.push(move);
+        if (!(move.flags & PROMOTION_FLAG)) break;
       }
     }
     return candidates.length > 1 ? candidates.filter((move) => this.isLegal(move)) : candidates;
@@ -140,36 +157,39 @@ class StandardPosition extends Chess {
   /** Narrows move generation to the squares from which a `type` might reach `target`. */
   findOrigins(type, target, fromFile) {
     if (type === 'k') return [this._kings[this._turn]];
-    if (type === 'p') return this.findPawnOrigins(target, fromFile);
-
-    const origins = [];
-    for (const step of STEPS_BY_PIECE[type]) {
-      const square = type === 'n' ? target + step : this.findRayEnd(target, step);
-      if (this.hasPiece(square, this._turn, type)) origins.push(square);
-    }
-    return origins;
+    if (type === 'p') return findPawnOrigins(this._board, this._turn, fromFile, target);
+    return findPieceOrigins(this._board, this._turn, type, target);
   }
 
-  findPawnOrigins(target, fromFile) {
-    const backwardStep = this._turn === 'w' ? ROW_WIDTH : -ROW_WIDTH;
-    const fileOffset = fromFile === UNSPECIFIED ? 0 : fromFile - (target & FILE_MASK);
-    const origin =
-      fileOffset === 0 ? this.findRayEnd(target, backwardStep) : target + backwardStep + fileOffset;
-    return origin & OFF_BOARD_MASK ? [] : [origin];
-  }
-
-  /** Returns the first occupied or off-board index from `start` in the direction of `step`. */
-  findRayEnd(start, step) {
+  /** A king that was safe and has not moved can be attacked only through the squares that changed. */
+  isKingAttackedAfter(move, color, needsFullScan) {
     const board = this._board;
-    let square = start + step;
-    while (!(square & OFF_BOARD_MASK) && board[square] === undefined) square += step;
-    return square;
+    const king = this._kings[color];
+    const attacker = getOpponent(color);
+    if (needsFullScan || move.flags & MULTI_PIECE_FLAGS) return isAttacked(board, attacker, king);
+    return (
+      isAttackedThrough(board, attacker, king, move.from) ||
+      isAttackedThrough(board, attacker, king, move.to)
+    );
   }
 
-  hasPiece(square, color, type) {
-    if (square & OFF_BOARD_MASK) return false;
-    const piece = this._board[square];
-    return piece !== undefined && piece.type === type && piece.color === color;
+  /** Writes the move just played, if it has no rival, promotion or castling. chess.js would replay it. */
+  formatPlainSan({ piece, from, to, captured }) {
+    let san = piece === 'p' ? '' : PIECE_LETTERS[piece];
+    if (captured !== undefined) san += piece === 'p' ? `${FILE_LETTERS[from & FILE_MASK]}x` : 'x';
+    san += SQUARE_NAMES[to];
+    if (!this.mayBeInCheck) return san;
+    return san + (this.hasLegalMove() ? '+' : '#');
+  }
+
+  hasLegalMove() {
+    const isLegal = (move) => this.isLegal(move);
+    const kingMoves = this.generateMovesFrom(this._kings[this._turn]);
+    return kingMoves.some(isLegal) || this._moves({ legal: false }).some(isLegal);
+  }
+
+  isCheckmate() {
+    return this.isCheck() && !this.hasLegalMove();
   }
 
   generateMovesFrom(square) {
@@ -189,30 +209,8 @@ class StandardPosition extends Chess {
     return pawnMoves.some((move) => move.flags & EN_PASSANT_FLAG && this.isLegal(move));
   }
 
-  formatRow(row) {
-    const board = this._board;
-    let text = '';
-    let emptyCount = 0;
-    for (let square = row << ROW_SHIFT; !(square & OFF_BOARD_MASK); square++) {
-      const piece = board[square];
-      if (piece === undefined) {
-        emptyCount++;
-        continue;
-      }
-      if (emptyCount > 0) text += emptyCount;
-      text += piece.color === 'w' ? WHITE_LETTERS[piece.type] : piece.type;
-      emptyCount = 0;
-    }
-    return emptyCount > 0 ? text + emptyCount : text;
-  }
-
   formatCastling() {
     return WHITE_CASTLING_TEXTS[this._castling.w] + BLACK_CASTLING_TEXTS[this._castling.b];
-  }
-
-  formatUci(move) {
-    if (move.flags & NULL_MOVE_FLAG) return NULL_MOVE_UCI;
-    return SQUARE_NAMES[move.from] + SQUARE_NAMES[move.to] + (move.promotion ?? '');
   }
 
   getCastlingRook({ from, flags }) {
@@ -225,30 +223,10 @@ class StandardPosition extends Chess {
     return { kingTo: SQUARE_NAMES[kingTo], rookFrom, rookTo: SQUARE_NAMES[rookTo] };
   }
 
-  // Looks outwards from the king, where chess.js visits all 64 squares.
-  _isKingAttacked(color) {
-    const king = this._kings[color];
-    const attacker = OPPONENTS[color];
-    const pawnRow = king + (color === 'w' ? -ROW_WIDTH : ROW_WIDTH);
-    return (
-      this.hasPiece(pawnRow - 1, attacker, 'p') ||
-      this.hasPiece(pawnRow + 1, attacker, 'p') ||
-      KNIGHT_STEPS.some((step) => this.hasPiece(king + step, attacker, 'n')) ||
-      this.isAttackedAlongRays(king, attacker, 'b') ||
-      this.isAttackedAlongRays(king, attacker, 'r')
-    );
-  }
-
-  isAttackedAlongRays(target, attacker, sliderType) {
-    for (const step of STEPS_BY_PIECE[sliderType]) {
-      const square = this.findRayEnd(target, step);
-      if (square & OFF_BOARD_MASK) continue;
-      const { color, type } = this._board[square];
-      if (color !== attacker) continue;
-      if (type === sliderType || type === 'q') return true;
-      if (type === 'k' && square === target + step) return true;
-    }
-    return false;
+  _attacked(color, square, listsAttackers) {
+    return listsAttackers
+      ? super._attacked(color, square, true)
+      : isAttacked(this._board, color, square);
   }
 
   // chess.js's hash differs for equal positions, so nothing reads it and it is not maintained.
@@ -278,8 +256,10 @@ class StandardPosition extends Chess {
   }
 
   _movePiece(from, to) {
-    this._set(to, this._board[from]);
-    this._set(from, undefined);
+    const board = this._board;
+    board[to] = board[from];
+    board[from] = undefined;
+    this.changedRowMask |= (1 << (from >> ROW_SHIFT)) | (1 << (to >> ROW_SHIFT));
   }
 }
 
@@ -323,7 +303,7 @@ class Chess960Position extends StandardPosition {
       if (square !== king && square !== rook && this._board[square]) return false;
     }
     for (let square = Math.min(king, kingTo); square <= Math.max(king, kingTo); square++) {
-      if (this._attacked(OPPONENTS[color], square)) return false;
+      if (this._attacked(getOpponent(color), square)) return false;
     }
     return true;
   }

@@ -1,7 +1,7 @@
 // A user's folders, files and games: sync, import, export and position search.
 // Times here are milliseconds since the Unix epoch, because devices compare and increment them.
 import { z } from 'zod';
-import { MAX_GAME_LENGTH } from '../chess/pgnMovetext.js';
+import { MAX_GAME_LENGTH } from '../chess/pgnLimits.js';
 
 export const MAX_IMPORT_GAME_COUNT = 5000;
 export const MAX_IMPORT_BYTES = 64 * 1024 * 1024;
@@ -85,7 +85,7 @@ const ContainerEditSchema = EditSchema.extend({
 
 /** `sequence` orders the edits of one `writerId`, so that a late duplicate changes nothing. */
 const GameVersionSchema = EditSchema.extend({
-  baseRevision: CountSchema.default(0),
+  baseRevision: CountSchema.optional(),
   sequence: CountSchema.optional(),
 });
 

@@ -32,15 +32,15 @@ function resolveContent(stored, edit, incoming) {
   if (incoming.pgn === undefined || isRepeated) return { winner: stored };
 
   // A writer's edit builds on its own last one, even if it never received the reply to that.
-  if (isSameWriter || edit.baseRevision === stored.revision) {
+  if (isSameWriter || (edit.baseRevision ?? 0) === stored.revision) {
     const updatedAt = Math.max(incoming.updatedAt, stored.updatedAt);
     const writer = { writerId: edit.writerId, writerSequence: edit.sequence };
     return { winner: { ...incoming, ...writer, updatedAt } };
   }
   if (incoming.pgn === stored.pgn) return { winner: stored };
-  return incoming.updatedAt >= stored.updatedAt
-    ? { winner: incoming, loser: stored }
-    : { winner: stored, loser: incoming };
+  if (incoming.updatedAt < stored.updatedAt) return { winner: stored, loser: incoming };
+  const isUnconditionalDeletion = incoming.pgn === null && edit.baseRevision === undefined;
+  return { winner: incoming, loser: isUnconditionalDeletion ? null : stored };
 }
 
 function measureGame(game) {

@@ -1,5 +1,5 @@
 // A game as the device and the server store it: its PGN, and the keys of its positions.
-import { MAX_GAME_LENGTH } from '../chess/pgnMovetext.js';
+import { isWithinPgnLimits } from '../chess/pgnLimits.js';
 import { readPgnGame } from '../chess/pgnReader.js';
 import { writePgn } from '../chess/pgnWriter.js';
 import { AppError } from '../contracts/errors.js';
@@ -12,10 +12,10 @@ export function countUtf8Bytes(text) {
   return /[\u0080-\uffff]/.test(text) ? textEncoder.encode(text).length : text.length;
 }
 
-/** Returns `{ pgn, positionKeys }`, or null if the PGN would be too long to read back. */
+/** Returns `{ pgn, positionKeys }`, or null if the PGN would be too large to read back. */
 export function toStoredGame(game) {
   const pgn = writePgn(game);
-  return pgn.length > MAX_GAME_LENGTH ? null : { pgn, positionKeys: listPositionKeys(game) };
+  return isWithinPgnLimits(game, pgn) ? { pgn, positionKeys: listPositionKeys(game) } : null;
 }
 
 export function readStoredGame(pgn) {

@@ -1,9 +1,9 @@
 import { START_FEN } from '@rookscout/core/chess/fen.js';
 import { findNodeByPath, getMainLine } from '@rookscout/core/chess/game.js';
+import { parseGame } from '../../support/movetext.js';
 import {
   createTestDevice,
   importText,
-  parseGame,
   readMovetext,
   saveMovetext,
 } from '../../support/testLibrary.js';

@@ -17,11 +17,10 @@ const EMPTY_LIBRARY = { changeNumber: 0, purgedChangeNumber: 0 };
 
 function resolveCursor(since, library) {
   const [position, listingStart = 0] = since.split('.').map(Number);
-  const hasMissedTombstones = Math.max(position, listingStart) < library.purgedChangeNumber;
-  const isReset = position === 0 || hasMissedTombstones;
+  const isReset = Math.max(position, listingStart) < library.purgedChangeNumber;
   // A cursor from the future means that the server was restored from a backup. The device gets
   // everything again, but no reset, which would delete the games that only it still has.
-  if (isReset || position > library.changeNumber) {
+  if (isReset || position === 0 || position > library.changeNumber) {
     return { position: 0, listingStart: library.changeNumber, isReset };
   }
   return { position, listingStart, isReset };

@@ -70,7 +70,9 @@ export async function loadGameDescriber() {
 /** Returns `{ pgn, positionKeys, description }`: all that is stored about `game`. */
 export async function prepareGameContent(game) {
   const storedGame = toStoredGame(game);
-  if (!storedGame) throw new AppError('game_too_large', 'The game exceeds MAX_GAME_LENGTH');
+  if (!storedGame) {
+    throw new AppError('game_too_large', 'The game exceeds a limit of the PGN reader');
+  }
   const describeGame = await loadGameDescriber();
   return { ...storedGame, description: describeGame(game) };
 }
