@@ -328,6 +328,32 @@ CREATE TABLE "players" (
 	"search_terms" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "puzzle_attempts" (
+	"user_id" uuid NOT NULL,
+	"puzzle_id" text NOT NULL,
+	"solved" boolean NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "puzzle_attempts_user_id_puzzle_id_pk" PRIMARY KEY("user_id","puzzle_id")
+);
+--> statement-breakpoint
+CREATE TABLE "puzzle_progress" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"rating" double precision NOT NULL,
+	"deviation" double precision NOT NULL,
+	"volatility" double precision NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"solved_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "puzzles" (
+	"id" text PRIMARY KEY NOT NULL,
+	"previous_fen" text NOT NULL,
+	"moves" text NOT NULL,
+	"rating" smallint NOT NULL,
+	"rating_deviation" smallint NOT NULL,
+	"themes" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "daily_quotas" (
 	"user_id" uuid NOT NULL,
 	"date" date NOT NULL,
@@ -362,6 +388,8 @@ ALTER TABLE "position_buckets" ADD CONSTRAINT "position_buckets_user_id_users_id
 ALTER TABLE "position_entries" ADD CONSTRAINT "position_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "followed_players" ADD CONSTRAINT "followed_players_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "player_links" ADD CONSTRAINT "player_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "puzzle_attempts" ADD CONSTRAINT "puzzle_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "puzzle_progress" ADD CONSTRAINT "puzzle_progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_quotas" ADD CONSTRAINT "daily_quotas_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "provider_identities_user_index" ON "provider_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
@@ -401,4 +429,22 @@ CREATE INDEX "player_names_player_id_index" ON "player_names" USING btree ("play
 CREATE INDEX "player_names_identity_keys_index" ON "player_names" USING gin ("identity_keys");--> statement-breakpoint
 CREATE INDEX "players_identity_key_index" ON "players" USING btree ("identity_key");--> statement-breakpoint
 CREATE INDEX "players_federation_strength_id_index" ON "players" USING btree ("federation","strength","id");--> statement-breakpoint
-CREATE INDEX "players_titled_index" ON "players" USING btree ("strength","id") WHERE title IS NOT NULL;
+CREATE INDEX "players_titled_index" ON "players" USING btree ("strength","id") WHERE title IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "puzzles_rating_index" ON "puzzles" USING btree ("rating");--> statement-breakpoint
+CREATE INDEX "puzzles_mate_in1_index" ON "puzzles" USING btree ("rating") WHERE themes @> '["mateIn1"]';--> statement-breakpoint
+CREATE INDEX "puzzles_mate_in2_index" ON "puzzles" USING btree ("rating") WHERE themes @> '["mateIn2"]';--> statement-breakpoint
+CREATE INDEX "puzzles_mate_in3_index" ON "puzzles" USING btree ("rating") WHERE themes @> '["mateIn3"]';--> statement-breakpoint
+CREATE INDEX "puzzles_fork_index" ON "puzzles" USING btree ("rating") WHERE themes @> '["fork"]';--> statement-breakpoint
+CREATE INDEX "puzzles_pin_index" ON "puzzles" USING btree ("rating") WHERE themes @> '["pin"]';--> statement-breakpoint
+CREATE INDEX "puzzles_skewer_index" ON "puzzles" USING btree ("rating") WHERE themes @> '["skewer"]';--> statement-breakpoint
+CREATE INDEX "puzzles_discovered_attack_index" ON "puzzles" USING btree ("rating") WHERE themes @> '["discoveredAttack"]';--> statement-breakpoint
+CREATE INDEX "puzzles_sacrifice_index" ON "puzzles" USING btree ("rating") WHERE themes @> '["sacrifice"]';--> statement-breakpoint
+CREATE INDEX "puzzles_deflection_index" ON "puzzles" USING btree ("rating") WHERE themes @> '["deflection"]';--> statement-breakpoint
+CREATE INDEX "puzzles_hanging_piece_index" ON "puzzles" USING btree ("rating") WHERE themes @> '["hangingPiece"]';--> statement-breakpoint
+CREATE INDEX "puzzles_promotion_index" ON "puzzles" USING btree ("rating") WHERE themes @> '["promotion"]';--> statement-breakpoint
+CREATE INDEX "puzzles_defensive_move_index" ON "puzzles" USING btree ("rating") WHERE themes @> '["defensiveMove"]';--> statement-breakpoint
+CREATE INDEX "puzzles_opening_index" ON "puzzles" USING btree ("rating") WHERE themes @> '["opening"]';--> statement-breakpoint
+CREATE INDEX "puzzles_middlegame_index" ON "puzzles" USING btree ("rating") WHERE themes @> '["middlegame"]';--> statement-breakpoint
+CREATE INDEX "puzzles_endgame_index" ON "puzzles" USING btree ("rating") WHERE themes @> '["endgame"]';--> statement-breakpoint
+CREATE INDEX "puzzles_rook_endgame_index" ON "puzzles" USING btree ("rating") WHERE themes @> '["rookEndgame"]';--> statement-breakpoint
+CREATE INDEX "puzzles_pawn_endgame_index" ON "puzzles" USING btree ("rating") WHERE themes @> '["pawnEndgame"]';

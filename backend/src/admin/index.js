@@ -10,6 +10,7 @@ import { prepareDatabase } from '../startup.js';
 import { registerCloudCommands } from './cloud.js';
 import { registerGameCommands } from './games.js';
 import { registerPlayerCommands } from './players.js';
+import { registerPuzzleCommands } from './puzzles.js';
 import { registerUserCommands } from './users.js';
 
 /** Wraps a command's action, which then receives the base services before its own arguments. */
@@ -39,6 +40,7 @@ registerUserCommands(program, withServices);
 registerCloudCommands(program, withServices);
 registerGameCommands(program, withServices);
 registerPlayerCommands(program, withServices);
+registerPuzzleCommands(program, withServices);
 
 try {
   await program.parseAsync();

@@ -1,21 +1,13 @@
-import { stat } from 'node:fs/promises';
 import { Option } from 'commander';
 import { loadRatingLists } from '../lib/players/loadRatingLists.js';
 import { replacePublicLinks } from '../lib/players/playerLinks.js';
 import { RATING_TYPES } from '../lib/players/ratingListFormat.js';
-import { withProgressBar } from './progressBar.js';
+import { withFileProgressBar } from './progressBar.js';
 
 async function loadPlayers({ db }, filePaths, { type }) {
-  const fileStats = await Promise.all(filePaths.map((filePath) => stat(filePath)));
-  const total = fileStats.reduce((sum, { size }) => sum + size, 0);
-  let completed = 0;
-  const reports = await withProgressBar((onProgress) => {
-    function onBytesRead(byteCount) {
-      completed += byteCount;
-      onProgress({ stage: 'Reading players', completed, total });
-    }
-    return loadRatingLists(db, { filePaths, ratingType: type, onBytesRead });
-  });
+  const reports = await withFileProgressBar('Reading players', filePaths, (onBytesRead) =>
+    loadRatingLists(db, { filePaths, ratingType: type, onBytesRead }),
+  );
   for (const { name, playerCount, changedCount, unreadableLines } of reports) {
     console.log(`${name}: ${playerCount} players, ${changedCount} new or changed`);
     if (unreadableLines.length > 0) {

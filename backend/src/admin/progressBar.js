@@ -1,3 +1,4 @@
+import { stat } from 'node:fs/promises';
 import { Presets, SingleBar } from 'cli-progress';
 
 const LOG_INTERVAL_MS = 5000;
@@ -26,4 +27,17 @@ export async function withProgressBar(operation) {
   } finally {
     bar.stop();
   }
+}
+
+/** Runs `operation(onBytesRead)` with a progress bar over the total size of `filePaths`. */
+export async function withFileProgressBar(stage, filePaths, operation) {
+  const fileStats = await Promise.all(filePaths.map((filePath) => stat(filePath)));
+  const total = fileStats.reduce((sum, { size }) => sum + size, 0);
+  let completed = 0;
+  return withProgressBar((onProgress) =>
+    operation((byteCount) => {
+      completed += byteCount;
+      onProgress({ stage, completed, total });
+    }),
+  );
 }

@@ -9,6 +9,7 @@ import { createOperationsRoutes } from './operations.js';
 import { createSyncRoutes } from './sync.js';
 import { createOrganiserRoutes } from './organiser.js';
 import { createPlayerRoutes } from './players.js';
+import { createPuzzleRoutes } from './puzzles.js';
 
 const ROUTE_FACTORIES = [
   // Routes are matched in this order.
@@ -22,6 +23,7 @@ const ROUTE_FACTORIES = [
   createPlayerRoutes,
   createBroadcastRoutes,
   createOrganiserRoutes,
+  createPuzzleRoutes,
 ];
 
 export function createRouteTable(services) {

@@ -35,6 +35,7 @@ import NewGameScreen from '../screens/newGame/NewGameScreen.js';
 import FileReviewScreen from '../screens/review/FileReviewScreen.js';
 import RetryMistakesScreen from '../screens/review/RetryMistakesScreen.js';
 import ReviewScreen from '../screens/review/ReviewScreen.js';
+import PuzzlesScreen from '../screens/puzzles/PuzzlesScreen.js';
 
 /** Each tab is a stack named `${name}Tab`, whose first route is `name`. */
 export const TABS = [
@@ -84,6 +85,7 @@ export const FULL_SCREENS = {
   PositionSearch: () => PositionSearchScreen,
   Import: () => ImportScreen,
   NewGame: () => NewGameScreen,
+  Puzzles: () => PuzzlesScreen,
   Clock: () => ClockScreen,
   SignIn: () => SignInScreen,
   EmailCode: () => EmailCodeScreen,

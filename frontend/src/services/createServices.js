@@ -12,6 +12,7 @@ import { createOpponents } from './preparation/opponents.js';
 import { createPlayerSource } from './preparation/playerSource.js';
 import { createPreparationStores } from './preparation/preparationStore.js';
 import { createRepertoires } from './preparation/repertoires.js';
+import { createPuzzleTrainer } from './puzzleTrainer.js';
 import { createRealtime } from './realtime.js';
 import { createResponseCache } from './responseCache.js';
 import { createFileReviews } from './review/fileReviews.js';
@@ -42,5 +43,6 @@ export function createServices(platform) {
   services.evaluationCache = createEvaluationCache(services);
   services.gameReviews = createGameReviews(services);
   services.fileReviews = createFileReviews(services);
+  services.puzzleTrainer = createPuzzleTrainer(services);
   return services;
 }

@@ -1,10 +1,8 @@
+import { watchSelector } from './watchSelector.js';
+
 /** Writes a slice's state to storage whenever it changes from now on. */
 export function persistSlice(store, storage, slice) {
-  let storedState = slice.selectSlice(store.getState());
-  store.subscribe(() => {
-    const state = slice.selectSlice(store.getState());
-    if (state === storedState) return;
-    storedState = state;
+  watchSelector(store, slice.selectSlice, (state) => {
     storage.setItem(slice.name, JSON.stringify(state)).catch(console.warn);
   });
 }

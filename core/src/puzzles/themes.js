@@ -1,0 +1,20 @@
+/** The themes that a user can train, under the names that Lichess's puzzle files give them. */
+export const PUZZLE_THEMES = [
+  'mateIn1',
+  'mateIn2',
+  'mateIn3',
+  'fork',
+  'pin',
+  'skewer',
+  'discoveredAttack',
+  'sacrifice',
+  'deflection',
+  'hangingPiece',
+  'promotion',
+  'defensiveMove',
+  'opening',
+  'middlegame',
+  'endgame',
+  'rookEndgame',
+  'pawnEndgame',
+];

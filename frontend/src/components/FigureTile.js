@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { useStyles } from '../theme/AppearanceContext.js';
+import { RADII, SPACING } from '../theme/metrics.js';
+import Typography from './Typography.js';
+
+/** A large figure over its label, taking an equal share of a row. Children go beneath. */
+export default function FigureTile({ value, suffix, label, color, children, ...viewProps }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View accessible {...viewProps} style={styles.tile}>
+      <View style={styles.figure}>
+        <Typography variant="figure" color={color}>
+          {value}
+        </Typography>
+        {suffix}
+      </View>
+      <Typography variant="detail" color="secondary" style={styles.label}>
+        {label}
+      </Typography>
+      {children && <View style={styles.footer}>{children}</View>}
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    tile: { flex: 1, padding: SPACING.gap, borderRadius: RADII.card, backgroundColor: colors.fill },
+    figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 2 },
+    label: { flexGrow: 1 },
+    footer: { marginTop: SPACING.small },
+  });

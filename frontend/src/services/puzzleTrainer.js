@@ -1,0 +1,139 @@
+// Each account's puzzles on the device: a batch to play offline, the rating, and unsent attempts.
+import {
+  MAX_ATTEMPTS_PER_REQUEST,
+  PuzzleBatchReplySchema,
+  PuzzleProgressReplySchema,
+} from '@rookscout/core/contracts/puzzles.js';
+import { applyAttempt, INITIAL_PROGRESS } from '@rookscout/core/puzzles/progress.js';
+import { isUnreachableError } from './apiError.js';
+
+const MAX_STORED_PUZZLES = 200;
+const MIN_STORED_PUZZLES = 30;
+const MAX_RATING_DISTANCE = 150;
+const EMPTY_STATE = {
+  puzzles: [],
+  progress: INITIAL_PROGRESS,
+  availableThemes: [],
+  unsentAttempts: [],
+  // Keeps a batch that was requested before an attempt from bringing that puzzle back.
+  recentPuzzleIds: [],
+};
+
+const getStorageKey = (userId) => `puzzles:${userId}`;
+
+function warnUnlessOffline(error) {
+  if (!isUnreachableError(error)) console.warn(error);
+}
+
+function getRatingDistance({ progress }, puzzle) {
+  return Math.abs(puzzle.rating - progress.rating);
+}
+
+/** The stored puzzles of `theme` (or of any theme), nearest to the user's rating first. */
+function listCandidates(state, theme) {
+  return state.puzzles
+    .filter((puzzle) => !theme || puzzle.themes.includes(theme))
+    .sort((left, right) => getRatingDistance(state, left) - getRatingDistance(state, right));
+}
+
+function mergeBatch(state, { puzzles, availableThemes }) {
+  const knownIds = new Set([...state.puzzles.map(({ id }) => id), ...state.recentPuzzleIds]);
+  const newPuzzles = puzzles.filter(({ id }) => !knownIds.has(id));
+  return { puzzles: [...state.puzzles, ...newPuzzles].slice(-MAX_STORED_PUZZLES), availableThemes };
+}
+
+/** A reply that counts fewer attempts than the device does was overtaken by a later attempt. */
+function pickNewerProgress(state, { progress }) {
+  return progress.attemptCount >= state.progress.attemptCount ? progress : state.progress;
+}
+
+export function createPuzzleTrainer({ apiClient, sessionStore, storage }) {
+  let lastUpdate = Promise.resolve();
+
+  const getUserId = () => sessionStore.getSession()?.user.id;
+
+  async function readState(userId) {
+    return JSON.parse(await storage.getItem(getStorageKey(userId))) ?? EMPTY_STATE;
+  }
+
+  /** Applies `getChanges(state)` after all earlier updates, and resolves to the new state. */
+  function updateState(userId, getChanges) {
+    const update = lastUpdate.then(async () => {
+      const state = await readState(userId);
+      const nextState = { ...state, ...getChanges(state) };
+      await storage.setItem(getStorageKey(userId), JSON.stringify(nextState));
+      return nextState;
+    });
+    lastUpdate = update.catch(() => {});
+    return update;
+  }
+
+  async function fetchBatch(userId, theme) {
+    const reply = await apiClient.request({
+      url: '/puzzles',
+      params: { theme },
+      schema: PuzzleBatchReplySchema,
+    });
+    return updateState(userId, (state) => ({
+      ...mergeBatch(state, reply),
+      progress: pickNewerProgress(state, reply),
+    }));
+  }
+
+  // The server ignores a repeated attempt, so overlapping calls and lost replies are harmless.
+  async function sendAttempts(userId) {
+    const attempts = (await readState(userId)).unsentAttempts.slice(0, MAX_ATTEMPTS_PER_REQUEST);
+    if (attempts.length === 0 || userId !== getUserId()) return;
+    const reply = await apiClient.request({
+      method: 'post',
+      url: '/puzzles/attempts',
+      data: { attempts },
+      schema: PuzzleProgressReplySchema,
+    });
+    const sentIds = new Set(attempts.map((attempt) => attempt.puzzleId));
+    await updateState(userId, (state) => ({
+      unsentAttempts: state.unsentAttempts.filter((attempt) => !sentIds.has(attempt.puzzleId)),
+      progress: pickNewerProgress(state, reply),
+    }));
+    await sendAttempts(userId);
+  }
+
+  const syncAttempts = () => sendAttempts(getUserId()).catch(warnUnlessOffline);
+
+  /** Waits for the server only if no stored puzzle fits. `puzzle` is null when none is left. */
+  async function loadNextPuzzle(theme) {
+    const userId = getUserId();
+    await lastUpdate;
+    let state = await readState(userId);
+    const candidates = listCandidates(state, theme);
+    if (candidates.length === 0) {
+      state = await fetchBatch(userId, theme);
+    } else if (
+      candidates.length < MIN_STORED_PUZZLES ||
+      getRatingDistance(state, candidates[0]) > MAX_RATING_DISTANCE
+    ) {
+      fetchBatch(userId, theme).catch(warnUnlessOffline);
+    }
+    const [puzzle = null] = listCandidates(state, theme);
+    return { puzzle, progress: state.progress, availableThemes: state.availableThemes };
+  }
+
+  /** Stores the attempt on the device, starts sending it, and resolves to the new progress. */
+  async function recordAttempt(puzzle, isSolved) {
+    const attempt = { puzzleId: puzzle.id, solved: isSolved, at: new Date().toISOString() };
+    const { progress } = await updateState(getUserId(), (state) => ({
+      puzzles: state.puzzles.filter(({ id }) => id !== puzzle.id),
+      progress: applyAttempt(state.progress, puzzle, isSolved),
+      unsentAttempts: [...state.unsentAttempts, attempt],
+      recentPuzzleIds: [...state.recentPuzzleIds, puzzle.id].slice(-MAX_STORED_PUZZLES),
+    }));
+    syncAttempts();
+    return progress;
+  }
+
+  sessionStore.subscribe(({ deletedUserId }) => {
+    if (deletedUserId) storage.removeItem(getStorageKey(deletedUserId)).catch(console.warn);
+  });
+
+  return { loadNextPuzzle, recordAttempt, syncAttempts };
+}

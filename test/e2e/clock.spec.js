@@ -1,0 +1,72 @@
+import { expect, test } from './support/fixtures.js';
+
+function getFace(page, colorName) {
+  return page.getByRole('button', { name: new RegExp(`^${colorName}, `) });
+}
+
+async function openCustomForm(page) {
+  await page.getByRole('button', { name: 'Time control', exact: true }).click();
+  await page.getByRole('button', { name: 'Custom time control' }).click();
+}
+
+async function saveCustomControl(page, valuesByLabel) {
+  await openCustomForm(page);
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    await page.getByLabel(label, { exact: true }).fill(value);
+  }
+  await page.getByRole('button', { name: 'Save' }).click();
+}
+
+function setElapsedSeconds(page, seconds) {
+  return page.clock.setFixedTime(Date.UTC(2026, 2, 14, 12, 0, seconds));
+}
+
+test.beforeEach(async ({ app }) => {
+  await setElapsedSeconds(app.page, 0);
+  await app.open();
+  await app.page.getByRole('button', { name: 'Clock' }).click();
+});
+
+test('restarting with a longer control leaves no earlier flag pending', async ({
+  app: { page },
+}) => {
+  await saveCustomControl(page, { Minutes: '0', Seconds: '20' });
+  await getFace(page, 'Black').click();
+  await setElapsedSeconds(page, 3);
+  await saveCustomControl(page, { Minutes: '5', Seconds: '0', 'Increment (s)': '2' });
+  await getFace(page, 'Black').click();
+  await setElapsedSeconds(page, 28);
+  await getFace(page, 'White').click();
+  await expect(getFace(page, 'White')).toHaveAccessibleName('White, 4:37');
+  await expect(getFace(page, 'Black')).toHaveAccessibleName('Black, 5:00');
+});
+
+test('each side can have its own time', async ({ app: { page } }) => {
+  await openCustomForm(page);
+  await page.getByRole('switch', { name: 'Same time for both' }).click();
+  await page.getByRole('group', { name: 'Black' }).getByLabel('Minutes').fill('1');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(getFace(page, 'White')).toContainText('5:00');
+  await expect(getFace(page, 'Black')).toContainText('1:00');
+});
+
+test('a base time of zero is refused beside its field', async ({ app: { page } }) => {
+  await saveCustomControl(page, { Minutes: '0' });
+  await expect(page.getByRole('alert')).toHaveText('Set at least one second.');
+});
+
+test('the flag falls while the app is closed', async ({ app: { page } }) => {
+  await getFace(page, 'Black').click();
+  await page.reload();
+  await setElapsedSeconds(page, 301);
+  await page.getByRole('button', { name: 'Clock' }).click();
+  await expect(getFace(page, 'White')).toHaveAccessibleName('White, 0.0, Out of time');
+});
+
+test('cancelling a reset keeps the times', async ({ app: { page } }) => {
+  await getFace(page, 'Black').click();
+  await setElapsedSeconds(page, 10);
+  await page.getByRole('button', { name: 'Reset' }).click();
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await expect(getFace(page, 'White')).toHaveAccessibleName('White, 4:50, Paused');
+});

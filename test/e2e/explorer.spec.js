@@ -1,0 +1,86 @@
+import { playMoves } from './support/board.js';
+import { expect, test } from './support/fixtures.js';
+
+test.use({ serverOptions: { seed: ['games'] } });
+
+async function openDatabase(app, server) {
+  const user = await server.createUser();
+  await app.open({ user });
+  await app.openTab('Database');
+  await expect(getMoveRow(app.page, 'e4')).toBeEnabled();
+  return user;
+}
+
+function getMoveRow(page, san) {
+  return page.getByRole('button', { name: new RegExp(`^${san}: `) });
+}
+
+async function countQueries(user) {
+  return (await user.get('/quota')).body.quota.dbQueryCount;
+}
+
+test('Acceptance 3: Database explorer', async ({ app, server }) => {
+  const { page } = app;
+  await openDatabase(app, server);
+  await playMoves(page, ['e2e4']);
+  await page.getByRole('button', { name: 'Rating', exact: true }).click();
+  const filteredReply = page.waitForResponse(/minRating=2000&maxRating=2200/);
+  await page.getByRole('checkbox', { name: '2000–2200' }).click();
+  const { games } = await (await filteredReply).json();
+  await expect(page.getByTestId('explorer-total')).toHaveAccessibleName(
+    new RegExp(`^Total: ${games} games`),
+  );
+
+  const barTexts = await page
+    .getByTestId('explorer-move')
+    .getByTestId('result-bar')
+    .allInnerTexts();
+  const rowTotals = barTexts.map((text) =>
+    text.match(/\d+/g).reduce((sum, percent) => sum + Number(percent), 0),
+  );
+  expect(new Set(rowTotals)).toEqual(new Set([100]));
+});
+
+test('a guest is asked to sign in', async ({ app }) => {
+  await app.open();
+  await app.openTab('Database');
+  await expect(app.page.getByText('See what masters play in any position')).toBeVisible();
+});
+
+test('returning to a position costs no further query', async ({ app, server }) => {
+  const { page } = app;
+  const user = await openDatabase(app, server);
+  await getMoveRow(page, 'e4').click();
+  await expect(getMoveRow(page, 'c5')).toBeEnabled();
+  await page.getByRole('button', { name: 'Previous move' }).click();
+  await expect(getMoveRow(page, 'e4')).toBeEnabled();
+  expect(await countQueries(user)).toBe(2);
+});
+
+test('offline, a position that was never loaded shows the offline message', async ({
+  app,
+  server,
+}) => {
+  await openDatabase(app, server);
+  await app.goOffline();
+  await getMoveRow(app.page, 'e4').click();
+  await expect(app.page.getByRole('heading', { name: 'No connection' })).toBeVisible();
+});
+
+test('a position that failed offline loads when the connection returns', async ({
+  app,
+  server,
+}) => {
+  await openDatabase(app, server);
+  await app.goOffline();
+  await getMoveRow(app.page, 'e4').click();
+  await app.page.getByRole('heading', { name: 'No connection' }).waitFor();
+  await app.goOnline();
+  await expect(getMoveRow(app.page, 'c5')).toBeEnabled();
+});
+
+test('a position that no game reached offers the engine', async ({ app, server }) => {
+  await openDatabase(app, server);
+  await playMoves(app.page, ['h2h4', 'a7a5', 'h1h3']);
+  await expect(app.page.getByRole('button', { name: 'Ask the engine' })).toBeVisible();
+});
