@@ -2,20 +2,7 @@
 import { EmptyReplySchema } from '@rookscout/core/contracts/common.js';
 import { PlayerListReplySchema } from '@rookscout/core/contracts/players.js';
 import { isDossierFresh } from '../services/preparation/dossiers.js';
-import { serializeError, serverApi } from './serverApi.js';
-
-/** Turns `operation(services, argument, dispatch)` into a `queryFn`. */
-function callServices(operation, { staleTags = [] } = {}) {
-  return async (argument, { extra: services, dispatch }) => {
-    try {
-      return { data: (await operation(services, argument, dispatch)) ?? null };
-    } catch (error) {
-      return { error: serializeError(error) };
-    } finally {
-      if (staleTags.length > 0) dispatch(serverApi.util.invalidateTags(staleTags));
-    }
-  };
-}
+import { callServices, serverApi } from './serverApi.js';
 
 /** Replaces an old saved dossier in the background, or dates it if the server cannot. */
 async function refreshDossier(playerId, { queryFulfilled, updateCachedData, extra, dispatch }) {

@@ -1,5 +1,5 @@
 import { selectIsForeground, selectIsOnline } from './deviceSlice.js';
-import { serializeError, serverApi } from './serverApi.js';
+import { callServices, serverApi } from './serverApi.js';
 import { selectIsSignedIn } from './sessionSlice.js';
 import { watchSelector } from './watchSelector.js';
 
@@ -7,11 +7,7 @@ export const { useGetNextPuzzleQuery } = serverApi.injectEndpoints({
   endpoints: (build) => ({
     /** The argument also holds a counter, so that each "Next" is a query of its own. */
     getNextPuzzle: build.query({
-      queryFn: ({ theme }, { extra: { puzzleTrainer } }) =>
-        puzzleTrainer.loadNextPuzzle(theme).then(
-          (data) => ({ data }),
-          (error) => ({ error: serializeError(error) }),
-        ),
+      queryFn: callServices(({ puzzleTrainer }, { theme }) => puzzleTrainer.loadNextPuzzle(theme)),
       keepUnusedDataFor: 0,
     }),
   }),

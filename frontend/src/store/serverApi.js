@@ -29,3 +29,16 @@ export const serverApi = createApi({
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });
+
+/** Turns `operation(services, argument, dispatch)` into a `queryFn`. */
+export function callServices(operation, { staleTags = [] } = {}) {
+  return async (argument, { extra: services, dispatch }) => {
+    try {
+      return { data: (await operation(services, argument, dispatch)) ?? null };
+    } catch (error) {
+      return { error: serializeError(error) };
+    } finally {
+      if (staleTags.length > 0) dispatch(serverApi.util.invalidateTags(staleTags));
+    }
+  };
+}
