@@ -9,6 +9,7 @@ import { createPasswords } from './lib/accounts/passwords.js';
 import { createSessions } from './lib/accounts/sessions.js';
 import { createSignIn } from './lib/accounts/signIn.js';
 import { createSignInCodes } from './lib/accounts/signInCodes.js';
+import { createBroadcastBoards } from './lib/broadcasts/boards.js';
 import { createBroadcastEvaluator } from './lib/broadcasts/broadcastEvaluator.js';
 import { createBroadcastEvents } from './lib/broadcasts/broadcastEvents.js';
 import { createBroadcastFeed } from './lib/broadcasts/feed/broadcastFeed.js';
@@ -46,6 +47,7 @@ export function createServices(baseServices) {
   services.players = createPlayers(services);
   services.broadcastEvents = createBroadcastEvents(services);
   services.broadcastFeed = createBroadcastFeed(services);
+  services.broadcastBoards = createBroadcastBoards(services);
   services.broadcastStandings = createBroadcastStandings(services);
   services.broadcastEvaluator = createBroadcastEvaluator(services);
   services.organiserActions = createOrganiserActions(services);

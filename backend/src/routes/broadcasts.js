@@ -7,7 +7,6 @@ import {
   BroadcastReplySchema,
   StandingsReplySchema,
 } from '@rookscout/core/contracts/broadcasts.js';
-import { readBoards } from '../lib/broadcasts/boards.js';
 import { listBroadcasts, readBroadcastReply } from '../lib/broadcasts/broadcastList.js';
 import { readGame, readPlayerGames } from '../lib/broadcasts/games.js';
 
@@ -42,7 +41,7 @@ export function createBroadcastRoutes(services) {
       path: '/broadcast-rounds/:id/boards',
       summary: 'The boards of a round, and the sequence number that they include',
       reply: BoardsReplySchema,
-      handler: ({ params }) => readBoards(services, params.id),
+      handler: ({ params }) => services.broadcastBoards.readBoards(params.id),
     },
     {
       ...READ_BY_ID,

@@ -89,3 +89,15 @@ test('boards that are pushed one at a time accumulate in board order', async () 
   await round.pushGames({ Round: '1.2', White: 'X', Black: 'Y', moves: '1. e4' });
   expect((await round.readBoards()).map((board) => board.white.name)).toEqual(['X', 'Adler, Anna']);
 });
+
+test('rounds that are pushed at the same time share their players', async () => {
+  const rounds = [round, await broadcast.addRound(), await broadcast.addRound()];
+  await Promise.all(rounds.map((eachRound) => eachRound.pushGames({ Result: '1-0' })));
+  expect(await readNames()).toEqual(['Adler, Anna', 'Brandt, Boris']);
+});
+
+test("a reserve joins their team under the team's first spelling", async () => {
+  await pushTwoRounds({ White: 'A', WhiteTeam: 'Türkiye' }, { White: 'B', WhiteTeam: 'TURKIYE' });
+  const { players } = await broadcast.readStandings();
+  expect(players.flatMap(({ player }) => player.team ?? [])).toEqual(['Türkiye', 'Türkiye']);
+});

@@ -1,7 +1,7 @@
 // Reads the current position, clocks and evaluation of broadcast games.
+import { getOppositeColor, getTurn } from '@rookscout/core/chess/fen.js';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { getOppositeColor, getTurn } from '@rookscout/core/chess/fen.js';
 import {
   broadcastEvaluations as evaluations,
   broadcastGames as games,
@@ -9,6 +9,7 @@ import {
   broadcastRounds as rounds,
 } from '../../../db/schema/broadcasts.js';
 import { createNotFoundError } from './rounds.js';
+import { memoizeByVersion } from './versionCache.js';
 
 // A viewer who is at most this far behind catches up without a request, and an evaluation this
 // recent stands in for the pending one.
@@ -17,7 +18,7 @@ const RECENT_PLY_COUNT = 4;
 const whitePlayers = alias(broadcastPlayers, 'white');
 const blackPlayers = alias(broadcastPlayers, 'black');
 
-export function selectPlayerColumns({ id, name, fideId, title, rating, team }) {
+function selectPlayerColumns({ id, name, fideId, title, rating, team }) {
   return { id, name, fideId, title, rating, team };
 }
 
@@ -75,7 +76,7 @@ export async function readPositions(db, gameIds) {
 }
 
 /** One statement reads the boards and the sequence number, so that they agree. */
-export async function readBoards({ db }, roundId) {
+async function queryBoards(db, roundId) {
   const rows = await selectGamesWithPlayers(db, { ...POSITION_COLUMNS, sequence: rounds.sequence })
     .rightJoin(rounds, eq(rounds.id, games.roundId))
     .where(eq(rounds.id, roundId))
@@ -85,4 +86,20 @@ export async function readBoards({ db }, roundId) {
     sequence: rows[0].sequence,
     boards: rows.filter((row) => row.gameId).map(({ sequence, ...row }) => formatPosition(row)),
   };
+}
+
+export function createBroadcastBoards({ db }) {
+  const readVersion = memoizeByVersion(({ roundId }) => queryBoards(db, roundId));
+  const selectSequence = db
+    .select({ sequence: rounds.sequence })
+    .from(rounds)
+    .where(eq(rounds.id, sql.placeholder('roundId')))
+    .prepare('select_round_sequence');
+
+  async function readBoards(roundId) {
+    const [round] = await selectSequence.execute({ roundId });
+    return readVersion({ roundId, sequence: round?.sequence });
+  }
+
+  return { readBoards };
 }

@@ -5,6 +5,7 @@ import { createUciClient } from '@rookscout/core/engine/uciClient.js';
 import { computeDigest } from '../crypto.js';
 import { findEvaluation, leaseNextPosition, PASS, releasePosition } from './evaluationQueue.js';
 
+const ENGINE_RETRY_DELAY_MS = 30_000;
 const UNEVALUABLE = { pass: PASS.DEEP, evalCp: null, mate: null };
 
 function getTaskPosition(task) {
@@ -20,6 +21,7 @@ export function createBroadcastEvaluator(services) {
     [PASS.DEEP]: settings.broadcastDeepNodes,
   };
   const unsentByRoundId = new Map();
+  let engineRetryTime = 0;
 
   /** Resolves to null if the worker is stopping. */
   async function searchPosition(position, pass, signal) {
@@ -33,6 +35,7 @@ export function createBroadcastEvaluator(services) {
       return lines[0] ? { pass, evalCp: lines[0].scoreCp, mate: lines[0].mate } : UNEVALUABLE;
     } catch (error) {
       if (error.code === 'invalid_position') return UNEVALUABLE;
+      engineRetryTime = performance.now() + ENGINE_RETRY_DELAY_MS;
       throw error;
     }
   }
@@ -57,7 +60,7 @@ export function createBroadcastEvaluator(services) {
   }
 
   async function evaluatePendingPositions(signal) {
-    while (!signal.aborted) {
+    while (!signal.aborted && performance.now() >= engineRetryTime) {
       const task = await leaseNextPosition(services);
       if (!task) return;
       await evaluateTask(task, signal);

@@ -1,6 +1,6 @@
 // A round's row. Its lock orders everything that changes the round, and so its sequence numbers.
 import { AppError } from '@rookscout/core/contracts/errors.js';
-import { and, eq, getTableColumns, lt } from 'drizzle-orm';
+import { and, eq, getTableColumns, lt, sql } from 'drizzle-orm';
 import { broadcastRounds as rounds, broadcasts } from '../../../db/schema/broadcasts.js';
 import { addMilliseconds, MINUTE_MS } from '../time.js';
 
@@ -30,8 +30,10 @@ export function formatRound(
 
 export async function lockRound(transaction, roundId) {
   const { organiserId, delaySeconds } = broadcasts;
+  // Pushes to different rounds take turns too, or each could add the same new player.
+  const broadcastLock = sql`pg_advisory_xact_lock(hashtext(${broadcasts.id}::text))`;
   const [round] = await transaction
-    .select({ ...getTableColumns(rounds), organiserId, delaySeconds })
+    .select({ ...getTableColumns(rounds), organiserId, delaySeconds, broadcastLock })
     .from(rounds)
     .innerJoin(broadcasts, eq(broadcasts.id, rounds.broadcastId))
     .where(eq(rounds.id, roundId))

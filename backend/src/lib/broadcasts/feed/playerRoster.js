@@ -23,9 +23,7 @@ function isClosePlayer(player, feedPlayer) {
   );
 }
 
-function addNameKey(feedPlayer) {
-  return { ...feedPlayer, nameKey: normalizeName(feedPlayer.name) || feedPlayer.name };
-}
+const toNameKey = (name) => normalizeName(name) || name;
 
 /** `players` are the event's rows, and `storedGames` the games that the round already has. */
 export function createPlayerRoster({ round, players, storedGames }) {
@@ -34,6 +32,17 @@ export function createPlayerRoster({ round, players, storedGames }) {
 
   function addPairing({ whiteId, blackId }) {
     opponentIdsByPlayerId.set(whiteId, blackId).set(blackId, whiteId);
+  }
+
+  /** Returns the spelling that the event already has for `team`, if any. */
+  function findTeamName(team) {
+    const teams = new Set(players.flatMap((player) => player.team ?? []));
+    if (teams.has(team)) return team;
+    return [...teams].find((other) => toNameKey(other) === toNameKey(team)) ?? team;
+  }
+
+  function normalizePlayer({ name, team, ...details }) {
+    return { ...details, name, nameKey: toNameKey(name), team: team && findTeamName(team) };
   }
 
   function findExactPlayer(feedPlayer) {
@@ -89,7 +98,7 @@ export function createPlayerRoster({ round, players, storedGames }) {
 
   /** Returns the ids of a feed game's players, adding those who are new to the event. */
   function resolvePairing(feedGame) {
-    const [white, black] = [feedGame.white, feedGame.black].map(addNameKey);
+    const [white, black] = [feedGame.white, feedGame.black].map(normalizePlayer);
     const pairing = {
       whiteId: resolvePlayerId(white, black),
       blackId: resolvePlayerId(black, white),

@@ -1,6 +1,5 @@
-// Serves standings. Every viewer asks after each result, so a version is computed only once.
+// Reads an event's games and ranks its players and teams.
 import { eq, sql } from 'drizzle-orm';
-import { LRUCache } from 'lru-cache';
 import {
   broadcastGames as games,
   broadcastRounds as rounds,
@@ -8,10 +7,9 @@ import {
 } from '../../../../db/schema/broadcasts.js';
 import { selectGamesWithPlayers } from '../boards.js';
 import { createNotFoundError } from '../rounds.js';
+import { memoizeByVersion } from '../versionCache.js';
 import { computePlayerStandings, DEFAULT_TIE_BREAKS } from './playerStandings.js';
 import { computeTeamStandings, TEAM_TIE_BREAKS_BY_FORMAT } from './teamStandings.js';
-
-const MAX_CACHED_VERSIONS = 50;
 
 /** Returns everything that the standings depend on. */
 async function readVersion(db, broadcastId) {
@@ -48,14 +46,8 @@ async function computeStandings(db, version) {
 }
 
 export function createBroadcastStandings({ db }) {
-  const cache = new LRUCache({
-    max: MAX_CACHED_VERSIONS,
-    ignoreFetchAbort: true,
-    fetchMethod: (versionJson) => computeStandings(db, JSON.parse(versionJson)),
-  });
-
+  const computeVersion = memoizeByVersion((version) => computeStandings(db, version));
   return {
-    readStandings: async (broadcastId) =>
-      cache.fetch(JSON.stringify(await readVersion(db, broadcastId))),
+    readStandings: async (broadcastId) => computeVersion(await readVersion(db, broadcastId)),
   };
 }
