@@ -12,7 +12,7 @@ const DEFAULT_TAGS = {
   Black: 'Rival',
   Result: '1/2-1/2',
   WhiteElo: 2000,
-  BlackElo: 2035,
+  BlackElo: 2040,
 };
 
 /** By default, "Rival" draws with Black, and is expected to score one half. */

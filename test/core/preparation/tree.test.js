@@ -84,7 +84,7 @@ describe('weak spots', () => {
   test('losses to far stronger players are no weak spot', () => {
     const { tree } = createOpponent(
       soundGames,
-      formatGame('1. e4 e6', { ...LOSS, WhiteElo: 2600 }).repeat(6),
+      formatGame('1. e4 e6', { ...LOSS, WhiteElo: 2700 }).repeat(6),
     );
     expect(findWeakSpots(tree)).toEqual([]);
   });

@@ -68,14 +68,15 @@ function listGaps({ root, nodes }, tree) {
 /**
  * `opponent` is `{ tree, masterBook }`. Each finding has `ucis`, `probability` and `results`:
  *   lines: the likeliest lines that both sides know, ending with the user's move
- *   gaps: the likeliest of the opponent's `gapCount` moves to which the repertoire has no answer
+ *   gaps: the likeliest of the opponent's moves to which the repertoire has no answer
  *   weakSpots: those that the repertoire can reach
  */
 export function crossRepertoire(opponent, repertoire) {
   const { tree } = opponent;
   const graph = buildCrossingGraph(opponent, repertoire);
   const gaps = listGaps(graph, tree);
-  const weakSpots = findWeakSpots(tree, (id) => graph.nodes.has(id)).map((spot) => {
+  const isReachable = (positionId) => graph.nodes.has(positionId);
+  const weakSpots = findWeakSpots(tree, isReachable).map((spot) => {
     const node = graph.nodes.get(spot.positionId);
     return {
       ...spot,
@@ -86,7 +87,7 @@ export function crossRepertoire(opponent, repertoire) {
   return {
     lines: listLines(graph, tree),
     gaps: gaps.slice(0, MAX_GAPS),
-    gapCount: gaps.length,
     weakSpots,
+    isReachable,
   };
 }

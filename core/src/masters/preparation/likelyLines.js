@@ -1,44 +1,58 @@
-// The player's main lines: each common start, continued by their likeliest moves.
+// The player's main lines: each likely first move of theirs, continued by the most played moves.
 import { formatUci } from '../../board/moves.js';
+import { listMovesTo } from './openingTree.js';
 import { summarizeResults } from './playerGames.js';
 import { getColorAtPly } from './positions.js';
 import { predictMoves, sumRecencyWeights } from './prediction.js';
 
-const MAX_LINES = 4;
+const MAX_LINES = 6;
+const MIN_ALTERNATIVE_PROBABILITY = 0.15;
 const MIN_LINE_PLY = 6;
 const MAX_LINE_PLY = 12;
 /** Past MIN_LINE_PLY, a line continues while it keeps this share of its first games. */
-const MIN_GAME_SHARE = 0.2;
+const MIN_GAME_SHARE = 0.1;
 
-function extendLine(startEdges, getWeight) {
-  const edges = [...startEdges];
-  const minGameCount = Math.max(2, MIN_GAME_SHARE * edges.at(-1).games.length);
-  while (edges.length < MAX_LINE_PLY) {
-    const [next] = [...edges.at(-1).child.edges].sort(
-      (left, right) => getWeight(right) - getWeight(left),
-    );
-    if (!next || (edges.length >= MIN_LINE_PLY && next.games.length < minGameCount)) break;
-    edges.push(next);
+function extendLine(startNode, { move, probability }, sortEdges) {
+  const moves = [...listMovesTo(startNode), move];
+  let node = startNode.edges.find((edge) => edge.move === move).child;
+  const minGameCount = Math.max(2, MIN_GAME_SHARE * node.games.length);
+  while (moves.length < MAX_LINE_PLY) {
+    const [edge] = sortEdges(node);
+    if (!edge || (moves.length >= MIN_LINE_PLY && edge.games.length < minGameCount)) break;
+    moves.push(edge.move);
+    node = edge.child;
   }
-  return edges;
+  return {
+    ucis: moves.map((lineMove) => formatUci(lineMove)),
+    firstMoveProbability: probability,
+    results: summarizeResults(node.games),
+  };
 }
 
-/** Returns `[{ ucis, firstMoveProbability, results }]`, the most played lately first. */
-export function listLikelyLines(opponent) {
+/**
+ * Returns `[{ ucis, firstMoveProbability, results }]`. On the user's side, moves to a position
+ * for which `isUserChoice(positionId)` holds come first.
+ */
+export function listLikelyLines(opponent, isUserChoice = () => false) {
   const { tree } = opponent;
   const getWeight = (edge) => sumRecencyWeights(edge.games, tree.newestDay);
-  return tree.root.edges
-    .flatMap((first) => first.child.edges.map((second) => [first, second]))
-    .sort((left, right) => getWeight(right[1]) - getWeight(left[1]))
-    .slice(0, MAX_LINES)
-    .map((startEdges) => {
-      const edges = extendLine(startEdges, getWeight);
-      const ownEdge = edges.find((edge, ply) => getColorAtPly(ply) === tree.color);
-      const predictions = predictMoves(opponent, ownEdge.child.parent.id);
-      return {
-        ucis: edges.map(({ move }) => formatUci(move)),
-        firstMoveProbability: predictions.find(({ move }) => move === ownEdge.move).probability,
-        results: summarizeResults(edges.at(-1).child.games),
-      };
-    });
+
+  function sortEdges({ edges, ply }) {
+    const isPreferred = (edge) => getColorAtPly(ply) !== tree.color && isUserChoice(edge.child.id);
+    return [...edges].sort(
+      (left, right) => isPreferred(right) - isPreferred(left) || getWeight(right) - getWeight(left),
+    );
+  }
+
+  const startNodes =
+    tree.color === 'white' ? [tree.root] : sortEdges(tree.root).map(({ child }) => child);
+  return startNodes
+    .flatMap((node) =>
+      predictMoves(opponent, node.id)
+        .filter(
+          ({ probability }, index) => index === 0 || probability >= MIN_ALTERNATIVE_PROBABILITY,
+        )
+        .map((prediction) => extendLine(node, prediction, sortEdges)),
+    )
+    .slice(0, MAX_LINES);
 }

@@ -4,8 +4,8 @@ import { readHeader } from '../gameHeader.js';
 const WHITE_SCORES = { '1-0': 1, '1/2-1/2': 0.5, '0-1': 0, '*': null };
 
 // Both are fitted to master games. With Elo's own scale of 400, favourites seem to underperform.
-const WHITE_ADVANTAGE_POINTS = 35;
-const RATING_SCALE = 450;
+const WHITE_ADVANTAGE_POINTS = 40;
+const RATING_SCALE = 520;
 
 export const PLAYER_GAME_SOURCES = ['masters', 'files'];
 

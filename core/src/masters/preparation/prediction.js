@@ -3,9 +3,9 @@
 /** `npm run bench -- prediction` tunes these. */
 export const PREDICTION_MODEL = {
   /** A game this much older than the player's newest counts half; twice as old, a third. */
-  halfWeightDays: 30,
+  halfWeightDays: 90,
   /** The masters' choices count as this many games. */
-  priorGameCount: 1,
+  priorGameCount: 2,
 };
 
 export function sumRecencyWeights(

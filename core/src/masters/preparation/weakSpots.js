@@ -8,7 +8,7 @@ export const MIN_EVIDENCE_GAMES = 20;
 
 const MAX_SPOTS = 5;
 /** The variance of one game's score around its expected score. */
-const SCORE_VARIANCE = 0.125;
+const SCORE_VARIANCE = 0.12;
 const HALF_LIFE_DAYS = 3 * 365;
 /** Shortfalls in standard deviations: the least that is listed, and the least that is called clear. */
 const MIN_SEVERITY = 1.3;

@@ -22,16 +22,16 @@ export function useFindings(opponent, userColor, filter) {
   const opponentTree = useOpponentTree(opponent, userColor, filter);
   const { tree } = opponentTree;
 
-  const findings = useMemo(
-    () => ({
+  const findings = useMemo(() => {
+    const crossing = repertoire && crossRepertoire(opponentTree, repertoire);
+    return {
       opponentColor: tree.color,
-      likelyLines: listLikelyLines(opponentTree),
+      likelyLines: listLikelyLines(opponentTree, crossing?.isReachable),
       weakSpots: findWeakSpots(tree),
       changes: findRecentChanges(tree),
-      crossing: repertoire && crossRepertoire(opponentTree, repertoire),
-    }),
-    [opponentTree, tree, repertoire],
-  );
+      crossing,
+    };
+  }, [opponentTree, tree, repertoire]);
   const descriptions = useMemo(
     () => describeFindings(findings, { t, formatPercent, formatNotation }),
     [findings, t, formatPercent, formatNotation],

@@ -1,0 +1,116 @@
+import { readFileSync } from 'node:fs';
+import { formatGame } from '../support/opponentGames.js';
+import { fillField, pressButton } from './support/controls.js';
+import { createUserWithFile, getEntryRow } from './support/files.js';
+import { expect, test } from './support/fixtures.js';
+
+test.use({ serverOptions: { seed: ['players', 'games'] } });
+
+const ENTRANTS = JSON.parse(
+  readFileSync(new URL('../../dev/sample/players.json', import.meta.url)),
+).slice(0, 3);
+const [OPPONENT] = ENTRANTS;
+
+const getPlayerRow = (page, name) =>
+  page.getByTestId('player-row').filter({ hasText: name, visible: true });
+const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
+
+async function openProfile(app, searchText, name) {
+  await app.openTab('Prepare');
+  await fillField(app.page, 'Name or FIDE ID', searchText);
+  await getPlayerRow(app.page, name).click();
+}
+
+test('offline, an opponent from a pasted entry list shows a move that my repertoire does not answer', async ({
+  app,
+  server,
+}) => {
+  const { page } = app;
+  await app.open({ user: await createUserWithFile(server, '1. d4 Nf6 2. c4 g6 3. Nc3 *') });
+  await app.openTab('Files');
+  await getEntryRow(page, 'Games').waitFor();
+  await app.openTab('Prepare');
+  await page.getByRole('button', { name: 'New tournament pack' }).click();
+  const rows = ENTRANTS.map(({ title, name, federation, ratings }, index) =>
+    [index + 1, title, name, federation, ratings.standard].join('\t'),
+  );
+  await fillField(
+    page,
+    'Entry list',
+    ['Starting rank', 'No.\t\tName\tFED\tRtg', ...rows].join('\n'),
+  );
+  await pressButton(page, 'Find players');
+  await expect(page.getByText('Uses 3 of today’s preparations (20 left)')).toBeVisible();
+  await pressButton(page, 'Save for offline');
+  await expect(getVisibleText(page, '3 players · Saved for offline')).toBeVisible();
+
+  await app.goOffline();
+  await page.reload();
+  await app.openTab('Prepare');
+  await page.getByRole('button', { name: '3 players' }).click();
+  await getPlayerRow(page, OPPONENT.name).click();
+  await pressButton(page, 'Choose my White repertoire');
+  await page.getByRole('checkbox', { name: 'Games' }).click();
+  await pressButton(page, 'Done');
+
+  await expect(page.getByTestId('gap-card')).toContainText('You have no answer to 2...e6.');
+  await page.getByTestId('gap-card').click();
+  await pressButton(page, 'Previous move');
+  await expect(
+    page.getByRole('button', { name: /^e6 .* of master games · no answer in my repertoire$/ }),
+  ).toBeVisible();
+});
+
+test('one tap saves the preparation as an annotated game', async ({ app, server }) => {
+  const { page } = app;
+  await app.open({ user: await server.createUser() });
+  await openProfile(app, OPPONENT.fideId, OPPONENT.name);
+  await pressButton(page, 'Prepare');
+  await pressButton(page, 'Save as annotated game');
+  await pressButton(page, 'Open');
+  await expect(getVisibleText(page, /^Meets 1\.d4 with 1\.\.\.Nf6 /)).toBeVisible();
+});
+
+test("a misspelt name leads to the player's filtered games, which open on the board", async ({
+  app,
+  server,
+}) => {
+  const { page } = app;
+  await app.open({ user: await server.createUser() });
+  await openProfile(app, 'eirik valdresnes', OPPONENT.name);
+  const openingRow = page.getByTestId('opening-row').first();
+  const [, gameCount] = /(\d+) games/.exec(await openingRow.innerText());
+  await openingRow.click();
+  await page.getByTestId('history-row').nth(1).click();
+  await expect(getVisibleText(page, `2 of ${gameCount}`).first()).toBeVisible();
+});
+
+test("a club opponent's dossier joins the games under their name and their linked handle", async ({
+  app,
+  server,
+}) => {
+  const { page } = app;
+  const pgn =
+    formatGame('1. e4 e6', { Black: 'Pawnworthy, Ned' }) +
+    formatGame('1. e4 c6', { Black: 'RookLift' });
+  await app.open({ user: await createUserWithFile(server, pgn) });
+  await openProfile(app, 'Pawnworthy', 'Pawnworthy, Ned');
+  await page.getByRole('tab', { name: 'Accounts' }).click();
+  await pressButton(page, 'Link an account');
+  await fillField(page, 'Username or profile link', 'rooklift');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Prepare');
+  await pressButton(page, 'Their tree · 2 games');
+  await page.getByTestId('opponent-move').click();
+  await expect(page.getByTestId('opponent-move')).toContainText(['e6', 'c6']);
+});
+
+test('a followed player heads the Prepare tab', async ({ app, server }) => {
+  const { page } = app;
+  await app.open({ user: await server.createUser() });
+  await openProfile(app, OPPONENT.name, OPPONENT.name);
+  await pressButton(page, 'Follow');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Clear');
+  await expect(page.getByRole('group', { name: 'Following' })).toContainText(OPPONENT.name);
+});
