@@ -5,7 +5,8 @@ import { RADII } from '../theme/metrics.js';
 /** A bar filled to `fraction` (0 to 1), for usage and progress. */
 export default function Meter({ label, fraction, height = 6, color = 'accent' }) {
   const { colors } = useAppearance();
-  const percent = Math.round(100 * Math.min(1, Math.max(0, fraction)));
+  // 0 of 0 is NaN, which the native side cannot convert to aria-valuenow's integer.
+  const percent = Math.round(100 * Math.min(1, Math.max(0, fraction || 0)));
   return (
     <View
       accessible

@@ -1,6 +1,6 @@
 // The one text component: picks the font for the language and a style from the type scale.
 //   <Typography variant="detail" color="muted">…</Typography>
-import { StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet, Text } from 'react-native';
 import { useAppearance, useStyles } from '../theme/AppearanceContext.js';
 import {
   getFontStyle,
@@ -8,6 +8,9 @@ import {
   TEXT_ALIGNMENTS,
   TEXT_VARIANTS,
 } from '../theme/typography.js';
+
+// Android ignores writingDirection, and in Arabic would draw -0.45 as 0.45-.
+const LEFT_TO_RIGHT_MARK = Platform.select({ android: '\u200e' });
 
 /** `isLtr` is for notation, scores and times, which read left to right in every language. */
 export default function Typography({
@@ -17,6 +20,7 @@ export default function Typography({
   align = 'start',
   isLtr = false,
   style,
+  children,
   ...textProps
 }) {
   const { colors, locale } = useAppearance();
@@ -31,7 +35,10 @@ export default function Typography({
         { color: colors[color], ...getFontStyle(locale, weight) },
         style,
       ]}
-    />
+    >
+      {isLtr && LEFT_TO_RIGHT_MARK}
+      {children}
+    </Text>
   );
 }
 

@@ -22,8 +22,9 @@ const BYTE_UNITS = [
 const formattersByLocale = new Map();
 
 function createFormatters(locale, translate) {
-  // Latin digits in every language, to match ratings and move numbers.
-  const numberLocale = `${locale}-u-nu-latn`;
+  // Latin digits in every language, to match ratings and move numbers. Hermes on iOS ignores
+  // `-u-nu-latn`, and with Latin digits Arabic uses the same separators as English.
+  const numberLocale = locale === 'ar' ? 'en' : locale;
   const decimalFormat = new Intl.NumberFormat(numberLocale, { maximumFractionDigits: 1 });
   const percentFormat = new Intl.NumberFormat(numberLocale, { style: 'percent' });
   const dateOptions = { locale: DATE_LOCALES[locale] };
