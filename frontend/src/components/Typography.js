@@ -9,6 +9,8 @@ import {
   TEXT_VARIANTS,
 } from '../theme/typography.js';
 
+// WCAG's 200%. The largest iOS setting is over 350%, where no row has room for its words.
+const MAX_FONT_SCALE = 2;
 // Android ignores writingDirection, and in Arabic would draw -0.45 as 0.45-.
 const LEFT_TO_RIGHT_MARK = Platform.select({ android: '\u200e' });
 
@@ -27,6 +29,7 @@ export default function Typography({
   const variantStyles = useStyles(createVariantStyles);
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         variantStyles[variant],
