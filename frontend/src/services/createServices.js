@@ -6,6 +6,7 @@ import { createCloudEngine } from './engine/cloudEngine.js';
 import { openEngineDatabase } from './engine/engineDatabase.js';
 import { createEngineScheduler } from './engine/engineScheduler.js';
 import { createEvaluationCache } from './engine/evaluationCache.js';
+import { createImportInbox } from './importInbox.js';
 import { createLibraries } from './library/libraries.js';
 import { createDossiers } from './preparation/dossiers.js';
 import { createOpponents } from './preparation/opponents.js';
@@ -44,5 +45,6 @@ export function createServices(platform) {
   services.gameReviews = createGameReviews(services);
   services.fileReviews = createFileReviews(services);
   services.puzzleTrainer = createPuzzleTrainer(services);
+  services.importInbox = createImportInbox();
   return services;
 }

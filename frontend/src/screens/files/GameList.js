@@ -26,7 +26,7 @@ export default function GameList({ file, games, selection, controls }) {
   const openAnalysis = useOpenAnalysis();
   const hasPreview = useWindowLayout().width >= MIN_PREVIEW_WINDOW_WIDTH;
   const [tappedId, setTappedId] = useState(null);
-  const summaries = games.query.data ?? [];
+  const { summaries } = games;
   const previewId = hasPreview && (summaries.find(({ id }) => id === tappedId) ?? summaries[0])?.id;
 
   function openSequence(ids, gameId) {

@@ -8,7 +8,7 @@ export default function SelectionBar({ selection, onSelectAll, onMove, onExport,
   const disabled = selection.count === 0;
   return (
     <TopBar title={t('files.selectedCount', { total: selection.count })} onBack={selection.end}>
-      <IconButton icon="select-all" label={t('files.selectAll')} onPress={onSelectAll} />
+      <IconButton icon="check-all" label={t('files.selectAll')} onPress={onSelectAll} />
       <IconButton
         icon="folder-move-outline"
         label={t('files.move')}

@@ -29,19 +29,25 @@ export function useFileGames({ fileId, sort, filterText }) {
   const limit = extent?.criteria === criteria ? extent.limit : FIRST_PAGE_SIZE;
   const query = useLibraryQuery(
     useCallback(
-      (currentLibrary) => currentLibrary.listGames({ ...criteria, limit }),
+      async (currentLibrary) => ({
+        summaries: await currentLibrary.listGames({ ...criteria, limit }),
+        criteriaKey: JSON.stringify(criteria),
+      }),
       [criteria, limit],
     ),
   );
 
+  const { summaries = [], criteriaKey } = query.data ?? {};
+
   // One query keeps all loaded rows current, and doubling its limit keeps the total work linear.
   function loadMore() {
-    if (query.data?.length === limit) setExtent({ criteria, limit: 2 * limit });
+    if (summaries.length === limit) setExtent({ criteria, limit: 2 * limit });
   }
 
   return {
     query,
-    criteriaKey: JSON.stringify(criteria),
+    summaries,
+    criteriaKey,
     loadMore,
     listAllIds: () => library.listGameIds(criteria),
   };

@@ -1,0 +1,90 @@
+import { copyMovetext, expectCurrentMove, writeClipboard } from './support/analysis.js';
+import { playMoves } from './support/board.js';
+import { fillField, pressButton } from './support/controls.js';
+import { getGameRows, submitImport } from './support/files.js';
+import { expect, test } from './support/fixtures.js';
+
+const THREE_GAMES = `
+[White "Adler"] [Black "Brandt"] 1. e4 e5 2. Nf3 1-0
+
+[White "Costa"] [Black "Duran"] 1. d4 d5 2. Ke3 Nf6 1-0
+
+[White "Evans"] [Black "Fabre"] 1. c4 e5 0-1`;
+
+async function openImport(app, user) {
+  await app.open({ user });
+  await pressButton(app.page, 'Import');
+  return app.page;
+}
+
+async function chooseFile(page, name, buffer) {
+  const chooserPromise = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose a file');
+  await (await chooserPromise).setFiles({ name, mimeType: 'text/plain', buffer });
+}
+
+test('Acceptance 1: Import errors', async ({ app, server }) => {
+  const user = await server.createUser();
+  const page = await openImport(app, user);
+  await writeClipboard(page, THREE_GAMES);
+  await pressButton(page, 'Paste');
+  await pressButton(page, 'Import 3 games');
+
+  await expect(page.getByTestId('import-saved')).toHaveText('3Saved');
+  await expect(page.getByTestId('import-flagged')).toHaveText('1Flagged');
+  await expect(page.getByRole('button', { name: 'Game 2: flagged' })).toContainText(
+    'Illegal move: 2. Ke3',
+  );
+  await pressButton(page, 'Open file');
+  await expect(getGameRows(page)).toHaveText([/Adler/, /Costa.*Flagged/, /Evans/]);
+  await expect.poll(async () => (await user.get('/sync')).body.games).toHaveLength(3);
+});
+
+test('repairs a flagged game from the report', async ({ app }) => {
+  const page = await openImport(app);
+  await fillField(page, 'PGN text', THREE_GAMES);
+  await submitImport(page);
+  await page.getByRole('button', { name: 'Game 2: flagged' }).click();
+  await expectCurrentMove(page, '1... d5');
+  await pressButton(page, 'Repair');
+  await page.getByRole('button', { name: 'Correct the illegal move' }).click();
+  await playMoves(page, ['e2e3']);
+
+  expect(await copyMovetext(page)).toBe('1. d4 d5 2. e3 Nf6 1-0');
+});
+
+test('reads a file in the encoding that the user picks', async ({ app }) => {
+  const page = await openImport(app);
+  await chooseFile(page, 'Moscow.pgn', Buffer.from('1. e4 {\xd5\xee\xe4} *', 'latin1'));
+  await expect(page.getByTestId('encoding-sample')).toHaveText('Õîä');
+  await pressButton(page, 'Encoding');
+  await pressButton(page, 'Cyrillic (Windows-1251)');
+  await expect(page.getByTestId('encoding-sample')).toHaveText('Ход');
+  await submitImport(page);
+  await pressButton(page, 'Open file');
+  await expect(page.getByRole('heading', { name: 'Moscow' })).toBeVisible();
+  await getGameRows(page).click();
+
+  await expect(page.getByTestId('move-comment')).toHaveText('Ход');
+});
+
+test('refuses more than 5,000 games before anything is written', async ({ app }) => {
+  const page = await openImport(app);
+  await chooseFile(page, 'large.pgn', Buffer.from('[Event "Open"]\n\n1. e4 *\n\n'.repeat(5001)));
+
+  await expect(page.getByRole('alert')).toContainText('5,000');
+  await expect(page.getByRole('button', { name: /^Import \d/ })).toBeHidden();
+});
+
+test('previews a file that another app opens with Rookscout', async ({ app }) => {
+  const { page } = app;
+  await app.open();
+  await page.evaluate((pgn) => {
+    const dataTransfer = new DataTransfer();
+    dataTransfer.items.add(new File([pgn], 'Round 3.pgn'));
+    window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+  }, THREE_GAMES);
+
+  await expect(page.getByRole('textbox', { name: 'Name of the new file' })).toHaveValue('Round 3');
+  await expect(page.getByTestId('import-saved')).toHaveText('3To import');
+});
