@@ -18,6 +18,7 @@ import { createBroadcastStandings } from './lib/broadcasts/standings/broadcastSt
 import { createCloudEngine } from './lib/cloud/cloudEngine.js';
 import { createCloudWorker } from './lib/cloud/cloudWorker.js';
 import { createCursors } from './lib/cursors.js';
+import { createPgnParser } from './lib/library/pgnParser.js';
 import { createMailer } from './lib/mailer.js';
 import { createMetrics } from './lib/metrics.js';
 import { createPostgresStore } from './lib/masters/postgresStore.js';
@@ -41,6 +42,7 @@ export function createServices(baseServices) {
   services.identityProvider = createIdentityProvider(services);
   services.signIn = createSignIn(services);
   services.accounts = createAccounts(services);
+  services.pgnParser = createPgnParser();
   services.masters = createMasterReader(createPostgresStore(services.pool));
   services.cloudWorker = createCloudWorker(services);
   services.cloudEngine = createCloudEngine(services);

@@ -49,17 +49,26 @@ function parseShapes(value, parseSquares) {
     .map((item) => ({ ...parseSquares(item.slice(1)), color: COLORS_BY_LETTER[item[0]] }));
 }
 
+// A new node's empty lists are shared and frozen.
+function appendItems(items, addedItems) {
+  if (Object.isFrozen(items)) return addedItems;
+  for (const item of addedItems) items.push(item);
+  return items;
+}
+
 function applyCommand(node, name, value) {
   if (name === 'clk' && CLOCK_PATTERN.test(value)) {
     const seconds = value.split(':').reduce((sum, part) => sum * SECONDS_PER_MINUTE + +part, 0);
     node.clockSeconds = Number(seconds.toFixed(3));
   } else if (name === 'cal' && ARROWS_PATTERN.test(value)) {
     const arrows = parseShapes(value, (text) => ({ from: text.slice(0, 2), to: text.slice(2) }));
-    node.arrows = [...node.arrows, ...arrows];
+    node.arrows = appendItems(node.arrows, arrows);
   } else if (name === 'csl' && SQUARES_PATTERN.test(value)) {
-    node.squares = [...node.squares, ...parseShapes(value, (square) => ({ square }))];
+    const squares = parseShapes(value, (square) => ({ square }));
+    node.squares = appendItems(node.squares, squares);
   } else {
-    node.commands = { ...node.commands, [name]: value };
+    if (Object.isFrozen(node.commands)) node.commands = {};
+    node.commands[name] = value;
   }
 }
 

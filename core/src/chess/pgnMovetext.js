@@ -2,7 +2,12 @@
 import { isMoveLike } from './moveText.js';
 import { createNode, createRootNode } from './moveTree.js';
 import { extractCommands, flagComment, joinComments } from './pgnComment.js';
-import { MAX_GAME_LENGTH, MAX_NODE_COUNT, MAX_VARIATION_DEPTH } from './pgnLimits.js';
+import {
+  MAX_CHILD_COUNT,
+  MAX_GAME_LENGTH,
+  MAX_NODE_COUNT,
+  MAX_VARIATION_DEPTH,
+} from './pgnLimits.js';
 import { TOKEN } from './pgnTokenizer.js';
 import { createPosition } from './position.js';
 
@@ -108,6 +113,9 @@ class MovetextReader {
     const node = createNode(this.nodes.length, parent, move);
     if (parent.children.length === 0) parent.children = [node.id];
     else parent.children.push(node.id);
+    if (parent.children.length > MAX_CHILD_COUNT) {
+      this.limitProblem = createProblem('game_too_large');
+    }
     this.nodes.push(node);
     this.node = node;
     if (this.isBeforeMove) {

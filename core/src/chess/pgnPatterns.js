@@ -32,7 +32,7 @@ export const PATTERNS = {
   tagSection: /[\r\n]\[Event "|(?:\n\r?\n|\r\r)\[[A-Za-z]\w* "/g,
   adjacentComment: /[ \t]{0,9}\r?\n?[ \t]{0,9}\{/y,
   // Text without squares, up to the end or to the start of the next game.
-  title: /(?:(?![a-h][1-8])[^{}]){1,500}?(?=\s{0,99}$|[\r\n]\s{0,99}(?:\[|1\.))/y,
+  title: /(?:(?![a-h][1-8])[^{}]){1,200}?(?=\s{0,99}$|[\r\n]\s{0,99}(?:\[|1\.))/y,
   nestedComment: /\{[^{}]*(?:\{[^{}]*\}[^{}]*){1,20}\}/y,
   move: createStickyPattern(
     `${WORD}(?:(?:${DASH}|[:=/@])${WORD}){0,3}(?:\\([QRBN]\\))?:?${CHECK_MARK}(?:\\.p\\.?${CHECK_MARK})?`,

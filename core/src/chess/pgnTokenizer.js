@@ -22,6 +22,7 @@ export const TOKEN = Object.freeze({
   UNKNOWN: 8,
 });
 const NO_TOKEN = -1;
+const MAX_PLAIN_MOVE_LENGTH = 40;
 const MAX_SEARCHED_TAG_LENGTH = 2000;
 
 const [SPACE, DOT, ZERO, ONE, NINE, UPPER_A, UPPER_Z, LOWER_A, LOWER_Z] = Array.from(
@@ -126,7 +127,8 @@ export class PgnTokenizer {
     const { text } = this;
     let offset = this.start;
     let endsWithDigit = false;
-    while (++offset < text.length) {
+    const limit = Math.min(text.length, offset + MAX_PLAIN_MOVE_LENGTH);
+    while (++offset < limit) {
       const code = text.charCodeAt(offset);
       if (code <= SPACE) break;
       endsWithDigit = code >= ZERO && code <= NINE;

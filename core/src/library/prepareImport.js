@@ -36,7 +36,7 @@ export async function prepareImport(text, { describeGame, onProgress }) {
     const fault = game && !storedGame ? { code: 'game_too_large', text: '' } : problem;
     const report = storedGame ? prepared.flagged : prepared.skipped;
     if (fault) report.push({ game: gameNumber, reason: fault.code, text: fault.text });
-    await onProgress(endOffset / text.length);
+    await onProgress?.(endOffset / text.length);
   }
   return prepared;
 }

@@ -1,7 +1,5 @@
-import { availableParallelism } from 'node:os';
-import { Piscina } from 'piscina';
 import { computeSignature } from '../crypto.js';
-import { MINUTE_MS } from '../time.js';
+import { createThreadPool } from '../threadPool.js';
 
 /** bcrypt ignores all after 72 bytes, and keyboards differ in how they compose accents. */
 function prehashPassword(password) {
@@ -9,12 +7,7 @@ function prehashPassword(password) {
 }
 
 export function createPasswords({ settings }) {
-  const threadPool = new Piscina({
-    filename: new URL('./passwordWorker.js', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: Math.ceil(availableParallelism() / 2),
-    idleTimeout: MINUTE_MS,
-  });
+  const threadPool = createThreadPool(new URL('./passwordWorker.js', import.meta.url));
 
   function hashPassword(password) {
     const task = { input: prehashPassword(password), cost: settings.bcryptCost };

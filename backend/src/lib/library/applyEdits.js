@@ -1,29 +1,23 @@
 // Applies the edits that a device sends. The rules themselves are in core/src/library.
-import { setImmediate } from 'node:timers/promises';
-import { readPgnGames } from '@rookscout/core/chess/pgnReader.js';
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { applyContainerEdit, repairContainers } from '@rookscout/core/library/containerRules.js';
 import { applyGameEdit } from '@rookscout/core/library/gameRules.js';
-import { toStoredGame } from '@rookscout/core/library/storedGame.js';
 import { formatFile, formatFolder, formatGame } from './records.js';
 import { loadSnapshot, saveSnapshot } from './snapshotStore.js';
 
-function readContent({ deleted, pgn }) {
-  if (deleted) return { pgn: null };
-  if (pgn === undefined) return {};
-  const [first, second] = readPgnGames(pgn.toWellFormed());
-  if (!first?.game || second) {
-    return { error: new AppError('invalid_game', 'pgn must hold exactly one readable game') };
-  }
-  return toStoredGame(first.game) ?? { error: new AppError('game_too_large', 'pgn is too long') };
+function prepareEdit(edit, writerId) {
+  if (edit.type !== 'game') return edit;
+  const review = edit.review && JSON.stringify(edit.review);
+  return { ...edit, pgn: edit.deleted ? null : edit.pgn, review, writerId };
 }
 
-// Games are parsed before the library is locked, and other requests get a turn between them.
-async function prepareEdit(edit, writerId) {
-  if (edit.type !== 'game') return edit;
-  await setImmediate();
-  const review = edit.review && JSON.stringify(edit.review);
-  return { ...edit, ...readContent(edit), review, writerId };
+// Games are parsed before the library is locked.
+async function prepareEdits(pgnParser, edits, writerId) {
+  const preparedEdits = edits.map((edit) => prepareEdit(edit, writerId));
+  const editsWithPgn = preparedEdits.filter(({ pgn }) => typeof pgn === 'string');
+  const contents = await pgnParser.parseGames(editsWithPgn.map(({ pgn }) => pgn));
+  editsWithPgn.forEach((edit, index) => Object.assign(edit, contents[index]));
+  return preparedEdits;
 }
 
 function listTouchedIds(edits) {
@@ -61,9 +55,8 @@ function formatResult(snapshot, edit) {
 }
 
 /** Returns, for each edit, its record as it now stands or an AppError. A refusal blocks no other edit. */
-export async function applyEdits({ db, clock }, user, { writerId, edits }) {
-  const preparedEdits = [];
-  for (const edit of edits) preparedEdits.push(await prepareEdit(edit, writerId));
+export async function applyEdits({ db, clock, pgnParser }, user, { writerId, edits }) {
+  const preparedEdits = await prepareEdits(pgnParser, edits, writerId);
 
   return db.transaction(async (transaction) => {
     const now = clock.now().getTime();

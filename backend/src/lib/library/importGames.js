@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { applyContainerEdit } from '@rookscout/core/library/containerRules.js';
 import { applyGameEdit } from '@rookscout/core/library/gameRules.js';
-import { prepareImport } from '@rookscout/core/library/prepareImport.js';
 import { and, eq, max } from 'drizzle-orm';
-import { ensureString } from 'ensure-string';
 import { libraryGames, libraryImports } from '../../../db/schema/library.js';
 import { formatFile } from './records.js';
 import { loadSnapshot, saveSnapshot } from './snapshotStore.js';
@@ -54,11 +51,12 @@ async function findEarlierReply(transaction, userId, importId) {
 }
 
 /** Stores all readable games of the PGN file `bytes`, or none if a limit refuses the import. */
-export async function importGames({ db, clock }, user, { bytes, encoding, importId, ...target }) {
-  const text = ensureString(bytes, { encoding });
-  const { games, sizeBytes, ...report } = await prepareImport(text, {
-    onProgress: () => setImmediate(),
-  });
+export async function importGames(
+  { db, clock, pgnParser },
+  user,
+  { bytes, encoding, importId, ...target },
+) {
+  const { games, sizeBytes, ...report } = await pgnParser.parseImport(bytes, encoding);
   if (games.length + report.skipped.length === 0) {
     throw new AppError('no_games', 'The request body holds no PGN game');
   }

@@ -1,0 +1,13 @@
+import { availableParallelism } from 'node:os';
+import { Piscina } from 'piscina';
+import { MINUTE_MS } from './time.js';
+
+/** A pool for a request's CPU-bound work. Threads start on demand and leave half the cores free. */
+export function createThreadPool(moduleUrl) {
+  return new Piscina({
+    filename: moduleUrl.href,
+    minThreads: 0,
+    maxThreads: Math.ceil(availableParallelism() / 2),
+    idleTimeout: MINUTE_MS,
+  });
+}
