@@ -5,6 +5,7 @@ import { useSnackbar } from '../../components/Snackbar.js';
 import { useObservable } from '../../hooks/useObservable.js';
 import { useServices } from '../../hooks/useServices.js';
 import { selectIsForeground } from '../../store/deviceSlice.js';
+import { joinDetails } from '../../utils/joinDetails.js';
 
 /** Says once, on whichever screen is open, that a cloud session has ended and why. */
 export default function CloudSessionAnnouncer() {
@@ -18,7 +19,7 @@ export default function CloudSessionAnnouncer() {
     if (!isForeground || !session?.stopReason || session.id === announcedSessionId.current) return;
     announcedSessionId.current = session.id;
     showSnackbar({
-      message: `${t('cloud.title')} · ${t(`cloud.stopReasons.${session.stopReason}`)}`,
+      message: joinDetails(t('cloud.title'), t(`cloud.stopReasons.${session.stopReason}`)),
       tone: session.stopReason === 'user' ? 'accent' : 'danger',
     });
   }, [isForeground, session, showSnackbar, t]);

@@ -13,6 +13,7 @@ import { useServices } from '../../hooks/useServices.js';
 import { useFormatters } from '../../i18n/formatters.js';
 import { useStopRemoteCloudSessionMutation } from '../../store/cloudApi.js';
 import { SPACING } from '../../theme/metrics.js';
+import { joinDetails } from '../../utils/joinDetails.js';
 
 const NEARLY_SPENT_FRACTION = 0.9;
 
@@ -52,7 +53,7 @@ function SessionRow({ session }) {
   return (
     <ListRow
       label={formatDateTime(session.startedAt)}
-      detail={`${t('cloud.minutes', { minutes: session.billedMinutes })} · ${outcome}`}
+      detail={joinDetails(t('cloud.minutes', { minutes: session.billedMinutes }), outcome)}
       trailing={
         <Typography variant="row">{formatMoney(session.costCents, session.currency)}</Typography>
       }

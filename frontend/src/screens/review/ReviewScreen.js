@@ -21,6 +21,7 @@ import { useWindowLayout } from '../../theme/layout.js';
 import { SPACING } from '../../theme/metrics.js';
 import { formatGameTitle } from '../../utils/formatGameTitle.js';
 import { formatMoves } from '../../utils/formatMoves.js';
+import { joinDetails } from '../../utils/joinDetails.js';
 import { toArrow } from '../../utils/toArrow.js';
 import ReviewGraph from './ReviewGraph.js';
 import ReviewPanel from './ReviewPanel.js';
@@ -65,11 +66,7 @@ function useReviewedLine(analysis, navigation) {
 function useExitRows(game) {
   const exits = useRepertoireExits(game);
   return useMemo(
-    () =>
-      exits.map((exit) => {
-        const node = getNode(game, exit.nodeId);
-        return { ...exit, node, ply: node.ply };
-      }),
+    () => exits.map((exit) => ({ ...exit, node: getNode(game, exit.nodeId) })),
     [game, exits],
   );
 }
@@ -121,11 +118,8 @@ function Review({ analysis, navigation }) {
   const mistakes = useMemo(() => listMistakes(game, gameReview.review), [game, gameReview.review]);
   const repertoireExits = useExitRows(game);
 
-  const positionParts = [
-    ply > 0 && formatMoves([node]),
-    evaluations[ply] && formatScore(evaluations[ply]),
-  ];
-  const positionText = formatNotation(positionParts.filter(Boolean).join(' · '));
+  const scoreText = evaluations[ply] && formatScore(evaluations[ply]);
+  const positionText = formatNotation(joinDetails(ply > 0 && formatMoves([node]), scoreText));
   const selectionProps = { ply, mistakes, onSelectPly: setPly };
   return (
     <BoardLayout

@@ -1,4 +1,6 @@
-/** Returns the players' surnames by colour. A missing name is undefined. */
-export function getPlayerNames({ headers }) {
-  return { white: headers.White?.split(',')[0], black: headers.Black?.split(',')[0] };
+import { getSurname } from '@rookscout/core/players/names.js';
+
+/** Returns the players' surnames by colour. A missing name is empty. */
+export function getPlayerNames({ headers: { White = '', Black = '' } }) {
+  return { white: getSurname(White), black: getSurname(Black) };
 }
