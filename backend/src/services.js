@@ -1,6 +1,7 @@
 // Builds the services that the API and the worker hand to routes, socket events and jobs.
 import { createMasterReader } from '@rookscout/core/masters/masterReader.js';
 import { setImmediate } from 'node:timers/promises';
+import { createGameSearch } from '@rookscout/core/masters/search/gameSearch.js';
 import { createAccessTokens } from './lib/accounts/accessTokens.js';
 import { createAccounts } from './lib/accounts/accounts.js';
 import { createAttemptLimits } from './lib/accounts/attemptLimits.js';
@@ -47,6 +48,7 @@ export function createServices(baseServices) {
   services.cloudWorker = createCloudWorker(services);
   services.cloudEngine = createCloudEngine(services);
   services.players = createPlayers(services);
+  services.gameSearch = createGameSearch(services);
   services.broadcastEvents = createBroadcastEvents(services);
   services.broadcastFeed = createBroadcastFeed(services);
   services.broadcastBoards = createBroadcastBoards(services);

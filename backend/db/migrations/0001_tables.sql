@@ -252,7 +252,8 @@ CREATE TABLE "position_entries" (
 CREATE TABLE "master_events" (
 	"id" integer PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
-	"site" text NOT NULL
+	"site" text NOT NULL,
+	"search_text" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "master_games" (
@@ -269,7 +270,7 @@ CREATE TABLE "master_names" (
 	"id" integer PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
 	"fide_id" integer,
-	"game_count" integer DEFAULT 0 NOT NULL,
+	"game_count" integer NOT NULL,
 	"peak_rating" integer
 );
 --> statement-breakpoint
@@ -279,6 +280,18 @@ CREATE TABLE "master_sources" (
 	"first_id" integer NOT NULL,
 	"last_id" integer NOT NULL,
 	"game_ids" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "offline_pack_chunks" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "offline_pack_chunks_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"data" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "offline_packs" (
+	"number" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "offline_packs_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"built_at" timestamp (3) with time zone NOT NULL,
+	"contents" jsonb NOT NULL,
+	"player_digests" "bytea" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "followed_players" (

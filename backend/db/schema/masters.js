@@ -20,7 +20,7 @@ export const masterNames = pgTable(
     id: integer().primaryKey(),
     name: text().notNull(),
     fideId: integer(),
-    gameCount: integer().notNull().default(0),
+    gameCount: integer().notNull(),
     peakRating: integer(),
   },
   (table) => [index('master_names_name').on(table.name)],
@@ -32,6 +32,7 @@ export const masterEvents = pgTable(
     id: integer().primaryKey(),
     name: text().notNull(),
     site: text().notNull(),
+    searchText: text().notNull(),
   },
   (table) => [index('master_events_name').on(table.name)],
 );

@@ -9,6 +9,7 @@ import { getDefaultDatabaseUrl, parseBaseSettings, SettingsError } from '../sett
 import { prepareDatabase } from '../startup.js';
 import { registerCloudCommands } from './cloud.js';
 import { registerGameCommands } from './games.js';
+import { registerPackCommands } from './pack.js';
 import { registerPlayerCommands } from './players.js';
 import { registerPuzzleCommands } from './puzzles.js';
 import { registerUserCommands } from './users.js';
@@ -39,6 +40,7 @@ const program = new Command('npm run admin --').description('Operate a Rookscout
 registerUserCommands(program, withServices);
 registerCloudCommands(program, withServices);
 registerGameCommands(program, withServices);
+registerPackCommands(program, withServices);
 registerPlayerCommands(program, withServices);
 registerPuzzleCommands(program, withServices);
 

@@ -4,8 +4,22 @@ import {
   MasterGameParamsSchema,
   MasterGameReplySchema,
 } from '@rookscout/core/contracts/explorer.js';
+import {
+  GameSearchQuerySchema,
+  GameSearchReplySchema,
+} from '@rookscout/core/contracts/gameSearch.js';
 
-export function createExplorerRoutes({ masters, quotas }) {
+export function createExplorerRoutes({ masters, gameSearch, quotas, cursors }) {
+  function searchGames({ user, query: { cursor, ...criteria } }) {
+    const binding = { user, scope: ['masterGames', criteria] };
+    async function readPage(beforeId) {
+      const { nextBeforeId, ...page } = await gameSearch.searchGames({ ...criteria, beforeId });
+      return { ...page, nextCursor: nextBeforeId && cursors.encode(binding, nextBeforeId) };
+    }
+    if (cursor) return readPage(cursors.decode(binding, cursor));
+    return quotas.spend(user, criteria.fen ? 'dbQuery' : 'search', () => readPage());
+  }
+
   return [
     {
       method: 'get',
@@ -15,6 +29,16 @@ export function createExplorerRoutes({ masters, quotas }) {
       query: ExplorerQuerySchema,
       reply: ExplorerReplySchema,
       handler: ({ query, user }) => quotas.spend(user, 'dbQuery', () => masters.explore(query)),
+    },
+    {
+      method: 'get',
+      path: '/master-games',
+      summary: 'Search master games; costs one search, or with `fen` one database query',
+      access: 'user',
+      query: GameSearchQuerySchema,
+      reply: GameSearchReplySchema,
+      rateLimit: { points: 300, durationSeconds: 60 },
+      handler: searchGames,
     },
     {
       method: 'get',

@@ -5,6 +5,7 @@ import { createBroadcastRoutes } from './broadcasts.js';
 import { createCloudRoutes } from './cloud.js';
 import { createExplorerRoutes } from './explorer.js';
 import { createFileRoutes } from './files.js';
+import { createOfflinePackRoutes } from './offlinePack.js';
 import { createOperationsRoutes } from './operations.js';
 import { createSyncRoutes } from './sync.js';
 import { createOrganiserRoutes } from './organiser.js';
@@ -19,6 +20,7 @@ const ROUTE_FACTORIES = [
   createSyncRoutes,
   createFileRoutes,
   createExplorerRoutes,
+  createOfflinePackRoutes,
   createCloudRoutes,
   createPlayerRoutes,
   createBroadcastRoutes,

@@ -2,6 +2,7 @@
 //   readIndexRows(keys) → Map(key → bytes)
 //   readGames(ids) → [{ id, bytes }], in any order, without ids that do not exist
 //   readLabels({ nameIds, eventIds }) → { names: [{ id, name, fideId }], events: [{ id, name, site }] }
+//   findEventIds(patterns) → ids of the events whose search text is LIKE every pattern
 import { formatFenKey, parseBoard } from '../board/boardFen.js';
 import { validateFen } from '../chess/fenValidation.js';
 import { loadOpeningBook } from '../chess/openings.js';
@@ -12,6 +13,7 @@ import { decodeIdList } from './idLists.js';
 import { createIndexReader } from './index/indexReader.js';
 import { countWindows, makeListKey, ROW_KINDS, WINDOW_SIZE } from './index/rowKeys.js';
 import { createLabelReader } from './labelReader.js';
+import { searchGames } from './search/searchGames.js';
 import { unpackGame } from './unpackGame.js';
 
 /** Returns null for a valid position that no game can reach, such as one with 33 pieces. */
@@ -74,6 +76,17 @@ export function createMasterReader(store) {
       const gameIds = await readIndex((index) => findGameIdsOfNames(index, nameIds));
       const games = await store.readGames(gameIds);
       return games.sort((left, right) => left.id - right.id);
+    },
+
+    /** Returns a page of `{ games, nextBeforeId }`; see search/searchGames.js. */
+    async searchGames({ fen, openingFens, ...criteria }) {
+      const position = fen && parsePosition(fen);
+      if (position === null) return { games: [], nextBeforeId: null };
+      return searchGames(database, {
+        ...criteria,
+        position,
+        openingPositions: openingFens?.map(parseBoard),
+      });
     },
 
     readLabels,

@@ -67,5 +67,14 @@ export function createPlayerDirectory(store) {
     return matches;
   }
 
-  return { readPlayers, searchPlayers, matchEntries };
+  /** A club opponent has the master games of the FIDE id that the user has linked, if any. */
+  async function findGameOwner(player, links) {
+    const fideLink = isClubPlayerId(player.id) && links.find(({ site }) => site === 'fide');
+    const [linkedPlayer] = fideLink ? await readPlayers([fideLink.handle]) : [];
+    return linkedPlayer ?? player;
+  }
+
+  const readNameIds = (playerId) => store.readNameIds(Number(playerId));
+
+  return { readPlayers, searchPlayers, matchEntries, findGameOwner, readNameIds };
 }

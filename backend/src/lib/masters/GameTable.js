@@ -57,6 +57,14 @@ export class GameTable {
     return this.bytes.values.subarray(this.offsets.values[row], this.offsets.values[row + 1]);
   }
 
+  /** Yields `{ id, bytes }` in row order. */
+  *listGames(acceptsId) {
+    for (let row = 0; row < this.rowCount; row++) {
+      const id = this.ids.values[row];
+      if (acceptsId(id)) yield { id, bytes: this.getBytes(row) };
+    }
+  }
+
   /** Returns the table as a message for workers, addressed by id minus `firstId`. */
   share({ firstId, lastId }) {
     const rowByLocalId = createSharedArray(Int32Array, lastId - firstId + 1).fill(NO_ROW);

@@ -1,6 +1,6 @@
 // The master reader's store on PostgreSQL. `connection` is a pool or a client.
 // These are the server's hottest queries, so they are prepared statements that bypass Drizzle.
-import { GAMES_PER_BLOCK } from './gameBlocks.js';
+import { GAMES_PER_BLOCK } from '@rookscout/core/masters/pack/packFormat.js';
 
 // The sub-select hides the array from the planner, which then keeps one generic plan instead of
 // planning each call.
@@ -41,6 +41,11 @@ export function createPostgresStore(connection) {
         else labels.events.push({ id, name, site });
       }
       return labels;
+    },
+
+    async findEventIds(patterns) {
+      const text = 'SELECT id FROM master_events WHERE search_text LIKE ALL($1)';
+      return (await connection.query(text, [patterns])).rows.map(({ id }) => id);
     },
   };
 }

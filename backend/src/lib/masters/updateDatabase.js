@@ -3,15 +3,18 @@
 import { decodeManifest, encodeManifest } from '@rookscout/core/masters/index/manifest.js';
 import { MANIFEST_KEY } from '@rookscout/core/masters/index/rowKeys.js';
 import { eq } from 'drizzle-orm';
-import { drizzle } from 'drizzle-orm/node-postgres';
 import { masterIndex, masterSources } from '../../../db/schema/masters.js';
 import { linkNames } from '../players/linkNames.js';
 import { NameTotals } from './loading/NameTotals.js';
 import { createPostgresStore } from './postgresStore.js';
+import { withClientTransaction } from './transaction.js';
 import { withWorkerPool } from './workerPool.js';
 
 /** While a source has this name, the app says that the database includes invented games. */
 export const SAMPLE_SOURCE = 'sample';
+
+const BEGIN_UPDATE =
+  "BEGIN; SELECT pg_advisory_xact_lock(hashtext('master_database')); SET LOCAL jit = off";
 
 export async function readManifest(connection) {
   const rows = await createPostgresStore(connection).readIndexRows([MANIFEST_KEY]);
@@ -34,25 +37,9 @@ async function finishUpdate({ client, db, manifest, nameTotals }) {
   await linkNames(db, nameIds);
 }
 
-/** Runs `operation({ client, db })` in a transaction that holds the update lock. */
-export async function withUpdateLock(pool, operation) {
-  const client = await pool.connect();
-  let isCommitted = false;
-  try {
-    await client.query("BEGIN; SELECT pg_advisory_xact_lock(hashtext('master_database'))");
-    const result = await operation({ client, db: drizzle({ client, casing: 'snake_case' }) });
-    await client.query('COMMIT');
-    isCommitted = true;
-    return result;
-  } finally {
-    // Closing the connection rolls back, even in the middle of a COPY.
-    client.release(!isCommitted);
-  }
-}
-
 /** `operation(update)` changes the tables through `update.client`, and `update.manifest` in place. */
 export function updateDatabase(pool, { threadCount, onProgress = () => {} }, operation) {
-  return withUpdateLock(pool, ({ client, db }) =>
+  return withClientTransaction(pool, BEGIN_UPDATE, ({ client, db }) =>
     withWorkerPool(threadCount, async (workers) => {
       const storedManifest = await readManifest(client);
       const update = {

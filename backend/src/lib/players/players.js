@@ -1,14 +1,12 @@
 // The server's player service: core's directory and dossiers over PostgreSQL.
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { buildDossier } from '@rookscout/core/masters/preparation/dossier.js';
-import { isClubPlayerId } from '@rookscout/core/players/player.js';
 import { createPlayerDirectory } from '@rookscout/core/players/playerDirectory.js';
 import { listLinks } from './playerLinks.js';
 import { createPlayerStore } from './playerStore.js';
 
 export function createPlayers({ db, masters, quotas }) {
-  const store = createPlayerStore(db);
-  const directory = createPlayerDirectory(store);
+  const directory = createPlayerDirectory(createPlayerStore(db));
 
   async function requirePlayer(playerId) {
     const [player] = await directory.readPlayers([playerId]);
@@ -16,20 +14,13 @@ export function createPlayers({ db, masters, quotas }) {
     return player;
   }
 
-  /** A club opponent has the master games of the FIDE id that the user has linked, if any. */
-  async function findGameOwner(player, links) {
-    const fideLink = isClubPlayerId(player.id) && links.find(({ site }) => site === 'fide');
-    const [linkedPlayer] = fideLink ? await directory.readPlayers([fideLink.handle]) : [];
-    return linkedPlayer ?? player;
-  }
-
   /** Costs one preparation view for each opponent and day, unless there are no master games. */
   async function readDossier(user, playerId) {
     const player = await requirePlayer(playerId);
     const links = await listLinks(db, { userId: user.id, playerId });
-    const owner = await findGameOwner(player, links);
+    const owner = await directory.findGameOwner(player, links);
     if (owner.gameCount === 0) return buildDossier({ player, links, nameIds: [] }, masters);
-    const nameIds = await store.readNameIds(Number(owner.id));
+    const nameIds = await directory.readNameIds(owner.id);
     const build = () => buildDossier({ player, links, nameIds }, masters);
     return quotas.spend(user, 'prep', build, { onceKey: owner.id });
   }

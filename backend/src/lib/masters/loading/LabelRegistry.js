@@ -3,18 +3,19 @@
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { FIELDS } from '@rookscout/core/masters/gameHeader.js';
 import { joinLabel, splitLabel } from '@rookscout/core/masters/packing/HeaderEncoder.js';
+import { buildEventSearchText } from '@rookscout/core/masters/search/eventSearchText.js';
 
 const MAX_LABEL_ID = FIELDS.eventId.maxValue;
 
 export const NAME_TABLE = {
   tableName: 'master_names',
   qualifierColumn: 'fide_id',
-  qualifierExpression: "NULLIF(qualifier, '')::int",
+  toRow: (name, fideId) => ({ name, fide_id: fideId || null, game_count: 0 }),
 };
 export const EVENT_TABLE = {
   tableName: 'master_events',
   qualifierColumn: 'site',
-  qualifierExpression: 'qualifier',
+  toRow: (name, site) => ({ name, site, search_text: buildEventSearchText(name, site) }),
 };
 
 export class LabelRegistry {
@@ -43,18 +44,19 @@ export class LabelRegistry {
   }
 
   async insertLabels(labels) {
-    const { tableName, qualifierColumn, qualifierExpression } = this.table;
+    const { tableName, toRow } = this.table;
     if (this.lastId + labels.length > MAX_LABEL_ID) {
       throw new AppError('payload_too_large', `${tableName} is limited to ${MAX_LABEL_ID} rows`);
     }
-    const parts = labels.map(splitLabel);
-    await this.client.query(
-      `INSERT INTO ${tableName} (id, name, ${qualifierColumn})
-       SELECT $1 + number, name, ${qualifierExpression}
-       FROM unnest($2::text[], $3::text[]) WITH ORDINALITY AS label (name, qualifier, number)`,
-      [this.lastId, parts.map(([name]) => name), parts.map(([, qualifier]) => qualifier)],
-    );
     for (const label of labels) this.idByLabel.set(label, ++this.lastId);
+    const rows = labels.map((label) => ({
+      id: this.idByLabel.get(label),
+      ...toRow(...splitLabel(label)),
+    }));
+    await this.client.query(
+      `INSERT INTO ${tableName} SELECT * FROM json_populate_recordset(NULL::${tableName}, $1)`,
+      [JSON.stringify(rows)],
+    );
   }
 
   /** Returns the id of each label, inserting those that are new. */

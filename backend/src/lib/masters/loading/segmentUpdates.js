@@ -2,14 +2,9 @@
 import { FIELDS, readField } from '@rookscout/core/masters/gameHeader.js';
 import { countGames } from '@rookscout/core/masters/index/manifest.js';
 import { getFirstSegmentKey } from '@rookscout/core/masters/index/rowKeys.js';
+import { GAMES_PER_BLOCK, getBlockId } from '@rookscout/core/masters/pack/packFormat.js';
 import { copyRows } from '../binaryCopy.js';
-import {
-  deleteBlocks,
-  GAMES_PER_BLOCK,
-  getBlockId,
-  insertGames,
-  scanGames,
-} from '../gameBlocks.js';
+import { deleteBlocks, insertGames, scanGames } from '../gameBlocks.js';
 import { GameTable } from '../GameTable.js';
 import { buildSegment } from '../indexing/buildSegment.js';
 import { allocateSegmentId, planMerge } from '../indexing/segmentPlan.js';
@@ -71,7 +66,7 @@ export async function appendGames(update, table) {
 
   const { replaced, range } = planMerge(manifest.segments, added);
   for (const segment of replaced) {
-    await scanGames(client, segment, (id, bytes) => table.addGame(id, bytes));
+    await scanGames(update, segment, (id, bytes) => table.addGame(id, bytes));
   }
   const games = table.share(range);
 
@@ -90,18 +85,11 @@ export async function appendGames(update, table) {
   ]);
 }
 
-function* listGamesInBlocks(table, blockIds) {
-  for (let row = 0; row < table.rowCount; row++) {
-    const id = table.ids.values[row];
-    if (blockIds.has(getBlockId(id))) yield { id, bytes: table.getBytes(row) };
-  }
-}
-
 async function removeFromSegment(update, segment, removedFlags) {
   const { client, nameTotals } = update;
   const remaining = new GameTable();
   const changedBlockIds = new Set();
-  await scanGames(client, segment, (id, bytes) => {
+  await scanGames(update, segment, (id, bytes) => {
     if (removedFlags[id] === 1) {
       changedBlockIds.add(getBlockId(id));
       nameTotals.countGame(bytes, -1);
@@ -110,7 +98,10 @@ async function removeFromSegment(update, segment, removedFlags) {
     }
   });
   await deleteBlocks(client, changedBlockIds);
-  await insertGames(client, listGamesInBlocks(remaining, changedBlockIds));
+  await insertGames(
+    client,
+    remaining.listGames((id) => changedBlockIds.has(getBlockId(id))),
+  );
 
   const range = { firstId: segment.firstId, lastId: segment.lastId, gameCount: remaining.rowCount };
   if (remaining.rowCount === 0) await dropSegments(update, [segment]);
