@@ -1,4 +1,5 @@
 // Chooses among the players whose names fit a row of an entry list, by its federation and rating.
+import { getFederationCountry } from './federations.js';
 
 const MAX_CANDIDATES = 4;
 const FEDERATION_PENALTY = 500;
@@ -12,7 +13,9 @@ function computeDetailPenalty({ federation, rating }, record) {
   const ratings = [record.standardRating, record.rapidRating, record.blitzRating].filter(Boolean);
   const ratingGaps = rating ? ratings.map((known) => Math.abs(known - rating)) : [];
   const ratingPenalty = ratingGaps.length > 0 ? Math.min(MAX_RATING_PENALTY, ...ratingGaps) : 0;
-  const isOtherFederation = federation && record.federation && federation !== record.federation;
+  // Anyone may be entered under FIDE's neutral flag, which has no country.
+  const isOtherFederation =
+    [federation, record.federation].every(getFederationCountry) && federation !== record.federation;
   return ratingPenalty + (isOtherFederation ? FEDERATION_PENALTY : 0);
 }
 

@@ -4,12 +4,20 @@ import { RADII, SPACING } from '../theme/metrics.js';
 import Typography from './Typography.js';
 
 /** A large figure over its label, taking an equal share of a row. Children go beneath. */
-export default function FigureTile({ value, suffix, label, color, children, ...viewProps }) {
+export default function FigureTile({
+  value,
+  suffix,
+  label,
+  color,
+  isCompact = false,
+  children,
+  ...viewProps
+}) {
   const styles = useStyles(createStyles);
   return (
-    <View accessible {...viewProps} style={styles.tile}>
+    <View accessible {...viewProps} style={[styles.tile, isCompact && styles.compact]}>
       <View style={styles.figure}>
-        <Typography variant="figure" color={color}>
+        <Typography variant={isCompact ? 'heading' : 'figure'} color={color}>
           {value}
         </Typography>
         {suffix}
@@ -25,6 +33,7 @@ export default function FigureTile({ value, suffix, label, color, children, ...v
 const createStyles = (colors) =>
   StyleSheet.create({
     tile: { flex: 1, padding: SPACING.gap, borderRadius: RADII.card, backgroundColor: colors.fill },
+    compact: { alignItems: 'center', paddingHorizontal: 0, paddingVertical: SPACING.small },
     figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 2 },
     label: { flexGrow: 1 },
     footer: { marginTop: SPACING.small },

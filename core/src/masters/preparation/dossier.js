@@ -6,6 +6,9 @@ import { FIELDS, readField, writeField } from '../gameHeader.js';
 import { decodeMasterBook, encodeMasterBook } from './masterBook.js';
 import { toPlayerGames } from './playerGames.js';
 
+/** Beyond this, only the newest games are sent. */
+const MAX_DOSSIER_GAMES = 10_000;
+
 const mapIdsToIndexes = (labelsById) =>
   new Map([...labelsById.keys()].map((id, index) => [id, index]));
 
@@ -40,9 +43,11 @@ function decodeGames(bytes) {
 
 /** `nameIds` are the master database's names of `player`, and `masters` is its reader. */
 export async function buildDossier({ player, links, nameIds }, masters) {
-  const packedGames = await masters.readGamesOfNames(nameIds);
+  const allGames = toPlayerGames(await masters.readGamesOfNames(nameIds), null, nameIds);
+  const games = allGames.slice(0, MAX_DOSSIER_GAMES);
+  const packedGames = [...games].sort((left, right) => left.id - right.id);
   const labels = await masters.readLabels(packedGames);
-  const masterBook = await encodeMasterBook(toPlayerGames(packedGames, labels, nameIds), masters);
+  const masterBook = await encodeMasterBook(games, masters);
   const nameIndexes = mapIdsToIndexes(labels.names);
   return {
     player,

@@ -1,6 +1,6 @@
 // What a player's profile shows of their games: top openings and the rating over time.
 import { formatFenKey } from '../../board/boardFen.js';
-import { NO_MOVE } from '../../board/moves.js';
+import { formatUci, NO_MOVE } from '../../board/moves.js';
 import { SPEEDS } from '../facets.js';
 import { GameReplay } from '../GameReplay.js';
 import { MAX_TREE_PLY } from './openingTree.js';
@@ -9,23 +9,25 @@ import { createAssessor } from './weakSpots.js';
 
 const MIN_GRAPH_POINTS = 2;
 
-/** Names a code by the first position of the game that has it, or else by the last named one. */
-function findOpeningName({ bytes, eco }, openingBook) {
+/** Returns `{ name, ucis }` of the game's first position with its ECO code, or else of the last named one. */
+function findOpeningLine({ bytes, eco }, openingBook) {
   const replay = new GameReplay();
   replay.start(bytes);
-  let name = eco;
-  for (let ply = 0; ply < MAX_TREE_PLY; ply++) {
+  const ucis = [];
+  let line = { name: eco, ucis: [] };
+  while (ucis.length < MAX_TREE_PLY) {
     const move = replay.readMove();
     if (move === NO_MOVE) break;
+    ucis.push(formatUci(move));
     replay.board.play(move);
     const opening = openingBook.findOpening(formatFenKey(replay.board));
-    if (opening?.eco === eco) return opening.name;
-    name = opening?.name ?? name;
+    if (opening) line = { name: opening.name, ucis: [...ucis] };
+    if (opening?.eco === eco) break;
   }
-  return name;
+  return line;
 }
 
-/** Returns the `limit` most played ECO codes as `{ eco, name, results, isWeakSpot }`. */
+/** Returns the `limit` most played ECO codes as `{ eco, name, ucis, results, isWeakSpot }`. */
 export function listTopOpenings(games, { openingBook, limit }) {
   const countedGames = games.filter((game) => isCountedGame(game) && game.eco);
   const assessGames = createAssessor(countedGames);
@@ -36,7 +38,7 @@ export function listTopOpenings(games, { openingBook, limit }) {
     .slice(0, limit)
     .map(([eco, ecoGames]) => ({
       eco,
-      name: findOpeningName(ecoGames[0], openingBook),
+      ...findOpeningLine(ecoGames[0], openingBook),
       results: summarizeResults(ecoGames),
       isWeakSpot: assessGames(ecoGames).isClear,
     }));

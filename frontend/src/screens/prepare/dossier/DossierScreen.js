@@ -121,18 +121,19 @@ function Findings({ opponent, userColor, filter, onClearFilter }) {
 
 function DossierContent({ opponent }) {
   const { t } = useTranslation();
+  const { isLandscape } = useWindowLayout();
   const [userColor, setUserColor] = useState('white');
   const [filter, setFilter] = useState({});
   if (opponent.games.length === 0) return <NoGamesMessage />;
   return (
     <ScrollContent>
-      <View style={styles.controls}>
+      <View style={[styles.controls, isLandscape && styles.inlineControls]}>
         <SegmentPicker
           label={t('players.filterNames.color')}
           options={COLORS.map((color) => ({ value: color, label: t(`dossier.iHave.${color}`) }))}
           value={userColor}
           onChange={setUserColor}
-          style={styles.picker}
+          style={isLandscape ? styles.inlinePicker : styles.picker}
         />
         <ChipRow>
           <GameFilterChips games={opponent.games} filter={filter} onChange={setFilter} />
@@ -196,6 +197,8 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.gutter,
   },
   picker: { marginHorizontal: SPACING.gutter },
+  inlineControls: { flexDirection: 'row', alignItems: 'center', marginBottom: -SPACING.gap },
+  inlinePicker: { flexGrow: 1, flexBasis: 300, marginStart: SPACING.gutter },
   summary: { gap: SPACING.gutter },
   actions: { gap: SPACING.gap },
   row: { flexDirection: 'row' },

@@ -12,8 +12,8 @@ import { RADII, SPACING } from '../../../theme/metrics.js';
 import FindingLine from './FindingLine.js';
 
 const BOARD_SIZE = 96;
-const COLUMN_BOARD_SIZE = 176;
-const MIN_COLUMNS_WIDTH = 680;
+const TABLET_BOARD_SIZE = 176;
+const MIN_COLUMNS_WIDTH = 660;
 
 function CardTitle({ icon, color, title }) {
   return (
@@ -26,7 +26,16 @@ function CardTitle({ icon, color, title }) {
   );
 }
 
-function SummaryCard({ finding, fallback, isColumn, userColor, onOpen, testID, ...titleProps }) {
+function SummaryCard({
+  finding,
+  fallback,
+  isColumn,
+  boardSize,
+  userColor,
+  onOpen,
+  testID,
+  ...titleProps
+}) {
   const cardStyle = [styles.card, isColumn && styles.fill];
   if (!finding) {
     return (
@@ -41,12 +50,7 @@ function SummaryCard({ finding, fallback, isColumn, userColor, onOpen, testID, .
     <Card testID={testID} style={cardStyle} onPress={() => onOpen(finding.ucis)}>
       <View style={isColumn ? styles.column : styles.row}>
         <View style={[styles.board, isColumn && styles.centered]}>
-          <MiniBoard
-            fen={fen}
-            lastMove={uci}
-            orientation={userColor}
-            size={isColumn ? COLUMN_BOARD_SIZE : BOARD_SIZE}
-          />
+          <MiniBoard fen={fen} lastMove={uci} orientation={userColor} size={boardSize} />
         </View>
         <View style={[styles.texts, !isColumn && styles.fill]}>
           <CardTitle {...titleProps} />
@@ -83,9 +87,10 @@ function RepertoireFallback({ repertoire, userColor, onChooseRepertoire }) {
 export default function SummaryCards({ findings, userColor, onOpen, onChooseRepertoire }) {
   const { t } = useTranslation();
   const { isTablet } = useWindowLayout();
-  const isColumn = useContentInsets().contentWidth >= MIN_COLUMNS_WIDTH && isTablet;
+  const isColumn = useContentInsets().contentWidth >= MIN_COLUMNS_WIDTH;
+  const boardSize = isColumn && isTablet ? TABLET_BOARD_SIZE : BOARD_SIZE;
   const { descriptions, gameCount, repertoire } = findings;
-  const cardProps = { isColumn, userColor, onOpen };
+  const cardProps = { isColumn, boardSize, userColor, onOpen };
   const games = t('common.gameCount', { count: gameCount });
   return (
     <View style={isColumn ? styles.row : styles.column}>

@@ -19,7 +19,9 @@ export default function EntryListForm({ draft, onChange, onMatched }) {
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const showError = useShowError();
-  const [matchEntries, { isFetching, error }] = useLazyMatchEntriesQuery();
+  const [matchEntries, { isFetching, error }] = useLazyMatchEntriesQuery({
+    refetchOnReconnect: false,
+  });
   const entries = useMemo(() => parseEntryList(draft.text), [draft.text]);
   const isValid = EntryMatchBodySchema.safeParse({ entries }).success;
   const problem =

@@ -6,33 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Badge from '../../../components/Badge.js';
 import Button from '../../../components/Button.js';
+import FigureTile from '../../../components/FigureTile.js';
 import PlayerAvatar from '../../../components/PlayerAvatar.js';
 import Typography from '../../../components/Typography.js';
-import { useStyles } from '../../../theme/AppearanceContext.js';
 import { useWindowLayout } from '../../../theme/layout.js';
-import { RADII, SPACING } from '../../../theme/metrics.js';
+import { SPACING } from '../../../theme/metrics.js';
 import { joinDetails } from '../../../utils/joinDetails.js';
 import { usePlayerSummary } from '../usePlayerSummary.js';
 import RatingGraph from './RatingGraph.js';
 
-function RatingTile({ label, rating }) {
-  const styles = useStyles(createStyles);
-  return (
-    <View accessible style={styles.tile}>
-      <Typography variant="heading" align="center">
-        {rating ?? '–'}
-      </Typography>
-      <Typography variant="detail" color="secondary" align="center" numberOfLines={1}>
-        {label}
-      </Typography>
-    </View>
-  );
-}
-
 export default function PlayerIdentity({ opponent: { player, games } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles(createStyles);
   const { isWide } = useWindowLayout();
   const summarizePlayer = usePlayerSummary();
   const ratingHistory = useMemo(() => buildRatingHistory(games), [games]);
@@ -51,9 +36,13 @@ export default function PlayerIdentity({ opponent: { player, games } }) {
         </View>
       </View>
       <View style={styles.tiles}>
-        <RatingTile label={t('profile.standard')} rating={player.ratings.standard} />
-        <RatingTile label={t('speeds.rapid')} rating={player.ratings.rapid} />
-        <RatingTile label={t('speeds.blitz')} rating={player.ratings.blitz} />
+        <FigureTile
+          isCompact
+          label={t('profile.standard')}
+          value={player.ratings.standard ?? '–'}
+        />
+        <FigureTile isCompact label={t('speeds.rapid')} value={player.ratings.rapid ?? '–'} />
+        <FigureTile isCompact label={t('speeds.blitz')} value={player.ratings.blitz ?? '–'} />
       </View>
       <Button
         icon="target"
@@ -67,18 +56,11 @@ export default function PlayerIdentity({ opponent: { player, games } }) {
   );
 }
 
-const createStyles = (colors) =>
-  StyleSheet.create({
-    container: { gap: SPACING.gap, padding: SPACING.gutter },
-    header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-    names: { flex: 1, gap: SPACING.tight },
-    details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
-    summary: { flex: 1 },
-    tiles: { flexDirection: 'row', gap: SPACING.small },
-    tile: {
-      flex: 1,
-      paddingVertical: SPACING.small,
-      borderRadius: RADII.input,
-      backgroundColor: colors.fill,
-    },
-  });
+const styles = StyleSheet.create({
+  container: { gap: SPACING.gap, padding: SPACING.gutter },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  names: { flex: 1, gap: SPACING.tight },
+  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+  summary: { flex: 1 },
+  tiles: { flexDirection: 'row', gap: SPACING.small },
+});

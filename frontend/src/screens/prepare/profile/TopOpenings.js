@@ -1,3 +1,5 @@
+import { START_FEN } from '@rookscout/core/chess/fen.js';
+import { playUciLine } from '@rookscout/core/chess/rules.js';
 import {
   filterGames,
   isCountedGame,
@@ -9,6 +11,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Badge from '../../../components/Badge.js';
+import Notation from '../../../components/board/Notation.js';
 import Section from '../../../components/Section.js';
 import SegmentPicker from '../../../components/SegmentPicker.js';
 import SkeletonRows from '../../../components/SkeletonRows.js';
@@ -19,14 +22,17 @@ import { useFormatters } from '../../../i18n/formatters.js';
 import { useStyles } from '../../../theme/AppearanceContext.js';
 import { useWindowLayout } from '../../../theme/layout.js';
 import { SPACING } from '../../../theme/metrics.js';
+import { formatMoves } from '../../../utils/formatMoves.js';
 import ScoreBar from '../ScoreBar.js';
 
 const MAX_OPENINGS = 12;
 
-function OpeningRow({ opening: { eco, name, results, isWeakSpot }, onPress }) {
+function OpeningRow({ opening: { eco, name, ucis, results, isWeakSpot }, onPress }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const styles = useStyles(createStyles);
+  // Several codes share one name, and differ by this move.
+  const lastMove = useMemo(() => formatMoves(playUciLine(START_FEN, ucis).slice(-1)), [ucis]);
   return (
     <Pressable
       role="button"
@@ -38,7 +44,7 @@ function OpeningRow({ opening: { eco, name, results, isWeakSpot }, onPress }) {
       <View style={styles.rowContent}>
         <View style={styles.line}>
           <Typography weight={600} numberOfLines={2} style={styles.fill}>
-            {name}
+            {name} <Notation variant="detail" color="muted" text={lastMove} />
           </Typography>
           <Typography weight={700}>{formatPercent(results.score)}</Typography>
         </View>
