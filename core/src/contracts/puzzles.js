@@ -3,7 +3,8 @@ import { PUZZLE_THEMES } from '../puzzles/themes.js';
 
 export const MAX_ATTEMPTS_PER_REQUEST = 200;
 
-export const PuzzleIdSchema = z.string().regex(/^[\w-]{1,32}$/);
+// A spreadsheet rewrites an id such as 06e87 as 6E+087, which is still usable.
+export const PuzzleIdSchema = z.string().regex(/^[\w+.-]{1,32}$/);
 
 const PuzzleSchema = z.object({
   id: PuzzleIdSchema,
