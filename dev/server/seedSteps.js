@@ -2,10 +2,12 @@
 // is idempotent and quick when its data is there.
 import { seedAccounts } from './accounts.js';
 import { seedGames } from './games.js';
+import { seedOfflinePack } from './offlinePack.js';
 import { seedPlayers } from './players.js';
 
 export const SEED_STEPS = [
   { name: 'accounts', run: seedAccounts },
   { name: 'players', run: seedPlayers },
   { name: 'games', run: seedGames },
+  { name: 'pack', run: seedOfflinePack },
 ];

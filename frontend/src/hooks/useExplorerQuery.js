@@ -1,8 +1,10 @@
 import { toFenKey } from '@rookscout/core/chess/fen.js';
 import { useSelector } from 'react-redux';
+import { isPackPreferred } from '../services/offlineDatabase/offlineState.js';
 import { explorerEndpoint } from '../store/explorerApi.js';
 import { selectExplorerFilter } from '../store/explorerFilterSlice.js';
 import { useDebouncedValue } from './useDebouncedValue.js';
+import { useOfflineDatabase } from './useOfflineDatabase.js';
 
 const SETTLE_DELAY_MS = 250;
 
@@ -12,7 +14,8 @@ const SETTLE_DELAY_MS = 250;
  */
 export function useExplorerQuery(fen, { isChosen = false } = {}) {
   const filter = useSelector(selectExplorerFilter);
-  const isSettled = useDebouncedValue(fen, SETTLE_DELAY_MS) === fen || isChosen;
+  const isFree = useOfflineDatabase(isPackPreferred);
+  const isSettled = useDebouncedValue(fen, SETTLE_DELAY_MS) === fen || isChosen || isFree;
   // Fixed move counters let transpositions share one cache entry.
   const params = { fen: `${toFenKey(fen)} 0 1`, ...filter };
   const { refetch } = explorerEndpoint.useQuerySubscription(params, { skip: !isSettled });

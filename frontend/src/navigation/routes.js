@@ -15,6 +15,8 @@ import BroadcastsScreen from '../screens/broadcasts/BroadcastsScreen.js';
 import ClockScreen from '../screens/clock/ClockScreen.js';
 import CloudEngineScreen from '../screens/cloud/CloudEngineScreen.js';
 import DatabaseScreen from '../screens/database/DatabaseScreen.js';
+import GameSearchScreen from '../screens/database/GameSearchScreen.js';
+import MasterGamesScreen from '../screens/database/MasterGamesScreen.js';
 import PositionEditorScreen from '../screens/editor/PositionEditorScreen.js';
 import FileGamesScreen from '../screens/files/FileGamesScreen.js';
 import FilesScreen from '../screens/files/FilesScreen.js';
@@ -32,6 +34,7 @@ import PlayerProfileScreen from '../screens/prepare/profile/PlayerProfileScreen.
 import PrepareScreen from '../screens/prepare/search/PrepareScreen.js';
 import OpponentTreeScreen from '../screens/prepare/tree/OpponentTreeScreen.js';
 import NewGameScreen from '../screens/newGame/NewGameScreen.js';
+import OfflineDatabaseScreen from '../screens/offlineDatabase/OfflineDatabaseScreen.js';
 import FileReviewScreen from '../screens/review/FileReviewScreen.js';
 import RetryMistakesScreen from '../screens/review/RetryMistakesScreen.js';
 import ReviewScreen from '../screens/review/ReviewScreen.js';
@@ -48,14 +51,16 @@ export const TABS = [
 ];
 
 /** In both lists below, since full screens such as a live game lead to them too. */
-const PLAYER_SCREENS = {
+const SHARED_SCREENS = {
   PlayerProfile: () => PlayerProfileScreen,
   Dossier: () => DossierScreen,
+  GameSearch: () => GameSearchScreen,
+  MasterGames: () => MasterGamesScreen,
 };
 
 /** Opened inside the current tab, with the tab bar visible. */
 export const TAB_STACK_SCREENS = {
-  ...PLAYER_SCREENS,
+  ...SHARED_SCREENS,
   Pack: () => PackScreen,
   RecentAnalyses: () => RecentAnalysesScreen,
   BroadcastEvent: () => BroadcastEventScreen,
@@ -65,13 +70,14 @@ export const TAB_STACK_SCREENS = {
   Account: () => AccountScreen,
   Subscription: () => SubscriptionScreen,
   CloudEngine: () => CloudEngineScreen,
+  OfflineDatabase: () => OfflineDatabaseScreen,
   Settings: () => SettingsScreen,
   About: () => AboutScreen,
 };
 
 /** Opened above the tabs. */
 export const FULL_SCREENS = {
-  ...PLAYER_SCREENS,
+  ...SHARED_SCREENS,
   OpponentTree: () => OpponentTreeScreen,
   NewPack: () => NewPackScreen,
   Analysis: () => AnalysisScreen,

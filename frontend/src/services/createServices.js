@@ -8,6 +8,7 @@ import { createEngineScheduler } from './engine/engineScheduler.js';
 import { createEvaluationCache } from './engine/evaluationCache.js';
 import { createImportInbox } from './importInbox.js';
 import { createLibraries } from './library/libraries.js';
+import { createOfflineDatabase } from './offlineDatabase/offlineDatabase.js';
 import { createDossiers } from './preparation/dossiers.js';
 import { createOpponents } from './preparation/opponents.js';
 import { createPlayerSource } from './preparation/playerSource.js';
@@ -30,6 +31,7 @@ export function createServices(platform) {
   services.account = createAccount(services);
   services.subscription = createSubscription(services);
   services.libraries = createLibraries(services);
+  services.offlineDatabase = createOfflineDatabase(services);
   services.playerSource = createPlayerSource(services);
   services.preparationStores = createPreparationStores(services);
   services.dossiers = createDossiers(services);

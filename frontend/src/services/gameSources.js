@@ -6,12 +6,16 @@ import { requestWithCache } from './requestWithCache.js';
 const MASTER_GAME_MAX_AGE_MS = 24 * 60 * 60 * 1000;
 
 async function loadMasterGame(services, gameId) {
-  const { data } = await requestWithCache(services, {
+  const config = {
     url: `/master-games/${gameId}`,
     schema: MasterGameReplySchema,
     maxAgeMs: MASTER_GAME_MAX_AGE_MS,
+  };
+  const { game } = await services.offlineDatabase.readReply({
+    readPack: (reader) => reader.readGame(gameId),
+    readServer: async () => (await requestWithCache(services, config)).data,
   });
-  return readPgnGame(data.game.pgn).game;
+  return readPgnGame(game.pgn).game;
 }
 
 /** Each source is `(services, gameId) => Promise<game>`. */

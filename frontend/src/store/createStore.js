@@ -4,6 +4,7 @@ import { chessClockSlice, startChessClock } from './chessClockSlice.js';
 import { deviceSlice } from './deviceSlice.js';
 import { explorerFilterSlice } from './explorerFilterSlice.js';
 import { librarySlice } from './librarySlice.js';
+import { startOfflineDatabase } from './offlineDatabaseApi.js';
 import { startPuzzleSync } from './puzzleApi.js';
 import { serverApi } from './serverApi.js';
 import { sessionSlice, startSession } from './sessionSlice.js';
@@ -30,6 +31,7 @@ const STARTUP_STEPS = [
   startSettings,
   startChessClock,
   startSession,
+  startOfflineDatabase,
   startAccountSync,
   startPuzzleSync,
   startSync,

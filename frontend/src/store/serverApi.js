@@ -1,5 +1,6 @@
 // The RTK Query API that each area adds its endpoints to. A query is apiClient's request options
-// plus `maxAgeMs` (keep the reply on the device) and `spendsQuota` (refresh the counters).
+// plus `maxAgeMs` (keep the reply on the device), `spendsQuota` (refresh the counters) and
+// `readPack` (the same answer from the offline database).
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { requestWithCache } from '../services/requestWithCache.js';
 
@@ -8,14 +9,22 @@ export function serializeError({ code, message, status, details }) {
   return { code, message, status, details };
 }
 
-async function queryServer({ spendsQuota = false, ...config }, { extra: services, dispatch }) {
+async function requestServer({ spendsQuota = false, ...config }, { extra: services, dispatch }) {
+  const { data, isFromServer } =
+    config.maxAgeMs === undefined
+      ? { data: await services.apiClient.request(config), isFromServer: true }
+      : await requestWithCache(services, config);
+  if (spendsQuota && isFromServer) dispatch(serverApi.util.invalidateTags(['Quota']));
+  return data;
+}
+
+async function queryServer({ readPack, ...config }, queryApi) {
+  const readServer = () => requestServer(config, queryApi);
+  const sources = { readPack, readServer, cursor: config.params?.cursor };
   try {
-    const { data, isFromServer } =
-      config.maxAgeMs === undefined
-        ? { data: await services.apiClient.request(config), isFromServer: true }
-        : await requestWithCache(services, config);
-    if (spendsQuota && isFromServer) dispatch(serverApi.util.invalidateTags(['Quota']));
-    return { data };
+    return {
+      data: await (readPack ? queryApi.extra.offlineDatabase.readReply(sources) : readServer()),
+    };
   } catch (error) {
     return { error: serializeError(error) };
   }
@@ -23,7 +32,7 @@ async function queryServer({ spendsQuota = false, ...config }, { extra: services
 
 export const serverApi = createApi({
   baseQuery: queryServer,
-  tagTypes: ['Quota'],
+  tagTypes: ['Quota', 'MasterDatabase'],
   // The response cache decides whether a refetch reaches the server.
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,

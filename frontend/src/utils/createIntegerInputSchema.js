@@ -3,7 +3,7 @@ import { z } from 'zod';
 const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 // In both Arabic digit blocks, the low four bits of the code point are the digit's value.
-function toLatinDigits(text) {
+export function toLatinDigits(text) {
   return text.replace(ARABIC_DIGITS, (digit) => digit.charCodeAt(0) % 16);
 }
 

@@ -5,14 +5,7 @@ import ChipRow from '../../components/ChipRow.js';
 import MenuChip from '../../components/MenuChip.js';
 import { selectExplorerFilter, updateExplorerFilter } from '../../store/explorerFilterSlice.js';
 import RatingFilterChip from './RatingFilterChip.js';
-
-const SPEED_SELECTIONS = [
-  ['classical'],
-  ['rapid'],
-  ['blitz'],
-  ['classical', 'rapid'],
-  ['rapid', 'blitz'],
-];
+import SpeedFilterChip from './SpeedFilterChip.js';
 
 export default function ExplorerFilters() {
   const { t } = useTranslation();
@@ -20,10 +13,6 @@ export default function ExplorerFilters() {
   const filter = useSelector(selectExplorerFilter);
   const updateFilter = (changes) => dispatch(updateExplorerFilter(changes));
 
-  const speedOptions = SPEED_SELECTIONS.map((speeds) => ({
-    value: speeds.join(),
-    label: speeds.map((speed) => t(`speeds.${speed}`)).join(' + '),
-  }));
   const periodOptions = PERIOD_START_YEARS.map((year) => ({
     value: year,
     label: t('explorer.period.since', { year }),
@@ -32,12 +21,7 @@ export default function ExplorerFilters() {
   return (
     <ChipRow>
       <RatingFilterChip range={filter} onChange={updateFilter} />
-      <MenuChip
-        label={t('explorer.speed.name')}
-        options={[{ label: t('explorer.speed.all') }, ...speedOptions]}
-        value={filter.speeds}
-        onChange={(speeds) => updateFilter({ speeds })}
-      />
+      <SpeedFilterChip value={filter.speeds} onChange={(speeds) => updateFilter({ speeds })} />
       <MenuChip
         label={t('explorer.period.name')}
         options={[{ label: t('explorer.period.all') }, ...periodOptions]}

@@ -35,12 +35,16 @@ function NoGamesMessage({ engineAction }) {
   );
 }
 
-function DatabaseFooter({ gameCount }) {
+function DatabaseFooter({ position: { databaseGames, hasSampleGames, packVersion } }) {
   const { t } = useTranslation();
   const quota = useQuota().data?.quota;
   const parts = [
-    t('explorer.databaseSize', { games: t('common.gameCount', { count: gameCount }) }),
-    quota && t('explorer.queriesLeft', { remaining: countRemaining(quota, 'dbQuery') }),
+    t('explorer.databaseSize', { games: t('common.gameCount', { count: databaseGames }) }),
+    hasSampleGames && t('explorer.sample'),
+    packVersion && t('offline.usingPack'),
+    !packVersion &&
+      quota &&
+      t('explorer.queriesLeft', { remaining: countRemaining(quota, 'dbQuery') }),
   ];
   return (
     <Typography variant="detail" color="muted" align="center" style={styles.footer}>
@@ -101,14 +105,14 @@ export default function MasterStatistics({
             )}
           </>
         )}
-        <DatabaseFooter gameCount={position.databaseGames} />
+        <DatabaseFooter position={position} />
       </View>
     );
   }
 
   return (
     <View style={styles.panel}>
-      <OfflineBanner cachedAt={currentData?.cachedAt} />
+      <OfflineBanner usesPack cachedAt={currentData?.cachedAt} />
       <ExplorerFilters />
       {position?.games > 0 && <MoveTableHeader />}
       <ScrollComponent ref={scrollRef} contentContainerStyle={{ paddingBottom: bottomInset }}>

@@ -18,7 +18,7 @@ import PositionGamesPanel from './PositionGamesPanel.js';
 
 const BOARD_HEIGHT_RATIO = 0.4;
 
-export default function DatabaseScreen() {
+export default function DatabaseScreen({ navigation }) {
   const { t } = useTranslation();
   const { isTablet } = useWindowLayout();
   const insets = useContentInsets();
@@ -45,6 +45,11 @@ export default function DatabaseScreen() {
       title={t('tabs.names.database')}
       subtitle={opening && `${opening.eco} · ${opening.name}`}
     >
+      <IconButton
+        icon="magnify"
+        label={t('gameSearch.title')}
+        onPress={() => navigation.navigate('GameSearch')}
+      />
       <IconButton
         icon="restart"
         label={t('database.restart')}

@@ -14,6 +14,7 @@ import SignInGate from '../../containers/SignInGate.js';
 import { useTools } from '../../hooks/useTools.js';
 import { selectIsSubscriber } from '../../store/sessionSlice.js';
 import NavigationRow from './NavigationRow.js';
+import OfflineDatabaseRow from './OfflineDatabaseRow.js';
 import TwoColumns from './TwoColumns.js';
 
 function ToolsSection() {
@@ -44,12 +45,7 @@ function ProSection() {
           label={t('proBoard.title')}
           trailing={proBadge}
         />
-        <NavigationRow
-          route="OfflineDatabase"
-          icon="database-arrow-down-outline"
-          label={t('more.offlineDatabase')}
-          trailing={proBadge}
-        />
+        <OfflineDatabaseRow trailing={proBadge} />
       </Card>
     </Section>
   );

@@ -15,6 +15,7 @@ import { LOCALE_NAMES } from '../../i18n/locales.js';
 import { selectIsSignedIn } from '../../store/sessionSlice.js';
 import BoardThemePicker from './BoardThemePicker.js';
 import NavigationRow from './NavigationRow.js';
+import OfflineDatabaseRow from './OfflineDatabaseRow.js';
 import SettingMenuRow from './SettingMenuRow.js';
 import TwoColumns from './TwoColumns.js';
 import { useSetting } from './useSetting.js';
@@ -111,11 +112,7 @@ function AccountSection() {
     <Section title={t('account.title')}>
       <Card isFlush>
         <SubscriptionRow />
-        <NavigationRow
-          route="OfflineDatabase"
-          icon="database-arrow-down-outline"
-          label={t('more.offlineDatabase')}
-        />
+        <OfflineDatabaseRow />
         {isSignedIn && <DeleteAccountRow />}
       </Card>
     </Section>

@@ -9,12 +9,35 @@ const DOWNLOAD_CONCURRENCY = 3;
 
 export const isDossierFresh = ({ savedAt }) => Math.abs(Date.now() - savedAt) < MAX_FRESH_AGE_MS;
 
-export function createDossiers({ apiClient, playerSource, preparationStores }) {
+export function createDossiers({ apiClient, offlineDatabase, playerSource, preparationStores }) {
   async function downloadDossier(playerId, store = preparationStores.getStore()) {
     const { dossier } = await playerSource.readDossier(playerId);
     const record = { dossier, savedAt: Date.now() };
     await store.saveDossier(record);
     return record;
+  }
+
+  /** The saved record, or the offline database's if that has more games. It is due a refresh. */
+  async function readLocalRecord(playerId, store) {
+    const saved = await store.readDossier(playerId);
+    const packReader = offlineDatabase.getPackReader();
+    const dossier = await packReader
+      ?.readLargerDossier(playerId, saved?.dossier)
+      .catch(console.warn);
+    if (!dossier) return saved;
+    const record = { dossier, savedAt: 0 };
+    await store.saveDossier(record);
+    return record;
+  }
+
+  /** Without the server, a player who is not saved yet comes from the offline database. */
+  async function saveForOffline(playerId, store) {
+    try {
+      await downloadDossier(playerId, store);
+    } catch (error) {
+      const wasSaved = Boolean(await store.readDossier(playerId));
+      if (wasSaved || !(await readLocalRecord(playerId, store))) throw error;
+    }
   }
 
   /** A club opponent's games are on the device, so their links can arrive later. */
@@ -29,7 +52,7 @@ export function createDossiers({ apiClient, playerSource, preparationStores }) {
   async function readDossier(playerId) {
     const store = preparationStores.getStore();
     const record =
-      (await store.readDossier(playerId)) ?? (await createFirstRecord(playerId, store));
+      (await readLocalRecord(playerId, store)) ?? (await createFirstRecord(playerId, store));
     await store.markOpened(playerId);
     return record;
   }
@@ -41,7 +64,7 @@ export function createDossiers({ apiClient, playerSource, preparationStores }) {
     let failure = null;
     async function downloadPending() {
       while (pendingIds.length > 0 && !failure) {
-        await downloadDossier(pendingIds.shift(), store).then(
+        await saveForOffline(pendingIds.shift(), store).then(
           onSaved,
           (error) => (failure ??= error),
         );

@@ -11,19 +11,28 @@ const SEARCH_MAX_AGE_MS = 6 * 60 * 60 * 1000;
 export const getPlayerUrl = (playerId) => `/players/${encodeURIComponent(playerId)}`;
 
 export function createPlayerSource(services) {
-  const { apiClient } = services;
+  const { apiClient, offlineDatabase } = services;
   return {
     async searchPlayers(params) {
       const config = { url: '/players', params, schema: PlayerSearchReplySchema };
-      return (await requestWithCache(services, { ...config, maxAgeMs: SEARCH_MAX_AGE_MS })).data;
+      return offlineDatabase.readReply({
+        cursor: params.cursor,
+        readPack: (reader) => reader.searchPlayers(params),
+        readServer: async () =>
+          (await requestWithCache(services, { ...config, maxAgeMs: SEARCH_MAX_AGE_MS })).data,
+      });
     },
 
     matchEntries: (entries) =>
-      apiClient.request({
-        method: 'post',
-        url: '/players/match',
-        data: { entries },
-        schema: EntryMatchReplySchema,
+      offlineDatabase.readReply({
+        readPack: (reader) => reader.matchEntries(entries),
+        readServer: () =>
+          apiClient.request({
+            method: 'post',
+            url: '/players/match',
+            data: { entries },
+            schema: EntryMatchReplySchema,
+          }),
       }),
 
     readDossier: (playerId) =>

@@ -12,7 +12,7 @@ import { useStyles } from '../../../theme/AppearanceContext.js';
 import { useContentInsets } from '../../../theme/layout.js';
 import { MAX_FORM_WIDTH, SPACING } from '../../../theme/metrics.js';
 import { joinDetails } from '../../../utils/joinDetails.js';
-import PageList from '../PageList.js';
+import PageList from '../../../components/PageList.js';
 import PlayerRow from '../PlayerRow.js';
 import { usePlayerSummary } from '../usePlayerSummary.js';
 import QuotaCost from './QuotaCost.js';

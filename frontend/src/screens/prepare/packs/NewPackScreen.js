@@ -42,7 +42,7 @@ export default function NewPackScreen({ navigation }) {
         title={matches ? t('packs.review.title') : t('packs.create')}
         onBack={navigation.goBack}
       />
-      <OfflineBanner />
+      <OfflineBanner usesPack />
       {matches ? (
         <MatchReview matches={matches} isSaving={isLoading} onSave={savePack} />
       ) : (

@@ -29,7 +29,7 @@ import {
   useGetSavedPreparationQuery,
 } from '../../../store/playersApi.js';
 import { SPACING } from '../../../theme/metrics.js';
-import PageList from '../PageList.js';
+import PageList from '../../../components/PageList.js';
 import PlayerRow from '../PlayerRow.js';
 import { describePack, listUnsavedPlayers } from './packStatus.js';
 import QuotaCost from './QuotaCost.js';

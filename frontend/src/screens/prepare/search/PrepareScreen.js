@@ -71,7 +71,7 @@ export default function PrepareScreen() {
     <ScreenFrame>
       <TopBar title={t('tabs.names.prepare')} />
       <SignInGate icon="account-search-outline" message={t('players.guestMessage')}>
-        <OfflineBanner />
+        <OfflineBanner usesPack />
         <PlayerSearch />
       </SignInGate>
     </ScreenFrame>

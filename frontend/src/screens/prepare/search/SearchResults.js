@@ -14,7 +14,7 @@ import {
   useSearchPlayersInfiniteQuery,
 } from '../../../store/playersApi.js';
 import { SPACING } from '../../../theme/metrics.js';
-import PageList from '../PageList.js';
+import PageList from '../../../components/PageList.js';
 import PlayerRow from '../PlayerRow.js';
 import { useClubPlayers } from '../useClubPlayers.js';
 

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
-import { useContentInsets } from '../../theme/layout.js';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/metrics.js';
+import { useContentInsets } from '../theme/layout.js';
+import { MAX_CONTENT_WIDTH, SPACING } from '../theme/metrics.js';
 
 /** A virtualised list in a centred column, whose end stays clear of the tab bar. */
 export default function PageList({ hasBottomInset = true, ...listProps }) {

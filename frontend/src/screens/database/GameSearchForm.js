@@ -1,0 +1,120 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  GameSearchQuerySchema,
+  MAX_SEARCH_TEXT_LENGTH,
+} from '@rookscout/core/contracts/gameSearch.js';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import Button from '../../components/Button.js';
+import FormField from '../../components/FormField.js';
+import ScrollContent from '../../components/ScrollContent.js';
+import SegmentPicker from '../../components/SegmentPicker.js';
+import { SPACING } from '../../theme/metrics.js';
+import { toLatinDigits } from '../../utils/createIntegerInputSchema.js';
+import OpeningSuggestions from './OpeningSuggestions.js';
+import PositionSummary from './PositionSummary.js';
+import SearchFilters from './SearchFilters.js';
+
+const EMPTY_VALUES = { player: '', opponent: '', color: '', event: '', opening: '' };
+const MIN_SUGGESTION_LENGTH = 3;
+
+const FormSchema = z.preprocess(
+  (values) => ({
+    ...values,
+    fromYear: toLatinDigits(values.fromYear),
+    toYear: toLatinDigits(values.toYear),
+  }),
+  GameSearchQuerySchema,
+);
+
+const omitEmptyValues = (values) =>
+  Object.fromEntries(Object.entries(values).filter(([, value]) => value));
+
+const toFormValues = ({ fromYear = '', toYear = '', ...criteria }) => ({
+  ...EMPTY_VALUES,
+  ...criteria,
+  fromYear: String(fromYear),
+  toYear: String(toYear),
+});
+
+export default function GameSearchForm({ initialCriteria = {}, orientation, onSearch }) {
+  const { t } = useTranslation();
+  const { control, handleSubmit, watch, setValue, formState } = useForm({
+    resolver: zodResolver(FormSchema),
+    defaultValues: toFormValues(initialCriteria),
+  });
+  const values = watch();
+  const submit = handleSubmit((criteria) => onSearch(omitEmptyValues(criteria)));
+  const changeValues = (changes) =>
+    Object.entries(changes).forEach(([name, value]) => setValue(name, value));
+
+  const getFieldProps = (name) => ({
+    control,
+    name,
+    label: t(`gameSearch.fields.${name}`),
+    maxLength: MAX_SEARCH_TEXT_LENGTH,
+    autoCorrect: false,
+    returnKeyType: 'search',
+    onSubmitEditing: submit,
+  });
+  const getYearProps = (name) => ({
+    ...getFieldProps(name),
+    maxLength: 4,
+    inputMode: 'numeric',
+    style: styles.year,
+    errorText:
+      formState.errors[name]?.message === 'year_order'
+        ? t('gameSearch.yearOrder')
+        : t('gameSearch.invalidYear'),
+  });
+  const colorOptions = [
+    { value: '', label: t('gameSearch.eitherColor') },
+    { value: 'white', label: t('colors.white') },
+    { value: 'black', label: t('colors.black') },
+  ];
+
+  return (
+    <ScrollContent isForm>
+      {Boolean(values.fen) && <PositionSummary fen={values.fen} orientation={orientation} />}
+      <View style={styles.group}>
+        <FormField {...getFieldProps('player')} autoCapitalize="words" />
+        {Boolean(values.player || values.color) && (
+          <SegmentPicker
+            label={t('gameSearch.color')}
+            options={colorOptions}
+            value={values.color}
+            onChange={(color) => changeValues({ color })}
+          />
+        )}
+      </View>
+      <FormField {...getFieldProps('opponent')} autoCapitalize="words" />
+      <View style={styles.group}>
+        <FormField {...getFieldProps('opening')} placeholder={t('gameSearch.openingPlaceholder')} />
+        {values.opening.length >= MIN_SUGGESTION_LENGTH && (
+          <OpeningSuggestions
+            text={values.opening}
+            onSelect={(opening) => changeValues({ opening })}
+          />
+        )}
+      </View>
+      <FormField {...getFieldProps('event')} />
+      <View style={styles.years}>
+        <FormField {...getYearProps('fromYear')} />
+        <FormField {...getYearProps('toYear')} />
+      </View>
+      <View style={styles.chips}>
+        <SearchFilters criteria={values} onChange={changeValues} />
+      </View>
+      <Button icon="magnify" label={t('gameSearch.search')} onPress={submit} />
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: SPACING.small },
+  years: { flexDirection: 'row', gap: SPACING.gap },
+  year: { flex: 1 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.small },
+});

@@ -1,0 +1,110 @@
+// The stores behind core's master reader and player directory, on a pack's SQLite tables.
+import { getBlockId, readBlockGame } from '@rookscout/core/masters/pack/packFormat.js';
+import { PROBE_LIMIT, STRONG_RATING } from '@rookscout/core/players/searchProbes.js';
+
+// A list travels as one JSON parameter, so that the statement is the same for any length.
+const LIST = '(SELECT value FROM json_each(?))';
+
+/** `conditions` are `[sql, ...params]`; falsy ones are left out. Returns the same shape. */
+function joinConditions(conditions, operator = 'AND') {
+  const present = conditions.filter(Boolean);
+  const sql = present.map(([text]) => `(${text})`).join(` ${operator} `);
+  return [sql, ...present.flatMap(([, ...params]) => params)];
+}
+
+const isInList = (column, values) => [`${column} IN ${LIST}`, JSON.stringify(values)];
+
+function createSelect(database) {
+  return async (source, [condition, ...params], suffix = '') =>
+    (await database.execute(`SELECT ${source} WHERE ${condition} ${suffix}`, params)).rows;
+}
+
+export function createSqliteMasterStore(database) {
+  const select = createSelect(database);
+  const selectByIds = async (source, ids) =>
+    ids.length > 0 ? select(source, isInList('id', ids)) : [];
+
+  async function readBlobs(tableName, ids) {
+    const rows = await selectByIds(`id, data FROM ${tableName}`, ids);
+    return new Map(rows.map(({ id, data }) => [id, data]));
+  }
+
+  return {
+    readIndexRows: (keys) => readBlobs('index_rows', keys),
+
+    async readGames(ids) {
+      const blocks = await readBlobs('game_blocks', ids.map(getBlockId));
+      return ids
+        .filter((id) => blocks.has(getBlockId(id)))
+        .map((id) => ({ id, bytes: readBlockGame(blocks.get(getBlockId(id)), id) }))
+        .filter(({ bytes }) => bytes !== null);
+    },
+
+    readLabels: async ({ nameIds, eventIds }) => ({
+      names: await selectByIds('id, name, fideId FROM names', nameIds),
+      events: await selectByIds('id, name, site FROM events', eventIds),
+    }),
+
+    async findEventIds(patterns) {
+      const condition = joinConditions(patterns.map((pattern) => ['searchText LIKE ?', pattern]));
+      return (await select('id FROM events', condition)).map(({ id }) => id);
+    },
+  };
+}
+
+/** instr is used because SQLite's LIKE ignores case, which tells a name from a federation. */
+function buildProbeCondition({ keys, keyPrefix, termGroups, isStrongOnly }) {
+  return joinConditions([
+    keys ? isInList('key', keys) : ['key BETWEEN ? AND ?', keyPrefix, `${keyPrefix}~`],
+    isStrongOnly && ['strength >= ?', STRONG_RATING],
+    ...termGroups.map((terms) =>
+      joinConditions(
+        terms.map((term) => ['instr(searchTerms, ?)', term]),
+        'OR',
+      ),
+    ),
+  ]);
+}
+
+export function createSqlitePlayerStore(database) {
+  const select = createSelect(database);
+  const readPlayers = (ids) => select('* FROM players', isInList('id', ids));
+
+  async function readJsonColumn(playerId, column) {
+    const [record] = await readPlayers([playerId]);
+    return JSON.parse(record?.[column] ?? '[]');
+  }
+
+  return {
+    readPlayers,
+
+    async findPlayers(probes) {
+      const recordById = new Map();
+      for (const probe of probes) {
+        const records = await select(
+          'players.* FROM player_keys CROSS JOIN players ON id = playerId',
+          buildProbeCondition(probe),
+          `ORDER BY strength DESC LIMIT ${PROBE_LIMIT}`,
+        );
+        for (const record of records) recordById.set(record.id, record);
+      }
+      return [...recordById.values()];
+    },
+
+    listPlayers({ federations, title, offset, limit }) {
+      const condition = joinConditions([
+        federations && isInList('federation', federations),
+        (title || !federations) && ['title IS NOT NULL'],
+        title && ['? IN (title, womensTitle)', title],
+      ]);
+      return select(
+        '* FROM players',
+        [...condition, limit, offset],
+        'ORDER BY strength DESC, id DESC LIMIT ? OFFSET ?',
+      );
+    },
+
+    readNameIds: (playerId) => readJsonColumn(playerId, 'nameIds'),
+    readPublicLinks: (playerId) => readJsonColumn(playerId, 'links'),
+  };
+}
