@@ -97,7 +97,9 @@ export function createUciClient({ startProcess, threads = 1, hashMb = 16 }) {
         signal: controller.signal,
         onLine: collector.addLine,
       });
-      return { ...collector.getAnalysis(), isStopped: controller.signal.aborted };
+      const analysis = { ...collector.getAnalysis(), isStopped: controller.signal.aborted };
+      if (analysis.isStopped || analysis.lines.length > 0) return analysis;
+      throw new EngineError('engine_unavailable', `The engine gave no line for "${fen}"`);
     } finally {
       clearTimeout(updateTimer);
       pendingControllers.delete(controller);

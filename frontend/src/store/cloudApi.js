@@ -2,7 +2,7 @@ import {
   CloudSessionReplySchema,
   CloudStatusReplySchema,
 } from '@rookscout/core/contracts/cloud.js';
-import { serializeError, serverApi } from './serverApi.js';
+import { callServices, serverApi } from './serverApi.js';
 
 const STATUS_TAGS = ['CloudStatus'];
 
@@ -19,11 +19,7 @@ export const {
       providesTags: STATUS_TAGS,
     }),
     startCloudSession: build.mutation({
-      queryFn: (options, { extra: { cloudEngine } }) =>
-        cloudEngine.startSession(options).then(
-          () => ({ data: null }),
-          (error) => ({ error: serializeError(error) }),
-        ),
+      queryFn: callServices(({ cloudEngine }, options) => cloudEngine.startSession(options)),
       invalidatesTags: STATUS_TAGS,
     }),
     // For a session that another device started. This device's own goes through `cloudEngine`.
