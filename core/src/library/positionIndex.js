@@ -68,9 +68,15 @@ export async function* findCandidateEntries(store, key, entryLimit) {
     entries.filter((entry) => entry < entryLimit).sort((left, right) => right - left);
 
   yield sortNewestFirst(await store.findOpenEntries(encodeWords([key])));
+  // A posting's upper two bytes hold only key bits, so the database can skip most rows by them.
+  const keyBytes = encodeWords([key << SLOT_BITS]).slice(2);
   let maxSegment = getSegment(entryLimit);
   while (maxSegment >= 0) {
-    const rows = await store.readBucket(getBucket(key), { maxSegment, limit: SEGMENTS_PER_READ });
+    const rows = await store.readBucket(getBucket(key), {
+      keyBytes,
+      maxSegment,
+      limit: SEGMENTS_PER_READ,
+    });
     yield sortNewestFirst(rows.flatMap((row) => findPostedEntries(row, key)));
     maxSegment = rows.length < SEGMENTS_PER_READ ? -1 : rows[rows.length - 1].segment - 1;
   }

@@ -66,6 +66,10 @@ test('offers only the en passant squares that can be captured on', () => {
   expect(listEnPassantSquares(parseFen('4k3/5p2/8/p2pPp2/8/8/8/4K3 w'))).toEqual(['d6']);
 });
 
+test('offers no en passant square where the check shows that another move was last', () => {
+  expect(listEnPassantSquares(parseFen('7k/8/8/3pP3/8/5n2/8/4K3 w'))).toEqual([]);
+});
+
 test.each([
   ['rnbqkbnr/pppppppp/8/8/3Q4/8/PPPPPPPP/RNBQKBNR w KQkq - 0 1', 'impossible_material'],
   ['4k3/8/5N2/1B6/8/8/8/K3R3 b - - 0 1', 'impossible_check'],

@@ -232,6 +232,12 @@ describe('accounts on one device', () => {
     expect(await device.library.listGames({})).toEqual([]);
   });
 
+  test('deleting an account leaves no queue of its edits', async () => {
+    await device.storage.setItem('editQueue:alice', '{"entries":[]}');
+    await device.libraries.deleteLibrary('alice');
+    expect(await device.storage.getAllKeys()).toEqual([]);
+  });
+
   test("adoption moves the guest's folders, files and games to the account", async () => {
     const folder = await library.createFolder({ name: 'Season' });
     const { fileId, gameIds } = await importText(library, CLUB_GAMES, {

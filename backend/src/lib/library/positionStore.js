@@ -8,6 +8,8 @@ import {
 } from '../../../db/schema/library.js';
 import { upsertRows } from '../../../db/upsertRows.js';
 
+const containsBytes = (column, bytes) => sql`position(${bytes}::bytea in ${column}) > 0`;
+
 export function createPositionStore(db, userId) {
   const isOwnLibrary = eq(libraries.userId, userId);
   const isOwnEntry = eq(positionEntries.userId, userId);
@@ -36,15 +38,14 @@ export function createPositionStore(db, userId) {
       }),
 
     async findOpenEntries(keyBytes) {
-      const hasKey = sql`position(${keyBytes}::bytea in ${positionEntries.positionKeys}) > 0`;
       const rows = await db
         .select({ entry: positionEntries.entry })
         .from(positionEntries)
-        .where(and(isOwnEntry, hasKey));
+        .where(and(isOwnEntry, containsBytes(positionEntries.positionKeys, keyBytes)));
       return rows.map((row) => row.entry);
     },
 
-    readBucket(bucket, { maxSegment, limit }) {
+    readBucket(bucket, { keyBytes, maxSegment, limit }) {
       const { segment, postings } = positionBuckets;
       const isOwnBucket = and(
         eq(positionBuckets.userId, userId),
@@ -53,7 +54,7 @@ export function createPositionStore(db, userId) {
       return db
         .select({ segment, postings })
         .from(positionBuckets)
-        .where(and(isOwnBucket, lte(segment, maxSegment)))
+        .where(and(isOwnBucket, lte(segment, maxSegment), containsBytes(postings, keyBytes)))
         .orderBy(desc(segment))
         .limit(limit);
     },

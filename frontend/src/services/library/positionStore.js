@@ -20,12 +20,12 @@ export function createPositionStore(connection) {
       return (await selectRows(connection, sql, [keyBytes])).map((row) => row.entry);
     },
 
-    readBucket: (bucket, { maxSegment, limit }) =>
+    readBucket: (bucket, { keyBytes, maxSegment, limit }) =>
       selectRows(
         connection,
-        `SELECT segment, postings FROM positionBuckets WHERE bucket = ? AND segment <= ?
-         ORDER BY segment DESC LIMIT ?`,
-        [bucket, maxSegment, limit],
+        `SELECT segment, postings FROM positionBuckets
+         WHERE bucket = ? AND segment <= ? AND instr(postings, ?) ORDER BY segment DESC LIMIT ?`,
+        [bucket, maxSegment, keyBytes, limit],
       ),
 
     readGames: (entries) =>
