@@ -22,7 +22,7 @@ export function toScore({ evalCp, mate }) {
   return evalCp === null && mate === null ? null : { scoreCp: evalCp, mate };
 }
 
-/** 'GM 2750' */
+/** 'GM 2750', with a no-break space. */
 export function formatStrength({ title, rating }) {
-  return [title, rating].filter(Boolean).join(' ');
+  return [title, rating].filter(Boolean).join('\u00a0');
 }

@@ -7,6 +7,7 @@ import ScreenFrame from '../../components/ScreenFrame.js';
 import ScrollContent from '../../components/ScrollContent.js';
 import Section from '../../components/Section.js';
 import TopBar from '../../components/TopBar.js';
+import TwoColumns from '../../components/TwoColumns.js';
 import QueryBoundary from '../../containers/QueryBoundary.js';
 import SignInGate from '../../containers/SignInGate.js';
 import { useLiveBroadcast } from '../../hooks/useLiveBroadcast.js';
@@ -77,14 +78,18 @@ export default function BroadcastPlayerScreen({ navigation, route }) {
 
   const renderPlayer = ({ player, games }) => (
     <ScrollContent>
-      <PlayerSummary player={player} standing={standing} />
-      <Button
-        icon="database-outline"
-        label={t('broadcasts.databaseGames')}
-        onPress={() => openProfile(player)}
-      />
-      <EventGames games={games} broadcastId={broadcastId} rounds={broadcast?.rounds} />
-      {standing && <TieBreakValues names={standings.tieBreaks} values={standing.tieBreakValues} />}
+      <TwoColumns splitIndex={2}>
+        <PlayerSummary player={player} standing={standing} />
+        <Button
+          icon="database-outline"
+          label={t('broadcasts.databaseGames')}
+          onPress={() => openProfile(player)}
+        />
+        <EventGames games={games} broadcastId={broadcastId} rounds={broadcast?.rounds} />
+        {standing && (
+          <TieBreakValues names={standings.tieBreaks} values={standing.tieBreakValues} />
+        )}
+      </TwoColumns>
     </ScrollContent>
   );
 

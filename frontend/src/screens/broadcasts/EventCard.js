@@ -9,18 +9,20 @@ import { RADII, SPACING } from '../../theme/metrics.js';
 import { joinDetails } from '../../utils/joinDetails.js';
 import EventEmblem from './EventEmblem.js';
 import { findCurrentRound, findNextRound, getEventStatus } from './rounds.js';
+import { useRoundName } from './useRoundName.js';
 
 function useScheduleText(broadcast, status) {
   const { t } = useTranslation();
+  const formatRoundName = useRoundName();
   const { formatDate, formatDateTime } = useFormatters();
   const currentRound = findCurrentRound(broadcast);
   if (!currentRound) return t('broadcasts.noRounds');
-  if (status === 'live') return currentRound.name;
+  if (status === 'live') return formatRoundName(currentRound.name);
   if (status === 'finished') {
     return t('broadcasts.endedOn', { date: formatDate(currentRound.startsAt) });
   }
   const nextRound = findNextRound(broadcast);
-  return joinDetails(nextRound.name, formatDateTime(nextRound.startsAt));
+  return joinDetails(formatRoundName(nextRound.name), formatDateTime(nextRound.startsAt));
 }
 
 export default function EventCard({ broadcast, onPress, style }) {

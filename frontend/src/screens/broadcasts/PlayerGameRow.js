@@ -5,9 +5,11 @@ import ColorDisc from '../../components/ColorDisc.js';
 import ListRow from '../../components/ListRow.js';
 import Typography from '../../components/Typography.js';
 import { joinDetails } from '../../utils/joinDetails.js';
+import { useRoundName } from './useRoundName.js';
 
 export default function PlayerGameRow({ game, isRoundLive, onPress }) {
   const { t } = useTranslation();
+  const formatRoundName = useRoundName();
   const { color, opponent, roundName, result } = game;
   const outcome = describeOutcome(result, color);
   const trailing = outcome ? (
@@ -23,7 +25,7 @@ export default function PlayerGameRow({ game, isRoundLive, onPress }) {
       leading={<ColorDisc color={color} />}
       label={opponent.name}
       detail={joinDetails(
-        roundName,
+        formatRoundName(roundName),
         t(`broadcasts.playedAs.${color}`),
         formatStrength(opponent),
         opponent.team,

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import Chip from '../../components/Chip.js';
 import ChipRow from '../../components/ChipRow.js';
 import { useAppearance } from '../../theme/AppearanceContext.js';
+import { useRoundName } from './useRoundName.js';
 
 /** Centres one chip once the row, its content and that chip have all been measured. */
 function useCenteredChip() {
@@ -41,6 +42,7 @@ function useCenteredChip() {
 
 export default function RoundChips({ rounds, selectedId, onSelect }) {
   const { t } = useTranslation();
+  const formatRoundName = useRoundName();
   const { rowProps, measureChip } = useCenteredChip();
   return (
     <ChipRow role="radiogroup" aria-label={t('broadcasts.rounds')} {...rowProps}>
@@ -48,7 +50,7 @@ export default function RoundChips({ rounds, selectedId, onSelect }) {
         <Chip
           key={id}
           role="radio"
-          label={name}
+          label={formatRoundName(name)}
           icon={status === 'live' ? 'access-point' : undefined}
           isSelected={id === selectedId}
           onPress={() => onSelect(id)}

@@ -7,6 +7,7 @@ import ScreenFrame from '../../components/ScreenFrame.js';
 import ScrollContent from '../../components/ScrollContent.js';
 import Section from '../../components/Section.js';
 import TopBar from '../../components/TopBar.js';
+import TwoColumns from '../../components/TwoColumns.js';
 import { APP_NAME } from '../../config/appName.js';
 import AccountRow from '../../containers/account/AccountRow.js';
 import SubscriptionRow from '../../containers/account/SubscriptionRow.js';
@@ -15,7 +16,6 @@ import { useTools } from '../../hooks/useTools.js';
 import { selectIsSubscriber } from '../../store/sessionSlice.js';
 import NavigationRow from './NavigationRow.js';
 import OfflineDatabaseRow from './OfflineDatabaseRow.js';
-import TwoColumns from './TwoColumns.js';
 
 function ToolsSection() {
   const { t } = useTranslation();

@@ -7,6 +7,7 @@ import ScrollContent from '../../components/ScrollContent.js';
 import Section from '../../components/Section.js';
 import ToggleRow from '../../components/ToggleRow.js';
 import TopBar from '../../components/TopBar.js';
+import TwoColumns from '../../components/TwoColumns.js';
 import DeleteAccountRow from '../../containers/account/DeleteAccountRow.js';
 import SubscriptionRow from '../../containers/account/SubscriptionRow.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -17,7 +18,6 @@ import BoardThemePicker from './BoardThemePicker.js';
 import NavigationRow from './NavigationRow.js';
 import OfflineDatabaseRow from './OfflineDatabaseRow.js';
 import SettingMenuRow from './SettingMenuRow.js';
-import TwoColumns from './TwoColumns.js';
 import { useSetting } from './useSetting.js';
 
 const NOTATION_SAMPLE = '2. Nf3 Nc6 3. Bb5';

@@ -18,7 +18,7 @@ import { useWorkspace } from '../useWorkspace.js';
 import LivePlayerRow from './LivePlayerRow.js';
 
 /** Merges after the user's edits too, since an undo or a deletion can remove broadcast moves. */
-function useMergedAnalysis({ analysisId, broadcastGame, board: { result }, orientation }) {
+function useMergedAnalysis(analysisId, { broadcastGame, result, orientation }) {
   const dispatch = useDispatch();
   const loaded = useLoadedAnalysis(analysisId, { game: createGame(broadcastGame), orientation });
   const game = loaded.analysis?.game;
@@ -29,12 +29,24 @@ function useMergedAnalysis({ analysisId, broadcastGame, board: { result }, orien
   return loaded;
 }
 
-export default function LiveAnalysis(props) {
-  const { analysisId, board, isLive, timing, banner, onOpenPlayer } = props;
+export default function LiveAnalysis({
+  analysisId,
+  broadcastGame,
+  board,
+  initialOrientation,
+  isLive,
+  timing,
+  banner,
+  onOpenPlayer,
+}) {
   const { t } = useTranslation();
   const workspace = useWorkspace({});
   const controls = useAnalysisControls(analysisId);
-  const { analysis, error, retry } = useMergedAnalysis(props);
+  const { analysis, error, retry } = useMergedAnalysis(analysisId, {
+    broadcastGame,
+    result: board.result,
+    orientation: initialOrientation,
+  });
   if (!analysis?.liveMoves) return <AnalysisPlaceholder error={error} onRetry={retry} />;
 
   const { game, nodeId, liveMoves, orientation } = analysis;

@@ -37,7 +37,7 @@ export default function LiveGameScreen({ navigation, route }) {
       board={board}
       isLive={isLive}
       timing={timing}
-      orientation={orientation}
+      initialOrientation={orientation}
       banner={<FeedBanner round={round} connection={connection} cachedAt={cachedAt} />}
       onOpenPlayer={({ id }) =>
         navigation.navigate('BroadcastPlayer', { broadcastId, playerId: id })

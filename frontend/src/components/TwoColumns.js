@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useContentInsets } from '../../theme/layout.js';
-import { SPACING } from '../../theme/metrics.js';
+import { useContentInsets } from '../theme/layout.js';
+import { SPACING } from '../theme/metrics.js';
 
 const MIN_TWO_COLUMN_WIDTH = 700;
 
