@@ -10,6 +10,7 @@ import { useSelector } from 'react-redux';
 import { createLiveAnalysis, DEFAULT_DEPTH } from '../services/engine/liveAnalysis.js';
 import { selectSettings } from '../store/settingsSlice.js';
 import { toArrow } from '../utils/toArrow.js';
+import { useKeepAwake } from './useKeepAwake.js';
 import { useObservable } from './useObservable.js';
 import { useServices } from './useServices.js';
 
@@ -42,6 +43,8 @@ export function useEngineAnalysis({ game, nodeId, isInitiallyOn = false, isActiv
   const analysis = useLiveAnalysis({ game, nodeId, fen, multiPv });
   const targetDepth = isCloud || deepenedAnalysis === analysis ? undefined : DEFAULT_DEPTH;
   const shouldRun = isOn && isActive && isFocused;
+  // The screen lock would pause a long search, and end a cloud session.
+  useKeepAwake(shouldRun && targetDepth === undefined);
 
   useEffect(() => {
     if (!shouldRun) return undefined;

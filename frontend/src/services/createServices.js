@@ -20,11 +20,13 @@ import { createResponseCache } from './responseCache.js';
 import { createFileReviews } from './review/fileReviews.js';
 import { createGameReviews } from './review/gameReviews.js';
 import { createSessionStore } from './sessionStore.js';
+import { shareKeepAwake } from './shareKeepAwake.js';
 import { createSubscription } from './subscription.js';
 
 /** Builds the app's services on the `platform` adapters that an entry point hands in. */
 export function createServices(platform) {
   const services = { ...platform };
+  services.keepAwake = shareKeepAwake(platform.keepAwake);
   services.sessionStore = createSessionStore(services);
   services.apiClient = createApiClient(services);
   services.responseCache = createResponseCache(services);

@@ -39,12 +39,9 @@ function LineCountPicker() {
 }
 
 function CloudChoice({ onStarted }) {
+  const statusQuery = useCloudStatus();
   return (
-    <QueryBoundary
-      isCompact
-      query={useCloudStatus()}
-      skeleton={<SkeletonRows isBlock rowCount={3} />}
-    >
+    <QueryBoundary isCompact query={statusQuery} skeleton={<SkeletonRows isBlock rowCount={3} />}>
       {(status) => <CloudControls status={status} onStarted={onStarted} />}
     </QueryBoundary>
   );

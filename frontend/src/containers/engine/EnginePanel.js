@@ -1,5 +1,4 @@
 import { playNullMove } from '@rookscout/core/chess/rules.js';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DirectionView from '../../components/DirectionView.js';
 import EngineLine, { ENGINE_LINE_HEIGHT } from '../../components/engine/EngineLine.js';
@@ -43,16 +42,16 @@ function EngineLines({ engine, rowCount, onPlayMoves }) {
 }
 
 /** The controls and lines of a useEngineAnalysis handle. `lineCount` is how many lines fit. */
-export default memo(function EnginePanel({ engine, lineCount = engine.multiPv, onPlayMoves }) {
+export default function EnginePanel({ engine, lineCount, onPlayMoves, onOpenReview }) {
   const styles = useStyles(createStyles);
   const rowCount = Math.min(lineCount, engine.multiPv + Number(engine.isThreatShown));
   return (
     <View style={styles.panel}>
-      <EngineStrip engine={engine} />
+      <EngineStrip engine={engine} onOpenReview={onOpenReview} />
       {engine.isOn && <EngineLines engine={engine} rowCount={rowCount} onPlayMoves={onPlayMoves} />}
     </View>
   );
-});
+}
 
 const createStyles = (colors) =>
   StyleSheet.create({

@@ -1,6 +1,7 @@
 import { formatScore } from '@rookscout/core/engine/score.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Chip from '../../components/Chip.js';
 import IconButton from '../../components/IconButton.js';
 import Toggle from '../../components/Toggle.js';
 import Touchable from '../../components/Touchable.js';
@@ -81,7 +82,7 @@ function EngineReadout({ engine }) {
   );
 }
 
-export default function EngineStrip({ engine }) {
+export default function EngineStrip({ engine, onOpenReview }) {
   const { t } = useTranslation();
   const { isOn, isThreatShown } = engine;
   return (
@@ -98,14 +99,16 @@ export default function EngineStrip({ engine }) {
       </View>
       {isOn && (
         <IconButton
-          icon="target"
-          color="secondary"
+          icon={isThreatShown ? 'bullseye' : 'target'}
+          color={isThreatShown ? 'danger' : 'secondary'}
           label={t('engine.showThreat')}
           role="checkbox"
           aria-checked={isThreatShown}
-          isActive={isThreatShown}
           onPress={() => engine.setIsThreatShown(!isThreatShown)}
         />
+      )}
+      {!isOn && onOpenReview && (
+        <Chip icon="chart-areaspline" label={t('review.shortTitle')} onPress={onOpenReview} />
       )}
       <EngineSourceChip onCloudStarted={() => engine.setIsOn(true)} />
     </View>
@@ -117,6 +120,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.tight,
     paddingStart: SPACING.gap,
     paddingEnd: SPACING.small,
   },
@@ -125,7 +129,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.small,
-    marginStart: SPACING.small,
+    marginStart: SPACING.tight,
   },
   score: { minWidth: 58, fontVariant: ['tabular-nums'] },
   status: { flex: 1 },

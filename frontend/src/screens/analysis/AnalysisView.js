@@ -14,6 +14,7 @@ import HeaderActions from './HeaderActions.js';
 import MovesPanel from './MovesPanel.js';
 import { useAnalysisControls } from './useAnalysisControls.js';
 import { useAutosave } from './useAutosave.js';
+import { useOpenReview } from './useOpenReview.js';
 import { useRepair } from './useRepair.js';
 
 function useWorkspaceEngine({ game, nodeId }, { isEngineOn, setIsEngineOn }) {
@@ -41,6 +42,7 @@ export default function AnalysisView({
   const boardNode = getNode(repair.position.game, repair.position.nodeId);
   const playMoves = repair.isActive ? repair.playMoves : controls.playMoves;
   const playMove = (move) => playMoves([move]);
+  const openReview = useOpenReview(analysis);
   const engineLineCount = useEngineLineCount({ hasPlayerRows: Boolean(aboveBoard) });
   const [drawingColor, setDrawingColor] = useState(null);
   const [dialog, setDialog] = useState(null);
@@ -101,7 +103,12 @@ export default function AnalysisView({
           />
         )}
         summary={
-          <EnginePanel engine={engine} lineCount={engineLineCount} onPlayMoves={playMoves} />
+          <EnginePanel
+            engine={engine}
+            lineCount={engineLineCount}
+            onPlayMoves={playMoves}
+            onOpenReview={openReview}
+          />
         }
         toolbar={toolbar}
         workspace={workspace}

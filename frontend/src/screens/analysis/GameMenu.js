@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { getNode, ROOT_NODE_ID } from '@rookscout/core/chess/game.js';
+import { getNode } from '@rookscout/core/chess/game.js';
 import { useTranslation } from 'react-i18next';
 import ActionMenu from '../../components/ActionMenu.js';
 import { useMoveTitle } from './useMoveTitle.js';
+import { useOpenReview } from './useOpenReview.js';
 
 /** The header's menu. */
 export default function GameMenu({ analysis, paging, controls, onOpenDialog, onClose }) {
@@ -10,15 +11,12 @@ export default function GameMenu({ analysis, paging, controls, onOpenDialog, onC
   const navigation = useNavigation();
   const { game, nodeId, orientation, redoStack } = analysis;
   const node = getNode(game, nodeId);
+  const openReview = useOpenReview(analysis);
   const moveTitle = useMoveTitle(node);
   const position = { fen: node.fen, variant: game.variant, orientation };
   const actions = [
     redoStack.length > 0 && { icon: 'redo', label: t('analysis.redo'), onPress: controls.redoEdit },
-    getNode(game, ROOT_NODE_ID).children.length > 0 && {
-      icon: 'chart-areaspline',
-      label: t('review.title'),
-      onPress: () => navigation.push('Review', { analysisId: analysis.id }),
-    },
+    openReview && { icon: 'chart-areaspline', label: t('review.title'), onPress: openReview },
     {
       icon: 'source-branch',
       label: t('analysis.editMove'),

@@ -72,11 +72,11 @@ function SessionRow({ session }) {
 }
 
 /** The month's total and the recent sessions. */
-export default function CloudUsage({ status, style }) {
+export default function CloudUsage({ status }) {
   const { t } = useTranslation();
   const { month, currency, sessions } = status;
   return (
-    <View style={[styles.sections, style]}>
+    <View style={styles.sections}>
       <Section title={t('cloud.thisMonth')}>
         <MonthCard month={month} currency={currency} />
       </Section>
@@ -93,7 +93,7 @@ export default function CloudUsage({ status, style }) {
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: SPACING.section },
+  sections: { gap: SPACING.section, paddingTop: SPACING.small },
   monthCard: { gap: SPACING.small },
   monthFigures: {
     flexDirection: 'row',

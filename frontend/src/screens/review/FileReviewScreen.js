@@ -1,11 +1,11 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import Notice from '../../components/Notice.js';
+import PageList from '../../components/PageList.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import SkeletonRows from '../../components/SkeletonRows.js';
 import TopBar from '../../components/TopBar.js';
@@ -17,7 +17,6 @@ import { useLibraryQuery } from '../../hooks/useLibraryQuery.js';
 import { useObservable } from '../../hooks/useObservable.js';
 import { useServices } from '../../hooks/useServices.js';
 import { loadAnalysis } from '../../store/analysisStorage.js';
-import { useContentInsets } from '../../theme/layout.js';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/metrics.js';
 import ReviewedGameRow from './ReviewedGameRow.js';
 import ReviewProgress from './ReviewProgress.js';
@@ -53,7 +52,6 @@ export default function FileReviewScreen({ navigation, route }) {
   const { fileId, fileName } = route.params;
   const dispatch = useDispatch();
   const showError = useShowError();
-  const { bottom } = useContentInsets();
   const { fileReviews } = useServices();
   const progress = useObservable(fileReviews, (progressByFileId) => progressByFileId[fileId]);
   const gamesQuery = useLibraryQuery(
@@ -79,26 +77,27 @@ export default function FileReviewScreen({ navigation, route }) {
       <TopBar title={t('review.title')} subtitle={fileName} onBack={navigation.goBack}>
         <EngineSourceChip />
       </TopBar>
-      <View style={styles.column}>
-        <View style={styles.progress}>
-          {progress && <FileProgress fileId={fileId} progress={progress} />}
-        </View>
-        <FlashList
-          data={gamesQuery.data}
-          extraData={runningGameId}
-          keyExtractor={(gameId) => gameId}
-          contentContainerStyle={{ paddingBottom: bottom + SPACING.gutter }}
-          ListEmptyComponent={gamesQuery.isLoading ? <SkeletonRows /> : null}
-          renderItem={({ item }) => (
-            <ReviewedGameRow gameId={item} isRunning={item === runningGameId} onOpen={openReview} />
-          )}
-        />
+      <View style={styles.progress}>
+        {progress && <FileProgress fileId={fileId} progress={progress} />}
       </View>
+      <PageList
+        data={gamesQuery.data}
+        extraData={runningGameId}
+        keyExtractor={(gameId) => gameId}
+        ListEmptyComponent={gamesQuery.isLoading ? <SkeletonRows /> : null}
+        renderItem={({ item }) => (
+          <ReviewedGameRow gameId={item} isRunning={item === runningGameId} onOpen={openReview} />
+        )}
+      />
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  progress: { padding: SPACING.gutter },
+  progress: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    padding: SPACING.gutter,
+  },
 });

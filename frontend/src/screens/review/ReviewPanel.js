@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { MAX_REVIEW_PLY_COUNT } from '@rookscout/core/engine/review/reviewRecord.js';
-import { useMemo } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import Notice from '../../components/Notice.js';
 import EngineFailure from '../../containers/engine/EngineFailure.js';
 import { SPACING } from '../../theme/metrics.js';
@@ -73,6 +74,18 @@ export default function ReviewPanel({
     [repertoireExits, mistakes],
   );
 
+  const listRef = useRef(null);
+  const scrollToPly = useLatestCallback((selectedPly) => {
+    const index = rows.findIndex((row) => row.ply === selectedPly);
+    if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+  });
+  // The review opens on its summary, whichever move the analysis board was on.
+  const previousPly = useRef(ply);
+  useEffect(() => {
+    if (ply !== previousPly.current) scrollToPly(ply);
+    previousPly.current = ply;
+  }, [scrollToPly, ply]);
+
   function renderRow({ item }) {
     const rowProps = { isSelected: item.ply === ply, onSelectPly };
     return item.severity ? (
@@ -84,6 +97,7 @@ export default function ReviewPanel({
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       extraData={ply}
       keyExtractor={(row) => `${row.ply} ${row.severity ? 'mistake' : row.color}`}

@@ -183,6 +183,6 @@ export default function ReviewScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  graph: { paddingTop: SPACING.small },
+  graph: { paddingTop: SPACING.small, paddingBottom: SPACING.tight },
   inset: { paddingHorizontal: SPACING.gutter },
 });

@@ -2,7 +2,7 @@
 // The cache only saves time, so a storage failure is logged and the engine searches instead.
 import { getEvaluationKey } from '@rookscout/core/engine/enginePosition.js';
 
-export const MAX_CACHED_EVALUATION_COUNT = 50_000;
+const MAX_CACHED_EVALUATION_COUNT = 50_000;
 
 const UPSERT_SQL = `
   INSERT OR REPLACE INTO engine_evals (fen_key, variant, multi_pv, depth, nodes, source, lines)

@@ -8,6 +8,9 @@ import { createReview } from '@rookscout/core/engine/review/reviewRecord.js';
 import { runReview } from '@rookscout/core/engine/review/runReview.js';
 import { createObservable } from '../createObservable.js';
 
+// The first pass finishes dozens of searches a second, and each update redraws the graph.
+const PROGRESS_INTERVAL_MS = 250;
+
 /** `loadReviews()` resolves to the stored candidates, of which the furthest one is resumed. */
 export function createReviewTask({ game, loadReviews, saveReview, evaluatePosition }) {
   const { getState, updateState, subscribe } = createObservable({
@@ -17,6 +20,7 @@ export function createReviewTask({ game, loadReviews, saveReview, evaluatePositi
     error: null,
   });
   let controller = null;
+  let lastProgressTime = 0;
 
   // Deeper searches uncover more work, but a progress bar should not run backwards.
   function showProgress(review) {
@@ -24,6 +28,12 @@ export function createReviewTask({ game, loadReviews, saveReview, evaluatePositi
       review,
       progress: Math.max(getState().progress, estimateReviewProgress(review)),
     });
+  }
+
+  function showThrottledProgress(review) {
+    if (Date.now() - lastProgressTime < PROGRESS_INTERVAL_MS) return;
+    lastProgressTime = Date.now();
+    showProgress(review);
   }
 
   async function loadFurthestReview() {
@@ -39,14 +49,11 @@ export function createReviewTask({ game, loadReviews, saveReview, evaluatePositi
       const storedReview = await loadFurthestReview();
       showProgress(storedReview);
       if (!isReviewComplete(storedReview)) updateState({ status: 'running', error: null });
-      const options = { game, evaluatePosition, signal, onProgress: showProgress };
+      const options = { game, evaluatePosition, signal, onProgress: showThrottledProgress };
       const review = await runReview({ ...options, review: storedReview });
+      showProgress(review);
       await saveReview(review);
-      updateState({
-        review,
-        error: null,
-        status: isReviewComplete(review) ? 'complete' : 'stopped',
-      });
+      updateState({ status: isReviewComplete(review) ? 'complete' : 'stopped', error: null });
     } catch (error) {
       updateState({ status: 'failed', error });
     }
