@@ -1,4 +1,4 @@
-// Reads chess.js's board array for position.js. a8 is index 0, and a row is 16 indexes wide.
+// Reads chess.js's board array for StandardPosition. a8 is index 0, and a row is 16 indexes wide.
 // chess.js visits all 64 squares to find a piece or an attack; these look outwards from one square.
 import { FILE_LETTERS } from './fen.js';
 import { UNSPECIFIED } from './moveText.js';
@@ -16,13 +16,18 @@ export const SQUARE_NAMES = Array.from(
   (_, index) => FILE_LETTERS[index & FILE_MASK] + (8 - (index >> ROW_SHIFT)),
 );
 export const PIECE_LETTERS = { p: 'P', n: 'N', b: 'B', r: 'R', q: 'Q', k: 'K' };
+const PIECES_BY_LETTER = new Map(
+  Object.entries(PIECE_LETTERS).flatMap(([type, letter]) => [
+    [letter, { type, color: 'w' }],
+    [type, { type, color: 'b' }],
+  ]),
+);
 const EMPTY_RUN_TEXTS = Array.from('012345678');
 
 const KNIGHT_STEPS = [-33, -31, -18, -14, 14, 18, 31, 33];
 const DIAGONAL_STEPS = [-17, -15, 15, 17];
 const STRAIGHT_STEPS = [-16, -1, 1, 16];
 const QUEEN_STEPS = [...DIAGONAL_STEPS, ...STRAIGHT_STEPS];
-const ALL_STEPS = [...QUEEN_STEPS, ...KNIGHT_STEPS];
 const STEPS_BY_PIECE = { n: KNIGHT_STEPS, b: DIAGONAL_STEPS, r: STRAIGHT_STEPS, q: QUEEN_STEPS };
 
 // By the difference of two indexes: the step from one towards the other, and the piece that makes it.
@@ -65,13 +70,14 @@ export function isAttackedThrough(board, attacker, target, square) {
 }
 
 export function isAttacked(board, attacker, target) {
-  for (let index = 0; index < ALL_STEPS.length; index++) {
-    const square = target + ALL_STEPS[index];
-    if (!(square & OFF_BOARD_MASK) && isAttackedThrough(board, attacker, target, square)) {
-      return true;
-    }
+  for (let index = 0; index < QUEEN_STEPS.length; index++) {
+    const square = target + QUEEN_STEPS[index];
+    if (square & OFF_BOARD_MASK) continue;
+    const neighbor = board[square];
+    const isShielded = neighbor !== undefined && neighbor.color !== attacker;
+    if (!isShielded && isAttackedThrough(board, attacker, target, square)) return true;
   }
-  return false;
+  return findPieceOrigins(board, attacker, 'n', target).length > 0;
 }
 
 /** Lists the squares of `color`'s knights, bishops, rooks or queens that have a clear way to `target`. */
@@ -110,4 +116,20 @@ export function formatRow(board, row) {
     emptyCount = 0;
   }
   return emptyCount > 0 ? text + EMPTY_RUN_TEXTS[emptyCount] : text;
+}
+
+/** Builds the board of a FEN's rows, and returns it with the squares of its kings. */
+export function parseRows(rowTexts) {
+  const board = new Array(rowTexts.length * ROW_WIDTH).fill(undefined);
+  const kings = { w: -1, b: -1 };
+  rowTexts.forEach((rowText, row) => {
+    let square = row << ROW_SHIFT;
+    for (let index = 0; index < rowText.length; index++) {
+      const piece = PIECES_BY_LETTER.get(rowText[index]);
+      if (piece?.type === 'k') kings[piece.color] = square;
+      board[square] = piece;
+      square += piece ? 1 : Number(rowText[index]);
+    }
+  });
+  return { board, kings };
 }

@@ -56,14 +56,9 @@ export function listEnPassantSquares(setup) {
   const { pieces, turn } = setup;
   if (listPlacementProblems(pieces).length > 0) return [];
   const { origin, target, pawn, pawnLetter } = EN_PASSANT_RANKS[turn];
-  function wasInCheckBeforeDoubleStep(file) {
-    const earlierPieces = { ...pieces, [file + pawn]: undefined, [file + origin]: pawnLetter };
-    return isOpponentInCheck({ ...setup, pieces: earlierPieces, turn: getOppositeColor(turn) });
-  }
   return Array.from(FILE_LETTERS)
     .filter((file) => pieces[file + pawn] === pawnLetter)
     .filter((file) => !pieces[file + origin] && !pieces[file + target])
-    .filter((file) => !wasInCheckBeforeDoubleStep(file))
     .map((file) => file + target)
     .filter((enPassant) =>
       createPosition(formatFen({ ...setup, enPassant })).canCaptureEnPassant(),

@@ -66,7 +66,7 @@ test('offers only the en passant squares that can be captured on', () => {
   expect(listEnPassantSquares(parseFen('4k3/5p2/8/p2pPp2/8/8/8/4K3 w'))).toEqual(['d6']);
 });
 
-test('offers no en passant square where the check shows that another move was last', () => {
+test('offers no en passant square if the capture would leave the king in check', () => {
   expect(listEnPassantSquares(parseFen('7k/8/8/3pP3/8/5n2/8/4K3 w'))).toEqual([]);
 });
 
