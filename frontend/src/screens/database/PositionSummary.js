@@ -21,7 +21,7 @@ export default function PositionSummary({ fen, orientation }) {
       <View style={styles.text}>
         <Typography variant="row">{opening?.name ?? t('gameSearch.thisPosition')}</Typography>
         <Typography variant="detail" color="secondary">
-          {t(`gameSearch.toMove.${getTurn(fen)}`)}
+          {t(`editor.toMove.${getTurn(fen)}`)}
         </Typography>
       </View>
     </View>

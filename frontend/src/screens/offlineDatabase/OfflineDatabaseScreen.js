@@ -1,20 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
+import Icon from '../../components/Icon.js';
 import ListRow from '../../components/ListRow.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import ScrollContent from '../../components/ScrollContent.js';
 import Section from '../../components/Section.js';
 import ToggleRow from '../../components/ToggleRow.js';
 import TopBar from '../../components/TopBar.js';
+import Typography from '../../components/Typography.js';
 import OfflineBanner from '../../containers/OfflineBanner.js';
 import SignInGate from '../../containers/SignInGate.js';
 import { useShowError } from '../../hooks/useErrorMessage.js';
 import { useOfflineDatabase } from '../../hooks/useOfflineDatabase.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useFormatters } from '../../i18n/formatters.js';
+import { SPACING } from '../../theme/metrics.js';
 import PackStatus from './PackStatus.js';
+
+const FEATURES = ['explorer', 'games', 'preparation'];
 
 function PackOptions() {
   const { t } = useTranslation();
@@ -70,11 +76,14 @@ function OfflineFeatures() {
   const { t } = useTranslation();
   return (
     <Section title={t('offlineDatabase.featuresTitle')}>
-      <Card isFlush>
-        <ListRow icon="database-outline" label={t('offlineDatabase.features.explorer')} />
-        <ListRow icon="magnify" label={t('offlineDatabase.features.games')} />
-        <ListRow icon="target" label={t('offlineDatabase.features.preparation')} />
-      </Card>
+      {FEATURES.map((feature) => (
+        <View key={feature} style={styles.feature}>
+          <Icon name="check" size={20} color="accent" />
+          <Typography style={styles.featureText}>
+            {t(`offlineDatabase.features.${feature}`)}
+          </Typography>
+        </View>
+      ))}
     </Section>
   );
 }
@@ -95,3 +104,8 @@ export default function OfflineDatabaseScreen({ navigation }) {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  feature: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+  featureText: { flex: 1 },
+});

@@ -1,10 +1,7 @@
 // Builds the index of one segment on worker threads, in three steps: count keys, spill records to
-// temporary files by partition, and reduce each partition to rows.
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+// a temporary file by partition, and reduce each partition to rows.
 import { createSharedArray } from '../GameTable.js';
-import { PAIR_WORDS } from './spillFiles.js';
+import { PAIR_WORDS, withSpillFile } from './spillFiles.js';
 
 // A query replays at most this many games per key. Smaller segments get their share of the limit,
 // so that the cost of a query hardly depends on the number of segments.
@@ -67,13 +64,9 @@ async function collectResults(results) {
   return collected;
 }
 
-async function spillGames(context, state, directory) {
+async function spillGames(context, state, spillFile) {
   const ranges = splitIntoRanges(state.games.rowByLocalId.length, context.workers.threadCount);
-  const tasks = ranges.map((range) => ({
-    ...state,
-    range,
-    pathPrefix: path.join(directory, String(range.start)),
-  }));
+  const tasks = ranges.map((range) => ({ ...state, range, spillFile }));
   await collectResults(runTasks(context, 'countKeys', 'Counting positions', tasks));
   const results = await collectResults(runTasks(context, 'spillRecords', 'Indexing games', tasks));
   return {
@@ -104,18 +97,15 @@ async function* reducePartitions(context, { partitionBits, headerColumns }, segm
  * Indexes `games`, a shared GameTable, and returns the segment's manifest entry. `plan` is that
  * entry without `bucketBits`. `writeRows` consumes batches of `{ id, bytes }` in key order.
  */
-export async function buildSegment(context, { plan, games, databaseGameCount, writeRows }) {
+export function buildSegment(context, { plan, games, databaseGameCount, writeRows }) {
   const state = createBuildState(games, plan.gameCount, databaseGameCount);
-  const directory = await mkdtemp(path.join(tmpdir(), 'rookscout-index-'));
-  try {
-    const spills = await spillGames(context, state, directory);
+  return withSpillFile(async (spillFile) => {
+    const spills = await spillGames(context, state, spillFile);
     const postingCount =
       spills.postings.reduce((sum, { offsets }) => sum + offsets.at(-1), 0) / PAIR_WORDS;
     const bucketBits = countBits(postingCount / POSTINGS_PER_BUCKET, state.partitionBits, 22);
     const segment = { ...plan, bucketBits };
     await writeRows(reducePartitions(context, state, segment, spills));
     return segment;
-  } finally {
-    await rm(directory, { recursive: true, force: true });
-  }
+  });
 }

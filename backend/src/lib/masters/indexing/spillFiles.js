@@ -1,11 +1,43 @@
-// Fixed-width records, partitioned by the top bits of their hash and kept in temporary files.
+// Fixed-width records, partitioned by the top bits of their hash and kept in a temporary file.
 // Every record starts with a value and a hash; the rest of its words depend on its type.
-import { closeSync, openSync, readSync, writeFileSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { readSync, writeSync } from 'node:fs';
+import { open, unlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createSharedArray } from '../GameTable.js';
 
 export const PAIR_WORDS = 2;
 export const HOT_RECORD_WORDS = 4;
 
 const INITIAL_WORD_CAPACITY = 2 ** 16;
+
+/**
+ * Runs `operation(spillFile)` with a file that all threads append to. It is unlinked at once, so
+ * that even a killed process leaves nothing on disk.
+ */
+export async function withSpillFile(operation) {
+  const filePath = path.join(tmpdir(), `rookscout-index-${randomUUID()}`);
+  const handle = await open(filePath, 'wx+');
+  try {
+    await unlink(filePath);
+    return await operation({
+      descriptor: handle.fd,
+      byteCount: createSharedArray(BigInt64Array, 1),
+    });
+  } finally {
+    await handle.close();
+  }
+}
+
+/** Returns the file position of `words`. */
+function appendWords({ descriptor, byteCount }, words) {
+  const position = Number(Atomics.add(byteCount, 0, BigInt(words.byteLength)));
+  for (let offset = 0; offset < words.byteLength;) {
+    offset += writeSync(descriptor, words, offset, words.byteLength - offset, position + offset);
+  }
+  return position;
+}
 
 export class RecordBuffer {
   constructor(wordsPerRecord) {
@@ -25,7 +57,7 @@ export class RecordBuffer {
   }
 
   /** Writes the records by partition, keeping their order within each, and empties the buffer. */
-  spill(filePath, partitionBits) {
+  spill(spillFile, partitionBits) {
     const { words, length, wordsPerRecord } = this;
     const shift = 32 - partitionBits;
     const offsets = new Uint32Array(2 ** partitionBits + 1);
@@ -44,9 +76,12 @@ export class RecordBuffer {
       }
       nextOffsets[partition] += wordsPerRecord;
     }
-    writeFileSync(filePath, partitioned);
     this.length = 0;
-    return { filePath, offsets };
+    return {
+      descriptor: spillFile.descriptor,
+      position: appendWords(spillFile, partitioned),
+      offsets,
+    };
   }
 }
 
@@ -60,12 +95,10 @@ export function readPartition(spills, partition) {
   let byteOffset = 0;
   for (const spill of spills) {
     const byteCount = countWords(spill, partition) * words.BYTES_PER_ELEMENT;
-    const position = spill.offsets[partition] * words.BYTES_PER_ELEMENT;
-    const descriptor = openSync(spill.filePath, 'r');
-    const readCount = readSync(descriptor, words, byteOffset, byteCount, position);
-    closeSync(descriptor);
+    const position = spill.position + spill.offsets[partition] * words.BYTES_PER_ELEMENT;
+    const readCount = readSync(spill.descriptor, words, byteOffset, byteCount, position);
     if (readCount !== byteCount) {
-      throw new Error(`Read ${readCount} of ${byteCount} bytes from ${spill.filePath}`);
+      throw new Error(`Read ${readCount} of ${byteCount} bytes at spill position ${position}`);
     }
     byteOffset += byteCount;
   }

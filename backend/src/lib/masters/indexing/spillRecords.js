@@ -84,7 +84,7 @@ function writeHeaderColumns(localId, bytes, { facets, ratingSums, dates, results
 }
 
 export function spillRecords(task) {
-  const { games, range, headerColumns, pathPrefix, partitionBits } = task;
+  const { games, range, headerColumns, spillFile, partitionBits } = task;
   forEachSharedGame(games, range, (localId, bytes) => {
     addListEntries(localId, bytes);
     addFingerprint(localId, bytes, task);
@@ -94,8 +94,8 @@ export function spillRecords(task) {
     addPositions(localId, task);
   });
   return {
-    postings: postings.spill(`${pathPrefix}.postings`, partitionBits),
-    hotRecords: hotRecords.spill(`${pathPrefix}.hot`, partitionBits),
-    listEntries: listEntries.spill(`${pathPrefix}.lists`, partitionBits),
+    postings: postings.spill(spillFile, partitionBits),
+    hotRecords: hotRecords.spill(spillFile, partitionBits),
+    listEntries: listEntries.spill(spillFile, partitionBits),
   };
 }

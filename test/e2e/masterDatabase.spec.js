@@ -1,0 +1,39 @@
+import { readFileSync } from 'node:fs';
+import { fillField, pressButton } from './support/controls.js';
+import { expect, test } from './support/fixtures.js';
+
+test.use({ serverOptions: { seed: ['players', 'games'] } });
+
+const [PLAYER] = JSON.parse(
+  readFileSync(new URL('../../dev/sample/players.json', import.meta.url)),
+);
+
+const getGameRows = (page) => page.getByTestId('game-row').filter({ visible: true });
+
+test('a game found by player and year opens on the board', async ({ app, server }) => {
+  const { page } = app;
+  await app.open({ user: await server.createUser() });
+  await app.openTab('Database');
+  await pressButton(page, 'Search games');
+  await fillField(page, 'Player', PLAYER.name.toLowerCase());
+  await fillField(page, 'To year', '2020');
+  await pressButton(page, 'Search');
+
+  await expect(getGameRows(page).first()).toContainText(PLAYER.name);
+  await expect(getGameRows(page).first()).toContainText('2020');
+  await getGameRows(page).first().click();
+  await expect(page.getByText(/1 of \d+/).filter({ visible: true })).toBeVisible();
+});
+
+test('the games of a position load page by page', async ({ app, server }) => {
+  const { page } = app;
+  await app.open({ user: await server.createUser() });
+  await app.openTab('Database');
+  await page.getByRole('button', { name: /^All games/ }).click();
+  await expect(page.getByText('Games that reached this position')).toBeVisible();
+
+  const nextPage = page.waitForResponse(/\/master-games\?.*cursor=/);
+  await getGameRows(page).first().hover();
+  await page.mouse.wheel(0, 5000);
+  expect((await (await nextPage).json()).games).toHaveLength(40);
+});
