@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { annotateGame } from '@rookscout/core/engine/review/annotateGame.js';
 import { listExercises } from '@rookscout/core/engine/review/exercises.js';
+import { createReview } from '@rookscout/core/engine/review/reviewRecord.js';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,6 +31,7 @@ function RetryButton({ analysisId, game, review }) {
       <Button
         isCompact
         label={t('review.retryMistakes')}
+        disabled={sides.length === 0}
         onPress={() => (sides.length > 1 ? setIsChoosingSide(true) : sides[0].onPress())}
         style={styles.button}
       />
@@ -72,7 +74,10 @@ function WriteButton({ analysisId, game, review }) {
   );
 }
 
-export default memo(function ReviewActions(props) {
+export default memo(function ReviewActions({ analysisId, game, review }) {
+  // A live game's moves can be corrected after the review has started.
+  const currentReview = useMemo(() => createReview(game, review), [game, review]);
+  const props = { analysisId, game, review: currentReview };
   return (
     <View style={styles.row}>
       <RetryButton {...props} />
@@ -82,6 +87,6 @@ export default memo(function ReviewActions(props) {
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
-  button: { flexGrow: 1, paddingHorizontal: SPACING.small },
+  row: { flexDirection: 'row', gap: SPACING.small },
+  button: { flex: 1, paddingHorizontal: SPACING.small },
 });

@@ -1,5 +1,5 @@
 import { getOppositeColor } from '@rookscout/core/chess/fen.js';
-import { getMainLine, getNode, ROOT_NODE_ID } from '@rookscout/core/chess/game.js';
+import { getMainLine, getNode, hasNode, ROOT_NODE_ID } from '@rookscout/core/chess/game.js';
 import { MAX_REVIEW_PLY_COUNT } from '@rookscout/core/engine/review/reviewRecord.js';
 import { listMistakes } from '@rookscout/core/engine/review/reviewSummary.js';
 import { formatScore } from '@rookscout/core/engine/score.js';
@@ -7,6 +7,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import BoardLayout from '../../components/board/BoardLayout.js';
 import StepToolbar from '../../components/board/StepToolbar.js';
 import ToolbarButton from '../../components/board/ToolbarButton.js';
@@ -54,11 +55,11 @@ function useReviewedLine(analysis, navigation) {
   );
   const node = nodes[ply];
 
-  useEffect(() => {
-    const showNode = () =>
-      dispatch(analysisActions.goToNode({ analysisId: analysis.id, nodeId: node.id }));
-    return navigation.addListener('beforeRemove', showNode);
-  }, [dispatch, navigation, analysis.id, node.id]);
+  const handleLeave = useLatestCallback(() => {
+    if (!hasNode(analysis.game, node.id)) return;
+    dispatch(analysisActions.goToNode({ analysisId: analysis.id, nodeId: node.id }));
+  });
+  useEffect(() => navigation.addListener('beforeRemove', handleLeave), [navigation, handleLeave]);
 
   return { game, node, ply, lastPly: nodes.length - 1, setPly };
 }
