@@ -8,6 +8,6 @@ const loadUsedBytes = (library) => library.getUsedBytes();
 /** `limitBytes` is null for a guest, whose files never leave the device. */
 export function useStorageUsage() {
   const user = useSelector(selectUser);
-  const { data: usedBytes = 0 } = useLibraryQuery(loadUsedBytes);
-  return { usedBytes, limitBytes: user && TIER_LIMITS[user.tier].storageBytes };
+  const { data: usedBytes = 0, isLoading } = useLibraryQuery(loadUsedBytes);
+  return { isLoading, usedBytes, limitBytes: user && TIER_LIMITS[user.tier].storageBytes };
 }

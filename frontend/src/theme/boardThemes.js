@@ -17,7 +17,7 @@ export const BOARD_COLORS = {
   promotionChoice: '#ffffff',
 };
 
-/** The four colours that PGN can store, then the engine's two. */
+/** The four colours that PGN can store, then those of the app's own arrows. */
 export const SHAPE_COLORS = {
   green: '#1a9645',
   red: '#d32f2f',
@@ -25,4 +25,5 @@ export const SHAPE_COLORS = {
   yellow: '#e69b00',
   best: '#0a5227',
   threat: '#a31515',
+  branch: 'rgba(70, 76, 82, 0.5)',
 };

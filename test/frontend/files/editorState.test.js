@@ -2,10 +2,11 @@ import {
   createEditorState,
   describePosition,
   editorActions,
+  EMPTY_FEN,
   reduceEditorState,
 } from '../../../frontend/src/screens/editor/editorState.js';
 
-const { movePiece, setCastlingRight, setTurn } = editorActions;
+const { loadFen, movePiece, setCastlingRight, setTurn, undoEdit } = editorActions;
 
 function getFenAfter(actions, source = {}) {
   return describePosition(actions.reduce(reduceEditorState, createEditorState(source))).fen;
@@ -36,4 +37,10 @@ test('the en passant square is dropped when the other side is to move', () => {
   const source = { fen: '4k3/8/8/3pP3/8/8/8/4K3 w - d6 0 9' };
 
   expect(getFenAfter([setTurn('black')], source)).toBe('4k3/8/8/3pP3/8/8/8/4K3 b - - 0 9');
+});
+
+test('undo brings back a position that was cleared', () => {
+  const actions = [movePiece({ from: 'e2', to: 'e4' }), loadFen({ fen: EMPTY_FEN }), undoEdit()];
+
+  expect(getFenAfter(actions)).toBe('rnbqkbnr/pppppppp/8/8/4P3/8/PPPP1PPP/RNBQKBNR w KQkq - 0 1');
 });

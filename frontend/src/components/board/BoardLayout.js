@@ -9,12 +9,20 @@ import ScreenFrame from '../ScreenFrame.js';
 import { computeBoardSize, PLAYER_ROW_HEIGHT } from './boardLayoutMetrics.js';
 import { useBoardLayoutMode } from './useBoardLayoutMode.js';
 
-function BoardColumn({ mode, size, renderBoard, renderEvaluationBar, aboveBoard, belowBoard }) {
+function BoardColumn({
+  mode,
+  size,
+  isInset,
+  renderBoard,
+  renderEvaluationBar,
+  aboveBoard,
+  belowBoard,
+}) {
   const isVertical = mode !== 'portrait';
   const isTablet = isVertical && mode !== 'landscape';
   const playerRowStyle = [styles.playerRow, { width: size }];
   return (
-    <View style={styles.boardColumn}>
+    <View style={[styles.boardColumn, isInset && styles.inset]}>
       {aboveBoard && <View style={playerRowStyle}>{aboveBoard}</View>}
       <View style={[styles.board, isVertical && styles.row, isTablet && styles.rounded]}>
         {renderBoard(size)}
@@ -33,6 +41,7 @@ function PortraitLayout({ header, board, boardFooter, summary, panel, toolbar, r
       <View style={styles.clipped}>
         {board}
         <View
+          aria-hidden={Boolean(renderOverlay)}
           style={styles.fill}
           onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
         >
@@ -158,7 +167,16 @@ export default function BoardLayout({
     maxBoardHeightRatio,
     minPanelHeight,
   });
-  const boardProps = { mode, size, renderBoard, renderEvaluationBar, aboveBoard, belowBoard };
+  const isInset = mode === 'portrait' && size < insets.contentWidth - 2 * SPACING.gutter;
+  const boardProps = {
+    mode,
+    size,
+    isInset,
+    renderBoard,
+    renderEvaluationBar,
+    aboveBoard,
+    belowBoard,
+  };
   const isPanelUnderDock = hasTabBar && mode === 'portrait' && !hasToolbar;
   const Layout = LAYOUTS_BY_MODE[mode];
   return (
@@ -174,6 +192,7 @@ const styles = StyleSheet.create({
   clipped: { flex: 1, overflow: 'hidden' },
   // Raised, so that a piece dragged past the board's edge stays visible.
   boardColumn: { alignSelf: 'center', zIndex: 1 },
+  inset: { marginTop: SPACING.small },
   board: { zIndex: 1 },
   overlay: { zIndex: 2, pointerEvents: 'box-none' },
   rounded: { overflow: 'hidden', borderRadius: RADII.badge },

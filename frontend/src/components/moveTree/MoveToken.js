@@ -1,32 +1,34 @@
 import { formatMoveNumber } from '@rookscout/core/chess/game.js';
 import { findNagDefinition } from '@rookscout/core/chess/nags.js';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { RADII } from '../../theme/metrics.js';
-import Notation from '../board/Notation.js';
 import Typography from '../Typography.js';
 import { findMoveJudgement } from './nagStyles.js';
 import NagSymbol from './NagSymbol.js';
 
 export const MOVE_HEIGHT = 32;
 
+const THIN_SPACE = '\u2009';
+
 function getColorRole({ node, isCurrent, isMainLine }) {
   if (isCurrent) return 'onAccent';
   return findMoveJudgement(node.nags)?.colorRole ?? (isMainLine ? 'text' : 'secondary');
 }
 
+/** One move, as one text view. `t` and `formatNotation` come from its row, to keep it cheap. */
 export default memo(function MoveToken({
   ref,
   node,
   hasNumber,
   isMainLine,
   isCurrent,
+  t,
+  formatNotation,
   onSelect,
   onLongPress,
 }) {
-  const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const moveNumber = formatMoveNumber(node);
   const color = getColorRole({ node, isCurrent, isMainLine });
@@ -50,12 +52,14 @@ export default memo(function MoveToken({
         isCurrent && styles.current,
       ]}
     >
-      {hasNumber && (
-        <Typography isLtr color={isCurrent ? 'onAccent' : 'muted'} style={styles.number}>
-          {moveNumber}
-        </Typography>
-      )}
-      <Notation text={node.san} variant={variant} color={color} />
+      <Typography isLtr variant={variant} color={color}>
+        {hasNumber && (
+          <Typography color={isCurrent ? 'onAccent' : 'muted'} style={styles.number}>
+            {moveNumber + THIN_SPACE}
+          </Typography>
+        )}
+        {formatNotation(node.san)}
+      </Typography>
       {node.nags.map((nag) => (
         <NagSymbol key={nag} nag={nag} variant={variant} color={color} />
       ))}
@@ -74,5 +78,5 @@ const createStyles = (colors) =>
     },
     pressed: { backgroundColor: colors.recess },
     current: { backgroundColor: colors.accent },
-    number: { paddingHorizontal: 2, fontSize: 13 },
+    number: { fontSize: 13 },
   });

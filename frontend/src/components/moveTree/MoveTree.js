@@ -2,7 +2,7 @@
 //   <MoveTree game={game} currentNodeId={nodeId} onSelectNode={setNodeId} />
 import { getNode } from '@rookscout/core/chess/game.js';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { createContext, useCallback, useContext, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { SPACING } from '../../theme/metrics.js';
@@ -11,10 +11,20 @@ import MoveTreeRow from './MoveTreeRow.js';
 import { createRowBuilder, findRowIndex, unfoldLineTo } from './moveTreeRows.js';
 import { useCurrentMoveInView } from './useCurrentMoveInView.js';
 
+// Rows are short and dense, so the default distance would render several screens of hidden moves.
+const DRAW_DISTANCE = 80;
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 const getRowKey = (row) => row.key;
 const getRowType = (row) => row.type;
+
+// The current move reaches the rows by context, so that a step does not render the list again.
+const CurrentMoveContext = createContext(null);
+
+function RowCell({ index, ...rowProps }) {
+  const current = useContext(CurrentMoveContext);
+  return <MoveTreeRow {...rowProps} current={index === current.rowIndex ? current : undefined} />;
+}
 
 /** Tracks which variations the user folded, and unfolds those that the current move enters. */
 function useFoldOverrides(game, currentNodeId) {
@@ -34,7 +44,7 @@ export default function MoveTree({
   game,
   currentNodeId,
   onSelectNode,
-  onLongPressNode = onSelectNode,
+  onLongPressNode,
   emptyState,
 }) {
   const [buildRows] = useState(createRowBuilder);
@@ -44,33 +54,45 @@ export default function MoveTree({
   const { listProps, rowRef, moveRef } = useCurrentMoveInView({
     game,
     nodeId: currentNodeId,
+    rows,
     rowIndex,
   });
   const selectNode = useLatestCallback(onSelectNode);
   const longPressNode = useLatestCallback(onLongPressNode);
 
-  const renderRow = ({ item, index }) => (
-    <MoveTreeRow
-      row={item}
-      current={index === rowIndex ? { nodeId: currentNodeId, rowRef, moveRef } : undefined}
-      onSelectNode={selectNode}
-      onLongPressNode={longPressNode}
-      onFoldChange={setFolded}
-    />
+  const current = useMemo(
+    () => ({ nodeId: currentNodeId, rowIndex, rowRef, moveRef }),
+    [currentNodeId, rowIndex, rowRef, moveRef],
+  );
+
+  const renderRow = useCallback(
+    ({ item, index }) => (
+      <RowCell
+        row={item}
+        index={index}
+        onSelectNode={selectNode}
+        onLongPressNode={longPressNode}
+        onFoldChange={setFolded}
+      />
+    ),
+    [selectNode, longPressNode, setFolded],
   );
 
   return (
     <DirectionView testID="move-tree" style={styles.tree}>
-      <FlashList
-        {...listProps}
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={getRowKey}
-        getItemType={getRowType}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-        ListEmptyComponent={emptyState}
-        contentContainerStyle={styles.content}
-      />
+      <CurrentMoveContext value={current}>
+        <FlashList
+          {...listProps}
+          data={rows}
+          drawDistance={DRAW_DISTANCE}
+          renderItem={renderRow}
+          keyExtractor={getRowKey}
+          getItemType={getRowType}
+          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+          ListEmptyComponent={rows.length === 0 ? emptyState : null}
+          contentContainerStyle={styles.content}
+        />
+      </CurrentMoveContext>
     </DirectionView>
   );
 }

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { RADII, SPACING } from '../../theme/metrics.js';
+import { useNotationFormatter } from '../board/useNotationFormatter.js';
 import Icon from '../Icon.js';
-import Touchable from '../Touchable.js';
 import Typography from '../Typography.js';
 import MoveToken, { MOVE_HEIGHT } from './MoveToken.js';
 
@@ -18,19 +18,20 @@ function FoldButton({ isFolded, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   return (
-    <Touchable
+    <Pressable
+      role="button"
       testID="fold-button"
       aria-label={isFolded ? t('board.unfoldVariation') : t('board.foldVariation')}
       hitSlop={{ left: INDENT_WIDTH }}
       onPress={onPress}
-      style={styles.foldButton}
+      style={({ pressed }) => [styles.foldButton, pressed && styles.pressed]}
     >
       <Icon
         name={isFolded ? 'plus-box' : 'minus-box-outline'}
         size={18}
         color={isFolded ? 'accent' : 'muted'}
       />
-    </Touchable>
+    </Pressable>
   );
 }
 
@@ -45,7 +46,7 @@ function Comment({ row, onSelectNode, onLongPressNode }) {
       onLongPress={() => onLongPressNode(row.nodeId)}
       style={({ pressed }) => [styles.comment, pressed && styles.pressed]}
     >
-      {Boolean(text) && <Typography color="accent">{text}</Typography>}
+      {Boolean(text) && <Typography color="comment">{text}</Typography>}
       {unreadMoves !== null && (
         <Typography color="danger">{`${t('pgnProblems.flagLabel')}: ${unreadMoves}`}</Typography>
       )}
@@ -55,6 +56,8 @@ function Comment({ row, onSelectNode, onLongPressNode }) {
 
 function Moves({ row, current, onSelectNode, onLongPressNode, onFoldChange }) {
   const styles = useStyles(createStyles);
+  const { t } = useTranslation();
+  const formatNotation = useNotationFormatter();
   const isFolded = row.fold === 'folded';
   return (
     <View ref={current?.rowRef} collapsable={false} style={styles.moves}>
@@ -70,6 +73,8 @@ function Moves({ row, current, onSelectNode, onLongPressNode, onFoldChange }) {
           hasNumber={index === 0 || getTurn(node.fen) === 'black'}
           isMainLine={row.depth === 0}
           isCurrent={node.id === current?.nodeId}
+          t={t}
+          formatNotation={formatNotation}
           onSelect={onSelectNode}
           onLongPress={onLongPressNode}
         />
@@ -103,7 +108,13 @@ const createStyles = (colors) =>
       borderColor: colors.border,
     },
     moves: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-    foldButton: { width: 26, height: MOVE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+    foldButton: {
+      borderRadius: RADII.badge,
+      width: 26,
+      height: MOVE_HEIGHT,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
     comment: {
       flex: 1,
       paddingHorizontal: 6,

@@ -8,12 +8,25 @@ import {
 } from '@rookscout/core/chess/game.js';
 
 const MAX_UNFOLDED_DEPTH = 2;
+// A larger variation would put screens of moves between two moves of the line that it leaves.
+const MAX_UNFOLDED_PLY_COUNT = 40;
+const FOLDED_PLY_COUNT = 4;
 // Bounds the views that one row mounts, however long the line.
 const MAX_PLIES_PER_ROW = 40;
 
-/** `foldOverrides` maps a variation's first node id to the user's choice. */
-function isVariationFolded(foldOverrides, firstNodeId, depth) {
-  return foldOverrides.get(firstNodeId) ?? depth > MAX_UNFOLDED_DEPTH;
+/** Counts the moves from `firstNodeId` on, in all its lines, and stops once past `limit`. */
+function hasMoreMovesThan(game, firstNodeId, limit) {
+  const nodeIds = [firstNodeId];
+  for (let index = 0; index < nodeIds.length && nodeIds.length <= limit; index++) {
+    nodeIds.push(...getNode(game, nodeIds[index]).children);
+  }
+  return nodeIds.length > limit;
+}
+
+/** `foldOverrides` maps a variation's first node id to whether it is folded. */
+function isVariationFolded({ game, foldOverrides }, firstNodeId, depth) {
+  if (foldOverrides.has(firstNodeId)) return foldOverrides.get(firstNodeId);
+  return depth > MAX_UNFOLDED_DEPTH || hasMoreMovesThan(game, firstNodeId, MAX_UNFOLDED_PLY_COUNT);
 }
 
 function createCommentRow(node, field, depth) {
@@ -66,9 +79,11 @@ function buildVariationRows(context, firstNodeId, depth) {
   const firstRow = createMovesRow(context.game, firstNodeId, depth);
   const lastNode = firstRow.nodes.at(-1);
   const isFoldable =
-    lastNode.children.length > 0 || listAlternatives(context.game, lastNode).length > 0;
-  if (isFoldable && isVariationFolded(context.foldOverrides, firstNodeId, depth)) {
-    return [{ ...firstRow, fold: 'folded' }];
+    firstRow.nodes.length > FOLDED_PLY_COUNT ||
+    lastNode.children.length > 0 ||
+    listAlternatives(context.game, lastNode).length > 0;
+  if (isFoldable && isVariationFolded(context, firstNodeId, depth)) {
+    return [{ ...firstRow, nodes: firstRow.nodes.slice(0, FOLDED_PLY_COUNT), fold: 'folded' }];
   }
   const rows = appendLineRows([], context, firstNodeId, depth);
   if (isFoldable) rows.find((row) => row.type === 'moves').fold = 'unfolded';
@@ -125,7 +140,7 @@ export function findRowIndex(rows, node) {
 export function unfoldLineTo(game, nodeId, foldOverrides) {
   const foldedIds = getLineTo(game, nodeId)
     .filter((node) => getNode(game, node.parentId).children[0] !== node.id)
-    .filter((node, index) => isVariationFolded(foldOverrides, node.id, index + 1))
+    .filter((node, index) => isVariationFolded({ game, foldOverrides }, node.id, index + 1))
     .map((node) => node.id);
   if (foldedIds.length === 0) return foldOverrides;
   return new Map([...foldOverrides, ...foldedIds.map((foldedId) => [foldedId, false])]);

@@ -1,38 +1,45 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { MOVE_HEIGHT } from './MoveToken.js';
 
 const EDGE_MARGIN = MOVE_HEIGHT / 2;
 
-/** Centres the move that is `moveTop` below its row's top, unless it is already well in view. */
-function scrollMoveIntoView(list, rowIndex, moveTop) {
-  const top = list.getFirstItemOffset() + list.getLayout(rowIndex).y + moveTop;
-  const viewportTop = list.getAbsoluteLastScrollOffset();
-  const viewportHeight = list.getWindowSize().height;
-  const isInView =
-    top - EDGE_MARGIN >= viewportTop &&
-    top + MOVE_HEIGHT + EDGE_MARGIN <= viewportTop + viewportHeight;
-  if (isInView) return;
-  const offset = Math.max(0, top + (MOVE_HEIGHT - viewportHeight) / 2);
+/** Scrolls the span from `top` to `bottom` near the top of the list, unless it is well in view. */
+function scrollSpanIntoView(list, top, bottom) {
+  const viewportTop = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
+  const viewportBottom = viewportTop + list.getWindowSize().height;
+  if (top >= viewportTop && bottom + EDGE_MARGIN <= viewportBottom) return;
+  const offset = Math.max(0, list.getFirstItemOffset() + top - MOVE_HEIGHT);
   list.scrollToOffset({ offset, animated: false });
 }
 
-/** Returns props for the FlashList, and the refs that the current row and move must be given. */
-export function useCurrentMoveInView({ game, nodeId, rowIndex }) {
+/**
+ * Keeps the move `nodeId`, in the row `rowIndex`, in view together with its comment. Returns props
+ * for the FlashList, and the refs that this row and move must be given.
+ */
+export function useCurrentMoveInView({ game, nodeId, rows, rowIndex }) {
   const listRef = useRef(null);
   const rowRef = useRef(null);
   const moveRef = useRef(null);
+  const isAwaitingRowRef = useRef(false);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [isLoaded, setIsLoaded] = useState(false);
 
-  const scrollToMove = useLatestCallback((left, top) => {
-    if (listRef.current && rowIndex >= 0) scrollMoveIntoView(listRef.current, rowIndex, top);
+  const scrollToMove = useLatestCallback((moveTop) => {
+    const list = listRef.current;
+    if (list === null || rowIndex < 0) return;
+    const top = list.getLayout(rowIndex).y + moveTop;
+    const comment = rows[rowIndex + 1]?.nodeId === nodeId && list.getLayout(rowIndex + 1);
+    scrollSpanIntoView(list, top, comment ? comment.y + comment.height : top + MOVE_HEIGHT);
   });
-  const revealMove = useLatestCallback(async () => {
-    if (rowIndex < 0) return listRef.current.scrollToTop();
-    // A row far from the viewport is not mounted, so it cannot be measured yet.
-    if (moveRef.current === null) await listRef.current.scrollToIndex({ index: rowIndex });
-    moveRef.current?.measureLayout(rowRef.current, scrollToMove);
+
+  const revealMove = useLatestCallback(() => {
+    // A distant row is not mounted: scrolling to its estimated offset mounts it to be measured.
+    // FlashList's own scrollToIndex would render several screens of rows on the way there.
+    isAwaitingRowRef.current = rowIndex >= 0 && moveRef.current === null;
+    if (rowIndex < 0) listRef.current.scrollToTop();
+    else if (isAwaitingRowRef.current) scrollToMove(0);
+    else moveRef.current.measureLayout(rowRef.current, (left, top) => scrollToMove(top));
   });
 
   // Not on a change of `rowIndex` alone: folding another line must not scroll away from it.
@@ -40,10 +47,14 @@ export function useCurrentMoveInView({ game, nodeId, rowIndex }) {
     if (isLoaded) revealMove();
   }, [isLoaded, revealMove, game, nodeId, viewportHeight]);
 
-  const listProps = {
-    ref: listRef,
-    onLoad: () => setIsLoaded(true),
-    onLayout: (event) => setViewportHeight(event.nativeEvent.layout.height),
-  };
+  const listProps = useMemo(
+    () => ({
+      ref: listRef,
+      onLoad: () => setIsLoaded(true),
+      onLayout: (event) => setViewportHeight(event.nativeEvent.layout.height),
+      onCommitLayoutEffect: () => isAwaitingRowRef.current && revealMove(),
+    }),
+    [revealMove],
+  );
   return { listProps, rowRef, moveRef };
 }

@@ -24,7 +24,6 @@ export default function PasteDialog({ onClose }) {
   function openText(pastedText) {
     const { game, hasMoreGames, problem } = readPastedText(pastedText);
     if (problem) {
-      setText(pastedText);
       setErrorText(t(problem.key, { text: problem.text }));
       return;
     }

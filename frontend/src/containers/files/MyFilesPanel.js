@@ -40,7 +40,7 @@ function MoveRow({ move, onPress }) {
           ))}
         </DirectionView>
       </View>
-      <Typography variant="detail" color="accent" numberOfLines={2} style={styles.comments}>
+      <Typography variant="detail" color="comment" numberOfLines={2} style={styles.comments}>
         {move.comments.join(' · ')}
       </Typography>
       <Typography variant="detail" color="muted">

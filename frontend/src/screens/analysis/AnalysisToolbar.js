@@ -1,4 +1,5 @@
 import { annotateNode } from '@rookscout/core/chess/gameEdits.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import StepToolbar from '../../components/board/StepToolbar.js';
 import ToolbarButton from '../../components/board/ToolbarButton.js';
@@ -7,23 +8,26 @@ import DrawingToolbar, { DRAWING_COLORS } from './DrawingToolbar.js';
 
 const removeShapes = (game, nodeId) => annotateNode(game, nodeId, { arrows: [], squares: [] });
 
-export default function AnalysisToolbar({
-  node,
+export default memo(function AnalysisToolbar({
+  hasPrevious,
+  hasNext,
+  hasShapes,
   controls,
-  workspace,
+  panel,
   drawingColor,
+  onChangePanel,
   onChangeDrawingColor,
-  onAnnotate,
+  onOpenDialog,
 }) {
   const { t } = useTranslation();
-  const hasSheet = useBoardLayoutMode() === 'portrait';
-  const isSheetOpen = workspace.panel !== 'moves';
+  const hasPanelTabs = useBoardLayoutMode() === 'landscape';
+  const isReferenceOpen = panel !== 'moves';
 
   if (drawingColor) {
     return (
       <DrawingToolbar
         color={drawingColor}
-        hasShapes={node.arrows.length + node.squares.length > 0}
+        hasShapes={hasShapes}
         onChangeColor={onChangeDrawingColor}
         onClear={() => controls.updateGame(removeShapes)}
         onDone={() => onChangeDrawingColor(null)}
@@ -32,24 +36,24 @@ export default function AnalysisToolbar({
   }
   return (
     <StepToolbar
-      hasPrevious={node.parentId !== null}
-      hasNext={node.children.length > 0}
+      hasPrevious={hasPrevious}
+      hasNext={hasNext}
       onPrevious={controls.stepBack}
       onNext={controls.stepForward}
     >
-      {hasSheet && (
+      {!hasPanelTabs && (
         <ToolbarButton
           icon="database-outline"
           label={t('analysis.panels.explorer')}
-          isActive={isSheetOpen}
-          aria-expanded={isSheetOpen}
-          onPress={() => workspace.setPanel(isSheetOpen ? 'moves' : 'explorer')}
+          isActive={isReferenceOpen}
+          aria-expanded={isReferenceOpen}
+          onPress={() => onChangePanel(isReferenceOpen ? 'moves' : 'explorer')}
         />
       )}
       <ToolbarButton
         icon="comment-edit-outline"
         label={t('analysis.annotate')}
-        onPress={onAnnotate}
+        onPress={() => onOpenDialog('annotation')}
       />
       <ToolbarButton
         icon="arrow-top-right-thick"
@@ -59,4 +63,4 @@ export default function AnalysisToolbar({
       <ToolbarButton icon="swap-vertical" label={t('board.flip')} onPress={controls.flipBoard} />
     </StepToolbar>
   );
-}
+});

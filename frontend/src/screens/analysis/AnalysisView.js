@@ -1,5 +1,6 @@
 import { getNode } from '@rookscout/core/chess/game.js';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import EngineEvaluationBar from '../../containers/engine/EngineEvaluationBar.js';
 import EnginePanel from '../../containers/engine/EnginePanel.js';
 import { useEngineAnalysis } from '../../hooks/useEngineAnalysis.js';
@@ -23,6 +24,11 @@ function useWorkspaceEngine({ game, nodeId }, { isEngineOn, setIsEngineOn }) {
   return engine;
 }
 
+function getSaveStatus(game, libraryGame) {
+  if (!libraryGame) return 'notInFile';
+  return libraryGame.game === game ? 'saved' : 'saving';
+}
+
 /** A live game adds player rows, the server's `knownScore`, and its notices as `children`. */
 export default function AnalysisView({
   analysis,
@@ -33,31 +39,46 @@ export default function AnalysisView({
   knownScore,
   children,
 }) {
-  const { game, nodeId, orientation } = analysis;
+  const { game, nodeId, orientation, libraryGame } = analysis;
   const node = getNode(game, nodeId);
   const controls = useAnalysisControls(analysis.id);
   const autosave = useAutosave(analysis);
-  const repair = useRepair(analysis, controls);
+  const repair = useRepair(analysis, controls, workspace.revealMoves);
   const engine = useWorkspaceEngine(repair.position, workspace);
   const boardNode = getNode(repair.position.game, repair.position.nodeId);
   const playMoves = repair.isActive ? repair.playMoves : controls.playMoves;
   const playMove = (move) => playMoves([move]);
   const openReview = useOpenReview(analysis);
-  const engineLineCount = useEngineLineCount({ hasPlayerRows: Boolean(aboveBoard) });
+  const engineLineCount = useEngineLineCount({
+    hasPlayerRows: Boolean(aboveBoard),
+    panel: workspace.panel,
+  });
   const [drawingColor, setDrawingColor] = useState(null);
   const [dialog, setDialog] = useState(null);
-  const openDialog = (name, dialogNodeId = nodeId) => setDialog({ name, nodeId: dialogNodeId });
+  const openDialog = useLatestCallback((name, dialogNodeId = nodeId) =>
+    setDialog({ name, nodeId: dialogNodeId }),
+  );
 
-  const header = (
-    <AnalysisHeader game={game} paging={paging}>
-      <HeaderActions analysis={analysis} controls={controls} onOpenDialog={openDialog} />
-    </AnalysisHeader>
+  // Neither the header nor the toolbar renders again for a step.
+  const canUndo = analysis.undoStack.length > 0;
+  const header = useMemo(
+    () => (
+      <AnalysisHeader game={game} paging={paging}>
+        <HeaderActions
+          canUndo={canUndo}
+          saveStatus={getSaveStatus(game, libraryGame)}
+          controls={controls}
+          onOpenDialog={openDialog}
+        />
+      </AnalysisHeader>
+    ),
+    [game, libraryGame, paging, canUndo, controls, openDialog],
   );
   const renderBoard = (size) => (
     <AnalysisBoard
       size={size}
+      game={repair.position.game}
       node={boardNode}
-      variant={game.variant}
       orientation={orientation}
       engine={engine}
       drawingColor={repair.isActive ? null : drawingColor}
@@ -68,12 +89,15 @@ export default function AnalysisView({
   );
   const toolbar = (
     <AnalysisToolbar
-      node={node}
+      hasPrevious={node.parentId !== null}
+      hasNext={node.children.length > 0}
+      hasShapes={node.arrows.length + node.squares.length > 0}
       controls={controls}
-      workspace={workspace}
+      panel={workspace.panel}
       drawingColor={drawingColor}
+      onChangePanel={workspace.setPanel}
       onChangeDrawingColor={setDrawingColor}
-      onAnnotate={() => openDialog('annotation')}
+      onOpenDialog={openDialog}
     />
   );
   const referenceProps = {
@@ -83,7 +107,7 @@ export default function AnalysisView({
     onPlayMove: playMove,
     onRequestEngine: () => {
       engine.setIsOn(true);
-      workspace.setPanel('moves');
+      workspace.revealMoves();
     },
   };
 

@@ -4,7 +4,7 @@ import { findNagDefinition, NAGS } from '@rookscout/core/chess/nags.js';
 import { flagComment, splitFlaggedComment } from '@rookscout/core/chess/pgnComment.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Button from '../../components/Button.js';
 import Dialog from '../../components/Dialog.js';
 import DirectionView from '../../components/DirectionView.js';
@@ -13,7 +13,7 @@ import Section from '../../components/Section.js';
 import TextField from '../../components/TextField.js';
 import Touchable from '../../components/Touchable.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
-import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics.js';
+import { MAX_FORM_WIDTH, MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics.js';
 import { useMoveTitle } from './useMoveTitle.js';
 
 const NAG_GROUPS = ['move', 'position', 'observation'];
@@ -23,6 +23,9 @@ function NagGroup({ group, nags, onToggle }) {
   const styles = useStyles(createStyles);
   const definitions = NAGS.filter((definition) => definition.group === group);
   const selected = nags.map(findNagDefinition).filter((definition) => definition?.group === group);
+  const rowWidth = Math.min(useWindowDimensions().width, MAX_FORM_WIDTH) - 2 * SPACING.gutter;
+  const rowCount = Math.ceil((definitions.length * MIN_TOUCH_SIZE) / rowWidth);
+  const widthStyle = { width: Math.floor(rowWidth / Math.ceil(definitions.length / rowCount)) };
   return (
     <Section
       title={t(`analysis.nagGroups.${group}`)}
@@ -38,7 +41,7 @@ function NagGroup({ group, nags, onToggle }) {
               aria-label={t(`nags.${definition.name}`)}
               aria-checked={isSelected}
               onPress={() => onToggle(definition.nag)}
-              style={[styles.symbol, isSelected && styles.selected]}
+              style={[styles.symbol, widthStyle, isSelected && styles.selected]}
             >
               <NagSymbol
                 nag={definition.nag}
@@ -111,8 +114,6 @@ const createStyles = (colors) =>
       backgroundColor: colors.fill,
     },
     symbol: {
-      width: '12.5%',
-      minWidth: MIN_TOUCH_SIZE,
       minHeight: MIN_TOUCH_SIZE,
       alignItems: 'center',
       justifyContent: 'center',

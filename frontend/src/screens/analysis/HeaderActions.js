@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon.js';
@@ -19,12 +20,11 @@ function SaveStatus({ isSaved }) {
 }
 
 /** Undo, save and the menu. A file's game saves itself, so it shows its status instead. */
-export default function HeaderActions({ analysis, controls, onOpenDialog }) {
+export default memo(function HeaderActions({ canUndo, saveStatus, controls, onOpenDialog }) {
   const { t } = useTranslation();
-  const { game, libraryGame, undoStack } = analysis;
   return (
     <>
-      {undoStack.length > 0 && (
+      {canUndo && (
         <IconButton
           icon="undo"
           isDirectional
@@ -32,8 +32,8 @@ export default function HeaderActions({ analysis, controls, onOpenDialog }) {
           onPress={controls.undoEdit}
         />
       )}
-      {libraryGame ? (
-        <SaveStatus isSaved={libraryGame.game === game} />
+      {saveStatus !== 'notInFile' ? (
+        <SaveStatus isSaved={saveStatus === 'saved'} />
       ) : (
         <IconButton
           icon="content-save-outline"
@@ -48,7 +48,7 @@ export default function HeaderActions({ analysis, controls, onOpenDialog }) {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   status: { paddingHorizontal: SPACING.tight },

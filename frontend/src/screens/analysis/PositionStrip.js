@@ -11,6 +11,7 @@ import Typography from '../../components/Typography.js';
 import { useOpeningName } from '../../hooks/useOpeningName.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { SPACING } from '../../theme/metrics.js';
+import { formatClockTime } from '../../utils/formatClockTime.js';
 
 function getStatusAt(game, node) {
   const fens = [game.startFen, ...getLineTo(game, node.id).map(({ fen }) => fen)];
@@ -22,7 +23,9 @@ function useCaption(game, node) {
   const opening = useOpeningName(game, node.id);
   const status = getStatusAt(game, node);
   if (status !== 'ongoing') return t(`analysis.statuses.${status}`);
-  return opening && `${opening.eco} ${opening.name}`;
+  const clockText = node.clockSeconds !== null && formatClockTime(Math.floor(node.clockSeconds));
+  const parts = [clockText, opening && `${opening.eco} ${opening.name}`];
+  return parts.filter(Boolean).join(' · ') || null;
 }
 
 function BranchChip({ node, onSelectNode }) {
@@ -37,7 +40,7 @@ function BranchChip({ node, onSelectNode }) {
   );
 }
 
-/** Names the opening or the end of the game and, where lines part, offers each continuation. */
+/** Shows the clock and opening, or how the game ends; where lines part, offers each continuation. */
 export default function PositionStrip({ game, node, onSelectNode }) {
   const styles = useStyles(createStyles);
   const captionText = useCaption(game, node);
@@ -52,10 +55,10 @@ export default function PositionStrip({ game, node, onSelectNode }) {
   }
   return (
     <View style={styles.strip}>
-      <ChipRow key={node.id}>
+      <ChipRow>
         <Icon name="source-branch" size={18} color="accent" />
-        {node.children.map((childId) => (
-          <BranchChip key={childId} node={getNode(game, childId)} onSelectNode={onSelectNode} />
+        {node.children.map((childId, index) => (
+          <BranchChip key={index} node={getNode(game, childId)} onSelectNode={onSelectNode} />
         ))}
         {caption}
       </ChipRow>

@@ -8,11 +8,14 @@ export const MIN_PANEL_HEIGHT = 168;
 
 // Header, toolbar, the engine with three lines, and the shortest useful move list.
 const MIN_HEIGHT_FOR_THREE_LINES = 356;
+const LANDSCAPE_TABS_ALLOWANCE = 32;
 
-export function useEngineLineCount({ hasPlayerRows }) {
+export function useEngineLineCount({ hasPlayerRows, panel }) {
   const { width, height } = useWindowDimensions();
   const insets = useContentInsets();
+  const mode = useBoardLayoutMode();
+  if (mode === 'landscape' && panel !== 'moves') return 1;
   const playerRowsHeight = hasPlayerRows ? 2 * PLAYER_ROW_HEIGHT : 0;
-  const boardHeight = useBoardLayoutMode() === 'portrait' ? width + playerRowsHeight : 0;
-  return height - insets.top - insets.bottom - boardHeight >= MIN_HEIGHT_FOR_THREE_LINES ? 3 : 1;
+  const otherHeight = mode === 'portrait' ? width + playerRowsHeight : LANDSCAPE_TABS_ALLOWANCE;
+  return height - insets.top - insets.bottom - otherHeight >= MIN_HEIGHT_FOR_THREE_LINES ? 3 : 1;
 }

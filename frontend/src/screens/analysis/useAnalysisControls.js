@@ -1,7 +1,15 @@
+import { getNode } from '@rookscout/core/chess/game.js';
 import { addLine } from '@rookscout/core/chess/gameEdits.js';
+import { playUciLine } from '@rookscout/core/chess/rules.js';
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { analysisActions, editAnalysis, undoEditsSince } from '../../store/analysisSlice.js';
+
+/** Replays `moves` from `nodeId`, since a quick second tap may bring a move of the last position. */
+function addLegalMoves(game, nodeId, moves) {
+  const ucis = moves.map(({ uci }) => uci);
+  return addLine(game, nodeId, playUciLine(getNode(game, nodeId).fen, ucis, game.variant));
+}
 
 /** The store's actions, bound to one analysis. */
 export function useAnalysisControls(analysisId) {
@@ -9,7 +17,7 @@ export function useAnalysisControls(analysisId) {
   return useMemo(() => {
     const bindAction = (createAction) => () => dispatch(createAction({ analysisId }));
     const applyEdit = (edit, options) => dispatch(editAnalysis(analysisId, edit, options));
-    const playMoves = (moves) => applyEdit((game, nodeId) => addLine(game, nodeId, moves));
+    const playMoves = (moves) => applyEdit((game, nodeId) => addLegalMoves(game, nodeId, moves));
     return {
       goToNode: (nodeId) => dispatch(analysisActions.goToNode({ analysisId, nodeId })),
       stepForward: bindAction(analysisActions.stepForward),

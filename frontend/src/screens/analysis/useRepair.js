@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../components/Snackbar.js';
 
 /** `position`, `{ game, nodeId }`, is what the board shows: with the moves entered so far. */
-export function useRepair({ game, nodeId }, controls) {
+export function useRepair({ game, nodeId }, controls, onStart) {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const [repair, setRepair] = useState(null);
@@ -25,6 +25,7 @@ export function useRepair({ game, nodeId }, controls) {
   );
 
   function startRepair({ parentId, isInsertion = false, applyMoves }) {
+    onStart();
     controls.goToNode(parentId);
     setRepair({ game, parentId, isInsertion, applyMoves, moves: [] });
   }

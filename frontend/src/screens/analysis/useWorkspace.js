@@ -1,8 +1,17 @@
 import { useState } from 'react';
+import { useWindowLayout } from '../../theme/layout.js';
 
-/** The open panel and the engine switch. A screen holds them, so they carry over between games. */
-export function useWorkspace({ panel: initialPanel = 'moves', startsEngine = false }) {
-  const [panel, setPanel] = useState(initialPanel);
+/** The open panel and the engine's switch, which carry over from game to game on one screen. */
+export function useWorkspace({ panel: initialPanel, startsEngine = false }) {
+  const { isTablet } = useWindowLayout();
+  const [chosenPanel, setPanel] = useState(initialPanel);
   const [isEngineOn, setIsEngineOn] = useState(startsEngine);
-  return { panel, setPanel, isEngineOn, setIsEngineOn };
+
+  // A tablet shows the moves beside the open panel; on a phone the panel covers them.
+  function revealMoves() {
+    if (!isTablet) setPanel('moves');
+  }
+
+  const panel = chosenPanel ?? (isTablet ? 'explorer' : 'moves');
+  return { panel, setPanel, revealMoves, isEngineOn, setIsEngineOn };
 }

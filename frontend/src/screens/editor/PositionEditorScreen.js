@@ -65,6 +65,14 @@ export default function PositionEditorScreen({ navigation, route: { params = {} 
       title={params.isSearch ? t('positionSearch.title') : t('editor.title')}
       onBack={navigation.goBack}
     >
+      {state.previous && (
+        <IconButton
+          icon="undo"
+          isDirectional
+          label={t('analysis.undo')}
+          onPress={() => applyEdit(editorActions.undoEdit())}
+        />
+      )}
       {!params.isSearch && (
         <IconButton
           icon="folder-search-outline"
@@ -77,12 +85,12 @@ export default function PositionEditorScreen({ navigation, route: { params = {} 
   const toolbar = (
     <Toolbar>
       <ToolbarButton
-        icon="restore"
+        icon="checkerboard"
         label={t('analysis.startPosition')}
         onPress={() => loadFen({ fen: START_FEN })}
       />
       <ToolbarButton
-        icon="delete-sweep-outline"
+        icon="delete-outline"
         label={t('editor.clearBoard')}
         onPress={() => loadFen({ fen: EMPTY_FEN })}
       />

@@ -11,12 +11,35 @@ import { useCopyText } from '../../hooks/useCopyText.js';
 import { SPACING } from '../../theme/metrics.js';
 import { editorActions } from './editorState.js';
 
+const CASTLING_RIGHTS = { white: 'KQ', black: 'kq' };
+const CASTLING_SANS = { k: 'O-O', q: 'O-O-O' };
+
 function ChipSection({ title, children }) {
   if (children.length === 0) return null;
   return (
     <Section title={title} style={styles.chipSection}>
       <View style={styles.chips}>{children}</View>
     </Section>
+  );
+}
+
+function CastlingChips({ color, options, onEdit }) {
+  const { t } = useTranslation();
+  return (
+    <ChipSection title={t(`editor.canCastle.${color}`)}>
+      {options.map(({ right, isGranted }) => {
+        const san = CASTLING_SANS[right.toLowerCase()];
+        return (
+          <Chip
+            key={right}
+            label={san}
+            aria-label={`${t(`colors.${color}`)} ${san}`}
+            isSelected={isGranted}
+            onPress={() => onEdit(editorActions.setCastlingRight({ right, isGranted: !isGranted }))}
+          />
+        );
+      })}
+    </ChipSection>
   );
 }
 
@@ -36,16 +59,18 @@ export default function PositionOptions({ state, position, onEdit, onEnterFen })
         value={state.setup.turn}
         onChange={(turn) => onEdit(editorActions.setTurn(turn))}
       />
-      <ChipSection title={t('editor.castling')}>
-        {castlingOptions.map(({ right, isGranted }) => (
-          <Chip
-            key={right}
-            label={t(`editor.castlingRights.${right}`)}
-            isSelected={isGranted}
-            onPress={() => onEdit(editorActions.setCastlingRight({ right, isGranted: !isGranted }))}
-          />
-        ))}
-      </ChipSection>
+      {castlingOptions.length > 0 && (
+        <View style={styles.castling}>
+          {Object.entries(CASTLING_RIGHTS).map(([color, rights]) => (
+            <CastlingChips
+              key={color}
+              color={color}
+              options={castlingOptions.filter(({ right }) => rights.includes(right))}
+              onEdit={onEdit}
+            />
+          ))}
+        </View>
+      )}
       <ChipSection title={t('editor.enPassant')}>
         {enPassantSquares.map((square) => (
           <Chip
@@ -83,6 +108,7 @@ export default function PositionOptions({ state, position, onEdit, onEnterFen })
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.gap, padding: SPACING.gap },
-  chipSection: { gap: 0 },
+  castling: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.gap },
+  chipSection: { flexGrow: 1, gap: 0 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -1,6 +1,6 @@
 // The position editor's state, `{ setup, variant }`, where `setup` is what parseFen returns.
 // Castling rights and the en passant square are kept as chosen, and count only while possible.
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
 import { findCastlingRooks, formatCastlingRights } from '@rookscout/core/chess/castlingRights.js';
 import { formatFen, parseFen, START_FEN } from '@rookscout/core/chess/fen.js';
 import { listCastlingRights, listEnPassantSquares } from '@rookscout/core/chess/fenValidation.js';
@@ -20,7 +20,7 @@ function getCastlingRight(pieces, letter) {
   return isWhite ? right.toUpperCase() : right;
 }
 
-export const { reducer: reduceEditorState, actions: editorActions } = createSlice({
+const editorSlice = createSlice({
   name: 'editor',
   initialState: () => createEditorState({}),
   reducers: {
@@ -55,6 +55,15 @@ export const { reducer: reduceEditorState, actions: editorActions } = createSlic
     },
   },
 });
+
+export const editorActions = { ...editorSlice.actions, undoEdit: createAction('editor/undoEdit') };
+
+/** Each state links to the `previous` one, which is all that undo needs. */
+export function reduceEditorState(state, action) {
+  if (editorActions.undoEdit.match(action)) return state.previous ?? state;
+  const nextState = editorSlice.reducer(state, action);
+  return nextState === state ? state : { ...nextState, previous: state };
+}
 
 /** Returns the FEN, and the castling and en passant options that the pieces allow. */
 export function describePosition({ setup, variant }) {

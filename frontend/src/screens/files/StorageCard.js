@@ -25,14 +25,15 @@ export default function StorageCard() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { formatBytes } = useFormatters();
-  const { usedBytes, limitBytes } = useStorageUsage();
+  const { isLoading, usedBytes, limitBytes } = useStorageUsage();
   const { status, pendingCount, syncNow } = useSync();
   const { icon, color } = STATUS_STYLES[status];
   const isGuest = status === 'guest';
   const usedFraction = isGuest ? 0 : usedBytes / limitBytes;
+  const usedText = isLoading ? '…' : formatBytes(usedBytes);
   const usageText = isGuest
-    ? formatBytes(usedBytes)
-    : t('files.storageUsage', { used: formatBytes(usedBytes), limit: formatBytes(limitBytes) });
+    ? usedText
+    : t('files.storageUsage', { used: usedText, limit: formatBytes(limitBytes) });
 
   return (
     <Card

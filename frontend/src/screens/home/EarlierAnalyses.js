@@ -12,7 +12,7 @@ const BOARD_SIZE = 56;
 export default function EarlierAnalyses({ summaries }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  if (!summaries?.length) return null;
+  if (summaries === null || summaries.length < 2) return null;
   return (
     <Section title={t('analysis.recent.title')}>
       <Card isFlush>
