@@ -19,14 +19,9 @@ import {
 } from '../../../frontend/src/store/analysisStorage.js';
 import { sessionSlice } from '../../../frontend/src/store/sessionSlice.js';
 import { createMemoryStorage } from '../../support/memoryStorage.js';
+import { formatMovetext, parseGame } from '../../support/movetext.js';
 import { openTestDatabase } from '../../support/openTestDatabase.js';
-import {
-  formatMovetext,
-  importText,
-  parseGame,
-  readMovetext,
-  saveMovetext,
-} from '../../support/testLibrary.js';
+import { importText, readMovetext, saveMovetext } from '../../support/testLibrary.js';
 
 let services;
 let store;

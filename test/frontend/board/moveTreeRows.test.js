@@ -14,7 +14,7 @@ import {
   unfoldLineTo,
 } from '../../../frontend/src/components/moveTree/moveTreeRows.js';
 import { generateRepertoire } from '../../support/generateRepertoire.js';
-import { parseGame } from '../../support/testLibrary.js';
+import { parseGame } from '../../support/movetext.js';
 
 const NESTED_PGN = '1. e4 (1. d4 d5 (1... Nf6 2. c4 (2. Bg5 Ne4 {sharp} 3. Bf4) 2... e6) 2. c4)';
 
