@@ -5,7 +5,8 @@ import { transliterate } from './names.js';
 
 const CELL_SEPARATOR_PATTERN = /\t|\s{2,}/;
 const TOKEN_PATTERN = /[^\s,()[\]"]+,?/g;
-const TITLE_PATTERN = /^(W?[GIFCN]M|A[GIFC]M|I{1,3}|IV|MK|[MК][KМ]С?|[wW]|U\d\d|S\d\d)$/;
+// FIDE and national titles, categories, and the marker for women.
+const TITLE_PATTERN = /^(W?[GIFCN]M|A[GIFC]M|I{1,3}|IV|MK|К?МС|[wW])$/;
 const PAIRING_RESULT_PATTERN = /\s(?:[01½+-] ?[-–:] ?[01½+-]|[-–]|vs\.?)\s/;
 const BYE_PATTERN = /^(bye|not paired|spielfrei|nicht ausgelost|exempt|libre)$/i;
 const NAME_HEADER_PATTERN =
@@ -13,6 +14,8 @@ const NAME_HEADER_PATTERN =
 const NAME_PART_HEADER_PATTERN =
   /^((first|given) name|vorname|prénom|apellidos?|фамилия|surname)$/i;
 const OTHER_HEADER_PATTERN = /\b(rtg\w?|rating|elo|fed|fide\w*|club|result|title)\b|рейт/i;
+const CSV_HEADER_PATTERN = /(^|,)"?name"?,|,"?name"?$/i;
+const GROUPED_RATING_PATTERN = /(^|\t)([12])[.,\u00a0\u202f ](\d{3})(?=\t|$)/g;
 
 const MAX_LINE_LENGTH = 500;
 const MAX_NAME_LENGTH = 100;
@@ -88,12 +91,21 @@ function readRow(line, header) {
   return line.split(PAIRING_RESULT_PATTERN, 2).flatMap((side) => readEntry(side));
 }
 
+/** Writes every cell separator as a tab. Commas separate cells only below a CSV header. */
+function normalizeLine(line, isCsv) {
+  const text = line.slice(0, MAX_LINE_LENGTH);
+  const cells = isCsv ? text.replace(/"([^"]*)"|,/g, (comma, quoted) => quoted ?? '\t') : text;
+  return cells.replace(/[|;]/g, '\t').replace(GROUPED_RATING_PATTERN, '$1$2$3');
+}
+
 /** Returns `[{ name, fideId, federation, rating }]`, with null for what a row does not give. */
 export function parseEntryList(text) {
   const entries = new Map();
   let header = null;
+  let isCsv = false;
   for (const wholeLine of text.split(/\r\n?|\n/)) {
-    const line = wholeLine.slice(0, MAX_LINE_LENGTH).replace(/[|;]/g, '\t');
+    isCsv ||= CSV_HEADER_PATTERN.test(wholeLine);
+    const line = normalizeLine(wholeLine, isCsv);
     const lineHeader = readHeader(line);
     // The lines above the first header are the page's title.
     if (lineHeader && !header) entries.clear();

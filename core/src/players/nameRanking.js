@@ -91,12 +91,12 @@ function compareName(queryWords, { name, searchTerms }) {
     (isWholeName || queryWords.length === 1 ? 0 : PENALTIES.partialName);
   const hasAllWords =
     extraWordCount === 0 && pairs.every((pair) => pair.penalty <= PENALTIES.transliteration);
-  return { penalty, hasAllWords, isSameName: hasAllWords && isWholeName };
+  return { penalty, hasAllWords, isClose: penalty <= PENALTIES.typo };
 }
 
 /**
  * Returns the records (`{ name, searchTerms, strength }`) that fit the query, best first, as
- * `{ record, score, hasAllWords, isSameName }`. The two flags disregard transliteration.
+ * `{ record, score, penalty, hasAllWords, isClose }`. `hasAllWords` disregards transliteration.
  */
 export function rankByName(queryWords, records) {
   const matches = [];

@@ -4,21 +4,31 @@
 import { chooseEntryCandidates } from './entryMatching.js';
 import { parseNameQuery, rankByName } from './nameRanking.js';
 import { createClubPlayer, isClubPlayerId, isFideId, toPlayer } from './player.js';
-import { buildPrefixProbes, buildTypoProbes } from './searchProbes.js';
+import { buildInitialProbes, buildPrefixProbes, buildTypoProbes } from './searchProbes.js';
 
 const PAGE_SIZE = 40;
 
 async function findByName(store, name, filters) {
   const queryWords = parseNameQuery(name);
   if (queryWords.length === 0) return [];
-  const records = await store.findPlayers(buildPrefixProbes(queryWords, filters));
-  const matches = rankByName(queryWords, records);
-  // A single word that names someone may still be a typo for a stronger player: Carlson.
-  if (queryWords.length > 1 && matches.some(({ penalty }) => penalty === 0)) return matches;
+  const recordsById = new Map();
 
-  const knownIds = new Set(records.map(({ id }) => id));
-  const typoRecords = await store.findPlayers(buildTypoProbes(queryWords, filters));
-  return rankByName(queryWords, [...records, ...typoRecords.filter(({ id }) => !knownIds.has(id))]);
+  async function addCandidates(buildProbes) {
+    const records = await store.findPlayers(buildProbes(queryWords, filters));
+    for (const record of records) recordsById.set(record.id, record);
+    return rankByName(queryWords, recordsById.values());
+  }
+
+  const prefixMatches = await addCandidates(buildPrefixProbes);
+  // A single word that names someone may still be a typo for a stronger player: Carlson.
+  if (queryWords.length === 1) return addCandidates(buildTypoProbes);
+  if (prefixMatches.some(({ hasAllWords, isClose }) => hasAllWords && isClose)) {
+    return prefixMatches;
+  }
+  const typoMatches = await addCandidates(buildTypoProbes);
+  return typoMatches.some(({ isClose }) => isClose)
+    ? typoMatches
+    : addCandidates(buildInitialProbes);
 }
 
 async function findRecords(store, { name, ...filters }) {

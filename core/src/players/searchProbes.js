@@ -70,3 +70,14 @@ export function buildTypoProbes(queryWords, filters) {
     };
   });
 }
+
+/** The last resort, for a typo that garbles its word's key: one whole word and the others' initials. */
+export function buildInitialProbes(queryWords, filters) {
+  const leadWords = sortLongestFirst(queryWords).slice(0, MAX_TYPO_PROBES);
+  return leadWords.map((leadWord) => {
+    const initialGroups = queryWords
+      .filter((word) => word !== leadWord)
+      .map(({ text }) => [toTermPrefix({ text: text[0] })]);
+    return { keys: [leadWord.key], termGroups: [...initialGroups, ...listFilterGroups(filters)] };
+  });
+}

@@ -41,6 +41,7 @@ test.each([
   [{ name: 'magnus lindqvist' }, [1500001, 1500002]],
   [{ name: 'Lindq' }, [1500001, 1500002]],
   [{ name: 'Lnidqvist' }, [1500001, 1500002]],
+  [{ name: 'Tom Ashxy' }, [1500006]],
   [{ name: 'Jürgen Hübscher' }, [1500003]],
   [{ name: 'Hubscher J' }, [1500003]],
   [{ name: 'Юлия Ивановна Щербакова' }, [1500004]],

@@ -32,6 +32,12 @@ test.each([
   ]);
 });
 
+test('a spreadsheet export is read by its header, in any column order', () => {
+  expect(parseEntryList('"Rtg","Club","Name"\n"2,612","Oslo SK","Berg, Magnus"')).toMatchObject([
+    { name: 'Berg, Magnus', rating: 2612 },
+  ]);
+});
+
 test('pairings give both players, each with their own rating', () => {
   const text =
     'Bo.\tWhite\tRtg\tResult\tBlack\tRtg\n1\tBerg, Magnus\t2612\t½ - ½\tNowak, Anna\t2204';
@@ -41,7 +47,7 @@ test('pairings give both players, each with their own rating', () => {
   ]);
 });
 
-test.each(['1 - 0', '-', 'vs'])('plain pairings are split at "%s"', (separator) => {
+test.each(['1 - 0', '½-½', '-', 'vs'])('plain pairings are split at "%s"', (separator) => {
   expect(listNames([`1 Berg, Magnus 2612 ${separator} Nowak, Anna 2204`])).toEqual([
     'Berg, Magnus',
     'Nowak, Anna',

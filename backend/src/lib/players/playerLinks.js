@@ -63,9 +63,12 @@ export async function removePrivateLink(db, { userId, playerId, site, handle }) 
     );
 }
 
-function parseLinkRow({ record: [fideId, site = '', handle = ''], info }) {
-  if (!isFideId(fideId)) {
-    throw new AppError('invalid_request', `line ${info.lines}: "${fideId}" is not a FIDE id`);
+function parseLinkRow({ record: [fideId, site = '', handle = '', ...extraCells], info }) {
+  if (!isFideId(fideId) || extraCells.some(Boolean)) {
+    throw new AppError(
+      'invalid_request',
+      `line ${info.lines}: expected FIDE id, site and handle, in that order`,
+    );
   }
   const input = { site: site.toLowerCase().replace('.', ''), handle };
   return { playerId: fideId, ...parseInput(PlayerLinkInputSchema, input, `line ${info.lines}`) };

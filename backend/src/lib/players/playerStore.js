@@ -7,7 +7,10 @@ import { playerNameKeys, playerNames, players } from '../../../db/schema/players
 function buildProbeQuery({ keys, keyPrefix, termGroups, isStrongOnly }) {
   const { key, strength, searchTerms, playerId } = playerNameKeys;
   const condition = and(
-    keys ? sql`${key} = ANY(${sql.param(keys)})` : like(key, `${keyPrefix}%`),
+    // The sub-select spares the planner an estimate for each of several hundred keys.
+    keys
+      ? sql`${key} = ANY((SELECT ${sql.param(keys)}::text[])::text[])`
+      : like(key, `${keyPrefix}%`),
     isStrongOnly ? sql`${strength} >= ${STRONG_RATING}` : undefined,
     ...termGroups.map((terms) => or(...terms.map((term) => like(searchTerms, `%${term}%`)))),
   );

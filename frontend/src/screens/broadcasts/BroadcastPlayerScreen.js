@@ -67,13 +67,8 @@ export default function BroadcastPlayerScreen({ navigation, route }) {
   const standings = useGetStandingsQuery(broadcastId).currentData;
   const standing = standings?.players.find(({ player }) => player.id === playerId);
 
-  // This screen also opens above the tabs, from a live board, where the profile has no route.
   function openProfile({ fideId, name }) {
-    const profile = {
-      screen: 'PlayerProfile',
-      params: { playerId: fideId ?? undefined, name, tab: 'games' },
-    };
-    navigation.navigate('MainTabs', { screen: 'BroadcastsTab', params: profile }, { pop: true });
+    navigation.navigate('PlayerProfile', { playerId: fideId ?? undefined, name, tab: 'games' });
   }
 
   const renderPlayer = ({ player, games }) => (

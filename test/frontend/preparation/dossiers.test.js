@@ -1,0 +1,75 @@
+import { createEmptyDossier } from '@rookscout/core/masters/preparation/dossier.js';
+import { toPlayer } from '@rookscout/core/players/player.js';
+import { createDossiers } from '../../../frontend/src/services/preparation/dossiers.js';
+import { createPreparationStores } from '../../../frontend/src/services/preparation/preparationStore.js';
+import { createSessionStore } from '../../../frontend/src/services/sessionStore.js';
+import { createMemoryStorage } from '../../support/memoryStorage.js';
+import { openTestDatabase } from '../../support/openTestDatabase.js';
+
+/** A signed-in device whose server answers `allowedCount` dossier requests. */
+async function createDevice({ allowedCount = Infinity } = {}) {
+  const sessionStore = createSessionStore({ storage: createMemoryStorage() });
+  const preparationStores = createPreparationStores({
+    openDatabase: () => openTestDatabase(),
+    sessionStore,
+  });
+  let requestCount = 0;
+  const playerSource = {
+    async readDossier(id) {
+      if (++requestCount > allowedCount) throw new Error('refused');
+      return { dossier: createEmptyDossier(toPlayer({ id, name: `Player ${id}` })) };
+    },
+  };
+  const signIn = (id) => sessionStore.saveSession({ refreshToken: id, user: { id } });
+  await signIn('alice');
+  return {
+    ...createDossiers({ playerSource, preparationStores }),
+    ...preparationStores,
+    sessionStore,
+    signIn,
+    listSavedIds: async () =>
+      (await preparationStores.getStore().listDossiers()).map(({ player }) => player.id),
+  };
+}
+
+const listIds = (count) => Array.from({ length: count }, (_, index) => String(index + 1));
+
+test('a saved dossier opens without a request', async () => {
+  const device = await createDevice({ allowedCount: 1 });
+  await device.readDossier('1');
+  expect((await device.readDossier('1')).dossier.player.name).toBe('Player 1');
+});
+
+test('a club opponent opens without a request', async () => {
+  const device = await createDevice({ allowedCount: 0 });
+  expect((await device.readDossier('club:Ned')).dossier.player.name).toBe('Ned');
+});
+
+test('an interrupted pack download keeps what has arrived', async () => {
+  const device = await createDevice({ allowedCount: 2 });
+  await expect(device.downloadDossiers(listIds(5))).rejects.toThrow('refused');
+  expect((await device.listSavedIds()).sort()).toEqual(['1', '2']);
+});
+
+test("a pack's dossiers are kept beside the 50 most recent others", async () => {
+  const device = await createDevice();
+  await device.getStore().createPack({ name: 'Open', players: [{ id: '1' }] });
+  await device.downloadDossiers(listIds(60));
+  const savedIds = await device.listSavedIds();
+  expect([savedIds.length, savedIds.includes('1')]).toEqual([51, true]);
+});
+
+test("another account on the device does not see the first one's opponents", async () => {
+  const device = await createDevice();
+  await device.readDossier('1');
+  await device.signIn('bob');
+  expect(await device.listSavedIds()).toEqual([]);
+});
+
+test('deleting the account erases its dossiers', async () => {
+  const device = await createDevice();
+  await device.readDossier('1');
+  await device.sessionStore.clearSession({ deletedUserId: 'alice' });
+  await device.signIn('alice');
+  expect(await device.listSavedIds()).toEqual([]);
+});
