@@ -87,7 +87,7 @@ test('a review runs on the cloud engine, with more nodes', async ({ app, server 
   await chooseMenuAction(page, 'Game review');
   await expect
     .poll(async () => (await readRequestedSearch(server))?.nodes ?? 0)
-    .toBeGreaterThanOrEqual(144_000);
+    .toBeGreaterThanOrEqual(176_000);
   await expect(page.getByTestId('review-white')).toContainText('%');
 });
 

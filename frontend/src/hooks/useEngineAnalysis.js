@@ -27,8 +27,7 @@ function useLiveAnalysis({ game, nodeId, fen, multiPv }) {
   );
 }
 
-/** `isActive` is false for a pager page that is mounted but not visible. */
-export function useEngineAnalysis({ game, nodeId, isInitiallyOn = false, isActive = true }) {
+export function useEngineAnalysis({ game, nodeId, isInitiallyOn = false }) {
   const { cloudEngine } = useServices();
   const isFocused = useIsFocused();
   const isCloud = useObservable(cloudEngine, (state) => state.isUsable);
@@ -42,7 +41,7 @@ export function useEngineAnalysis({ game, nodeId, isInitiallyOn = false, isActiv
   const { fen } = getNode(game, nodeId);
   const analysis = useLiveAnalysis({ game, nodeId, fen, multiPv });
   const targetDepth = isCloud || deepenedAnalysis === analysis ? undefined : DEFAULT_DEPTH;
-  const shouldRun = isOn && isActive && isFocused;
+  const shouldRun = isOn && isFocused;
   // The screen lock would pause a long search, and end a cloud session.
   useKeepAwake(shouldRun && targetDepth === undefined);
 

@@ -1,10 +1,12 @@
 import { jest } from '@jest/globals';
+import { START_FEN } from '@rookscout/core/chess/fen.js';
 import { createObservable } from '../../../frontend/src/services/createObservable.js';
 import { createCloudEngine } from '../../../frontend/src/services/engine/cloudEngine.js';
 
 const SESSION = { id: 'session', userId: 'anna', state: 'running', stopReason: null, elapsedMs: 0 };
 
 let requestedUrls;
+let sentEvents;
 let isOnline;
 let sessionStore;
 let cloudEngine;
@@ -18,7 +20,14 @@ beforeEach(async () => {
     if (!isOnline) throw new Error('Network Error');
     return { session: SESSION };
   }
-  const realtime = { subscribe: () => () => {}, isConnected: () => isOnline };
+  sentEvents = [];
+  const sendEvent = async (name, event) => sentEvents.push(event);
+  const realtime = {
+    subscribe: () => () => {},
+    isConnected: () => isOnline,
+    send: sendEvent,
+    request: sendEvent,
+  };
   cloudEngine = createCloudEngine({ apiClient: { request }, realtime, sessionStore });
   await cloudEngine.startSession({});
 });
@@ -49,4 +58,14 @@ test('a stop that cannot reach the server still ends the heartbeats', async () =
 test('signing out forgets the session', () => {
   sessionStore.updateState({ user: null });
   expect(cloudEngine.getState()).toMatchObject({ session: null, isUsable: false });
+});
+
+test("stepping through positions quickly stays under the socket's 200 events in ten seconds", () => {
+  for (let elapsedMs = 0; elapsedMs < 10_000; elapsedMs += 20) {
+    const controller = new AbortController();
+    cloudEngine.search({ position: { startFen: START_FEN, moves: [] }, signal: controller.signal });
+    jest.advanceTimersByTime(20);
+    controller.abort();
+  }
+  expect(sentEvents).toHaveLength(168);
 });

@@ -6,7 +6,7 @@
 import { computeDrop, MIN_DROPS } from './judgement.js';
 import { listEvaluatedMoves } from './reviewRecord.js';
 
-export const PASS_NODE_COUNTS = { 1: 18_000, 2: 70_000, 3: 220_000 };
+export const PASS_NODE_COUNTS = { 1: 22_000, 2: 80_000, 3: 220_000 };
 
 const FIRST_PASS_SHARE = 0.35;
 const MIN_SWING = 4;
