@@ -87,8 +87,8 @@ const styles = StyleSheet.create({
   lastMove: { backgroundColor: BOARD_COLORS.lastMove },
   overlay: { position: 'absolute' },
   coordinate: { position: 'absolute', lineHeight: 13, color: BOARD_COLORS.coordinate },
-  rank: { top: 0, start: 2 },
-  file: { bottom: 0, end: 2 },
+  rank: { top: 0, left: 2 },
+  file: { bottom: 0, right: 2 },
   dot: {
     width: '28%',
     height: '28%',

@@ -4,7 +4,6 @@ import { memo, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
-import DirectionView from '../DirectionView.js';
 import BoardCanvas from './BoardCanvas.js';
 import { listSquares, SQUARES_PER_SIDE } from './boardGeometry.js';
 import { mapPiecesBySquare } from './boardPieces.js';
@@ -65,7 +64,7 @@ export default function BoardView({
 
   const sizeStyle = { width: size, height: size };
   return (
-    <DirectionView testID="board" style={sizeStyle}>
+    <View testID="board" style={{ ...sizeStyle, direction: 'ltr' }}>
       <Background size={size} />
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={[styles.squares, sizeStyle]}>
@@ -92,7 +91,7 @@ export default function BoardView({
         drag={drag}
       />
       {children}
-    </DirectionView>
+    </View>
   );
 }
 

@@ -22,7 +22,7 @@ export default function PromotionPicker({ square, squareSize, orientation, onSel
         onPress={onCancel}
         style={styles.scrim}
       />
-      <View style={[styles.choices, edgeStyle, { start: column * squareSize }]}>
+      <View style={[styles.choices, edgeStyle, { left: column * squareSize }]}>
         {PROMOTION_TYPES.map((type) => (
           <Touchable
             key={type}

@@ -16,7 +16,7 @@ export default function SquareBadge({ square, symbol, color, squareSize, orienta
     width: size,
     height: size,
     top: Math.max(0, row * squareSize - overhang),
-    end: Math.max(0, (SQUARES_PER_SIDE - 1 - column) * squareSize - overhang),
+    right: Math.max(0, (SQUARES_PER_SIDE - 1 - column) * squareSize - overhang),
     backgroundColor: color,
   };
   return (

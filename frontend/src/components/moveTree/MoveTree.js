@@ -2,7 +2,7 @@
 //   <MoveTree game={game} currentNodeId={nodeId} onSelectNode={setNodeId} />
 import { getNode } from '@rookscout/core/chess/game.js';
 import { FlashList } from '@shopify/flash-list';
-import { createContext, useCallback, useContext, useMemo, useState } from 'react';
+import { createContext, memo, useCallback, useContext, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { SPACING } from '../../theme/metrics.js';
@@ -25,6 +25,43 @@ function RowCell({ index, ...rowProps }) {
   const current = useContext(CurrentMoveContext);
   return <MoveTreeRow {...rowProps} current={index === current.rowIndex ? current : undefined} />;
 }
+
+const RowList = memo(function RowList({
+  rows,
+  listProps,
+  emptyState,
+  onSelectNode,
+  onLongPressNode,
+  onFoldChange,
+}) {
+  const renderRow = useCallback(
+    ({ item, index }) => (
+      <RowCell
+        row={item}
+        index={index}
+        onSelectNode={onSelectNode}
+        onLongPressNode={onLongPressNode}
+        onFoldChange={onFoldChange}
+      />
+    ),
+    [onSelectNode, onLongPressNode, onFoldChange],
+  );
+  return (
+    <DirectionView testID="move-tree" style={styles.tree}>
+      <FlashList
+        {...listProps}
+        data={rows}
+        drawDistance={DRAW_DISTANCE}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        ListEmptyComponent={emptyState}
+        contentContainerStyle={styles.content}
+      />
+    </DirectionView>
+  );
+});
 
 /** Tracks which variations the user folded, and unfolds those that the current move enters. */
 function useFoldOverrides(game, currentNodeId) {
@@ -65,35 +102,17 @@ export default function MoveTree({
     [currentNodeId, rowIndex, rowRef, moveRef],
   );
 
-  const renderRow = useCallback(
-    ({ item, index }) => (
-      <RowCell
-        row={item}
-        index={index}
+  return (
+    <CurrentMoveContext value={current}>
+      <RowList
+        rows={rows}
+        listProps={listProps}
+        emptyState={rows.length === 0 ? emptyState : null}
         onSelectNode={selectNode}
         onLongPressNode={longPressNode}
         onFoldChange={setFolded}
       />
-    ),
-    [selectNode, longPressNode, setFolded],
-  );
-
-  return (
-    <DirectionView testID="move-tree" style={styles.tree}>
-      <CurrentMoveContext value={current}>
-        <FlashList
-          {...listProps}
-          data={rows}
-          drawDistance={DRAW_DISTANCE}
-          renderItem={renderRow}
-          keyExtractor={getRowKey}
-          getItemType={getRowType}
-          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-          ListEmptyComponent={rows.length === 0 ? emptyState : null}
-          contentContainerStyle={styles.content}
-        />
-      </CurrentMoveContext>
-    </DirectionView>
+    </CurrentMoveContext>
   );
 }
 
