@@ -10,6 +10,7 @@ import { isUnreachableError } from './apiError.js';
 const MAX_STORED_PUZZLES = 200;
 const MIN_STORED_PUZZLES = 30;
 const MAX_RATING_DISTANCE = 150;
+const RETRY_DELAY_MS = 10_000;
 const EMPTY_STATE = {
   puzzles: [],
   progress: INITIAL_PROGRESS,
@@ -49,6 +50,7 @@ function pickNewerProgress(state, { progress }) {
 
 export function createPuzzleTrainer({ apiClient, sessionStore, storage }) {
   let lastUpdate = Promise.resolve();
+  let retryTimer = null;
 
   const getUserId = () => sessionStore.getSession()?.user.id;
 
@@ -98,7 +100,14 @@ export function createPuzzleTrainer({ apiClient, sessionStore, storage }) {
     await sendAttempts(userId);
   }
 
-  const syncAttempts = () => sendAttempts(getUserId()).catch(warnUnlessOffline);
+  // Bad wifi often recovers without any network event, so a failed call is repeated on a timer.
+  function syncAttempts() {
+    sendAttempts(getUserId()).catch((error) => {
+      warnUnlessOffline(error);
+      clearTimeout(retryTimer);
+      if (isUnreachableError(error)) retryTimer = setTimeout(syncAttempts, RETRY_DELAY_MS);
+    });
+  }
 
   /** Waits for the server only if no stored puzzle fits. `puzzle` is null when none is left. */
   async function loadNextPuzzle(theme) {

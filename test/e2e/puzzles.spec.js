@@ -1,0 +1,71 @@
+import { eq } from 'drizzle-orm';
+import { puzzleAttempts, puzzles } from '../../backend/db/schema/puzzles.js';
+import { createPuzzleRow } from '../support/puzzleRows.js';
+import { dragPiece, expectPiece, playMoves } from './support/board.js';
+import { expect, test } from './support/fixtures.js';
+
+const PUZZLE_ROWS = [createPuzzleRow('first'), createPuzzleRow('second', { rating: 1700 })];
+
+/** Opens the first puzzle, and returns a function that reads the user's stored attempts. */
+async function openPuzzle(app, server) {
+  await server.db.insert(puzzles).values(PUZZLE_ROWS).onConflictDoNothing();
+  const user = await server.createUser();
+  await app.open({ user });
+  await app.page.getByRole('button', { name: 'Puzzles' }).click();
+  await expectPiece(app.page, 'h8', 'bk');
+  const { puzzleId, solved, userId } = puzzleAttempts;
+  return () =>
+    server.db
+      .select({ puzzleId, solved })
+      .from(puzzleAttempts)
+      .where(eq(userId, user.id))
+      .orderBy(puzzleId);
+}
+
+test('Acceptance 12: Puzzles', async ({ app, server }) => {
+  const readAttempts = await openPuzzle(app, server);
+  await playMoves(app.page, ['b1b7']);
+  await expect(app.page.getByRole('heading', { name: 'Failed' })).toBeVisible();
+  await expect.poll(readAttempts).toEqual([{ puzzleId: 'first', solved: false }]);
+});
+
+test('an illegal drop is not an attempt', async ({ app, server }) => {
+  const readAttempts = await openPuzzle(app, server);
+  await dragPiece(app.page, 'a1', 'c3');
+  await playMoves(app.page, ['b1b8']);
+  await expect.poll(readAttempts).toEqual([{ puzzleId: 'first', solved: true }]);
+});
+
+test('a solution found on retry is not rated', async ({ app, server }) => {
+  await openPuzzle(app, server);
+  await playMoves(app.page, ['b1b7']);
+  await app.page.getByRole('button', { name: 'Retry' }).click();
+  await playMoves(app.page, ['a1a8']);
+  await expect(app.page.getByText('Only the first try is rated.')).toBeVisible();
+});
+
+test('showing the solution plays it on the board', async ({ app, server }) => {
+  await openPuzzle(app, server);
+  await app.page.getByRole('button', { name: 'Show the solution' }).click();
+  await expectPiece(app.page, 'a8', 'wr');
+});
+
+test('attempts made offline survive a restart and are sent on reconnect', async ({
+  app,
+  server,
+}) => {
+  const readAttempts = await openPuzzle(app, server);
+  await app.goOffline();
+  await playMoves(app.page, ['a1a8']);
+  await app.page.getByRole('button', { name: 'Next' }).click();
+  await expectPiece(app.page, 'a1', 'wr');
+  await expectPiece(app.page, 'h8', 'bk');
+  await playMoves(app.page, ['b1b7']);
+  await app.page.getByText('Solved of 2').waitFor();
+  await app.page.reload();
+  await app.goOnline();
+  await expect.poll(readAttempts).toEqual([
+    { puzzleId: 'first', solved: true },
+    { puzzleId: 'second', solved: false },
+  ]);
+});
