@@ -54,6 +54,8 @@ async function runQueue(services, jobs, signal) {
     ...buildRunnerOptions(services, jobs),
     parsedCronItems: parseCronItems(cronItems),
     events,
+    // Unless results are batched, failing to record one is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
 
   const [{ workerPool }] = await poolCreation;

@@ -5,6 +5,7 @@ import { getSessionRoom, getUserRoom } from '../lib/sockets/rooms.js';
 import { parseInput } from '../lib/validation.js';
 import { createEventTable } from './eventTable.js';
 
+const REVOCATION_CHECK_INTERVAL_MS = 60_000;
 const EVENT_RATE_RULE = { name: 'events per socket', points: 200, durationSeconds: 10 };
 
 function createEventListener(socket, { payload: schema, handler }, { logger, rateLimiter }) {
@@ -47,6 +48,13 @@ export function acceptSockets(httpServer, services) {
       );
     }
   });
+
+  const revocationTimer = setInterval(() => {
+    sessions
+      .disconnectRevokedSockets()
+      .catch((error) => logger.error('Cannot check sockets', error));
+  }, REVOCATION_CHECK_INTERVAL_MS);
+  httpServer.once('close', () => clearInterval(revocationTimer));
 
   io.attach(httpServer);
 }

@@ -1,4 +1,5 @@
-import { refreshTokens } from '../../../backend/db/schema/accounts.js';
+import { eq } from 'drizzle-orm';
+import { refreshTokens, sessions } from '../../../backend/db/schema/accounts.js';
 import { DAY_MS, MINUTE_MS } from '../../../backend/src/lib/time.js';
 import { useTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
@@ -106,4 +107,25 @@ test('a socket without a token is refused', async () => {
   await expect(server.guest.connectSocket()).rejects.toMatchObject({
     data: { error: 'unauthenticated' },
   });
+});
+
+test('a socket that missed its revocation is disconnected by the periodic check', async () => {
+  const [user, otherUser] = [await server.createUser(), await server.createUser()];
+  const [otherSocket, socket] = [await otherUser.connectSocket(), await user.connectSocket()];
+  await server.db.delete(sessions).where(eq(sessions.userId, user.id));
+
+  await server.services.sessions.disconnectRevokedSockets();
+
+  await waitUntil(() => socket.disconnected);
+  expect(otherSocket.connected).toBe(true);
+});
+
+test('the purge removes expired sessions and keeps the others', async () => {
+  await server.createUser();
+  server.clock.advance(91 * DAY_MS);
+  const recentUser = await server.createUser();
+
+  await server.runJob('purgeExpiredRows');
+
+  expect(await server.db.select().from(sessions)).toMatchObject([{ userId: recentUser.id }]);
 });

@@ -1,5 +1,9 @@
+import { AppError } from '@rookscout/core/contracts/errors.js';
 import { computeSignature } from '../crypto.js';
 import { createThreadPool } from '../threadPool.js';
+
+// Behind a longer queue, a caller would time out before its turn.
+const MAX_QUEUED_HASHES = 256;
 
 /** bcrypt ignores all after 72 bytes, and keyboards differ in how they compose accents. */
 function prehashPassword(password) {
@@ -9,9 +13,18 @@ function prehashPassword(password) {
 export function createPasswords({ settings }) {
   const threadPool = createThreadPool(new URL('./passwordWorker.js', import.meta.url));
 
+  async function runInThread(name, task) {
+    if (threadPool.queueSize >= MAX_QUEUED_HASHES) {
+      throw new AppError('service_unavailable', `${MAX_QUEUED_HASHES} password checks are queued`);
+    }
+    return threadPool.run(task, { name });
+  }
+
   function hashPassword(password) {
-    const task = { input: prehashPassword(password), cost: settings.bcryptCost };
-    return threadPool.run(task, { name: 'hashInput' });
+    return runInThread('hashInput', {
+      input: prehashPassword(password),
+      cost: settings.bcryptCost,
+    });
   }
 
   /** Takes equally long without a `hash`, so that timing does not reveal who has an account. */
@@ -20,7 +33,7 @@ export function createPasswords({ settings }) {
       await hashPassword(password);
       return false;
     }
-    return threadPool.run({ input: prehashPassword(password), hash }, { name: 'compareInput' });
+    return runInThread('compareInput', { input: prehashPassword(password), hash });
   }
 
   return { hashPassword, verifyPassword, close: () => threadPool.destroy() };

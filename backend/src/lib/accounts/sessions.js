@@ -102,5 +102,26 @@ export function createSessions({ db, clock, io, accessTokens }) {
     return { ...buildUser(row, clock.now()), sessionId };
   }
 
-  return { startSession, refreshSession, endSession, endUserSessions, authenticateToken };
+  /** Covers a revocation that raced with a handshake, or whose event was lost in an outage. */
+  async function disconnectRevokedSockets() {
+    const sockets = await io.local.fetchSockets();
+    const sessionIds = sockets.map((socket) => socket.data.user.sessionId);
+    const rows = await db
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(sql`${sessions.id} = ANY(${sql.param(sessionIds)})`);
+    const liveIds = new Set(rows.map(({ id }) => id));
+    for (const socket of sockets) {
+      if (!liveIds.has(socket.data.user.sessionId)) socket.disconnect(true);
+    }
+  }
+
+  return {
+    startSession,
+    refreshSession,
+    endSession,
+    endUserSessions,
+    authenticateToken,
+    disconnectRevokedSockets,
+  };
 }
