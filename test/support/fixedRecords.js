@@ -32,4 +32,5 @@ export const FIXED_EXPLORER_REPLY = {
   topGames: [],
   recentGames: [],
   databaseGames: 1200,
+  hasSampleGames: false,
 };

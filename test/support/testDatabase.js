@@ -6,6 +6,8 @@ import { migrateDatabase, MIGRATIONS_DIRECTORY } from '../../backend/db/migrate.
 import { getDefaultDatabaseUrl } from '../../backend/src/settings.js';
 import {
   dropDatabase,
+  ensureDatabase,
+  getDatabaseName,
   hasDatabase,
   replaceDatabaseName,
   withMaintenanceClient,
@@ -35,14 +37,25 @@ async function ensureTemplate(client, templateName) {
   await client.query(`ALTER DATABASE ${draftName} RENAME TO ${templateName}`);
 }
 
-/** Returns `{ url, drop }` of a new, migrated and empty database. */
+function describeNewDatabase() {
+  const url = replaceDatabaseName(SERVER_URL, `rookscout_test_${randomBytes(6).toString('hex')}`);
+  return { url, drop: () => dropDatabase(url) };
+}
+
+/** Returns `{ url, drop }` of a new, migrated database without rows. */
 export async function createTestDatabase() {
-  const databaseName = `rookscout_test_${randomBytes(6).toString('hex')}`;
+  const database = describeNewDatabase();
   const templateName = getTemplateName();
   await withMaintenanceClient(SERVER_URL, async (client) => {
     await ensureTemplate(client, templateName);
-    await client.query(`CREATE DATABASE ${databaseName} TEMPLATE ${templateName}`);
+    await client.query(`CREATE DATABASE ${getDatabaseName(database.url)} TEMPLATE ${templateName}`);
   });
-  const url = replaceDatabaseName(SERVER_URL, databaseName);
-  return { url, drop: () => dropDatabase(url) };
+  return database;
+}
+
+/** Returns `{ url, drop }` of a new database without tables. */
+export async function createEmptyTestDatabase() {
+  const database = describeNewDatabase();
+  await ensureDatabase(database.url);
+  return database;
 }

@@ -59,9 +59,13 @@ function createHelpers(devServer, sockets) {
 }
 
 /** `options` are those of startDevServer. `stop` also drops the database. */
-export async function startTestServer({ clock = createTestClock(), ...options } = {}) {
+export async function startTestServer({
+  clock = createTestClock(),
+  createDatabase = createTestDatabase,
+  ...options
+} = {}) {
   const sockets = [];
-  const database = await createTestDatabase();
+  const database = await createDatabase();
   const defaults = { databaseUrl: database.url, clock, seed: [], hasWorker: false };
   const devServer = await startDevServer({ ...defaults, ...options });
   return {

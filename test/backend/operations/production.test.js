@@ -1,12 +1,11 @@
 import { once } from 'node:events';
 import { request as createRequest } from 'node:http';
 import { io as createSocket } from 'socket.io-client';
-import { ensureDatabase } from '../../../dev/server/databases.js';
 import { createDevEnvironment } from '../../../dev/server/devEnvironment.js';
 import { startInbox } from '../../../dev/server/inbox.js';
 import { startServerProcess } from '../../support/serverProcess.js';
 import { createTestClient } from '../../support/testClient.js';
-import { createTestDatabase } from '../../support/testDatabase.js';
+import { createEmptyTestDatabase } from '../../support/testDatabase.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
 const METRICS_TOKEN = 'metrics-token-0123456789-abcdefghij';
@@ -18,9 +17,7 @@ let processes = [];
 
 // Two API processes and a worker start at once on an empty database, so all three migrate it.
 beforeAll(async () => {
-  database = await createTestDatabase();
-  await database.drop();
-  await ensureDatabase(database.url);
+  database = await createEmptyTestDatabase();
   inbox = await startInbox();
   environment = {
     ...createDevEnvironment(),
