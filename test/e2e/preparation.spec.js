@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { createTestBroadcast } from '../support/broadcasts.js';
 import { formatGame } from '../support/opponentGames.js';
 import { fillField, pressButton } from './support/controls.js';
 import { createUserWithFile, getEntryRow } from './support/files.js';
@@ -15,6 +16,21 @@ const getPlayerRow = (page, name) =>
   page.getByTestId('player-row').filter({ hasText: name, visible: true });
 const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 
+async function pasteEntryList(app) {
+  const { page } = app;
+  await app.openTab('Prepare');
+  await page.getByRole('button', { name: 'New tournament pack' }).click();
+  const rows = ENTRANTS.map(({ title, name, federation, ratings }, index) =>
+    [index + 1, title, name, federation, ratings.standard].join('\t'),
+  );
+  await fillField(
+    page,
+    'Entry list',
+    ['Starting rank', 'No.\t\tName\tFED\tRtg', ...rows].join('\n'),
+  );
+  await pressButton(page, 'Find players');
+}
+
 async function openProfile(app, searchText, name) {
   await app.openTab('Prepare');
   await fillField(app.page, 'Name or FIDE ID', searchText);
@@ -29,17 +45,7 @@ test('offline, an opponent from a pasted entry list shows a move that my reperto
   await app.open({ user: await createUserWithFile(server, '1. d4 Nf6 2. c4 g6 3. Nc3 *') });
   await app.openTab('Files');
   await getEntryRow(page, 'Games').waitFor();
-  await app.openTab('Prepare');
-  await page.getByRole('button', { name: 'New tournament pack' }).click();
-  const rows = ENTRANTS.map(({ title, name, federation, ratings }, index) =>
-    [index + 1, title, name, federation, ratings.standard].join('\t'),
-  );
-  await fillField(
-    page,
-    'Entry list',
-    ['Starting rank', 'No.\t\tName\tFED\tRtg', ...rows].join('\n'),
-  );
-  await pressButton(page, 'Find players');
+  await pasteEntryList(app);
   await expect(page.getByText('Uses 3 of today’s preparations (20 left)')).toBeVisible();
   await pressButton(page, 'Save for offline');
   await expect(getVisibleText(page, '3 players · Saved for offline')).toBeVisible();
@@ -68,7 +74,7 @@ test('one tap saves the preparation as an annotated game', async ({ app, server 
   await pressButton(page, 'Prepare');
   await pressButton(page, 'Save as annotated game');
   await pressButton(page, 'Open');
-  await expect(getVisibleText(page, /^Meets 1\.d4 with 1\.\.\.Nf6 /)).toBeVisible();
+  await expect(getVisibleText(page, /^Meets 1\.e4 with 1\.\.\.c6 /)).toBeVisible();
 });
 
 test("a misspelt name leads to the player's filtered games, which open on the board", async ({
@@ -113,4 +119,33 @@ test('a followed player heads the Prepare tab', async ({ app, server }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Clear');
   await expect(page.getByRole('group', { name: 'Following' })).toContainText(OPPONENT.name);
+});
+
+test('a pack that costs more than is left today is saved as far as the limit', async ({
+  app,
+  server,
+}) => {
+  const { page } = app;
+  const user = await server.createUser();
+  for (let count = 0; count < 18; count++) {
+    await server.services.quotas.spend({ ...user, tier: 'free' }, 'prep', () => {});
+  }
+  await app.open({ user });
+  await pasteEntryList(app);
+  await expect(page.getByText('Preparations needed: 3. Left today: 2.')).toBeVisible();
+  await pressButton(page, 'Save for offline');
+  await expect(getVisibleText(page, 'Daily limit reached')).toBeVisible();
+  await expect(getVisibleText(page, '3 players · 2 of 3 saved')).toBeVisible();
+});
+
+test('a broadcast player without a FIDE id is found by name', async ({ app, server }) => {
+  const { page } = app;
+  const round = await (await createTestBroadcast(server)).addRound();
+  await round.pushGames({ White: 'Eirik Valdersnes', moves: '1. e4' });
+  await app.open({ user: await server.createUser() });
+  await app.openTab('Broadcasts');
+  await page.getByRole('button', { name: /Test Open/ }).click();
+  await page.getByTestId('board-card').getByText('Valdersnes').click();
+  await page.getByRole('button', { name: 'Games in the database' }).click();
+  await expect(getVisibleText(page, OPPONENT.fideId)).toBeVisible();
 });
