@@ -40,7 +40,7 @@ async function saveLinks(db, links) {
 
 /** Returns the identity keys of the players that it added or renamed. */
 async function linkByFideId(db, names) {
-  const records = names.map(({ fideId, name }) => ({ id: fideId, name }));
+  const records = names.map((name) => ({ ...name, id: name.fideId }));
   const identityKeys = await saveUnlistedPlayers(db, records);
   await saveLinks(
     db,

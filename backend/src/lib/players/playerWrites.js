@@ -33,7 +33,8 @@ function toRecordSet(records) {
   }));
   return sql`json_to_recordset(${JSON.stringify(rows)}) AS incoming(
     id integer, name text, "identityKey" text, "searchTerms" text, federation text, title text,
-    "womensTitle" text, "birthYear" smallint, standard smallint, rapid smallint, blitz smallint)`;
+    "womensTitle" text, "birthYear" smallint, standard smallint, rapid smallint, blitz smallint,
+    "gameCount" integer, "peakRating" smallint)`;
 }
 
 /** Saves rows of a rating list, with distinct ids. Ratings not in `ratingTypes` stay as they are. */
@@ -66,8 +67,11 @@ export function saveListedPlayers(db, records, ratingTypes) {
 export function saveUnlistedPlayers(db, records) {
   return writePlayers(
     db,
-    sql`INSERT INTO players (id, name, identity_key, search_terms)
-      SELECT DISTINCT ON (id) id, name, "identityKey", "searchTerms" FROM ${toRecordSet(records)}
+    sql`INSERT INTO players (id, name, identity_key, search_terms, game_count, peak_game_rating)
+      SELECT DISTINCT ON (id) id, name, "identityKey", "searchTerms",
+        sum("gameCount") OVER spellings, max("peakRating") OVER spellings
+      FROM ${toRecordSet(records)}
+      WINDOW spellings AS (PARTITION BY id)
       ORDER BY id, length(name) DESC
       ON CONFLICT (id) DO UPDATE
       SET (name, identity_key, search_terms) =
