@@ -60,7 +60,7 @@ async function readPlayersByIdentityKey(db, identityKeys) {
 }
 
 /** Returns null for a placeholder or an ambiguous name. A new player is added to `newPlayers`. */
-function choosePlayerId({ id, name, peakRating }, candidates, newPlayers) {
+function choosePlayerId({ id, name, gameCount, peakRating }, candidates, newPlayers) {
   const normalizedName = normalizeName(name);
   const namesakes = listNamesakes(
     name,
@@ -74,7 +74,7 @@ function choosePlayerId({ id, name, peakRating }, candidates, newPlayers) {
     candidates.find((player) => player.id < 0 && normalizeName(player.name) === normalizedName) ??
     newPlayers.get(normalizedName);
   if (nameOnlyPlayer) return nameOnlyPlayer.id;
-  newPlayers.set(normalizedName, { id: -id, name });
+  newPlayers.set(normalizedName, { id: -id, name, gameCount, peakRating });
   return -id;
 }
 
