@@ -14,7 +14,8 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'UTC',
     actionTimeout: 20_000,
-    permissions: ['clipboard-read', 'clipboard-write'],
+    // A page reloaded offline has no address, so Chromium asks before it reaches the test server.
+    permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: getChromiumLaunchOptions(),
     screenshot: 'only-on-failure',

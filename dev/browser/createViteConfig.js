@@ -79,7 +79,7 @@ export function createViteConfig({ isProduction, apiUrl = null }) {
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
       // The libraries' 'use client' directives mean nothing without a server renderer.
-      rolldownOptions: { checks: { moduleLevelDirective: false } },
+      rolldownOptions: { checks: { moduleLevelDirective: false, bundlerTimings: false } },
     },
     server: { headers: ISOLATION_HEADERS, fs: { allow: [REPOSITORY_ROOT] } },
   };
