@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import { createLocalBilling } from '../../../dev/billing/localBilling.js';
 import { createAccount } from '../../../frontend/src/services/account.js';
 import { createApiClient } from '../../../frontend/src/services/apiClient.js';
@@ -5,9 +6,10 @@ import { createResponseCache } from '../../../frontend/src/services/responseCach
 import { createSessionStore } from '../../../frontend/src/services/sessionStore.js';
 import { createSubscription } from '../../../frontend/src/services/subscription.js';
 import { FIXED_PASSWORD, FIXED_USER } from '../../support/fixedRecords.js';
+import { startMemoryServer } from '../../support/memoryServer.js';
 import { createMemoryStorage } from '../../support/memoryStorage.js';
 
-/** Starts the account services as the app does. Passing earlier services restarts that device. */
+/** Starts the account services as the app does. */
 export async function startAccountServices({ apiUrl, storage }) {
   const services = { apiUrl, storage, billing: createLocalBilling(storage) };
   services.sessionStore = createSessionStore(services);
@@ -19,12 +21,26 @@ export async function startAccountServices({ apiUrl, storage }) {
   return services;
 }
 
-export async function startSignedInServices(server) {
-  const services = await startAccountServices({
-    apiUrl: server.url,
-    storage: createMemoryStorage(),
+/** Gives each test signed-in services, beside a new in-memory `server`. */
+export function useSignedInDevice() {
+  const device = {
+    async restart() {
+      Object.assign(device, await startAccountServices(device));
+    },
+  };
+
+  beforeEach(async () => {
+    device.server = await startMemoryServer();
+    Object.assign(device, { apiUrl: device.server.url, storage: createMemoryStorage() });
+    await device.restart();
+    await device.account.signIn({ email: FIXED_USER.email, password: FIXED_PASSWORD });
+    device.server.calls.length = 0;
   });
-  await services.account.signIn({ email: FIXED_USER.email, password: FIXED_PASSWORD });
-  server.calls.length = 0;
-  return services;
+
+  afterEach(() => {
+    jest.useRealTimers();
+    return device.server.close();
+  });
+
+  return device;
 }

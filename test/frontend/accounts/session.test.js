@@ -2,68 +2,63 @@ import { jest } from '@jest/globals';
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { QuotaReplySchema } from '@rookscout/core/contracts/quota.js';
 import { FIXED_QUOTA, FIXED_USER } from '../../support/fixedRecords.js';
-import { startMemoryServer } from '../../support/memoryServer.js';
-import { startAccountServices, startSignedInServices } from './accountServices.js';
+import { useSignedInDevice } from './accountServices.js';
 
-let server;
-let services;
+const device = useSignedInDevice();
 
-beforeEach(async () => {
-  server = await startMemoryServer();
-  services = await startSignedInServices(server);
-});
-
-afterEach(() => {
-  jest.useRealTimers();
-  return server.close();
-});
-
-const requestQuota = () => services.apiClient.request({ url: '/quota', schema: QuotaReplySchema });
-const getUser = () => services.sessionStore.getSession()?.user;
+const requestQuota = () => device.apiClient.request({ url: '/quota', schema: QuotaReplySchema });
+const getUser = () => device.sessionStore.getSession()?.user;
 
 function recordSessionChanges() {
   const changes = [];
-  services.sessionStore.subscribe((change) => changes.push(change));
+  device.sessionStore.subscribe((change) => changes.push(change));
   return changes;
 }
 
 /** Resolves to the Express response of `call`, which the test then answers, or never does. */
 function holdCall(call) {
-  return new Promise((resolve) => server.overrides.set(call, (_, response) => resolve(response)));
+  return new Promise((resolve) =>
+    device.server.overrides.set(call, (_, response) => resolve(response)),
+  );
 }
 
 test('the refresh token is stored and the access token is not', async () => {
-  const { accessToken, refreshToken } = services.sessionStore.getSession();
+  const { accessToken, refreshToken } = device.sessionStore.getSession();
 
-  const storedSession = await services.storage.getItem('session');
+  const storedSession = await device.storage.getItem('session');
 
   expect(storedSession).toContain(refreshToken);
   expect(storedSession).not.toContain(accessToken);
 });
 
 test('simultaneous 401s share one refresh, and each call is retried once', async () => {
-  server.state.accessTokens.clear();
+  device.server.state.accessTokens.clear();
 
   const replies = await Promise.all([requestQuota(), requestQuota(), requestQuota()]);
 
   expect(replies).toEqual(Array(3).fill({ quota: FIXED_QUOTA }));
-  expect(server.calls.sort()).toEqual([...Array(6).fill('GET /quota'), 'POST /auth/refresh']);
+  expect(device.server.calls.sort()).toEqual([
+    ...Array(6).fill('GET /quota'),
+    'POST /auth/refresh',
+  ]);
 });
 
 test('a 401 after the retry expires the session', async () => {
   const changes = recordSessionChanges();
-  server.overrides.set('GET /quota', () => Promise.reject(new AppError('unauthenticated', '')));
+  device.server.overrides.set('GET /quota', () =>
+    Promise.reject(new AppError('unauthenticated', '')),
+  );
 
   await expect(requestQuota()).rejects.toMatchObject({ status: 401 });
 
-  expect(server.calls).toEqual(['GET /quota', 'POST /auth/refresh', 'GET /quota']);
+  expect(device.server.calls).toEqual(['GET /quota', 'POST /auth/refresh', 'GET /quota']);
   expect(changes.at(-1)).toMatchObject({ user: null, hasExpired: true });
 });
 
 test('a refused refresh expires the session', async () => {
   const changes = recordSessionChanges();
-  server.state.accessTokens.clear();
-  server.state.refreshTokens.clear();
+  device.server.state.accessTokens.clear();
+  device.server.state.refreshTokens.clear();
 
   await expect(requestQuota()).rejects.toMatchObject({ code: 'session_expired' });
 
@@ -75,8 +70,8 @@ test.each([
   ["a captive portal's page", 'invalid_reply', (_, response) => response.send('<html>')],
   ["a captive portal's 401", 'service_unavailable', (_, response) => response.sendStatus(401)],
 ])('starting behind %s keeps the user signed in', async (_, code, handleRefresh) => {
-  server.overrides.set('POST /auth/refresh', handleRefresh);
-  services = await startAccountServices(services);
+  device.server.overrides.set('POST /auth/refresh', handleRefresh);
+  await device.restart();
 
   await expect(requestQuota()).rejects.toMatchObject({ code });
 
@@ -95,22 +90,22 @@ test('an unanswered call times out after 15 seconds', async () => {
 });
 
 test('signing out works without the server, and empties the cache', async () => {
-  server.overrides.set('POST /auth/logout', (request) => request.socket.destroy());
-  await services.responseCache.writeEntry('quota', FIXED_QUOTA);
+  device.server.overrides.set('POST /auth/logout', (request) => request.socket.destroy());
+  await device.responseCache.writeEntry('quota', FIXED_QUOTA);
 
-  await services.account.signOut();
+  await device.account.signOut();
 
-  services = await startAccountServices(services);
+  await device.restart();
   expect(getUser()).toBeUndefined();
-  expect(await services.responseCache.readEntry('quota')).toBeNull();
+  expect(await device.responseCache.readEntry('quota')).toBeNull();
 });
 
 test('a reply that arrives after sign-out does not sign the user in again', async () => {
   const heldCall = holdCall('GET /me');
-  const refresh = services.account.refreshUser();
+  const refresh = device.account.refreshUser();
   const response = await heldCall;
 
-  await services.account.signOut();
+  await device.account.signOut();
   response.json({ user: FIXED_USER });
   await refresh;
 
@@ -120,7 +115,7 @@ test('a reply that arrives after sign-out does not sign the user in again', asyn
 test('deleting the account tells the listeners whose data to erase', async () => {
   const changes = recordSessionChanges();
 
-  await services.account.deleteAccount();
+  await device.account.deleteAccount();
 
   expect(changes).toEqual([{ user: null, hasExpired: false, deletedUserId: FIXED_USER.id }]);
 });

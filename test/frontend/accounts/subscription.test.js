@@ -3,39 +3,27 @@ import { addDays } from 'date-fns/addDays';
 import { LOCAL_BILLING_KEY } from '../../../dev/billing/localBilling.js';
 import { createSubscription } from '../../../frontend/src/services/subscription.js';
 import { FIXED_USER } from '../../support/fixedRecords.js';
-import { startMemoryServer } from '../../support/memoryServer.js';
-import { startAccountServices, startSignedInServices } from './accountServices.js';
+import { useSignedInDevice } from './accountServices.js';
 
-let server;
-let services;
-
-beforeEach(async () => {
-  server = await startMemoryServer();
-  services = await startSignedInServices(server);
-});
-
-afterEach(() => {
-  jest.useRealTimers();
-  return server.close();
-});
+const device = useSignedInDevice();
 
 function getPlan() {
-  const { tier, subscription } = services.sessionStore.getSession().user;
+  const { tier, subscription } = device.sessionStore.getSession().user;
   return { tier, status: subscription.status };
 }
 
 async function changeStoreRecord(changes) {
-  const record = JSON.parse(await services.storage.getItem(LOCAL_BILLING_KEY));
-  await services.storage.setItem(LOCAL_BILLING_KEY, JSON.stringify({ ...record, ...changes }));
+  const record = JSON.parse(await device.storage.getItem(LOCAL_BILLING_KEY));
+  await device.storage.setItem(LOCAL_BILLING_KEY, JSON.stringify({ ...record, ...changes }));
 }
 
 async function restartAfterDays(dayCount) {
   jest.useFakeTimers({ now: addDays(new Date(), dayCount) });
-  services = await startAccountServices(services);
+  await device.restart();
 }
 
 test('a purchase makes the user a subscriber', async () => {
-  await services.subscription.purchase();
+  await device.subscription.purchase();
 
   expect(getPlan()).toEqual({ tier: 'subscriber', status: 'active' });
 });
@@ -43,7 +31,7 @@ test('a purchase makes the user a subscriber', async () => {
 test('a declined purchase changes nothing', async () => {
   await changeStoreRecord({ failure: 'purchase_declined' });
 
-  await expect(services.subscription.purchase()).rejects.toMatchObject({
+  await expect(device.subscription.purchase()).rejects.toMatchObject({
     code: 'purchase_declined',
   });
 
@@ -51,25 +39,25 @@ test('a declined purchase changes nothing', async () => {
 });
 
 test('without a store, buying is unavailable', async () => {
-  const subscription = createSubscription({ ...services, billing: null });
+  const subscription = createSubscription({ ...device, billing: null });
 
   await expect(subscription.purchase()).rejects.toMatchObject({ code: 'billing_unavailable' });
 });
 
 test('an unreachable store keeps the last known status', async () => {
-  await services.subscription.purchase();
+  await device.subscription.purchase();
   await changeStoreRecord({ failure: 'store_unreachable' });
 
-  await services.subscription.refresh();
+  await device.subscription.refresh();
 
   expect(getPlan()).toEqual({ tier: 'subscriber', status: 'active' });
 });
 
 test('a failed renewal shows as past_due', async () => {
-  await services.subscription.purchase();
+  await device.subscription.purchase();
   await changeStoreRecord({ status: 'past_due' });
 
-  await services.subscription.refresh();
+  await device.subscription.refresh();
 
   expect(getPlan()).toEqual({ tier: 'subscriber', status: 'past_due' });
 });
@@ -77,10 +65,10 @@ test('a failed renewal shows as past_due', async () => {
 test.each(['restore', 'refresh'])(
   '%s delivers a receipt that the server missed',
   async (action) => {
-    await services.billing.purchase();
-    expect(server.state.user).toEqual(FIXED_USER);
+    await device.billing.purchase();
+    expect(device.server.state.user).toEqual(FIXED_USER);
 
-    await services.subscription[action]();
+    await device.subscription[action]();
 
     expect(getPlan()).toEqual({ tier: 'subscriber', status: 'active' });
   },
@@ -95,9 +83,9 @@ test.each([
 ])(
   'offline, a 30-day period that is %s gives after %i days the tier %s',
   async (status, dayCount, tier) => {
-    await services.subscription.purchase();
+    await device.subscription.purchase();
     await changeStoreRecord({ status });
-    await services.subscription.refresh();
+    await device.subscription.refresh();
 
     await restartAfterDays(dayCount);
 
@@ -106,8 +94,8 @@ test.each([
 );
 
 test('setting the clock back does not revive a lapsed tier', async () => {
-  await services.subscription.purchase();
-  await services.subscription.manage();
+  await device.subscription.purchase();
+  await device.subscription.manage();
   await restartAfterDays(31);
 
   await restartAfterDays(-20);
