@@ -32,7 +32,7 @@ export function createSharedArray(ArrayType, length) {
   return new ArrayType(new SharedArrayBuffer(length * ArrayType.BYTES_PER_ELEMENT));
 }
 
-export const NO_ROW = -1;
+const NO_ROW = -1;
 
 export class GameTable {
   constructor() {

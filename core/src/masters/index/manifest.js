@@ -7,7 +7,7 @@ export const FORMAT_VERSION = 1;
 /** Postings hold a game's id minus the segment's `firstId` in at most this many bits. */
 export const LOCAL_ID_BITS = 24;
 
-export const EMPTY_MANIFEST = { revision: 0, nextGameId: 1, hasSampleGames: false, segments: [] };
+const EMPTY_MANIFEST = { revision: 0, nextGameId: 1, hasSampleGames: false, segments: [] };
 
 const SEGMENT_FIELDS = ['id', 'firstId', 'lastId', 'gameCount', 'bucketBits'];
 

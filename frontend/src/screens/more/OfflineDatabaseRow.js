@@ -15,6 +15,7 @@ export default function OfflineDatabaseRow(rowProps) {
     installed && !isSubscriber && t('offlineDatabase.locked'),
     installed && t('common.gameCount', { count: installed.gameCount }),
     installed && formatBytes(installed.sizeBytes),
+    installed && t('offlineDatabase.version', { version: installed.version }),
   ];
   return (
     <NavigationRow

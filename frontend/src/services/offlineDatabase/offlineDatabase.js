@@ -58,7 +58,7 @@ export function createOfflineDatabase(services) {
   async function fetchLatestVersion() {
     const pack = await fetchPack(apiClient);
     if (!pack) return null;
-    const hasBase = state.getState().baseIds.includes(pack.baseId);
+    const hasBase = state.getState().installed?.baseId === pack.baseId;
     const chunks = hasBase
       ? await packFiles.getDatabase(pack.baseId).listMissingChunks(pack)
       : pack.chunks;
