@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { AnalysisSchema, EnginePositionSchema, MAX_ENGINE_LINE_COUNT } from './engine.js';
 
 export const CLOUD_SESSION_STATES = ['starting', 'running', 'stopping', 'stopped', 'failed'];
-export const CLOUD_STOP_REASONS = [
+const CLOUD_STOP_REASONS = [
   'user',
   'app_closed',
   'idle',
@@ -27,7 +27,7 @@ export const CLOUD_EVENTS = {
 
 const MAX_SEARCH_DEPTH = 245;
 
-export const CloudSessionSchema = z.object({
+const CloudSessionSchema = z.object({
   id: z.uuid(),
   userId: z.uuid(),
   state: z.enum(CLOUD_SESSION_STATES),

@@ -1,5 +1,5 @@
 // A real API and a real worker process with a real engine, which share only PostgreSQL.
-import { spawnSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -17,17 +17,18 @@ const server = useTestServer({ clock: { now: () => new Date(Date.now() + clockOf
 
 let directory;
 let worker;
+let engineProcess;
 let user;
 let sessionId;
 
 const readSession = async () => (await user.get('/cloud')).body.sessions[0];
 
-async function isEngineRunning() {
-  const pid = (await readFile(path.join(directory, 'engine.pid'), 'utf8')).trim();
-  const { stdout: processState } = spawnSync('ps', ['-o', 'stat=', '-p', pid], {
-    encoding: 'utf8',
-  });
-  return /^\s*[^Z\s]/.test(processState);
+/** The engine holds a FIFO open for writing, so reading it ends when the engine has exited. */
+async function watchEngineProcess() {
+  const state = { hasExited: false };
+  engineProcess = state;
+  await readFile(path.join(directory, 'engine.fifo'));
+  state.hasExited = true;
 }
 
 async function startWorkerWithSession() {
@@ -41,6 +42,7 @@ async function startWorkerWithSession() {
   });
   user = await server.createUser();
   await waitUntil(async () => (await user.get('/cloud')).body.engine);
+  watchEngineProcess();
   sessionId = (await user.post('/cloud/start')).body.session.id;
   await waitUntil(async () => (await readSession()).state === 'running');
 }
@@ -66,7 +68,8 @@ beforeAll(async () => {
   directory = await mkdtemp(path.join(tmpdir(), 'rookscout-engine-'));
   const { command, args } = findDevEngineProgram();
   const commandLine = [command, ...args].map((word) => `"${word}"`).join(' ');
-  const script = `#!/bin/sh\necho $$ > "$0.pid"\nexec ${commandLine}\n`;
+  const script = `#!/bin/sh\nexec ${commandLine} 3> "$0.fifo"\n`;
+  execFileSync('mkfifo', [path.join(directory, 'engine.fifo')]);
   await writeFile(path.join(directory, 'engine'), script, { mode: 0o755 });
 });
 afterAll(() => rm(directory, { recursive: true }));
@@ -123,9 +126,9 @@ test.each([
   async (signal, detectionMs) => {
     await startWorkerWithSession();
     await startUnlimitedSearch();
-    expect(await isEngineRunning()).toBe(true);
+    expect(engineProcess.hasExited).toBe(false);
     await worker.stop(signal);
-    await waitUntil(async () => !(await isEngineRunning()));
+    await waitUntil(() => engineProcess.hasExited);
     clockOffsetMs = detectionMs;
     expect(await readSession()).toMatchObject({ state: 'failed', stopReason: 'worker_lost' });
   },

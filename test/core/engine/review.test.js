@@ -72,7 +72,7 @@ describe('labels', () => {
     ]);
   });
 
-  test("the graph ends fully on the mating side's", () => {
+  test('the graph ends fully for the side that mates', () => {
     expect(computeWinPercent(FOOLS_MATE_REVIEW.evaluations.at(-1))).toBe(0);
   });
 

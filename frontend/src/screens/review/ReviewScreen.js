@@ -47,12 +47,8 @@ function useReviewedLine(analysis, navigation) {
     () => [getNode(game, ROOT_NODE_ID), ...getMainLine(game).slice(0, MAX_REVIEW_PLY_COUNT)],
     [game],
   );
-  const [ply, setPly] = useState(() =>
-    Math.max(
-      0,
-      nodes.findIndex(({ id }) => id === analysis.nodeId),
-    ),
-  );
+  const analysisPly = nodes.findIndex(({ id }) => id === analysis.nodeId);
+  const [ply, setPly] = useState(Math.max(analysisPly, 0));
   const node = nodes[ply];
 
   const handleLeave = useLatestCallback(() => {
