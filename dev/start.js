@@ -1,5 +1,6 @@
 // `npm run dev`: the database, the API, the worker and the app's browser build.
 import { parseArgs } from 'node:util';
+import { queueMissingTables } from '../backend/src/lib/tablebases/dtm/buildQueue.js';
 import { getDefaultDatabaseUrl } from '../backend/src/settings.js';
 import { runUntilStopped } from '../backend/src/startup.js';
 import { startReplay } from './broadcast/startReplay.js';
@@ -44,6 +45,7 @@ await runUntilStopped(async () => {
     seed,
     environment,
   });
+  await queueMissingTables(server.services);
   const hasReplay = seed?.includes('broadcasts') ?? true;
   const stopReplay = hasReplay ? await startReplay(server.url) : null;
   const app = flags['no-browser-build'] ? null : await startApp(server.url);

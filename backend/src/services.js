@@ -26,6 +26,8 @@ import { createPostgresStore } from './lib/masters/postgresStore.js';
 import { createPlayers } from './lib/players/players.js';
 import { createQuotas } from './lib/quotas/quotas.js';
 import { createSocketServer } from './lib/sockets/socketServer.js';
+import { createTableBuilder } from './lib/tablebases/dtm/tableBuilder.js';
+import { createTablebases } from './lib/tablebases/tablebases.js';
 
 /** Each service may use those above it. Without a `receiptVerifier`, receipts are refused. */
 export function createServices(baseServices) {
@@ -55,6 +57,8 @@ export function createServices(baseServices) {
   services.broadcastStandings = createBroadcastStandings(services);
   services.broadcastEvaluator = createBroadcastEvaluator(services);
   services.organiserActions = createOrganiserActions(services);
+  services.tableBuilder = createTableBuilder(services);
+  services.tablebases = createTablebases(services);
 
   return services;
 }

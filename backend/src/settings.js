@@ -20,6 +20,7 @@ const BaseSettingsSchema = z.object({
   DATABASE_URL: z.string('must be a PostgreSQL connection URL'),
   // A worker holds two connections for notifications, and migration needs two more.
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
+  SYZYGY_PATH: z.string().optional(),
 });
 
 const ServerSettingsSchema = BaseSettingsSchema.extend({

@@ -377,6 +377,21 @@ CREATE TABLE "daily_quotas" (
 	CONSTRAINT "daily_quotas_user_id_date_pk" PRIMARY KEY("user_id","date")
 );
 --> statement-breakpoint
+CREATE TABLE "damaged_syzygy_files" (
+	"file_name" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "dtm_blocks" (
+	"table_name" text NOT NULL,
+	"block_index" integer NOT NULL,
+	"data" "bytea" NOT NULL,
+	CONSTRAINT "dtm_blocks_table_name_block_index_pk" PRIMARY KEY("table_name","block_index")
+);
+--> statement-breakpoint
+CREATE TABLE "dtm_tables" (
+	"name" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "provider_identities" ADD CONSTRAINT "provider_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -404,6 +419,7 @@ ALTER TABLE "player_links" ADD CONSTRAINT "player_links_user_id_users_id_fk" FOR
 ALTER TABLE "puzzle_attempts" ADD CONSTRAINT "puzzle_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "puzzle_progress" ADD CONSTRAINT "puzzle_progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_quotas" ADD CONSTRAINT "daily_quotas_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dtm_blocks" ADD CONSTRAINT "dtm_blocks_table_name_dtm_tables_name_fk" FOREIGN KEY ("table_name") REFERENCES "public"."dtm_tables"("name") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "provider_identities_user_index" ON "provider_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint

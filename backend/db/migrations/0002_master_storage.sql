@@ -5,3 +5,6 @@ ALTER TABLE master_index SET (toast_tuple_target = 8160);
 --> statement-breakpoint
 -- Game ids only ever ascend, so the index needs no free space in its pages.
 ALTER INDEX master_games_pkey SET (fillfactor = 100);
+--> statement-breakpoint
+-- A load updates the game count of its names. Free space in the page spares their indexes that write.
+ALTER TABLE master_names SET (fillfactor = 45);

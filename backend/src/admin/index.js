@@ -12,6 +12,7 @@ import { registerGameCommands } from './games.js';
 import { registerPackCommands } from './pack.js';
 import { registerPlayerCommands } from './players.js';
 import { registerPuzzleCommands } from './puzzles.js';
+import { registerTablebaseCommands } from './tablebases.js';
 import { registerUserCommands } from './users.js';
 
 /** Wraps a command's action, which then receives the base services before its own arguments. */
@@ -43,6 +44,7 @@ registerGameCommands(program, withServices);
 registerPackCommands(program, withServices);
 registerPlayerCommands(program, withServices);
 registerPuzzleCommands(program, withServices);
+registerTablebaseCommands(program, withServices);
 
 try {
   await program.parseAsync();

@@ -4,6 +4,7 @@ import { createBroadcastJobs } from './broadcasts.js';
 import { createCloudJobs } from './cloud.js';
 import { createLibraryJobs } from './library.js';
 import { createOperationsJobs } from './operations.js';
+import { createTablebaseJobs } from './tablebases.js';
 
 const JOB_FACTORIES = [
   createOperationsJobs,
@@ -11,6 +12,7 @@ const JOB_FACTORIES = [
   createCloudJobs,
   createBroadcastJobs,
   createLibraryJobs,
+  createTablebaseJobs,
 ];
 
 export function createJobTable(services) {

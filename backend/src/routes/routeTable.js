@@ -11,6 +11,7 @@ import { createSyncRoutes } from './sync.js';
 import { createOrganiserRoutes } from './organiser.js';
 import { createPlayerRoutes } from './players.js';
 import { createPuzzleRoutes } from './puzzles.js';
+import { createTablebaseRoutes } from './tablebase.js';
 
 const ROUTE_FACTORIES = [
   // Routes are matched in this order.
@@ -26,6 +27,7 @@ const ROUTE_FACTORIES = [
   createBroadcastRoutes,
   createOrganiserRoutes,
   createPuzzleRoutes,
+  createTablebaseRoutes,
 ];
 
 export function createRouteTable(services) {

@@ -72,7 +72,7 @@ function addPawnMove(board, origin, target, moves) {
   }
 }
 
-function addPawnMoves(board, origin, moves) {
+export function addPawnMoves(board, origin, moves) {
   const { squares, turn } = board;
   const step = PAWN_STEPS[turn];
   if (squares[origin + step] === EMPTY) {

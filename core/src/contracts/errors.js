@@ -52,8 +52,6 @@ export const ERROR_STATUSES = {
   cloud_session_ended: 409,
   cloud_unavailable: 503,
 
-  // Tablebases
-
   // Puzzles
 };
 

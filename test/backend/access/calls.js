@@ -123,6 +123,7 @@ function listCloudCalls({ cloudSessionId: sessionId }) {
 function listReferenceCalls() {
   return {
     'GET /explorer': { query: { fen: START_FEN, minRating: 2000, speeds: 'rapid' } },
+    'GET /tablebase': { query: { fen: '4k3/8/8/8/8/8/8/4K3 w - - 0 1' } },
     'GET /master-games': {
       query: { player: 'Doe', event: 'Open', opening: 'B20', fromYear: 2000, cursor: undefined },
     },

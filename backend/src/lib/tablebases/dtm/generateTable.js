@@ -1,0 +1,59 @@
+// Generates one distance-to-mate table. It is a worker thread's task.
+import { constants, deflateSync, inflateSync } from 'node:zlib';
+import { getPieceColor } from '@rookscout/core/board/pieces.js';
+import { getRank, PAWN_STEPS } from '@rookscout/core/board/squares.js';
+import { TRIANGLE_SQUARES } from '../symmetry.js';
+import { SliceSolver } from './SliceSolver.js';
+import { BLOCK_SIZE, TableLayout } from './TableLayout.js';
+import { TableReader } from './TableReader.js';
+
+// The copy frees zlib's output buffer, which is much larger than a compressed block.
+const compressBlock = (entries) =>
+  new Uint8Array(deflateSync(entries, { level: constants.Z_BEST_SPEED }));
+
+/** Lists the slices, most advanced pawns first, so that a pawn move leads to a solved slice. */
+function listSlices(layout) {
+  if (layout.pawnCount === 0) {
+    return [{ firstGroup: 0, groups: TRIANGLE_SQUARES.map((square) => [square]) }];
+  }
+  const slices = [];
+  for (let group = 0; group < layout.countPawnGroups(); group++) {
+    const squares = layout.listPawnSquares(group);
+    if (new Set(squares).size < squares.length) continue;
+    const advance = squares
+      .map((square, index) => getRank(square) * PAWN_STEPS[getPieceColor(layout.pieces[index])])
+      .reduce((sum, pawnAdvance) => sum + pawnAdvance);
+    slices.push({ firstGroup: group, groups: [squares], advance });
+  }
+  return slices.sort((left, right) => right.advance - left.advance);
+}
+
+/**
+ * Returns a Map of compressed blocks by index. `dependencies` holds such a Map for each name in
+ * listDependencies(name). `progressPort` receives `{ completed, total }` messages.
+ */
+export function generateTable({ name, dependencies, progressPort }) {
+  const layout = new TableLayout(name);
+  const blocks = new Map();
+  const tables = { ...dependencies, [name]: blocks };
+  const readBlock = (tableName, blockIndex) => inflateSync(tables[tableName].get(blockIndex));
+
+  const slices = listSlices(layout);
+  // Each group counts once when scanned, and once when solved.
+  const progress = { completed: 0, total: 2 * slices.length * slices[0].groups.length };
+  function advanceProgress(stepCount) {
+    progress.completed += stepCount;
+    progressPort.postMessage(progress);
+  }
+
+  for (const { firstGroup, groups } of slices) {
+    const solver = new SliceSolver(layout, groups, new TableReader(readBlock));
+    const entries = solver.solve(() => advanceProgress(1));
+    for (let offset = 0; offset < entries.length; offset += BLOCK_SIZE) {
+      const blockIndex = (firstGroup * layout.groupSize + offset) / BLOCK_SIZE;
+      blocks.set(blockIndex, compressBlock(entries.subarray(offset, offset + BLOCK_SIZE)));
+    }
+    advanceProgress(groups.length);
+  }
+  return blocks;
+}

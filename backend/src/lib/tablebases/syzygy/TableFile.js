@@ -1,0 +1,82 @@
+// Reads a Syzygy file in pages, on demand. Reads block, so this runs only on worker threads.
+// Offsets are plain numbers and never pass through 32-bit operators, since files exceed 4 GB.
+import { closeSync, openSync, readSync, statSync } from 'node:fs';
+
+export const PAGE_SIZE = 4096;
+
+/** A table that is absent, unreadable or inconsistent. */
+export class UnavailableTableError extends Error {}
+
+function readPage(filePath, pageIndex) {
+  const page = Buffer.alloc(PAGE_SIZE);
+  const descriptor = openSync(filePath);
+  try {
+    return page.subarray(0, readSync(descriptor, page, 0, PAGE_SIZE, pageIndex * PAGE_SIZE));
+  } finally {
+    closeSync(descriptor);
+  }
+}
+
+export class TableFile {
+  /** `pageCache` is an LRU cache that all files share. */
+  constructor(filePath, pageCache) {
+    const { size, mtimeMs } = statSync(filePath);
+    this.filePath = filePath;
+    this.size = size;
+    this.pageCache = pageCache;
+    this.cacheKey = `${filePath}:${mtimeMs}:`;
+  }
+
+  assertIntact(condition, problem) {
+    if (!condition) throw new UnavailableTableError(`${this.filePath} is damaged: ${problem}`);
+  }
+
+  getPage(pageIndex) {
+    const key = this.cacheKey + pageIndex;
+    let page = this.pageCache.get(key);
+    if (!page) {
+      page = readPage(this.filePath, pageIndex);
+      this.pageCache.set(key, page);
+    }
+    return page;
+  }
+
+  readBytes(offset, length) {
+    const start = offset % PAGE_SIZE;
+    const bytes = this.getPage((offset - start) / PAGE_SIZE).subarray(start, start + length);
+    if (bytes.length === length) return bytes;
+    this.assertIntact(bytes.length > 0, 'it ends too early');
+    return Buffer.concat([bytes, this.readBytes(offset + bytes.length, length - bytes.length)]);
+  }
+
+  /** Reads an unsigned little-endian integer. */
+  readInteger(offset, byteCount) {
+    return this.readBytes(offset, byteCount).readUIntLE(0, byteCount);
+  }
+}
+
+/** A sequential reader of a TableFile. */
+export class FileCursor {
+  constructor(file) {
+    this.file = file;
+    this.offset = 0;
+  }
+
+  /** Advances by `length` bytes, and returns the offset at which they start. */
+  skipBytes(length) {
+    this.offset += length;
+    return this.offset - length;
+  }
+
+  alignTo(alignment) {
+    this.offset = Math.ceil(this.offset / alignment) * alignment;
+  }
+
+  readBytes(length) {
+    return this.file.readBytes(this.skipBytes(length), length);
+  }
+
+  readInteger(byteCount) {
+    return this.file.readInteger(this.skipBytes(byteCount), byteCount);
+  }
+}
