@@ -139,6 +139,28 @@ test('keeps unsaved work when another game is opened and the app restarts', asyn
   await expect(page.getByTestId('move-comment')).toHaveText('keep');
 });
 
+test('asks before deleting a draft', async ({ app }) => {
+  const page = await openGame(app, '[Event "First"] 1. e4');
+  await playMoves(page, ['d2d4']);
+  await pressButton(page, 'Back');
+  await pasteAnalysis(page, '[Event "Second"] 1. c4');
+  await pressButton(page, 'Back');
+  await page.getByRole('button', { name: 'Show all' }).click();
+  await pressButton(page, 'Delete');
+  await pressButton(page.getByRole('dialog'), 'Delete');
+
+  await expect(page.getByRole('button', { name: /First|Second/ })).toHaveText([/Second/]);
+});
+
+test('folds a variation, and unfolds it when the current move enters it', async ({ app }) => {
+  const page = await openGame(app, '1. e4 (1. d4 {closed} d5) e5');
+  await pressButton(page, 'Fold variation');
+  await expect(page.getByTestId('move-comment')).toBeHidden();
+
+  await playMoves(page, ['d2d4']);
+  await expect(page.getByTestId('move-comment')).toHaveText('closed');
+});
+
 test('replaces a wrong move and keeps the rest of the game', async ({ app }) => {
   const page = await openGame(app, '1. e4 e5 2. Nc3 Nc6 3. Bb5 a6');
   await chooseMoveAction(page, '2. Nc3', 'Replace this move');

@@ -18,7 +18,7 @@ export async function createUserWithFile(server, pgn) {
 }
 
 export const submitImport = (page) =>
-  page.getByRole('button', { name: /^Import \d+ game/ }).click();
+  page.getByRole('button', { name: /^Import [\d,]+ game/ }).click();
 
 /** From Home, imports `pgn` into a new file named "Games" and opens that file. */
 export async function importIntoFile(page, pgn) {

@@ -54,7 +54,7 @@ test('variations beyond two levels start folded', () => {
 test('a variation of more than 40 moves starts folded to its first moves', () => {
   const game = parseGame(`1. e4 (${'Nf3 Nf6 Ng1 Ng8 '.repeat(10)} d4)`);
 
-  expect(formatRows(buildFreshRows(game))).toEqual(['0 e4', '1 Nf3 Nf6 Ng1 Ng8 …']);
+  expect(formatRows(buildFreshRows(game))).toEqual(['0 e4', '1 Nf3 Nf6 Ng1 …']);
 });
 
 test('unfolding the line to a hidden move gives it a row', () => {

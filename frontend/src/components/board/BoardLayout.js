@@ -33,6 +33,14 @@ function BoardColumn({
   );
 }
 
+function PanelCard({ children }) {
+  return (
+    <Card isFlush style={styles.fill}>
+      {children}
+    </Card>
+  );
+}
+
 function PortraitLayout({ header, board, boardFooter, summary, panel, toolbar, renderOverlay }) {
   const [panelHeight, setPanelHeight] = useState(0);
   return (
@@ -89,15 +97,11 @@ function TabletWideLayout({ header, board, boardFooter, summary, panel, secondar
         </View>
         <View style={styles.cards}>
           {summary && <Card isFlush>{summary}</Card>}
-          <Card isFlush style={styles.fill}>
+          <PanelCard>
             <View style={styles.fill}>{panel}</View>
             {toolbar}
-          </Card>
-          {secondary && (
-            <Card isFlush style={styles.fill}>
-              {secondary}
-            </Card>
-          )}
+          </PanelCard>
+          {secondary && <PanelCard>{secondary}</PanelCard>}
         </View>
       </View>
     </>
@@ -112,15 +116,11 @@ function TabletUprightLayout({ header, board, boardFooter, summary, panel, secon
         {board}
         {boardFooter}
         <View style={[styles.cards, styles.row]}>
-          <Card isFlush style={styles.fill}>
+          <PanelCard>
             {summary}
             <View style={styles.fill}>{panel}</View>
-          </Card>
-          {secondary && (
-            <Card isFlush style={styles.fill}>
-              {secondary}
-            </Card>
-          )}
+          </PanelCard>
+          {secondary && <PanelCard>{secondary}</PanelCard>}
         </View>
       </View>
       {toolbar}

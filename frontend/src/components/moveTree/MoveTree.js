@@ -3,10 +3,9 @@
 import { getNode } from '@rookscout/core/chess/game.js';
 import { FlashList } from '@shopify/flash-list';
 import { createContext, memo, useCallback, useContext, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { SPACING } from '../../theme/metrics.js';
-import DirectionView from '../DirectionView.js';
 import MoveTreeRow from './MoveTreeRow.js';
 import { createRowBuilder, findRowIndex, unfoldLineTo } from './moveTreeRows.js';
 import { useCurrentMoveInView } from './useCurrentMoveInView.js';
@@ -16,7 +15,7 @@ const DRAW_DISTANCE = 80;
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 const getRowKey = (row) => row.key;
-const getRowType = (row) => row.type;
+const getRowType = (row) => row.fold ?? row.type;
 
 // The current move reaches the rows by context, so that a step does not render the list again.
 const CurrentMoveContext = createContext(null);
@@ -47,7 +46,7 @@ const RowList = memo(function RowList({
     [onSelectNode, onLongPressNode, onFoldChange],
   );
   return (
-    <DirectionView testID="move-tree" style={styles.tree}>
+    <View testID="move-tree" style={[styles.tree, { direction: 'ltr' }]}>
       <FlashList
         {...listProps}
         data={rows}
@@ -59,7 +58,7 @@ const RowList = memo(function RowList({
         ListEmptyComponent={emptyState}
         contentContainerStyle={styles.content}
       />
-    </DirectionView>
+    </View>
   );
 });
 

@@ -14,8 +14,7 @@ const INDENT_WIDTH = 12;
 // Deeper variations share the last indent, which leaves room for their moves.
 const MAX_INDENT_COUNT = 8;
 
-function FoldButton({ isFolded, onPress }) {
-  const { t } = useTranslation();
+function FoldButton({ t, isFolded, onPress }) {
   const styles = useStyles(createStyles);
   return (
     <Pressable
@@ -38,6 +37,7 @@ function FoldButton({ isFolded, onPress }) {
 function Comment({ row, onSelectNode, onLongPressNode }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const formatNotation = useNotationFormatter();
   const { text, unreadMoves } = splitFlaggedComment(row.text);
   return (
     <Pressable
@@ -48,7 +48,7 @@ function Comment({ row, onSelectNode, onLongPressNode }) {
     >
       {Boolean(text) && <Typography color="comment">{text}</Typography>}
       {unreadMoves !== null && (
-        <Typography color="danger">{`${t('pgnProblems.flagLabel')}: ${unreadMoves}`}</Typography>
+        <Typography color="danger">{`${t('pgnProblems.flagLabel')}: ${formatNotation(unreadMoves)}`}</Typography>
       )}
     </Pressable>
   );
@@ -62,7 +62,11 @@ function Moves({ row, current, onSelectNode, onLongPressNode, onFoldChange }) {
   return (
     <View ref={current?.rowRef} collapsable={false} style={styles.moves}>
       {row.fold && (
-        <FoldButton isFolded={isFolded} onPress={() => onFoldChange(row.nodes[0].id, !isFolded)} />
+        <FoldButton
+          t={t}
+          isFolded={isFolded}
+          onPress={() => onFoldChange(row.nodes[0].id, !isFolded)}
+        />
       )}
       {row.nodes.map((node, index) => (
         <MoveToken
@@ -87,11 +91,15 @@ function Moves({ row, current, onSelectNode, onLongPressNode, onFoldChange }) {
 /** `current`, `{ nodeId, rowRef, moveRef }`, is given only to the row with the current move. */
 export default memo(function MoveTreeRow(props) {
   const styles = useStyles(createStyles);
-  const { type, depth } = props.row;
+  const { type, depth, startsVariation } = props.row;
+  const indentCount = Math.min(depth, MAX_INDENT_COUNT);
   return (
     <View style={styles.row}>
-      {Array.from({ length: Math.min(depth, MAX_INDENT_COUNT) }, (_, index) => (
-        <View key={index} style={styles.indent} />
+      {Array.from({ length: indentCount }, (_, index) => (
+        <View
+          key={index}
+          style={[styles.indent, startsVariation && index === indentCount - 1 && styles.ruleGap]}
+        />
       ))}
       {type === 'comment' ? <Comment {...props} /> : <Moves {...props} />}
     </View>
@@ -103,10 +111,12 @@ const createStyles = (colors) =>
     row: { flexDirection: 'row', paddingHorizontal: 10 },
     indent: {
       width: INDENT_WIDTH - 3,
-      marginEnd: 3,
-      borderEndWidth: 2,
+      marginRight: 3,
+      borderRightWidth: 2,
       borderColor: colors.border,
     },
+    // Breaks the rule between one variation and the next.
+    ruleGap: { marginTop: SPACING.small },
     moves: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
     foldButton: {
       borderRadius: RADII.badge,

@@ -10,7 +10,7 @@ import {
 const MAX_UNFOLDED_DEPTH = 2;
 // A larger variation would put screens of moves between two moves of the line that it leaves.
 const MAX_UNFOLDED_PLY_COUNT = 40;
-const FOLDED_PLY_COUNT = 4;
+const FOLDED_PLY_COUNT = 3;
 // Bounds the views that one row mounts, however long the line.
 const MAX_PLIES_PER_ROW = 40;
 
@@ -83,10 +83,12 @@ function buildVariationRows(context, firstNodeId, depth) {
     lastNode.children.length > 0 ||
     listAlternatives(context.game, lastNode).length > 0;
   if (isFoldable && isVariationFolded(context, firstNodeId, depth)) {
-    return [{ ...firstRow, nodes: firstRow.nodes.slice(0, FOLDED_PLY_COUNT), fold: 'folded' }];
+    const nodes = firstRow.nodes.slice(0, FOLDED_PLY_COUNT);
+    return [{ ...firstRow, nodes, fold: 'folded', startsVariation: true }];
   }
   const rows = appendLineRows([], context, firstNodeId, depth);
   if (isFoldable) rows.find((row) => row.type === 'moves').fold = 'unfolded';
+  rows[0].startsVariation = true;
   return rows;
 }
 

@@ -7,9 +7,10 @@ const EDGE_MARGIN = MOVE_HEIGHT / 2;
 /** Scrolls the span from `top` to `bottom` near the top of the list, unless it is well in view. */
 function scrollSpanIntoView(list, top, bottom) {
   const viewportTop = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
-  const viewportBottom = viewportTop + list.getWindowSize().height;
-  if (top >= viewportTop && bottom + EDGE_MARGIN <= viewportBottom) return;
-  const offset = Math.max(0, list.getFirstItemOffset() + top - MOVE_HEIGHT);
+  const viewportHeight = list.getWindowSize().height;
+  if (top >= viewportTop && bottom + EDGE_MARGIN <= viewportTop + viewportHeight) return;
+  const topMargin = Math.min(MOVE_HEIGHT, (viewportHeight - MOVE_HEIGHT) / 2);
+  const offset = Math.max(0, list.getFirstItemOffset() + top - topMargin);
   list.scrollToOffset({ offset, animated: false });
 }
 

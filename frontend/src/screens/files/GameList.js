@@ -20,7 +20,7 @@ const MIN_PREVIEW_WINDOW_WIDTH = 1000;
 /** The rows of `games` (from useFileGames) under `controls`, with a preview on a wide tablet. */
 export default function GameList({ file, games, selection, controls }) {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const { navigate, isFocused } = useNavigation();
   const library = useLibrary();
   const showError = useShowError();
   const openAnalysis = useOpenAnalysis();
@@ -31,9 +31,9 @@ export default function GameList({ file, games, selection, controls }) {
 
   function openSequence(ids, gameId) {
     const sequence = { source: 'library', ids, index: ids.indexOf(gameId) };
-    if (sequence.index >= 0) {
-      openAnalysis({ sequence, orientation: file.repertoireColor ?? 'white' });
-    }
+    // While the ids loaded, sync may have removed the game, or an earlier tap may have opened it.
+    if (sequence.index < 0 || !isFocused()) return;
+    openAnalysis({ sequence, orientation: file.repertoireColor ?? 'white' });
   }
 
   const openGame = (gameId) =>

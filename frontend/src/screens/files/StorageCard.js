@@ -17,6 +17,7 @@ const STATUS_STYLES = {
   pending: { icon: 'cloud-upload-outline', color: 'secondary' },
   syncing: { icon: 'cloud-sync-outline', color: 'secondary' },
   failed: { icon: 'cloud-alert-outline', color: 'danger' },
+  partial: { icon: 'cloud-alert-outline', color: 'warning' },
   synced: { icon: 'cloud-check-outline', color: 'accent' },
 };
 
@@ -26,7 +27,8 @@ export default function StorageCard() {
   const { navigate } = useNavigation();
   const { formatBytes } = useFormatters();
   const { isLoading, usedBytes, limitBytes } = useStorageUsage();
-  const { status, pendingCount, syncNow } = useSync();
+  const { status: syncStatus, pendingCount, refusedCount, syncNow } = useSync();
+  const status = syncStatus === 'synced' && refusedCount > 0 ? 'partial' : syncStatus;
   const { icon, color } = STATUS_STYLES[status];
   const isGuest = status === 'guest';
   const usedFraction = isGuest ? 0 : usedBytes / limitBytes;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
+import IconTile from '../../components/IconTile.js';
 import ListRow from '../../components/ListRow.js';
 import Notice from '../../components/Notice.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
@@ -88,7 +89,7 @@ export default function SyncIssuesScreen({ navigation }) {
     }
     return (
       <ListRow
-        icon="cloud-alert-outline"
+        leading={<IconTile icon="cloud-alert-outline" tone="danger" />}
         label={refusedEdit.name || t('analysis.title')}
         detail={getErrorMessage({ code: refusedEdit.reason })}
       />
