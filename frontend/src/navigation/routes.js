@@ -39,6 +39,7 @@ import FileReviewScreen from '../screens/review/FileReviewScreen.js';
 import RetryMistakesScreen from '../screens/review/RetryMistakesScreen.js';
 import ReviewScreen from '../screens/review/ReviewScreen.js';
 import PuzzlesScreen from '../screens/puzzles/PuzzlesScreen.js';
+import PlayEndingScreen from '../screens/tablebase/PlayEndingScreen.js';
 
 /** Each tab is a stack named `${name}Tab`, whose first route is `name`. */
 export const TABS = [
@@ -92,6 +93,7 @@ export const FULL_SCREENS = {
   Import: () => ImportScreen,
   NewGame: () => NewGameScreen,
   Puzzles: () => PuzzlesScreen,
+  PlayEnding: () => PlayEndingScreen,
   Clock: () => ClockScreen,
   SignIn: () => SignInScreen,
   EmailCode: () => EmailCodeScreen,

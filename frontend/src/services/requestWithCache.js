@@ -2,11 +2,12 @@ import { isUnreachableError } from './apiError.js';
 
 /**
  * Answers from the cache while the entry is younger than `maxAgeMs`, and otherwise from the server.
- * If the server cannot answer, an older entry is returned with its `cachedAt` time.
+ * If the server cannot answer, an older entry is returned with its `cachedAt` time. An entry that
+ * fails `isReusable(data)` is kept for that case only.
  */
 export async function requestWithCache(
   { apiClient, responseCache, sessionStore },
-  { maxAgeMs, ...config },
+  { maxAgeMs, isReusable = () => true, ...config },
 ) {
   const key = JSON.stringify([
     sessionStore.getSession()?.user.id,
@@ -17,7 +18,7 @@ export async function requestWithCache(
   const entry = await responseCache.readEntry(key);
   // An entry written by an earlier app version may no longer fit the schema.
   const cachedData = entry && config.schema.safeParse(entry.data).data;
-  if (cachedData && Math.abs(Date.now() - entry.cachedAt) < maxAgeMs) {
+  if (cachedData && isReusable(cachedData) && Math.abs(Date.now() - entry.cachedAt) < maxAgeMs) {
     return { data: cachedData, isFromServer: false };
   }
 

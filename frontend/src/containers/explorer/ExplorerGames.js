@@ -1,19 +1,16 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import Notation from '../../components/board/Notation.js';
 import GameRow from '../../components/GameRow.js';
 import ListRow from '../../components/ListRow.js';
 import UnderlineTabs from '../../components/UnderlineTabs.js';
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
-import { selectExplorerFilter } from '../../store/explorerFilterSlice.js';
+import { useOpenPositionGames } from '../../hooks/useOpenPositionGames.js';
 
 /** The top and recent games of an explorer reply. Each opens on the board at `fen`. */
 export default function ExplorerGames({ fen, position, orientation, disabled }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { sinceYear, ...filter } = useSelector(selectExplorerFilter);
+  const openAllGames = useOpenPositionGames(fen, orientation);
   const openAnalysis = useOpenAnalysis();
   const [listName, setListName] = useState('topGames');
   const games = position[listName];
@@ -21,13 +18,6 @@ export default function ExplorerGames({ fen, position, orientation, disabled }) 
   function openGame(index) {
     const ids = games.map((game) => game.id);
     openAnalysis({ sequence: { source: 'masters', ids, index }, positionFen: fen, orientation });
-  }
-
-  function openAllGames() {
-    const criteria = { fen, ...filter, fromYear: sinceYear };
-    navigation.dispatch(
-      StackActions.push('MasterGames', { criteria, orientation, canRefine: true }),
-    );
   }
 
   return (

@@ -1,9 +1,11 @@
 // What the databases know about a position. It fills its parent, in the Database tab, the
 // analysis board's side panel or its sheet (which hands in its own ScrollComponent).
+import { isTablebasePosition } from '@rookscout/core/contracts/tablebase.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import StatusMessage from '../../components/StatusMessage.js';
 import SignInGate from '../SignInGate.js';
+import TablebasePanel from '../tablebase/TablebasePanel.js';
 import MasterStatistics from './MasterStatistics.js';
 
 export default function ExplorerPanel({
@@ -18,9 +20,12 @@ export default function ExplorerPanel({
     icon: 'chip',
     onPress: () => onRequestEngine(),
   };
+  const isEnding = isTablebasePosition(panelProps.fen);
+  const Panel = isEnding ? TablebasePanel : MasterStatistics;
+  const guestMessage = isEnding ? t('tablebase.guestMessage') : t('explorer.guestMessage');
   return (
-    <SignInGate icon="database-outline" message={t('explorer.guestMessage')}>
-      {variant === 'chess960' ? (
+    <SignInGate icon="database-outline" message={guestMessage}>
+      {variant === 'chess960' && !isEnding ? (
         <StatusMessage
           isCompact
           icon="dice-5-outline"
@@ -28,11 +33,7 @@ export default function ExplorerPanel({
           action={engineAction}
         />
       ) : (
-        <MasterStatistics
-          {...panelProps}
-          engineAction={engineAction}
-          ScrollComponent={ScrollComponent}
-        />
+        <Panel {...panelProps} engineAction={engineAction} ScrollComponent={ScrollComponent} />
       )}
     </SignInGate>
   );

@@ -1,7 +1,7 @@
 // Lists the entry indexes that are one quiet move (no capture, no pawn move) away. Such moves are
 // reversible, so the same list gives a position's successors and its predecessors.
 import { getPieceColor, getPieceType } from '@rookscout/core/board/pieces.js';
-import { PIECE_RAYS, SQUARE_COUNT } from '@rookscout/core/board/squares.js';
+import { NO_SQUARE, PIECE_RAYS, SQUARE_COUNT } from '@rookscout/core/board/squares.js';
 import {
   getDiagonalOffset,
   getQuadrantMirror,
@@ -13,6 +13,23 @@ import { QUADRANT_GROUPS, SQUARE_BITS } from './TableLayout.js';
 const MAX_NEIGHBOR_COUNT = 128;
 /** Multiplying a mirror mask by this repeats it for each packed square. */
 const EVERY_DIGIT = 0o01010101;
+
+// PIECE_RAYS as flat typed arrays, which one loop walks much faster than nested arrays. Each piece
+// type and origin has a run of targets, and a blocked target continues at the end of its ray.
+const RUN_BITS = 5;
+const getRunStart = (type, origin) => ((type << SQUARE_BITS) | origin) << RUN_BITS;
+const TARGETS = new Int8Array(getRunStart(PIECE_RAYS.length, 0)).fill(NO_SQUARE);
+const RAY_ENDS = new Uint16Array(TARGETS.length);
+PIECE_RAYS.forEach((rayTable, type) => {
+  rayTable.forEach((rays, origin) => {
+    let offset = getRunStart(type, origin);
+    for (const ray of rays) {
+      TARGETS.set(ray, offset);
+      RAY_ENDS.fill(offset + ray.length, offset, offset + ray.length);
+      offset += ray.length;
+    }
+  });
+});
 
 export class QuietMoves {
   /** With pawns, indexes are relative to the group that `pawnSquares` selects. */
@@ -59,25 +76,23 @@ export class QuietMoves {
     const origin = squares[pieceIndex];
     const shift = SQUARE_BITS * (squares.length - 1 - pieceIndex);
     const baseIndex = entryIndex ^ (origin << shift);
-    const rays = PIECE_RAYS[getPieceType(this.layout.pieces[pieceIndex])][origin];
+    let offset = getRunStart(getPieceType(this.layout.pieces[pieceIndex]), origin);
     let count = initialCount;
-    for (let rayIndex = 0; rayIndex < rays.length; rayIndex++) {
-      const ray = rays[rayIndex];
-      for (let step = 0; step < ray.length && occupancy[ray[step]] === 0; step++) {
-        neighbors[count++] = baseIndex | (ray[step] << shift);
-      }
+    for (let target = TARGETS[offset]; target >= 0; target = TARGETS[offset]) {
+      const isFree = occupancy[target] === 0;
+      if (isFree) neighbors[count++] = baseIndex | (target << shift);
+      offset = isFree ? offset + 1 : RAY_ENDS[offset];
     }
     return count;
   }
 
   addLeaderMoves(entryIndex, initialCount) {
-    const rays = PIECE_RAYS[getPieceType(this.layout.pieces[0])][this.squares[0]];
+    let offset = getRunStart(getPieceType(this.layout.pieces[0]), this.squares[0]);
     let count = initialCount;
-    for (let rayIndex = 0; rayIndex < rays.length; rayIndex++) {
-      const ray = rays[rayIndex];
-      for (let step = 0; step < ray.length && this.occupancy[ray[step]] === 0; step++) {
-        count = this.addLeaderMove(entryIndex, ray[step], count);
-      }
+    for (let target = TARGETS[offset]; target >= 0; target = TARGETS[offset]) {
+      const isFree = this.occupancy[target] === 0;
+      if (isFree) count = this.addLeaderMove(entryIndex, target, count);
+      offset = isFree ? offset + 1 : RAY_ENDS[offset];
     }
     return count;
   }

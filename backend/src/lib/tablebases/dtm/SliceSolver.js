@@ -4,18 +4,18 @@
 // Results spread backwards from the mates, one ply at a time. A position is won as soon as one
 // successor is lost, and lost once all its successors are won. What stays undecided is drawn.
 import { isInCheck } from '@rookscout/core/board/attacks.js';
-import { BLACK, getPieceColor, WHITE } from '@rookscout/core/board/pieces.js';
-import { isKing } from '../material.js';
+import { BLACK, WHITE } from '@rookscout/core/board/pieces.js';
 import { CHECKMATED, DRAW, isLoss, MAX_ENTRY, NO_ENTRY } from './entries.js';
 import { IndexList } from './IndexList.js';
 import { PositionCursor } from './PositionCursor.js';
 import { QuietMoves } from './QuietMoves.js';
 import { ZeroingMoves } from './ZeroingMoves.js';
 
-/** The open count of an illegal or decided position. */
-const CLOSED = 0;
-/** An open count that exceeds any number of moves, and so never runs out. */
-const CANNOT_LOSE = 255;
+// Open counts that stand for a state. No position has this many moves.
+const ILLEGAL = 255;
+const DECIDED = 254;
+const CANNOT_LOSE = 253;
+const UNCOUNTED = 252;
 
 const createListPerEntry = () => Array.from({ length: MAX_ENTRY + 1 }, () => new IndexList());
 
@@ -27,12 +27,9 @@ export class SliceSolver {
     this.cursor = new PositionCursor(layout);
     this.quietMoves = new QuietMoves(layout, groups[0].slice(0, layout.pawnCount));
     this.zeroingMoves = new ZeroingMoves(this.cursor, reader);
-    this.hasBareKing = [WHITE, BLACK].map((color) =>
-      layout.pieces.every((piece) => isKing(piece) || getPieceColor(piece) !== color),
-    );
     this.entries = new Uint8Array(groups.length * layout.groupSize);
     /** Per position, the moves not yet known to lose. All zeroing moves count as one. */
-    this.openCounts = new Uint8Array(this.entries.length);
+    this.openCounts = new Uint8Array(this.entries.length).fill(ILLEGAL);
     this.positionsByEntry = createListPerEntry();
     this.positionsByZeroingSuccessor = createListPerEntry();
   }
@@ -53,8 +50,8 @@ export class SliceSolver {
     const { groupSize, turnBit } = this.layout;
     cursor.visitGroup(this.groups[group], (packedSquares) => {
       const index = group * groupSize + packedSquares;
-      if (!isInCheck(cursor.board, BLACK)) openCounts[index] = CANNOT_LOSE;
-      if (!isInCheck(cursor.board, WHITE)) openCounts[index + turnBit] = CANNOT_LOSE;
+      if (!isInCheck(cursor.board, BLACK)) openCounts[index] = UNCOUNTED;
+      if (!isInCheck(cursor.board, WHITE)) openCounts[index + turnBit] = UNCOUNTED;
     });
   }
 
@@ -63,39 +60,43 @@ export class SliceSolver {
     this.cursor.visitGroup(this.groups[group], (packedSquares) => {
       for (let turn = WHITE; turn <= BLACK; turn++) {
         const index = group * groupSize + turn * turnBit + packedSquares;
-        if (this.openCounts[index] !== CLOSED) this.scanPosition(index, turn);
+        if (this.openCounts[index] !== ILLEGAL) this.scanPosition(index, turn);
       }
     });
   }
 
-  /** Queues the position's best zeroing move, counts its moves, and detects checkmate. */
+  /** Queues the position's best zeroing move, or detects checkmate. */
   scanPosition(index, turn) {
-    const { board } = this.cursor;
-    board.turn = turn;
+    const { openCounts } = this;
+    this.cursor.board.turn = turn;
     const successor = this.zeroingMoves.findBestSuccessor();
-    if (successor === DRAW) return;
-    const hasZeroingMove = successor !== NO_ENTRY;
-    if (hasZeroingMove) this.positionsByZeroingSuccessor[successor].addIndex(index);
-    if (this.hasBareKing[turn ^ 1] || (hasZeroingMove && isLoss(successor))) return;
-
-    const moveCount = this.countQuietMoves(index, turn) + (hasZeroingMove ? 1 : 0);
-    if (moveCount > 0) this.openCounts[index] = moveCount;
-    // A checkmate stays open, so that the rest of the scan counts the moves to it as legal.
-    else if (isInCheck(board, turn)) this.recordEntry(index, CHECKMATED);
+    if (successor === NO_ENTRY) {
+      const isChecked = openCounts[index ^ this.layout.turnBit] === ILLEGAL;
+      if (isChecked && this.countQuietMoves(index) === 0) this.recordEntry(index, CHECKMATED);
+      return;
+    }
+    if (successor !== DRAW) this.positionsByZeroingSuccessor[successor].addIndex(index);
+    const canLose = successor !== DRAW && !isLoss(successor);
+    openCounts[index] = canLose ? this.countQuietMoves(index) + 1 : CANNOT_LOSE;
   }
 
-  countQuietMoves(index, turn) {
+  getTurn(index) {
+    return (index & this.layout.turnBit) === 0 ? WHITE : BLACK;
+  }
+
+  countQuietMoves(index) {
     const { quietMoves, openCounts } = this;
-    const neighborCount = quietMoves.findNeighbors(index, turn);
+    const neighborCount = quietMoves.findNeighbors(index, this.getTurn(index));
     let moveCount = 0;
     for (let offset = 0; offset < neighborCount; offset++) {
-      if (openCounts[quietMoves.neighbors[offset]] !== CLOSED) moveCount++;
+      if (openCounts[quietMoves.neighbors[offset]] !== ILLEGAL) moveCount++;
     }
     return moveCount;
   }
 
   recordEntry(index, entry) {
     this.entries[index] = entry;
+    this.openCounts[index] = DECIDED;
     this.positionsByEntry[entry].addIndex(index);
   }
 
@@ -108,8 +109,7 @@ export class SliceSolver {
 
   updatePredecessors(index, entry) {
     const { neighbors } = this.quietMoves;
-    const previousTurn = (index & this.layout.turnBit) === 0 ? BLACK : WHITE;
-    const neighborCount = this.quietMoves.findNeighbors(index, previousTurn);
+    const neighborCount = this.quietMoves.findNeighbors(index, this.getTurn(index) ^ 1);
     for (let offset = 0; offset < neighborCount; offset++) {
       this.applySuccessor(neighbors[offset], entry);
     }
@@ -117,9 +117,14 @@ export class SliceSolver {
 
   applySuccessor(index, successor) {
     const { openCounts } = this;
-    if (openCounts[index] === CLOSED) return;
-    const openCount = isLoss(successor) ? CLOSED : openCounts[index] - 1;
-    openCounts[index] = openCount;
-    if (openCount === CLOSED) this.recordEntry(index, successor + 1);
+    if (openCounts[index] >= DECIDED) return;
+    if (isLoss(successor) || this.closeMove(index) === 0) this.recordEntry(index, successor + 1);
+  }
+
+  /** Returns the new open count. Most positions are won or drawn before they need one. */
+  closeMove(index) {
+    const { openCounts } = this;
+    if (openCounts[index] === UNCOUNTED) openCounts[index] = this.countQuietMoves(index);
+    return openCounts[index] === CANNOT_LOSE ? CANNOT_LOSE : --openCounts[index];
   }
 }

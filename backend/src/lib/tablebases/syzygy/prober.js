@@ -59,12 +59,12 @@ export function createProber(openTable) {
     return { plies: isDecisive ? 1 : FIFTY_MOVE_PLIES + 1, isRounded: false };
   }
 
-  /** Returns the distance by way of a quiet move to `child`, or null if it does not keep `wdl`. */
+  /** Returns the distance by way of a quiet move to `child`, or null if it changes the winner. */
   function findDistanceThrough(child, wdl) {
     const moves = generateLegalMoves(child);
-    // In a lost position, every move keeps the result.
-    if (wdl !== WDL.loss && probeResult(child, moves) !== -wdl) return null;
-    const { plies, isRounded } = probeDistance(child, moves, -wdl);
+    const childResult = wdl === WDL.loss ? WDL.win : probeResult(child, moves);
+    if (Math.sign(childResult) !== -Math.sign(wdl)) return null;
+    const { plies, isRounded } = probeDistance(child, moves, childResult);
     return { plies: plies + 1, isRounded };
   }
 

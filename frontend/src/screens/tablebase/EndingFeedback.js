@@ -1,0 +1,76 @@
+import { describePositionDistance } from '@rookscout/core/tablebase/verdicts.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import IconTile from '../../components/IconTile.js';
+import Typography from '../../components/Typography.js';
+import QueryError from '../../containers/QueryError.js';
+import TablebaseUnavailable from '../../containers/tablebase/TablebaseUnavailable.js';
+import { SPACING } from '../../theme/metrics.js';
+
+const POINTS = { win: 1, draw: 0.5, loss: 0 };
+
+function describeEnd(t, { status, isUserTurn }, goal) {
+  const mateResult = isUserTurn ? 'loss' : 'win';
+  const result = status === 'checkmate' ? mateResult : 'draw';
+  const isSuccess = result !== 'loss' && POINTS[result] >= POINTS[goal];
+  return {
+    icon: isSuccess ? 'trophy-outline' : 'flag-outline',
+    tone: isSuccess ? 'accent' : 'danger',
+    title: t(`tablebase.results.${result}`),
+    detail: t(`analysis.statuses.${status}`),
+  };
+}
+
+function describeProgress(t, { prospect, isUserTurn, query }, goal) {
+  if (prospect && POINTS[prospect] < POINTS[goal]) {
+    return {
+      icon: 'close',
+      tone: 'danger',
+      title: t(`tablebase.mistakes.${prospect}`),
+      detail: t('tablebase.mistakeHint'),
+    };
+  }
+  const distance = query.currentData && describePositionDistance(query.currentData);
+  const isMating = isUserTurn && prospect === 'win' && distance?.kind === 'mate';
+  const details = [
+    isUserTurn ? t('tablebase.yourMove') : t('tablebase.opponentMove'),
+    isMating && t('tablebase.distances.mate', distance),
+  ];
+  return {
+    icon: goal === 'win' ? 'sword-cross' : 'shield-outline',
+    title: t(`tablebase.goals.${goal}`),
+    detail: details.filter(Boolean).join(' · '),
+  };
+}
+
+/** `goal` is the user's result with best play from the start: 'win', 'draw' or 'loss'. */
+export default function EndingFeedback({ play, goal }) {
+  const { t } = useTranslation();
+  const { currentData, error, isFetching, refetch } = play.query;
+  const isOngoing = play.status === 'ongoing';
+  if (isOngoing && error && !isFetching && !currentData) {
+    return <QueryError isCompact error={error} onRetry={refetch} />;
+  }
+  if (isOngoing && currentData?.category === null) {
+    return <TablebaseUnavailable isPreparing={currentData.isPreparing} />;
+  }
+
+  const describePlay = isOngoing ? describeProgress : describeEnd;
+  const { icon, tone, title, detail } = describePlay(t, play, goal);
+  return (
+    <View testID="ending-feedback" role="status" aria-live="polite" style={styles.feedback}>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.texts}>
+        <Typography role="heading" variant="heading">
+          {title}
+        </Typography>
+        <Typography color="secondary">{detail}</Typography>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  feedback: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  texts: { flex: 1 },
+});
