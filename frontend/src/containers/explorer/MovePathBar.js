@@ -1,3 +1,5 @@
+import { getTurn } from '@rookscout/core/chess/fen.js';
+import { formatMoveNumber } from '@rookscout/core/chess/game.js';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -8,11 +10,15 @@ import Touchable from '../../components/Touchable.js';
 import Typography from '../../components/Typography.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { RADII, SPACING } from '../../theme/metrics.js';
-import { formatPathMove } from '../../utils/formatPathMove.js';
 
 export const MOVE_PATH_HEIGHT = 48;
 // How much of the preceding line stays visible before the current move.
 const LEADING_CONTEXT_WIDTH = 140;
+
+function formatPathMove(node) {
+  const isNumbered = getTurn(node.fen) === 'black' || node.ply === 1;
+  return isNumbered ? `${formatMoveNumber(node)} ${node.san}` : node.san;
+}
 
 export default function MovePathBar({ line, currentNode, onSelectNode }) {
   const { t } = useTranslation();

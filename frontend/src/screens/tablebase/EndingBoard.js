@@ -1,4 +1,4 @@
-import { createGame, getMainLine, ROOT_NODE_ID } from '@rookscout/core/chess/game.js';
+import { createGame, ROOT_NODE_ID } from '@rookscout/core/chess/game.js';
 import { addLine } from '@rookscout/core/chess/gameEdits.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ import ConnectedBoard from '../../containers/board/ConnectedBoard.js';
 import OfflineBanner from '../../containers/OfflineBanner.js';
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
 import { SPACING } from '../../theme/metrics.js';
-import { formatPathMove } from '../../utils/formatPathMove.js';
+import { formatMoves } from '../../utils/formatMoves.js';
 import EndingFeedback from './EndingFeedback.js';
 import { useEndingPlay } from './useEndingPlay.js';
 
@@ -28,8 +28,12 @@ export default function EndingBoard({ header, startFen, userColor, goal }) {
   const formatNotation = useNotationFormatter();
   const play = useEndingPlay(startFen, userColor);
   const [hintedFen, setHintedFen] = useState(null);
-  const { game, nodeId } = addLine(createGame({ startFen }), ROOT_NODE_ID, play.moves);
   const showsHint = play.hintMove !== null && hintedFen === play.fen;
+
+  function analyseGame() {
+    const { game, nodeId } = addLine(createGame({ startFen }), ROOT_NODE_ID, play.moves);
+    openAnalysis({ game, nodeId, orientation: userColor, panel: 'explorer' });
+  }
 
   const toolbar = (
     <Toolbar>
@@ -51,11 +55,7 @@ export default function EndingBoard({ header, startFen, userColor, goal }) {
         isDisabled={play.hintMove === null}
         onPress={() => setHintedFen(showsHint ? null : play.fen)}
       />
-      <ToolbarButton
-        icon="magnify"
-        label={t('database.analysePosition')}
-        onPress={() => openAnalysis({ game, nodeId, orientation: userColor, panel: 'explorer' })}
-      />
+      <ToolbarButton icon="magnify" label={t('database.analysePosition')} onPress={analyseGame} />
     </Toolbar>
   );
 
@@ -84,11 +84,7 @@ export default function EndingBoard({ header, startFen, userColor, goal }) {
             message={t('tablebase.bestMove', { move: formatNotation(play.hintMove.san) })}
           />
         )}
-        <Notation
-          testID="ending-moves"
-          color="secondary"
-          text={getMainLine(game).map(formatPathMove).join(' ')}
-        />
+        <Notation testID="ending-moves" color="secondary" text={formatMoves(play.moves)} />
       </ScrollView>
     </BoardLayout>
   );

@@ -25,7 +25,10 @@ export class SliceSolver {
     this.layout = layout;
     this.groups = groups;
     this.cursor = new PositionCursor(layout);
-    this.quietMoves = new QuietMoves(layout, groups[0].slice(0, layout.pawnCount));
+    const pawnSquares = groups[0].slice(0, layout.pawnCount);
+    // Two buffers, since successors are counted while predecessors are being visited.
+    this.quietMoves = new QuietMoves(layout, pawnSquares);
+    this.retractions = new QuietMoves(layout, pawnSquares);
     this.zeroingMoves = new ZeroingMoves(this.cursor, reader);
     this.entries = new Uint8Array(groups.length * layout.groupSize);
     /** Per position, the moves not yet known to lose. All zeroing moves count as one. */
@@ -108,8 +111,8 @@ export class SliceSolver {
   }
 
   updatePredecessors(index, entry) {
-    const { neighbors } = this.quietMoves;
-    const neighborCount = this.quietMoves.findNeighbors(index, this.getTurn(index) ^ 1);
+    const { neighbors } = this.retractions;
+    const neighborCount = this.retractions.findNeighbors(index, this.getTurn(index) ^ 1);
     for (let offset = 0; offset < neighborCount; offset++) {
       this.applySuccessor(neighbors[offset], entry);
     }
