@@ -17,7 +17,7 @@ const getBlunderRow = (page) =>
   page.getByTestId('review-mistake').filter({ hasText: /3\.\.\.Nf6\s+Blunder/ });
 
 async function reviewOpenGame(page) {
-  await chooseMenuAction(page, 'Game review');
+  await pressButton(page, 'Review');
   await getButton(page, 'Retry my mistakes').waitFor();
 }
 
