@@ -1,4 +1,5 @@
 // The built module, through the app's native adapter and its UCI client.
+import { EventEmitter } from 'node:events';
 import { totalmem } from 'node:os';
 import { createUciClient } from '@rookscout/core/engine/uciClient.js';
 import { startModuleHost } from './host/moduleHost.js';
@@ -9,12 +10,21 @@ const MATE_IN_ONE_POSITION = { startFen: START_FEN, moves: ['f2f3', 'e7e5', 'g2g
 const MATE_IN_ONE_LINES = [{ scoreCp: null, mate: -1, pv: ['d8h4'] }];
 const DEEP_SEARCH_TIMEOUT_MS = 240_000;
 
+const engineOutput = new EventEmitter();
 let host;
 let engine;
 
+function startObservedProcess({ onLine, onExit }) {
+  function handleLine(line) {
+    onLine(line);
+    if (line.startsWith('info depth')) engineOutput.emit('searchInfo');
+  }
+  return host.startEngineProcess({ onLine: handleLine, onExit });
+}
+
 beforeEach(() => {
   host = startModuleHost();
-  engine = createUciClient({ startProcess: host.startEngineProcess });
+  engine = createUciClient({ startProcess: startObservedProcess });
 });
 
 afterEach(async () => {
@@ -23,10 +33,10 @@ afterEach(async () => {
 });
 
 /** Starts a search with no limit, and calls `interruptSearch` when it first reports. */
-function searchUntilFirstUpdate(position, interruptSearch) {
+function searchUntilFirstInfo(position, interruptSearch) {
   const controller = new AbortController();
-  const onUpdate = () => interruptSearch(controller);
-  return engine.search({ position, signal: controller.signal, onUpdate });
+  engineOutput.once('searchInfo', () => interruptSearch(controller));
+  return engine.search({ position, signal: controller.signal });
 }
 
 test('reports the memory of the device', async () => {
@@ -72,8 +82,8 @@ test('answers 200 go and stop cycles in one session, each for its own position',
   engine.configure({ threads: 2, hashMb: 32 });
 
   for (let pairIndex = 0; pairIndex < 100; pairIndex += 1) {
-    const whiteAnalysis = await searchUntilFirstUpdate(START_POSITION, stopSearch);
-    const blackAnalysis = await searchUntilFirstUpdate(blackToMovePosition, stopSearch);
+    const whiteAnalysis = await searchUntilFirstInfo(START_POSITION, stopSearch);
+    const blackAnalysis = await searchUntilFirstInfo(blackToMovePosition, stopSearch);
     expect(whiteAnalysis.lines[0].pv[0]).toMatch(/^[a-h][12]/);
     expect(blackAnalysis.lines[0].pv[0]).toMatch(/^[a-h][78]/);
   }
@@ -82,7 +92,7 @@ test('answers 200 go and stop cycles in one session, each for its own position',
 
 test('restarts after being terminated in the middle of a search', async () => {
   for (let restartIndex = 0; restartIndex < 5; restartIndex += 1) {
-    await searchUntilFirstUpdate(START_POSITION, () => engine.terminate());
+    await searchUntilFirstInfo(START_POSITION, () => engine.terminate());
   }
   const { lines } = await engine.search({ position: MATE_IN_ONE_POSITION, depth: 5 });
 
