@@ -50,6 +50,7 @@ const ServerSettingsSchema = BaseSettingsSchema.extend({
   OIDC_PROVIDER_NAME: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  TABLEBASE_PREBUILT_PIECES: z.coerce.number().int().min(3).max(4).default(4),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   WORKER_CONCURRENCY: z.coerce.number().int().min(1).default(4),
 }).refine((settings) => !settings.OIDC_ISSUER || settings.OIDC_CLIENT_ID, {

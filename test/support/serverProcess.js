@@ -12,7 +12,13 @@ import { fileURLToPath } from 'node:url';
 export function startServerProcess(entry, environment) {
   const entryPath = fileURLToPath(new URL(`../../backend/src/${entry}`, import.meta.url));
   const child = spawn(process.execPath, [entryPath], {
-    env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...environment },
+    env: {
+      ...process.env,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      TABLEBASE_PREBUILT_PIECES: '3',
+      ...environment,
+    },
   });
   const errorOutput = readText(child.stderr);
   const exit = once(child, 'exit');

@@ -1,10 +1,11 @@
 // Builds the reply for a position from its distance-to-mate entries and its Syzygy values.
 import { isInCheck } from '@rookscout/core/board/attacks.js';
+import { generateLegalMoves } from '@rookscout/core/board/legalMoves.js';
 import { formatUci } from '@rookscout/core/board/moves.js';
 import { formatSan } from '@rookscout/core/board/san.js';
 import { CATEGORIES, invertCategory } from '@rookscout/core/contracts/tablebase.js';
 import { describeOutcome, FIFTY_MOVE_PLIES, isContradiction } from './outcomes.js';
-import { evaluateAfterMove, isZeroingMove, readPlacement } from './positions.js';
+import { evaluateAfterMove, isCapture, isZeroingMove, readPlacement } from './positions.js';
 
 /** The categories of moves from best to worst. An unknown result is better than a known loss. */
 const MOVE_ORDER = CATEGORIES.toReversed().toSpliced(-2, 0, null);
@@ -16,6 +17,15 @@ function getDistance({ dtm, dtz, isDtmExact, isZeroing }) {
   return FIFTY_MOVE_PLIES + 1 + (isZeroing ? 0 : Math.abs(dtz ?? dtm ?? 1));
 }
 
+/** Orders drawing moves as a player would: take material, else keep it and keep the game going. */
+function rateConcession(board, move) {
+  if (isCapture(board, move)) return -1;
+  return evaluateAfterMove(board, move, (child) => {
+    const replies = generateLegalMoves(child);
+    return Number(replies.length === 0 || replies.some((reply) => isCapture(child, reply)));
+  });
+}
+
 function compareMoves(left, right) {
   const rank = MOVE_ORDER.indexOf(left.category);
   const direction = rank <= MOVE_ORDER.indexOf('draw') ? 1 : -1;
@@ -23,6 +33,7 @@ function compareMoves(left, right) {
     rank - MOVE_ORDER.indexOf(right.category) ||
     direction * (getDistance(left) - getDistance(right)) ||
     direction * (Math.abs(left.dtz) - Math.abs(right.dtz)) ||
+    left.concession - right.concession ||
     (left.uci < right.uci ? -1 : 1)
   );
 }
@@ -55,10 +66,14 @@ export function buildAnswer({ board, halfmoveClock, legalMoves, entries, syzygyV
       halfmoveClock: isZeroing ? 0 : halfmoveClock + 1,
       isCheckmate: san.endsWith('#'),
     });
-    return { uci: formatUci(move), san, isZeroing, ...outcome };
+    const concession = outcome.category === 'draw' ? rateConcession(board, move) : 0;
+    return { uci: formatUci(move), san, isZeroing, ...outcome, concession };
   }
 
-  const moves = legalMoves.map(describeMove).sort(compareMoves);
+  const moves = legalMoves
+    .map(describeMove)
+    .sort(compareMoves)
+    .map(({ concession, ...move }) => move);
   const outcome = describePosition(0, {
     pieces: readPlacement(board).pieces,
     halfmoveClock,

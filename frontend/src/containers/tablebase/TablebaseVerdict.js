@@ -31,7 +31,7 @@ function describeVerdict(t, fen, answer) {
   if (distance?.kind === 'mate') return { title: t(`tablebase.mates.${color}`, distance) };
   const title = t(`tablebase.wins.${color}`);
   if (verdict === 'mayWin') return { title, detail: t('tablebase.unlessFiftyMoves') };
-  return { title, detail: distance && t(`tablebase.distances.${distance.kind}`, distance) };
+  return { title, detail: distance && t('tablebase.zeroingDetail', distance) };
 }
 
 /** The result of `fen` on a tinted band. `children` follow it. */

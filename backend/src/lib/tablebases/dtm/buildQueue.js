@@ -17,9 +17,10 @@ function queueTable(jobs, name, priority) {
 /** Moves the table that a user is waiting for to the front of the queue. */
 export const queueRequestedTable = (jobs, name) => queueTable(jobs, name, REQUESTED_PRIORITY);
 
-/** Queues the missing tables of 3 pieces, then those of 4. Entry points call it at start. */
-export async function queueMissingTables({ db, jobs }) {
-  for (const name of await listMissingTables(db, listTableNames(MAX_AUTOMATIC_PIECES))) {
+/** Queues the missing tables, smallest first. Entry points call it at start. */
+export async function queueMissingTables({ db, jobs, settings }) {
+  const names = listTableNames(settings.tablebasePrebuiltPieces);
+  for (const name of await listMissingTables(db, names)) {
     await queueTable(jobs, name, BACKGROUND_PRIORITY);
   }
 }

@@ -18,6 +18,11 @@ export async function readChecksumList(listPath) {
   for (const line of ensureString(await readFile(listPath)).split(/[\r\n]+/)) {
     const [fileName] = line.match(FILE_NAME_PATTERN) ?? [];
     if (!fileName) continue;
+    // These are as long as MD5 digests, and every intact file would fail against them.
+    if (line.startsWith(`${fileName}: `)) {
+      const problem = "holds the generator's internal hashes; use an MD5 or SHA list";
+      throw new AppError('invalid_request', `${listPath} ${problem}`);
+    }
     const [digest = ''] = line.match(DIGEST_PATTERN) ?? [];
     if (!ALGORITHMS_BY_DIGEST_LENGTH[digest.length]) {
       throw new AppError('invalid_request', `${listPath} has no valid checksum for ${fileName}`);
