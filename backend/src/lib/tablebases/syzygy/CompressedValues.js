@@ -99,6 +99,11 @@ export class CompressedValues {
       blockLength = this.readBlockLength(++blockIndex);
     }
     const block = file.readBytes(this.blocksOffset + blockIndex * this.blockSize, this.blockSize);
+    // Zeros encode the rarest symbol, so only a final block can consist of nothing else.
+    file.assertIntact(
+      block.some(Boolean) || blockIndex === this.blockCount - 1,
+      'a block is zeroed',
+    );
     return this.decodeValue(block, blockLength, valueIndex);
   }
 

@@ -7,6 +7,13 @@ export const PAGE_SIZE = 4096;
 /** A table that is absent, unreadable or inconsistent. */
 export class UnavailableTableError extends Error {}
 
+export class DamagedFileError extends UnavailableTableError {
+  constructor(filePath, problem) {
+    super(`${filePath} is damaged: ${problem}`);
+    this.filePath = filePath;
+  }
+}
+
 function readPage(filePath, pageIndex) {
   const page = Buffer.alloc(PAGE_SIZE);
   const descriptor = openSync(filePath);
@@ -28,7 +35,7 @@ export class TableFile {
   }
 
   assertIntact(condition, problem) {
-    if (!condition) throw new UnavailableTableError(`${this.filePath} is damaged: ${problem}`);
+    if (!condition) throw new DamagedFileError(this.filePath, problem);
   }
 
   getPage(pageIndex) {

@@ -1,11 +1,12 @@
 // Answers from a set of Syzygy files, in bounded memory: a cache of parsed headers, which take up
 // to 260 KB each, and a cache of file pages.
+import path from 'node:path';
 import { generateLegalMoves } from '@rookscout/core/board/legalMoves.js';
 import { LRUCache } from 'lru-cache';
 import { evaluateAfterMove } from '../positions.js';
 import { createProber } from './prober.js';
 import { SyzygyTable } from './SyzygyTable.js';
-import { PAGE_SIZE, TableFile, UnavailableTableError } from './TableFile.js';
+import { DamagedFileError, PAGE_SIZE, TableFile, UnavailableTableError } from './TableFile.js';
 
 const MAX_OPEN_TABLES = 256;
 const PAGE_CACHE_BYTES = 32 * 2 ** 20;
@@ -22,12 +23,20 @@ function isConsistent([position, ...children]) {
 export function createSyzygyReader(filePaths) {
   const pageCache = new LRUCache({ max: PAGE_CACHE_BYTES / PAGE_SIZE });
   const tables = new LRUCache({ max: MAX_OPEN_TABLES, memoMethod: openTable });
-  const prober = createProber((name, extension) => tables.memo(`${name}.${extension}`));
+  const damagedFileNames = new Set();
+  const prober = createProber(getTable);
 
   function openTable(fileName) {
-    if (!filePaths.has(fileName)) throw new UnavailableTableError(`${fileName} is not installed`);
     const file = new TableFile(filePaths.get(fileName), pageCache);
     return new SyzygyTable(file, ...fileName.split('.'));
+  }
+
+  function getTable(name, extension) {
+    const fileName = `${name}.${extension}`;
+    if (!filePaths.has(fileName) || damagedFileNames.has(fileName)) {
+      throw new UnavailableTableError(`${fileName} is missing or damaged`);
+    }
+    return tables.memo(fileName);
   }
 
   function probePosition(board) {
@@ -37,6 +46,7 @@ export function createSyzygyReader(filePaths) {
       Object.assign(values, prober.probeDtz(board, values.wdl));
     } catch (error) {
       if (!(error instanceof UnavailableTableError) && !error.syscall) throw error;
+      if (error instanceof DamagedFileError) damagedFileNames.add(path.basename(error.filePath));
     }
     return values;
   }
@@ -47,9 +57,12 @@ export function createSyzygyReader(filePaths) {
    * themselves.
    */
   function probeWithMoves(board) {
+    const damagedFileCount = damagedFileNames.size;
     const moves = generateLegalMoves(board);
     const children = moves.map((move) => evaluateAfterMove(board, move, probePosition));
     const values = [probePosition(board), ...children];
+    // Values that were read before a file's damage showed cannot be trusted either.
+    if (damagedFileNames.size > damagedFileCount) return probeWithMoves(board);
     return isConsistent(values) ? values : null;
   }
 
