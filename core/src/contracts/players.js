@@ -14,12 +14,16 @@ const HANDLE_PATTERNS = {
   lichess: /^[a-z0-9][\w-]{1,29}$/i,
   chesscom: /^[a-z0-9][\w-]{1,29}$/i,
 };
-const PROFILE_URL_PATTERN =
-  /^.*(?:lichess\.org\/@|chess\.com\/member|fide\.com\/profile)\/([^/?#]+).*$/i;
+const PROFILE_URL_PATTERNS = {
+  fide: /fide\.com\/profile\/([^/?#]+)/i,
+  lichess: /lichess\.org\/@\/([^/?#]+)/i,
+  chesscom: /chess\.com\/(?:[a-z-]{2,5}\/)?member\/([^/?#]+)/i,
+};
 
 export const LINK_SITES = Object.keys(HANDLE_PATTERNS);
 
 const NameSchema = z.string().trim().max(MAX_NAME_LENGTH);
+const TitleSchema = z.enum([...TITLES, NO_TITLE]);
 const RatingSchema = z.number().int().nullable();
 
 /** See players/player.js for the kinds of id. */
@@ -34,7 +38,7 @@ export const PlayerSchema = z.object({
   country: z.string().nullable(),
   /** FIDE's code. */
   federation: z.string().nullable(),
-  title: z.enum([...TITLES, NO_TITLE]),
+  title: TitleSchema,
   fideId: z.string().nullable(),
   birthYear: z.number().int().nullable(),
   ratings: z.object({ standard: RatingSchema, rapid: RatingSchema, blitz: RatingSchema }),
@@ -42,12 +46,14 @@ export const PlayerSchema = z.object({
   gameCount: z.number().int(),
 });
 
+const normalizeTitle = (text) => (text.toLowerCase() === NO_TITLE ? NO_TITLE : text.toUpperCase());
+
 /** `name` may be a FIDE id. `country` is an ISO code, else a FIDE code, else a country's name. */
 export const PlayerSearchQuerySchema = z.object({
   name: optionalParameter(NameSchema),
   country: optionalParameter(NameSchema),
   federation: optionalParameter(z.string().toUpperCase().pipe(z.enum(FEDERATIONS))),
-  title: optionalParameter(z.string().toUpperCase().pipe(z.enum(TITLES))),
+  title: optionalParameter(z.string().transform(normalizeTitle).pipe(TitleSchema)),
   cursor: optionalParameter(z.string()),
 });
 
@@ -76,16 +82,17 @@ export const EntryMatchReplySchema = z.object({
   matches: z.array(z.object({ candidates: z.array(PlayerSchema), isCertain: z.boolean() })),
 });
 
-/** `handle` may also be given as `@handle` or as the address of the profile page. */
+function parseLinkInput({ site, handle }) {
+  const urlSite = LINK_SITES.find((name) => PROFILE_URL_PATTERNS[name].test(handle));
+  return urlSite
+    ? { site: urlSite, handle: PROFILE_URL_PATTERNS[urlSite].exec(handle)[1] }
+    : { site, handle: handle.replace(/^@/, '') };
+}
+
+/** `handle` may also be `@handle`, or the address of a profile page, which then decides `site`. */
 export const PlayerLinkInputSchema = z
-  .object({
-    site: z.enum(LINK_SITES),
-    handle: z
-      .string()
-      .trim()
-      .max(200, 'invalid_handle')
-      .transform((text) => text.replace(PROFILE_URL_PATTERN, '$1').replace(/^@/, '')),
-  })
+  .object({ site: z.enum(LINK_SITES), handle: z.string().trim().max(200, 'invalid_handle') })
+  .transform(parseLinkInput)
   .refine(({ site, handle }) => HANDLE_PATTERNS[site].test(handle), {
     path: ['handle'],
     error: 'invalid_handle',

@@ -5,15 +5,21 @@ import { transliterate } from './names.js';
 
 const CELL_SEPARATOR_PATTERN = /\t|\s{2,}/;
 const TOKEN_PATTERN = /[^\s,()[\]"]+,?/g;
-// FIDE and national titles, categories, and the marker for women.
-const TITLE_PATTERN = /^(W?[GIFCN]M|A[GIFC]M|I{1,3}|IV|MK|К?МС|[wW])$/;
-const PAIRING_RESULT_PATTERN = /\s(?:[01½+-] ?[-–:] ?[01½+-]|[-–]|vs\.?)\s/;
+// FIDE and national titles (French lists write them in lower case), categories, and the marker for women.
+const TITLE_PATTERN = /^(W?[GIFCN]M|w?[gfc]m|A[GIFC]M|[gmf]f?|I{1,3}|IV|MK|К?МС|[wW])$/;
+const PAIRING_RESULT_PATTERN = /\s(?:[01½+-] ?[-–:] ?[01½+-]|1\/2 ?- ?1\/2|[-–—]|vs?\.?)\s/;
+const FLAG_EMOJI_PATTERN = /\ud83c[\udde6-\uddff]/g;
+// Three or more names of several words each: 'Magnus Berg, Anna Nowak, Tom Ashby'.
+const NAME_SERIES_PATTERN = /^[^\s\d,]+( [^\s\d,]+)+(, [^\s\d,]+( [^\s\d,]+)+){2,}$/;
 const BYE_PATTERN = /^(bye|not paired|spielfrei|nicht ausgelost|exempt|libre)$/i;
 const NAME_HEADER_PATTERN =
-  /^((player|full|family|last|first|given) )?(name|surname|players?|white|black|nachname|vorname|teilnehmer|spieler|weiß|schwarz|nombre|apellidos?|jugador|blancas|negras|nom|prénom|joueur|blancs|noirs|имя|фамилия|фио|игрок|участник|белые|черные|姓名|棋手|白方|黑方|الاسم|اللاعب)$/i;
+  /^((player('s)?|full|family|last|first|given) )?(name|nome|naam|navn|namn|nazwisko|surname|players?|white|black|nachname|vorname|teilnehmer|spieler|weiß|schwarz|nombre|apellidos?|jugador|blancas|negras|nom|prénom|joueur|blancs|noirs|имя|фамилия|фио|игрок|участник|белые|черные|姓名|棋手|白方|黑方|الاسم|اللاعب)$/i;
 const NAME_PART_HEADER_PATTERN =
   /^((first|given) name|vorname|prénom|apellidos?|фамилия|surname)$/i;
 const OTHER_HEADER_PATTERN = /\b(rtg\w?|rating|elo|fed|fide\w*|club|result|title)\b|рейт/i;
+// An empty line, a header cell on a line of its own, or the page's copyright notice.
+const IGNORED_LINE_PATTERN =
+  /^(|no\.|nr\.|rk\.|name|fide ?id|fed|rtg\w?|rating|elo|title|sex|typ|club(\/city)?)$|©/i;
 const CSV_HEADER_PATTERN = /(^|,)"?name"?,|,"?name"?$/i;
 const GROUPED_RATING_PATTERN = /(^|\t)([12])[.,\u00a0\u202f ](\d{3})(?=\t|$)/g;
 
@@ -46,7 +52,10 @@ function findNameTokens(cell) {
   const start = tokens.findIndex(isNameToken);
   if (start < 0) return [];
   const isCode = (token) => isFederation(token.replace(/,$/, ''));
-  const endsName = (token, index) => !isNameToken(token) || (index >= start + 2 && isCode(token));
+  // The second word of 'Zhongyi TAN CHN' is a surname, and that of 'Harikrishna IND' a federation.
+  const endsName = (token, index) =>
+    !isNameToken(token) ||
+    (isCode(token) && (index > start + 1 || !isCode(tokens[index + 1] ?? '')));
   const end = tokens.findIndex((token, index) => index > start && endsName(token, index));
   const nameTokens = tokens.slice(start, end < 0 ? undefined : end);
   return nameTokens.length === 1 && (isCode(nameTokens[0]) || nameTokens[0].length === 1)
@@ -66,7 +75,7 @@ function readHeader(line) {
   const cells = line.split(line.includes('\t') ? '\t' : /[\s,;|]+/).map((cell) => cell.trim());
   const nameColumns = cells.flatMap((cell, index) => (NAME_HEADER_PATTERN.test(cell) ? index : []));
   // Without tabs, 'White, John' is a player.
-  const isPlayerRow = !line.includes('	') && !OTHER_HEADER_PATTERN.test(line);
+  const isPlayerRow = !line.includes('\t') && !OTHER_HEADER_PATTERN.test(line);
   if (nameColumns.length === 0 || isPlayerRow) return null;
   return {
     nameColumns,
@@ -88,14 +97,28 @@ function readTableRow(line, { nameColumns, isSplitName }) {
 function readRow(line, header) {
   // Below a table's header, a line without cells is the page's footer.
   if (header?.hasTabs) return line.includes('\t') ? readTableRow(line, header) : [];
+  if (NAME_SERIES_PATTERN.test(line.trim())) {
+    return line.split(',').flatMap((name) => readEntry(name));
+  }
   return line.split(PAIRING_RESULT_PATTERN, 2).flatMap((side) => readEntry(side));
 }
 
 /** Writes every cell separator as a tab. Commas separate cells only below a CSV header. */
 function normalizeLine(line, isCsv) {
-  const text = line.slice(0, MAX_LINE_LENGTH);
+  const text = line.slice(0, MAX_LINE_LENGTH).replace(FLAG_EMOJI_PATTERN, '');
   const cells = isCsv ? text.replace(/"([^"]*)"|,/g, (comma, quoted) => quoted ?? '\t') : text;
   return cells.replace(/[|;]/g, '\t').replace(GROUPED_RATING_PATTERN, '$1$2$3');
+}
+
+/** Some browsers copy a table with one cell on each line. This joins a name with the cells after it. */
+function splitRows(text) {
+  const lines = text.split(/\r\n?|\n/).filter((line) => !IGNORED_LINE_PATTERN.test(line.trim()));
+  const rows = [];
+  for (const line of lines) {
+    const isDetailCell = /^\d+$/.test(line.trim()) || isFederation(line.trim());
+    rows.push(isDetailCell && rows.length > 0 ? `${rows.pop()}\t${line}` : line);
+  }
+  return rows;
 }
 
 /** Returns `[{ name, fideId, federation, rating }]`, with null for what a row does not give. */
@@ -103,7 +126,7 @@ export function parseEntryList(text) {
   const entries = new Map();
   let header = null;
   let isCsv = false;
-  for (const wholeLine of text.split(/\r\n?|\n/)) {
+  for (const wholeLine of splitRows(text)) {
     isCsv ||= CSV_HEADER_PATTERN.test(wholeLine);
     const line = normalizeLine(wholeLine, isCsv);
     const lineHeader = readHeader(line);

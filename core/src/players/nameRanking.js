@@ -1,5 +1,6 @@
 // Ranks candidates for a typed name. A candidate's score is its rating less a penalty, in rating
 // points, for each way in which its name differs from the query.
+import { isFederation } from './federations.js';
 import { getSurname, splitNameWords } from './names.js';
 import { toPhoneticKey } from './phoneticKeys.js';
 import { buildSearchTerms } from './searchProbes.js';
@@ -23,9 +24,22 @@ const MIN_FUZZY_WORD_LENGTH = 4;
 /** From this many words, one may be absent from the name: a patronymic or a middle name. */
 const MIN_WORDS_WITH_EXTRA = 3;
 
+// What stands around a name on a pairing sheet. Im and Wim are also names, unless in capitals.
+const DETAIL_PATTERN = /^(\d+\.?|W?IM|[wW]?[gfcGFC][mM])$/;
+const ACADEMIC_TITLE_PATTERN = /^(dr|prof)\.?$/i;
+
+/** '12 GM Berg, Magnus NOR 2612' → 'Berg Magnus'. Text that holds nothing else is left as it is. */
+function removeDetails(text) {
+  const tokens = text.match(/[^\s,]+/g) ?? [];
+  const nameTokens = tokens.filter((token) => !DETAIL_PATTERN.test(token));
+  // Without a title or a number beside it, the last word of 'Zhongyi TAN' is a surname.
+  if (nameTokens.length < tokens.length && isFederation(nameTokens.at(-1))) nameTokens.pop();
+  return nameTokens.filter((token) => !ACADEMIC_TITLE_PATTERN.test(token)).join(' ') || text;
+}
+
 /** Returns the query's words as `{ text, key }`. */
 export function parseNameQuery(name) {
-  return splitNameWords(name)
+  return splitNameWords(removeDetails(name))
     .slice(0, MAX_QUERY_WORDS)
     .map((word) => word.slice(0, MAX_WORD_LENGTH))
     .map((text) => ({ text, key: toPhoneticKey(text) }));
@@ -84,7 +98,8 @@ function compareName(queryWords, { name, searchTerms }) {
 
   const surnameWordCount = splitNameWords(getSurname(name)).length;
   const hasSurname = pairs.some(({ nameIndex }) => nameIndex < surnameWordCount);
-  const isWholeName = pairs.length === nameWords.length;
+  const isWholeName =
+    pairs.length >= nameWords.filter(({ text }) => !ACADEMIC_TITLE_PATTERN.test(text)).length;
   const penalty =
     pairs.reduce((sum, pair) => sum + pair.penalty, extraWordCount * PENALTIES.extraWord) +
     (hasSurname ? 0 : PENALTIES.missingSurname) +

@@ -5,6 +5,7 @@
 // whose key matches, and whose terms contain at least one substring from each group.
 import { splitNameWords } from './names.js';
 import { listNeighborKeys, toPhoneticKey, toPhoneticPrefix } from './phoneticKeys.js';
+import { NO_TITLE } from './player.js';
 
 /** The number of rows that one probe selects. */
 export const PROBE_LIMIT = 50;
@@ -14,6 +15,9 @@ export const STRONG_RATING = 2200;
 const MIN_SELECTIVE_PREFIX_LENGTH = 3;
 const MAX_TYPO_PROBES = 3;
 
+/** NO_TITLE itself could be the key of a name. */
+const toTitleTerm = (title) => (title === NO_TITLE ? '-' : title);
+
 /**
  * Returns the space-delimited terms of a player: the keys in name order, each initial that its key
  * hides, then the federation and titles. 'Timman, Jan' → ' timan ian j. NED GM '.
@@ -22,7 +26,7 @@ export function buildSearchTerms({ name, federation, title, womensTitle }) {
   const words = splitNameWords(name);
   const keys = words.map(toPhoneticKey);
   const initials = words.filter((word, index) => word[0] !== keys[index][0]);
-  const titles = new Set([title, womensTitle]);
+  const titles = new Set([toTitleTerm(title ?? NO_TITLE), womensTitle]);
   const terms = [...keys, ...initials.map((word) => `${word[0]}.`), federation, ...titles];
   return ` ${terms.filter(Boolean).join(' ')} `;
 }
@@ -31,7 +35,7 @@ const toWholeTerm = (term) => ` ${term} `;
 const toTermPrefix = ({ text }) => ` ${text.length === 1 ? text : toPhoneticPrefix(text)}`;
 
 function listFilterGroups({ federations, title }) {
-  const groups = [federations, title && [title]].filter(Boolean);
+  const groups = [federations, title && [toTitleTerm(title)]].filter(Boolean);
   return groups.map((terms) => terms.map(toWholeTerm));
 }
 

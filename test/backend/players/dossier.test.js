@@ -74,6 +74,16 @@ describe('a dossier', () => {
 });
 
 describe('linked accounts', () => {
+  test('a profile address decides the site', async () => {
+    const { body } = await user.post('/players/1001/links', {
+      site: 'lichess',
+      handle: 'https://www.chess.com/de/member/RookLift',
+    });
+    expect(body.links).toContainEqual(
+      expect.objectContaining({ site: 'chesscom', isPrivate: true }),
+    );
+  });
+
   test('a profile address is stored as its handle', async () => {
     await user.post('/players/1001/links', {
       site: 'lichess',

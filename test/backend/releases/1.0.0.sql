@@ -10,51 +10,51 @@ SET xmloption = content;
 SET client_min_messages = warning;
 SET row_security = off;
 
-INSERT INTO public.users (id, email, password_hash, role, locale, storage_used_bytes, created_at, deleted_at) VALUES ('4ade97c0-81f1-44e6-834b-cea7d3a4ec70', 'c7219be7-1ab9-4824-a2da-ddd3c81862e7@example.test', '$2b$04$muaqdRd8hNfqEIeBhH0bM.w/Wf6jfMUK9CY7A1pBnwt74JOsITusS', 'organiser', 'en', 129, '2026-03-14 12:00:00+00', NULL);
+INSERT INTO public.users (id, email, password_hash, role, locale, storage_used_bytes, created_at, deleted_at) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', '1c8bedbf-0635-4ba6-9c9c-ce3dedfe6599@example.test', '$2b$04$VOhp5.7ldw.BkPvlGS7pDu7OfYFv5Dhq5iohUHbcPGwbmtsdjB2KS', 'organiser', 'en', 129, '2026-03-14 12:00:00+00', NULL);
 
 
-INSERT INTO public.broadcasts (id, organiser_id, name, location, format, speed, tie_breaks, delay_seconds) VALUES ('ab1cb13d-8803-417f-b3e9-9b7223883e57', '4ade97c0-81f1-44e6-834b-cea7d3a4ec70', 'Open', NULL, 'swiss', 'classical', NULL, 900);
+INSERT INTO public.broadcasts (id, organiser_id, name, location, format, speed, tie_breaks, delay_seconds) VALUES ('d4bb8656-b18e-4620-8513-f6ed56a10984', 'e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 'Open', NULL, 'swiss', 'classical', NULL, 900);
 
 
-INSERT INTO public.broadcast_rounds (id, broadcast_id, name, starts_at, ordinal, status, sequence, result_revision, delayed_push_count, pushed_at) OVERRIDING SYSTEM VALUE VALUES ('4013f006-e41a-404d-98d8-962b8d0e1272', 'ab1cb13d-8803-417f-b3e9-9b7223883e57', 'Round 1', '2026-03-14 11:00:00+00', 1, 'live', 1, 1, 1, '2026-03-14 12:00:00+00');
+INSERT INTO public.broadcast_rounds (id, broadcast_id, name, starts_at, ordinal, status, sequence, result_revision, delayed_push_count, pushed_at) OVERRIDING SYSTEM VALUE VALUES ('9504c830-5d27-47dc-8a13-324b693ed288', 'd4bb8656-b18e-4620-8513-f6ed56a10984', 'Round 1', '2026-03-14 11:00:00+00', 1, 'live', 1, 1, 1, '2026-03-14 12:00:00+00');
 
 
-INSERT INTO public.broadcast_delayed_pushes (id, round_id, received_at, entries) OVERRIDING SYSTEM VALUE VALUES (1, '4013f006-e41a-404d-98d8-962b8d0e1272', '2026-03-14 12:00:00+00', '[{"digest":"iLb83tmA4A6tNLFXP2D95CJ7DKeps7qAQoOTXxIkI0Q","game":{"white":{"name":"Doe, Ada","fideId":null,"title":null,"rating":null,"team":null},"black":{"name":"Roe, Ben","fideId":null,"title":null,"rating":null,"team":null},"headers":{},"startFen":"rnbqkbnr/pppppppp/8/8/8/8/PPPPPPPP/RNBQKBNR w KQkq - 0 1","variant":"standard","moves":[{"uci":"e2e4","clockSeconds":null},{"uci":"e7e5","clockSeconds":null}],"fen":"rnbqkbnr/pppp1ppp/8/4p3/4P3/8/PPPP1PPP/RNBQKBNR w KQkq - 0 2","result":"*","hasIllegalMove":false}}]');
+INSERT INTO public.broadcast_delayed_pushes (id, round_id, received_at, entries) OVERRIDING SYSTEM VALUE VALUES (1, '9504c830-5d27-47dc-8a13-324b693ed288', '2026-03-14 12:00:00+00', '[{"digest":"iLb83tmA4A6tNLFXP2D95CJ7DKeps7qAQoOTXxIkI0Q","game":{"white":{"name":"Doe, Ada","fideId":null,"title":null,"rating":null,"team":null},"black":{"name":"Roe, Ben","fideId":null,"title":null,"rating":null,"team":null},"headers":{},"startFen":"rnbqkbnr/pppppppp/8/8/8/8/PPPPPPPP/RNBQKBNR w KQkq - 0 1","variant":"standard","moves":[{"uci":"e2e4","clockSeconds":null},{"uci":"e7e5","clockSeconds":null}],"fen":"rnbqkbnr/pppp1ppp/8/4p3/4P3/8/PPPP1PPP/RNBQKBNR w KQkq - 0 2","result":"*","hasIllegalMove":false}}]');
 
 
-INSERT INTO public.broadcast_players (id, broadcast_id, first_round_id, name, name_keys, fide_id, title, rating, team) VALUES ('7cac3198-f71f-48e1-a27c-78601b4b71a0', 'ab1cb13d-8803-417f-b3e9-9b7223883e57', '4013f006-e41a-404d-98d8-962b8d0e1272', 'Doe, Ada', '["ada doe"]', NULL, NULL, NULL, NULL);
-INSERT INTO public.broadcast_players (id, broadcast_id, first_round_id, name, name_keys, fide_id, title, rating, team) VALUES ('56d90027-ec0b-4ed1-8dbf-a1e3def7a193', 'ab1cb13d-8803-417f-b3e9-9b7223883e57', '4013f006-e41a-404d-98d8-962b8d0e1272', 'Roe, Ben', '["ben roe"]', NULL, NULL, NULL, NULL);
+INSERT INTO public.broadcast_players (id, broadcast_id, first_round_id, name, name_keys, fide_id, title, rating, team) VALUES ('a49b943a-56b8-4a9e-be9a-9771771324b2', 'd4bb8656-b18e-4620-8513-f6ed56a10984', '9504c830-5d27-47dc-8a13-324b693ed288', 'Doe, Ada', '["ada doe"]', NULL, NULL, NULL, NULL);
+INSERT INTO public.broadcast_players (id, broadcast_id, first_round_id, name, name_keys, fide_id, title, rating, team) VALUES ('883abccd-d057-4784-88fc-01f31199b46b', 'd4bb8656-b18e-4620-8513-f6ed56a10984', '9504c830-5d27-47dc-8a13-324b693ed288', 'Roe, Ben', '["ben roe"]', NULL, NULL, NULL, NULL);
 
 
-INSERT INTO public.broadcast_games (id, round_id, white_id, black_id, board_number, ordinal, digest, headers, start_fen, variant, moves, ply, fen, result, has_illegal_move, revision, moved_at) OVERRIDING SYSTEM VALUE VALUES ('61f48711-2026-49ef-b10c-980ff111397f', '4013f006-e41a-404d-98d8-962b8d0e1272', '7cac3198-f71f-48e1-a27c-78601b4b71a0', '56d90027-ec0b-4ed1-8dbf-a1e3def7a193', NULL, 1, 'YOrgfJWD85NVxtkhiv6Ml3JvEZ9F2v0-ObBD9qgyP1w', '{}', 'rnbqkbnr/pppppppp/8/8/8/8/PPPPPPPP/RNBQKBNR w KQkq - 0 1', 'standard', '[{"uci":"e2e4","clockSeconds":null},{"uci":"e7e5","clockSeconds":null}]', 2, 'rnbqkbnr/pppp1ppp/8/4p3/4P3/8/PPPP1PPP/RNBQKBNR w KQkq - 0 2', '*', false, 0, '2026-03-14 12:00:00+00');
+INSERT INTO public.broadcast_games (id, round_id, white_id, black_id, board_number, ordinal, digest, headers, start_fen, variant, moves, ply, fen, result, has_illegal_move, revision, moved_at) OVERRIDING SYSTEM VALUE VALUES ('242bd507-b1fe-455e-a7f6-e86f65c738b5', '9504c830-5d27-47dc-8a13-324b693ed288', 'a49b943a-56b8-4a9e-be9a-9771771324b2', '883abccd-d057-4784-88fc-01f31199b46b', NULL, 1, 'YOrgfJWD85NVxtkhiv6Ml3JvEZ9F2v0-ObBD9qgyP1w', '{}', 'rnbqkbnr/pppppppp/8/8/8/8/PPPPPPPP/RNBQKBNR w KQkq - 0 1', 'standard', '[{"uci":"e2e4","clockSeconds":null},{"uci":"e7e5","clockSeconds":null}]', 2, 'rnbqkbnr/pppp1ppp/8/4p3/4P3/8/PPPP1PPP/RNBQKBNR w KQkq - 0 2', '*', false, 0, '2026-03-14 12:00:00+00');
 
 
-INSERT INTO public.broadcast_evaluations (id, game_id, ply, pass, eval_cp, mate, position_digest, lease_expires_at) OVERRIDING SYSTEM VALUE VALUES (1, '61f48711-2026-49ef-b10c-980ff111397f', 1, 0, NULL, NULL, NULL, NULL);
-INSERT INTO public.broadcast_evaluations (id, game_id, ply, pass, eval_cp, mate, position_digest, lease_expires_at) OVERRIDING SYSTEM VALUE VALUES (2, '61f48711-2026-49ef-b10c-980ff111397f', 2, 0, NULL, NULL, NULL, NULL);
+INSERT INTO public.broadcast_evaluations (id, game_id, ply, pass, eval_cp, mate, position_digest, lease_expires_at) OVERRIDING SYSTEM VALUE VALUES (1, '242bd507-b1fe-455e-a7f6-e86f65c738b5', 1, 0, NULL, NULL, NULL, NULL);
+INSERT INTO public.broadcast_evaluations (id, game_id, ply, pass, eval_cp, mate, position_digest, lease_expires_at) OVERRIDING SYSTEM VALUE VALUES (2, '242bd507-b1fe-455e-a7f6-e86f65c738b5', 2, 0, NULL, NULL, NULL, NULL);
 
 
-INSERT INTO public.engine_workers (id, slot_count, threads, hash_mb, last_seen_at) VALUES ('6769889a-078c-4598-9a23-42f789c1749b', 1000, 2, 64, '2026-03-14 12:00:00+00');
+INSERT INTO public.engine_workers (id, slot_count, threads, hash_mb, last_seen_at) VALUES ('c3ea735b-2cda-428b-a77b-a1bb77bf8169', 1000, 2, 64, '2026-03-14 12:00:00+00');
 
 
-INSERT INTO public.cloud_sessions (id, user_id, worker_id, state, started_at, stopped_at, stop_reason, billed_minutes, rate_per_minute_cents, currency, max_minutes, limit_reason, last_request_at, last_heartbeat_at, disconnected_at, request) VALUES ('4a9a087a-99c8-4785-812b-f7e4886c2eb2', '4ade97c0-81f1-44e6-834b-cea7d3a4ec70', '6769889a-078c-4598-9a23-42f789c1749b', 'running', '2026-03-14 12:00:00+00', NULL, NULL, 0, 5, 'EUR', 400, 'credit_limit', '2026-03-14 12:00:00+00', '2026-03-14 12:00:00+00', NULL, NULL);
+INSERT INTO public.cloud_sessions (id, user_id, worker_id, state, started_at, stopped_at, stop_reason, billed_minutes, rate_per_minute_cents, currency, max_minutes, limit_reason, last_request_at, last_heartbeat_at, disconnected_at, request) VALUES ('d85f4114-0914-4e10-82cc-5b9cca1d47f0', 'e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 'c3ea735b-2cda-428b-a77b-a1bb77bf8169', 'running', '2026-03-14 12:00:00+00', NULL, NULL, 0, 5, 'EUR', 400, 'credit_limit', '2026-03-14 12:00:00+00', '2026-03-14 12:00:00+00', NULL, NULL);
 
 
-INSERT INTO public.daily_quotas (user_id, date, search_count, prep_count, db_query_count, counted_keys) VALUES ('4ade97c0-81f1-44e6-834b-cea7d3a4ec70', '2026-03-14', 1, 0, 0, '{}');
+INSERT INTO public.daily_quotas (user_id, date, search_count, prep_count, db_query_count, counted_keys) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', '2026-03-14', 1, 0, 0, '{}');
 
 
-INSERT INTO public.followed_players (user_id, player_id, created_at) VALUES ('4ade97c0-81f1-44e6-834b-cea7d3a4ec70', '1000001', '2026-03-14 12:00:00+00');
+INSERT INTO public.followed_players (user_id, player_id, created_at) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', '1000001', '2026-03-14 12:00:00+00');
 
 
-INSERT INTO public.libraries (user_id, change_number, purged_change_number, next_index_entry) VALUES ('4ade97c0-81f1-44e6-834b-cea7d3a4ec70', 4, 0, 1);
+INSERT INTO public.libraries (user_id, change_number, purged_change_number, next_index_entry) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 4, 0, 1);
 
 
-INSERT INTO public.library_files (user_id, id, change_number, field_times, deleted, deleted_at, folder_id, name, repertoire_color, game_count, size_bytes) VALUES ('4ade97c0-81f1-44e6-834b-cea7d3a4ec70', '396dd643-df3e-43a2-8fb9-a0df70cf7ed5', 4, '{"name": 1773489600000, "deleted": 1773489600000, "folderId": 1773489600000, "repertoireColor": 1773489600000}', false, NULL, 'edc8541f-3c3c-4592-b8a6-ec7c7834e81c', 'OwnerSecret', NULL, 1, 129);
+INSERT INTO public.library_files (user_id, id, change_number, field_times, deleted, deleted_at, folder_id, name, repertoire_color, game_count, size_bytes) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 'f5f278aa-317d-4094-ba81-850a13754091', 4, '{"name": 1773489600000, "deleted": 1773489600000, "folderId": 1773489600000, "repertoireColor": 1773489600000}', false, NULL, '037d3a8e-7c75-45bf-badb-c52a1dd92119', 'OwnerSecret', NULL, 1, 129);
 
 
-INSERT INTO public.library_folders (user_id, id, change_number, field_times, deleted, deleted_at, parent_id, name) VALUES ('4ade97c0-81f1-44e6-834b-cea7d3a4ec70', 'edc8541f-3c3c-4592-b8a6-ec7c7834e81c', 1, '{"name": 1, "deleted": 1, "parentId": 1}', false, NULL, NULL, 'OwnerSecret');
+INSERT INTO public.library_folders (user_id, id, change_number, field_times, deleted, deleted_at, parent_id, name) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', '037d3a8e-7c75-45bf-badb-c52a1dd92119', 1, '{"name": 1, "deleted": 1, "parentId": 1}', false, NULL, NULL, 'OwnerSecret');
 
 
-INSERT INTO public.library_games (user_id, id, change_number, field_times, deleted, deleted_at, file_id, sort_key, conflict_of, revision, updated_at, writer_id, writer_sequence, index_entry, size_bytes, review, pgn) VALUES ('4ade97c0-81f1-44e6-834b-cea7d3a4ec70', '2e0bf133-2d44-4d9a-ae8c-21bd510628ed-1', 3, '{"fileId": 1773489600000, "sortKey": 1773489600000}', false, NULL, '396dd643-df3e-43a2-8fb9-a0df70cf7ed5', 1, NULL, 3, 1773489600000, NULL, NULL, 0, 129, NULL, '[Event "OwnerSecret"]
+INSERT INTO public.library_games (user_id, id, change_number, field_times, deleted, deleted_at, file_id, sort_key, conflict_of, revision, updated_at, writer_id, writer_sequence, index_entry, size_bytes, review, pgn) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 'b10ca04b-29a5-4002-84f0-8786871dba38-1', 3, '{"fileId": 1773489600000, "sortKey": 1773489600000}', false, NULL, 'f5f278aa-317d-4094-ba81-850a13754091', 1, NULL, 3, 1773489600000, NULL, NULL, 0, 129, NULL, '[Event "OwnerSecret"]
 [Site "?"]
 [Date "????.??.??"]
 [Round "?"]
@@ -67,7 +67,7 @@ INSERT INTO public.library_games (user_id, id, change_number, field_times, delet
 ');
 
 
-INSERT INTO public.library_imports (user_id, id, reply, created_at) VALUES ('4ade97c0-81f1-44e6-834b-cea7d3a4ec70', '55fe43fd-d2b2-421e-8563-94b442f42f9c', '{"file":{"id":"396dd643-df3e-43a2-8fb9-a0df70cf7ed5","folderId":"edc8541f-3c3c-4592-b8a6-ec7c7834e81c","name":"OwnerSecret","repertoireColor":null,"gameCount":1,"sizeBytes":129,"deleted":false,"updatedAt":1773489600000},"saved":1,"flagged":[],"skipped":[]}', 1773489600000);
+INSERT INTO public.library_imports (user_id, id, reply, created_at) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 'a64fa46f-8ffb-4eda-be6e-bf2eb30d2afb', '{"file":{"id":"f5f278aa-317d-4094-ba81-850a13754091","folderId":"037d3a8e-7c75-45bf-badb-c52a1dd92119","name":"OwnerSecret","repertoireColor":null,"gameCount":1,"sizeBytes":129,"deleted":false,"updatedAt":1773489600000},"saved":1,"flagged":[],"skipped":[]}', 1773489600000);
 
 
 INSERT INTO public.master_events (id, name, site, search_text) VALUES (1, '?', '?', ' ');
@@ -93,13 +93,13 @@ INSERT INTO public.master_names (id, name, fide_id, game_count, peak_rating) VAL
 INSERT INTO public.master_sources (name, game_count, first_id, last_id, game_ids) VALUES ('masters.pgn', 1, 1, 1, '\x02');
 
 
-INSERT INTO public.player_links (user_id, player_id, site, handle) VALUES ('4ade97c0-81f1-44e6-834b-cea7d3a4ec70', '1000001', 'lichess', 'OwnerSecret');
+INSERT INTO public.player_links (user_id, player_id, site, handle) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', '1000001', 'lichess', 'OwnerSecret');
 
 
-INSERT INTO public.player_name_keys (key, strength, search_terms, player_id) VALUES ('ada', 0, ' do ada ', -1);
-INSERT INTO public.player_name_keys (key, strength, search_terms, player_id) VALUES ('ben', 0, ' ro ben ', -2);
-INSERT INTO public.player_name_keys (key, strength, search_terms, player_id) VALUES ('do', 0, ' do ada ', -1);
-INSERT INTO public.player_name_keys (key, strength, search_terms, player_id) VALUES ('ro', 0, ' ro ben ', -2);
+INSERT INTO public.player_name_keys (key, strength, search_terms, player_id) VALUES ('ro', 0, ' ro ben - ', -2);
+INSERT INTO public.player_name_keys (key, strength, search_terms, player_id) VALUES ('do', 0, ' do ada - ', -1);
+INSERT INTO public.player_name_keys (key, strength, search_terms, player_id) VALUES ('ben', 0, ' ro ben - ', -2);
+INSERT INTO public.player_name_keys (key, strength, search_terms, player_id) VALUES ('ada', 0, ' do ada - ', -1);
 
 
 INSERT INTO public.player_names (name_id, player_id, identity_keys) VALUES (1, -1, '{"doe a","ada d"}');
@@ -107,40 +107,40 @@ INSERT INTO public.player_names (name_id, player_id, identity_keys) VALUES (2, -
 
 
 INSERT INTO public.players (id, name, federation, title, womens_title, birth_year, standard_rating, rapid_rating, blitz_rating, peak_game_rating, game_count, identity_key, search_terms) VALUES (1000001, 'Doe, Ada', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, 'doe ada', 'doe ada');
-INSERT INTO public.players (id, name, federation, title, womens_title, birth_year, standard_rating, rapid_rating, blitz_rating, peak_game_rating, game_count, identity_key, search_terms) VALUES (-2, 'Roe, Ben', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 1, 'roe b', ' ro ben ');
-INSERT INTO public.players (id, name, federation, title, womens_title, birth_year, standard_rating, rapid_rating, blitz_rating, peak_game_rating, game_count, identity_key, search_terms) VALUES (-1, 'Doe, Ada', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 1, 'doe a', ' do ada ');
+INSERT INTO public.players (id, name, federation, title, womens_title, birth_year, standard_rating, rapid_rating, blitz_rating, peak_game_rating, game_count, identity_key, search_terms) VALUES (-2, 'Roe, Ben', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 1, 'roe b', ' ro ben - ');
+INSERT INTO public.players (id, name, federation, title, womens_title, birth_year, standard_rating, rapid_rating, blitz_rating, peak_game_rating, game_count, identity_key, search_terms) VALUES (-1, 'Doe, Ada', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 1, 'doe a', ' do ada - ');
 
 
-INSERT INTO public.position_buckets (user_id, bucket, segment, postings) VALUES ('4ade97c0-81f1-44e6-834b-cea7d3a4ec70', 0, 1000, '\x');
+INSERT INTO public.position_buckets (user_id, bucket, segment, postings) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 0, 1000, '\x');
 
 
-INSERT INTO public.position_entries (user_id, entry, position_keys) VALUES ('4ade97c0-81f1-44e6-834b-cea7d3a4ec70', 0, '\xde182df79d0a1715a46f0ef3');
+INSERT INTO public.position_entries (user_id, entry, position_keys) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 0, '\xde182df79d0a1715a46f0ef3');
 
 
-INSERT INTO public.provider_identities (issuer, subject, user_id) VALUES ('http://127.0.0.1:38929', '4ade97c0-81f1-44e6-834b-cea7d3a4ec70', '4ade97c0-81f1-44e6-834b-cea7d3a4ec70');
+INSERT INTO public.provider_identities (issuer, subject, user_id) VALUES ('http://127.0.0.1:41695', 'e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 'e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3');
 
 
-INSERT INTO public.purchases (id, user_id, receipt_issued_at) VALUES ('4ade97c0-81f1-44e6-834b-cea7d3a4ec70', '4ade97c0-81f1-44e6-834b-cea7d3a4ec70', '2026-03-14 00:00:00+00');
+INSERT INTO public.purchases (id, user_id, receipt_issued_at) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 'e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', '2026-03-14 00:00:00+00');
 
 
-INSERT INTO public.puzzle_attempts (user_id, puzzle_id, solved, at) VALUES ('4ade97c0-81f1-44e6-834b-cea7d3a4ec70', 'backRank', true, '2026-03-14 12:00:00+00');
+INSERT INTO public.puzzle_attempts (user_id, puzzle_id, solved, at) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 'backRank', true, '2026-03-14 12:00:00+00');
 
 
-INSERT INTO public.puzzle_progress (user_id, rating, deviation, volatility, attempt_count, solved_count) VALUES ('4ade97c0-81f1-44e6-834b-cea7d3a4ec70', 1675.0295020928593, 250.48139002398045, 0.0599992078040415, 1, 1);
+INSERT INTO public.puzzle_progress (user_id, rating, deviation, volatility, attempt_count, solved_count) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 1675.0295020928593, 250.48139002398045, 0.0599992078040415, 1, 1);
 
 
 INSERT INTO public.puzzles (id, previous_fen, moves, rating, rating_deviation, themes) VALUES ('backRank', '6k1/6pp/8/8/8/8/8/R5K1 b - - 0 1', 'g8h8 a1a8', 1500, 80, '[]');
 
 
-INSERT INTO public.sessions (id, user_id, last_used_token_hash, expires_at) VALUES ('3b86a8b8-8ef8-41a2-8f37-659508eaf0e2', '4ade97c0-81f1-44e6-834b-cea7d3a4ec70', NULL, '2026-06-12 12:00:00+00');
-INSERT INTO public.sessions (id, user_id, last_used_token_hash, expires_at) VALUES ('1c00e15d-dac8-47d7-8f68-d1474341e3f3', '4ade97c0-81f1-44e6-834b-cea7d3a4ec70', NULL, '2026-06-12 12:00:00+00');
+INSERT INTO public.sessions (id, user_id, last_used_token_hash, expires_at) VALUES ('d5aa8464-9c80-4c7a-8725-7fa18d74ab62', 'e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', NULL, '2026-06-12 12:00:00+00');
+INSERT INTO public.sessions (id, user_id, last_used_token_hash, expires_at) VALUES ('7be90633-f372-48d7-8f04-57795679a9aa', 'e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', NULL, '2026-06-12 12:00:00+00');
 
 
-INSERT INTO public.refresh_tokens (hash, session_id, parent_hash, expires_at) VALUES ('WKBC3YKg5ydELCp4z--Xos2C7Bz0L4kAmwoChE_vk5E', '3b86a8b8-8ef8-41a2-8f37-659508eaf0e2', NULL, '2026-06-12 12:00:00+00');
-INSERT INTO public.refresh_tokens (hash, session_id, parent_hash, expires_at) VALUES ('pWPhWP1XQSrroAtJK57DsCJMsxRAsfRPtMoz17Ft-3g', '1c00e15d-dac8-47d7-8f68-d1474341e3f3', NULL, '2026-06-12 12:00:00+00');
+INSERT INTO public.refresh_tokens (hash, session_id, parent_hash, expires_at) VALUES ('KYr-WwDfhIy8DFrIFDFXw0pn0XrARDgTLuHKjdJNUWY', 'd5aa8464-9c80-4c7a-8725-7fa18d74ab62', NULL, '2026-06-12 12:00:00+00');
+INSERT INTO public.refresh_tokens (hash, session_id, parent_hash, expires_at) VALUES ('GyMGwn9who6vfKlL29NjZHMITzZCiZ_I3LlhnD-QZMU', '7be90633-f372-48d7-8f04-57795679a9aa', NULL, '2026-06-12 12:00:00+00');
 
 
-INSERT INTO public.subscriptions (user_id, status, period_end, purchase_id) VALUES ('4ade97c0-81f1-44e6-834b-cea7d3a4ec70', 'active', '2030-01-01 00:00:00+00', '4ade97c0-81f1-44e6-834b-cea7d3a4ec70');
+INSERT INTO public.subscriptions (user_id, status, period_end, purchase_id) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 'active', '2030-01-01 00:00:00+00', 'e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3');
 
 
 SELECT pg_catalog.setval('public.broadcast_delayed_pushes_id_seq', 1, true);

@@ -23,6 +23,8 @@ test.each([
   '1 GM Berg, Magnus 1500001 NOR 2612 Oslo SK',
   '1.   GM   Berg, Magnus   NOR   2612   1500001',
   '1,GM,"Berg, Magnus",1500001,NOR,2612',
+  '1 g Berg, Magnus 2612 F SenM NOR 1500001',
+  '🇳🇴 Berg, Magnus 1500001 NOR 2612',
   '1;GM;Berg, Magnus;1500001;NOR;2612',
   '| 1 | NOR | GM | Berg, Magnus | 2612 | 1500001 |',
   '1\u00a0GM\u00a0Berg, Magnus (NOR, 2612) 1500001',
@@ -47,10 +49,52 @@ test('pairings give both players, each with their own rating', () => {
   ]);
 });
 
-test.each(['1 - 0', '½-½', '-', 'vs'])('plain pairings are split at "%s"', (separator) => {
-  expect(listNames([`1 Berg, Magnus 2612 ${separator} Nowak, Anna 2204`])).toEqual([
+test.each(['1 - 0', '½-½', '1/2-1/2', '-', 'vs'])(
+  'plain pairings are split at "%s"',
+  (separator) => {
+    expect(listNames([`1 Berg, Magnus 2612 ${separator} Nowak, Anna 2204`])).toEqual([
+      'Berg, Magnus',
+      'Nowak, Anna',
+    ]);
+  },
+);
+
+test('a table copied with one cell on each line keeps each name with its details', () => {
+  const cells = [
+    'No.',
+    'Name',
+    'FideID',
+    'FED',
+    'Rtg',
+    1,
+    'GM',
     'Berg, Magnus',
+    1500001,
+    'NOR',
+    2612,
+    2,
     'Nowak, Anna',
+    'POL',
+    0,
+  ];
+  expect(parseEntryList(cells.join('\n'))).toEqual([
+    { name: 'Berg, Magnus', fideId: '1500001', federation: 'NOR', rating: 2612 },
+    { name: 'Nowak, Anna', fideId: null, federation: 'POL', rating: null },
+  ]);
+});
+
+test('full names separated by commas on one line are separate players', () => {
+  expect(listNames(['Magnus Berg, Anna Nowak, Tom Ashby'])).toEqual([
+    'Magnus Berg',
+    'Anna Nowak',
+    'Tom Ashby',
+  ]);
+});
+
+test('a federation is not taken as the second word of a single name', () => {
+  expect(listNames(['4 Tejas IND 2300', '5 Zhongyi TAN CHN 2540'])).toEqual([
+    'Tejas',
+    'Zhongyi TAN',
   ]);
 });
 

@@ -1,9 +1,10 @@
 // The PostgreSQL queries behind core's player directory.
+import { NO_TITLE } from '@rookscout/core/players/player.js';
 import { PROBE_LIMIT, STRONG_RATING } from '@rookscout/core/players/searchProbes.js';
-import { and, desc, eq, inArray, isNotNull, like, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, isNull, like, or, sql } from 'drizzle-orm';
 import { playerNameKeys, playerNames, players } from '../../../db/schema/players.js';
 
-/** Keys and terms hold only letters, digits, dots and spaces, so they need no escaping in LIKE. */
+/** Keys and terms never contain `%`, `_` or a backslash, so they need no escaping in LIKE. */
 function buildProbeQuery({ keys, keyPrefix, termGroups, isStrongOnly }) {
   const { key, strength, searchTerms, playerId } = playerNameKeys;
   const condition = and(
@@ -17,6 +18,15 @@ function buildProbeQuery({ keys, keyPrefix, termGroups, isStrongOnly }) {
   return sql`(
     SELECT ${playerId} FROM ${playerNameKeys} WHERE ${condition}
     ORDER BY ${strength} DESC LIMIT ${PROBE_LIMIT})`;
+}
+
+function buildTitleCondition(title) {
+  if (title === NO_TITLE) return isNull(players.title);
+  // The first condition lets the planner use the partial index of titled players.
+  return and(
+    isNotNull(players.title),
+    or(eq(players.title, title), eq(players.womensTitle, title)),
+  );
 }
 
 export function createPlayerStore(db) {
@@ -41,8 +51,8 @@ export function createPlayerStore(db) {
       const condition = and(
         federations && inArray(players.federation, federations),
         // With no filter at all, the list is that of the titled players.
-        title || !federations ? isNotNull(players.title) : undefined,
-        title && or(eq(players.title, title), eq(players.womensTitle, title)),
+        title || federations ? undefined : isNotNull(players.title),
+        title && buildTitleCondition(title),
       );
       return db
         .select()
