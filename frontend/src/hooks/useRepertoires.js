@@ -1,5 +1,6 @@
 import { findRepertoireExit } from '@rookscout/core/masters/preparation/repertoire.js';
 import { useCallback, useMemo } from 'react';
+import { listRepertoireFiles } from '../services/preparation/repertoires.js';
 import { useLibraryQuery } from './useLibraryQuery.js';
 import { useServices } from './useServices.js';
 
@@ -9,7 +10,12 @@ export function useRepertoire(color) {
   const { data, isLoading } = useLibraryQuery(
     useCallback((library) => repertoires.loadRepertoire(library, color), [repertoires, color]),
   );
-  return isLoading ? undefined : (data ?? null);
+  // A newly marked file is listed long before it is parsed.
+  const { data: files } = useLibraryQuery(
+    useCallback((library) => listRepertoireFiles(library, color), [color]),
+  );
+  const isOutdated = data === null && files?.length > 0;
+  return isLoading || isOutdated ? undefined : (data ?? null);
 }
 
 /** Where `game` left each of the user's repertoires, the one that it followed longest first. */

@@ -69,6 +69,26 @@ test("the user's own alternatives do not add up", () => {
   expect(summarizeFindings(gaps)).toEqual([['d2d4 e7e6 c2c4 f7f5', 1]]);
 });
 
+test("a gap in the user's main opening comes before a likelier one in a sideline", () => {
+  const { gaps } = crossWithoutSmoothing(
+    [...SICILIAN_PLAYER, formatGame('1. Nf3 Nf6')],
+    '1. Nf3 d5 2. d4',
+    '1. e4 c5 (1... e5 2. Nf3) (1... d5 2. exd5) 2. Nf3 d6 3. d4',
+  );
+  expect(summarizeFindings(gaps)).toEqual([
+    ['e2e4 c7c5 g1f3 e7e6', 0.4],
+    ['g1f3 g8f6', 1],
+  ]);
+});
+
+test("the number of lines that the user has prepared does not change a move's probability", () => {
+  const { gaps } = crossRepertoire(
+    createOpponent(formatGame('1. d4 e5').repeat(6)),
+    createWhiteRepertoire('1. d4 d5 (1... Nf6 2. c4) (1... f5 2. g3) 2. c4'),
+  );
+  expect(summarizeFindings(gaps)).toEqual([['d2d4 e7e5', 0.875]]);
+});
+
 test('a move that the file marks as a mistake is no answer', () => {
   const { gaps } = crossWithoutSmoothing([formatGame('1. e4 d5')], '1. e4 d5 2. Qg4??');
   expect(summarizeFindings(gaps)).toEqual([['e2e4 d7d5', 1]]);

@@ -4,7 +4,7 @@ import { mergeGames } from '@rookscout/core/masters/preparation/importedGames.js
 import { listLikelyLines } from '@rookscout/core/masters/preparation/likelyLines.js';
 import { filterGames } from '@rookscout/core/masters/preparation/playerGames.js';
 import { describePosition } from '@rookscout/core/masters/preparation/positionReport.js';
-import { buildRatingHistory } from '@rookscout/core/masters/preparation/profile.js';
+import { buildRatingHistory } from '@rookscout/core/masters/preparation/ratingHistory.js';
 import { findRecentChanges } from '@rookscout/core/masters/preparation/recentChanges.js';
 import { findWeakSpots } from '@rookscout/core/masters/preparation/weakSpots.js';
 import {

@@ -23,7 +23,11 @@ async function createDevice({ allowedCount = Infinity } = {}) {
   const signIn = (id) => sessionStore.saveSession({ refreshToken: id, user: { id } });
   await signIn('alice');
   return {
-    ...createDossiers({ playerSource, preparationStores }),
+    ...createDossiers({
+      offlineDatabase: { getPackReader: () => null },
+      playerSource,
+      preparationStores,
+    }),
     ...preparationStores,
     sessionStore,
     signIn,

@@ -1,6 +1,11 @@
 // Crosses the user's repertoire with an opponent's games.
 import { formatUci } from '../../board/moves.js';
-import { buildCrossingGraph, collectAncestors, computeReachProbability } from './crossingGraph.js';
+import {
+  buildCrossingGraph,
+  collectAncestors,
+  computeReachProbability,
+  computeRelevance,
+} from './crossingGraph.js';
 import { listUcisTo } from './openingTree.js';
 import { summarizeResults } from './playerGames.js';
 import { findWeakSpots } from './weakSpots.js';
@@ -8,7 +13,7 @@ import { findWeakSpots } from './weakSpots.js';
 const MAX_LINES = 5;
 const MAX_GAPS = 12;
 
-const byProbability = (left, right) => right.probability - left.probability;
+const byRelevance = (left, right) => right.relevance - left.relevance;
 const byPathProbability = (left, right) => right.pathProbability - left.pathProbability;
 
 /** The opponent has had this position on the board, and the user has a move for it. */
@@ -39,11 +44,12 @@ function findLineEnds({ root, nodes }) {
 function listLines(graph, tree) {
   return findLineEnds(graph)
     .map((node) => ({
-      ucis: [...listUcisTo(node), formatUci(node.repertoireMoves[0])],
+      ucis: [...listUcisTo(node), formatUci(node.repertoireMoves[0].move)],
       probability: computeReachProbability(graph.root, node),
+      relevance: computeRelevance(graph.root, node),
       results: summarizeResults(tree.nodes.get(node.id).games),
     }))
-    .sort(byProbability);
+    .sort(byRelevance);
 }
 
 function listGaps({ root, nodes }, tree) {
@@ -57,12 +63,13 @@ function listGaps({ root, nodes }, tree) {
       gapsById.set(child.id, {
         ucis: [...listUcisTo(node), formatUci(move)],
         probability: computeReachProbability(root, child),
+        relevance: computeRelevance(root, child),
         results: summarizeResults(positionGames),
         lastYear: positionGames[0].year,
       });
     }
   }
-  return [...gapsById.values()].sort(byProbability);
+  return [...gapsById.values()].sort(byRelevance);
 }
 
 /**

@@ -12,7 +12,7 @@ const MAX_LINE_PLY = 12;
 /** Past MIN_LINE_PLY, a line continues while it keeps this share of its first games. */
 const MIN_GAME_SHARE = 0.1;
 
-function extendLine(startNode, { move, probability }, sortEdges) {
+function extendLine(startNode, { move, probability, games }, sortEdges) {
   const moves = [...listMovesTo(startNode), move];
   let node = startNode.edges.find((edge) => edge.move === move).child;
   const minGameCount = Math.max(2, MIN_GAME_SHARE * node.games.length);
@@ -25,13 +25,14 @@ function extendLine(startNode, { move, probability }, sortEdges) {
   return {
     ucis: moves.map((lineMove) => formatUci(lineMove)),
     firstMoveProbability: probability,
-    results: summarizeResults(node.games),
+    results: summarizeResults(games),
+    lineGameCount: node.games.length,
   };
 }
 
 /**
- * Returns `[{ ucis, firstMoveProbability, results }]`. On the user's side, moves to a position
- * for which `isUserChoice(positionId)` holds come first.
+ * Returns `[{ ucis, firstMoveProbability, results, lineGameCount }]`, where `results` are those of
+ * their first move. On the user's side, moves for which `isUserChoice(positionId)` holds come first.
  */
 export function listLikelyLines(opponent, isUserChoice = () => false) {
   const { tree } = opponent;

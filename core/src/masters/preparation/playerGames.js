@@ -41,7 +41,6 @@ export function toPlayerGame({ id, bytes }, labels, ownNameIds) {
     day: toDayNumber(header.date),
     year: header.year,
     speed: header.speed,
-    eco: header.eco,
     isFromStart: header.variant === 'standard' && !header.hasStartFen,
   };
 }
@@ -56,15 +55,15 @@ export function toPlayerGames(packedGames, labels, ownNameIds) {
   );
 }
 
-/** Each filter is optional. `score` is 1, 0.5 or 0. */
-export function filterGames(games, { color, score, speed, sinceYear, untilYear, eco, source }) {
+/** Each filter is optional. `score` is 1, 0.5 or 0; `opening` names a family or a variation. */
+export function filterGames(games, { color, score, speed, sinceYear, untilYear, opening, source }) {
   const isAllowed = (expected, value) => (expected ?? value) === value;
   return games.filter(
     (game) =>
       isAllowed(color, game.color) &&
       isAllowed(score, game.score) &&
       isAllowed(speed, game.speed) &&
-      isAllowed(eco, game.eco) &&
+      (isAllowed(opening, game.opening?.family) || opening === game.opening?.name) &&
       isAllowed(source, game.source) &&
       (!sinceYear || game.year >= sinceYear) &&
       (!untilYear || (game.year !== null && game.year <= untilYear)),

@@ -16,9 +16,14 @@ export function sumRecencyWeights(
   return games.reduce((sum, { day }) => sum + 1 / (1 + (newestDay - day) / halfWeightDays), 0);
 }
 
-/** Without master statistics, the known moves and "any other move" are equally likely. */
-function computePrior(move, masterStatistics, moveCount) {
-  if (!masterStatistics) return 1 / (moveCount + 1);
+/** The player's own moves and "any other move" are equally likely, and unplayed moves divide the latter. */
+function computeUniformPrior(games, candidates) {
+  const playedCount = candidates.filter((candidate) => candidate.games.length > 0).length;
+  const share = 1 / (playedCount + 1);
+  return games.length > 0 ? share : share / (candidates.length - playedCount + 1);
+}
+
+function computeMasterPrior(move, masterStatistics, moveCount) {
   const masterGames = masterStatistics.moves.find((entry) => entry.move === move)?.games ?? 0;
   return (masterGames + 1) / (masterStatistics.games + moveCount + 1);
 }
@@ -48,8 +53,10 @@ export function predictMoves(
   return candidates
     .map(({ move, games, weight }) => {
       const ownCount = weight && (gameCount * weight) / totalWeight;
-      const priorCount =
-        model.priorGameCount * computePrior(move, masterStatistics, candidates.length);
+      const prior = masterStatistics
+        ? computeMasterPrior(move, masterStatistics, candidates.length)
+        : computeUniformPrior(games, candidates);
+      const priorCount = model.priorGameCount * prior;
       return {
         move,
         games,

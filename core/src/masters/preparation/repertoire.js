@@ -6,19 +6,35 @@ import { NULL_MOVE_UCI } from '../../chess/moveText.js';
 // ? and ??. The user's own moves with these are warnings, not recommendations.
 const MISTAKE_NAGS = [2, 4];
 
-/** Returns `{ color, movesByPosition: Map(fenKey → [{ san, uci }]) }`, main lines first. */
+/** Returns a Map from the id of each of `nodes`, parents first, to the number of lines through it. */
+function countLines(nodes) {
+  const lineCounts = new Map();
+  for (const { id, children } of [...nodes].reverse()) {
+    lineCounts.set(id, children.reduce((sum, childId) => sum + lineCounts.get(childId), 0) || 1);
+  }
+  return lineCounts;
+}
+
+/** Returns `{ color, movesByPosition: Map(fenKey → [{ san, uci, lineCount }]) }`, in file order. */
 export function buildRepertoire(games, color) {
   const movesByPosition = new Map();
+
+  function addMove(fenKey, { san, uci }, lineCount) {
+    const moves = movesByPosition.get(fenKey) ?? [];
+    const knownMove = moves.find((move) => move.uci === uci);
+    if (knownMove) knownMove.lineCount += lineCount;
+    else movesByPosition.set(fenKey, [...moves, { san, uci, lineCount }]);
+  }
+
   for (const game of games.filter(({ variant }) => variant === 'standard')) {
-    for (const { parentId, san, uci, nags } of listNodes(game).slice(1)) {
-      const { fen } = getNode(game, parentId);
-      const isOwnMistake = getTurn(fen) === color && nags.some((nag) => MISTAKE_NAGS.includes(nag));
-      if (isOwnMistake || uci === NULL_MOVE_UCI) continue;
-      const fenKey = toFenKey(fen);
-      const moves = movesByPosition.get(fenKey) ?? [];
-      if (!moves.some((move) => move.uci === uci)) {
-        movesByPosition.set(fenKey, [...moves, { san, uci }]);
-      }
+    const nodes = listNodes(game).slice(1);
+    const lineCounts = countLines(nodes);
+    for (const node of nodes) {
+      const { fen } = getNode(game, node.parentId);
+      const isOwnMistake =
+        getTurn(fen) === color && node.nags.some((nag) => MISTAKE_NAGS.includes(nag));
+      if (isOwnMistake || node.uci === NULL_MOVE_UCI) continue;
+      addMove(toFenKey(fen), node, lineCounts.get(node.id));
     }
   }
   return { color, movesByPosition };

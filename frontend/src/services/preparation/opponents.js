@@ -5,6 +5,7 @@ import {
   mergeGames,
   readImportedGames,
 } from '@rookscout/core/masters/preparation/importedGames.js';
+import { buildOpeningIndex } from '@rookscout/core/masters/preparation/topOpenings.js';
 import { unpackGame } from '@rookscout/core/masters/unpackGame.js';
 import { isNameOfPlayer, listNamesakes } from '@rookscout/core/players/nameIdentity.js';
 import { lruMemoize } from '@reduxjs/toolkit';
@@ -52,5 +53,5 @@ export function createOpponents({ dossiers, libraries }) {
     return unpackGame(game, game.labels);
   }
 
-  return { openOpponent, loadGame };
+  return { openOpponent, loadGame, loadOpeningIndex: lruMemoize(buildOpeningIndex) };
 }

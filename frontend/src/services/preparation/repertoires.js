@@ -3,6 +3,11 @@ import { buildRepertoire } from '@rookscout/core/masters/preparation/repertoire.
 
 const NO_LIMIT = -1;
 
+export async function listRepertoireFiles(library, color) {
+  const files = await library.listFiles();
+  return files.filter((file) => file.repertoireColor === color && file.gameCount > 0);
+}
+
 async function parseRepertoire(library, summaries, color) {
   const games = [];
   // One at a time, so that the interface stays responsive between games.
@@ -15,7 +20,7 @@ export function createRepertoires() {
 
   /** Resolves to null if no file with games is marked for `color`. */
   async function loadRepertoire(library, color) {
-    const files = (await library.listFiles()).filter((file) => file.repertoireColor === color);
+    const files = await listRepertoireFiles(library, color);
     const summaryLists = await Promise.all(
       files.map(({ id }) => library.listGames({ fileId: id, limit: NO_LIMIT })),
     );

@@ -5,7 +5,8 @@ import Typography from '../../../components/Typography.js';
 import { useOpeningBook } from '../../../hooks/useOpeningBook.js';
 import { formatMoves } from '../../../utils/formatMoves.js';
 
-const MAX_SHOWN_PLIES = 12;
+const MAX_WHOLE_LINE_PLIES = 16;
+const SHORTENED_LINE_PLIES = 12;
 
 /** The opening's name over the moves of a finding. Of a long line, only the end is shown. */
 export default function FindingLine({ moves }) {
@@ -18,7 +19,10 @@ export default function FindingLine({ moves }) {
         .at(-1),
     [moves, openingBook],
   );
-  const ellipsis = moves.length > MAX_SHOWN_PLIES ? '… ' : '';
+  const text =
+    moves.length > MAX_WHOLE_LINE_PLIES
+      ? `… ${formatMoves(moves.slice(-SHORTENED_LINE_PLIES))}`
+      : formatMoves(moves);
   return (
     <View style={styles.container}>
       {opening && (
@@ -26,11 +30,7 @@ export default function FindingLine({ moves }) {
           {opening.name}
         </Typography>
       )}
-      <Notation
-        variant="detail"
-        color="secondary"
-        text={ellipsis + formatMoves(moves.slice(-MAX_SHOWN_PLIES))}
-      />
+      <Notation variant="detail" color="secondary" text={text} />
     </View>
   );
 }

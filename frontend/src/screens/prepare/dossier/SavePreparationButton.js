@@ -72,6 +72,7 @@ export default function SavePreparationButton({ player, userColor, findings, sty
       variant="outline"
       icon="content-save-outline"
       label={t('dossier.save.label')}
+      disabled={findings.repertoire === undefined}
       isBusy={isSaving}
       onPress={handlePress}
       style={style}

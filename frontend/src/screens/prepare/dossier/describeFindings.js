@@ -6,6 +6,7 @@ import { formatMoves } from '../../../utils/formatMoves.js';
 import { joinDetails } from '../../../utils/joinDetails.js';
 
 export function describeFindings(findings, { t, formatPercent, formatNotation }) {
+  const { likelyLines, weakSpots, changes, crossing } = findings;
   const formatMove = (move) => formatNotation(formatMoves([move]));
   const countGames = ({ results }) => t('common.gameCount', { count: results.gameCount });
   const describeScore = ({ results }) =>
@@ -27,8 +28,11 @@ export function describeFindings(findings, { t, formatPercent, formatNotation })
     return {
       sentence: t(`dossier.likelyAs.${findings.opponentColor}`, values),
       evidence: joinDetails(
-        t('dossier.evidence.mainLine', { games: countGames(line) }),
+        countGames(line),
         describeScore(line),
+        t('dossier.evidence.mainLine', {
+          games: t('common.gameCount', { count: line.lineGameCount }),
+        }),
       ),
     };
   }
@@ -45,6 +49,7 @@ export function describeFindings(findings, { t, formatPercent, formatNotation })
         describeChance(spot),
         countGames(spot),
         !spot.isClear && t('dossier.evidence.mayBeChance'),
+        crossing && !crossing.isReachable(spot.positionId) && t('dossier.evidence.unreachable'),
       ),
     };
   }
@@ -85,7 +90,6 @@ export function describeFindings(findings, { t, formatPercent, formatNotation })
     });
   }
 
-  const { likelyLines, weakSpots, changes, crossing } = findings;
   return {
     likelyLines: describeAll(likelyLines, describeLikelyLine),
     weakSpots: describeAll(weakSpots, describeWeakSpot),

@@ -48,39 +48,49 @@ function DownloadCard({ pack, dossiers, startsDownload }) {
   const downloadDue = useLatestCallback(() => downloadDossiers(duePlayers.map(({ id }) => id)));
   const status = describePack(t, pack, dossiers);
 
+  const resumeDownload = useLatestCallback(() => {
+    if (!isComplete && !isLoading && (startsDownload || error)) downloadDue();
+  });
+
   useEffect(() => {
-    if (startsDownload) downloadDue();
-  }, [startsDownload, downloadDue]);
+    resumeDownload();
+  }, [isOnline, resumeDownload]);
 
   return (
-    <Card>
-      <View style={styles.status}>
-        <Icon
-          name={isComplete ? 'check-circle' : 'progress-download'}
-          color={isComplete ? 'accent' : 'warning'}
-        />
-        <Typography role="status" weight={600} style={styles.statusText}>
-          {status}
-        </Typography>
-      </View>
-      {!isComplete && (
-        <Meter label={status} fraction={1 - unsavedPlayers.length / pack.players.length} />
-      )}
-      {error && !isLoading && <QueryError isCompact error={error} onRetry={downloadDue} />}
-      {isOnline && !error && (
-        <>
-          <Button
-            variant={isComplete ? 'tonal' : 'solid'}
-            isCompact
-            icon={isComplete ? 'refresh' : 'download'}
-            label={isComplete ? t('packs.update') : t('packs.downloadRest')}
-            isBusy={isLoading}
-            onPress={downloadDue}
+    <>
+      <Card>
+        <View style={styles.status}>
+          <Icon
+            name={isComplete ? 'check-circle' : 'progress-download'}
+            color={isComplete ? 'accent' : 'warning'}
           />
-          {!isLoading && <QuotaCost players={duePlayers} />}
-        </>
+          <Typography role="status" weight={600} style={styles.statusText}>
+            {status}
+          </Typography>
+        </View>
+        {!isComplete && (
+          <Meter label={status} fraction={1 - unsavedPlayers.length / pack.players.length} />
+        )}
+        {isOnline && !error && (
+          <>
+            <Button
+              variant={isComplete ? 'tonal' : 'solid'}
+              isCompact
+              icon={isComplete ? 'refresh' : 'download'}
+              label={isComplete ? t('packs.update') : t('packs.downloadRest')}
+              isBusy={isLoading}
+              onPress={downloadDue}
+            />
+            {!isLoading && <QuotaCost players={duePlayers} />}
+          </>
+        )}
+      </Card>
+      {error && !isLoading && (
+        <View style={styles.error}>
+          <QueryError isCompact error={error} onRetry={downloadDue} />
+        </View>
       )}
-    </Card>
+    </>
   );
 }
 
@@ -173,5 +183,7 @@ export default function PackScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   header: { gap: SPACING.gap, padding: SPACING.gutter, paddingBottom: SPACING.small },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  // QueryError has gutters of its own.
+  error: { margin: -SPACING.gutter },
   statusText: { flex: 1 },
 });

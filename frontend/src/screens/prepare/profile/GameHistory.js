@@ -2,7 +2,7 @@ import { getOppositeColor } from '@rookscout/core/chess/fen.js';
 import { summarizeGame } from '@rookscout/core/masters/gameSummary.js';
 import { filterGames } from '@rookscout/core/masters/preparation/playerGames.js';
 import { COLORS } from '@rookscout/core/masters/preparation/positions.js';
-import { listTopOpenings } from '@rookscout/core/masters/preparation/profile.js';
+import { listTopOpenings } from '@rookscout/core/masters/preparation/topOpenings.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,6 @@ import ListRow from '../../../components/ListRow.js';
 import Section from '../../../components/Section.js';
 import StatusMessage from '../../../components/StatusMessage.js';
 import Typography from '../../../components/Typography.js';
-import { useOpeningBook } from '../../../hooks/useOpeningBook.js';
 import { useAppearance } from '../../../theme/AppearanceContext.js';
 import { RADII, SPACING } from '../../../theme/metrics.js';
 import { joinDetails } from '../../../utils/joinDetails.js';
@@ -22,7 +21,6 @@ import GameFilterChips from '../GameFilterChips.js';
 import { useGameOpener } from '../useGameOpener.js';
 
 const PAGE_SIZE = 30;
-const MAX_OPENING_OPTIONS = 30;
 
 const RESULT_STYLES = new Map([
   [1, { name: 'win', symbol: '1', background: 'accentTint', color: 'accent' }],
@@ -55,7 +53,7 @@ function HistoryRow({ game, onPress }) {
       }
       label={rival.name}
       detail={joinDetails(
-        game.eco,
+        game.opening?.eco,
         summary.event,
         game.source === 'files' && t('players.sources.files'),
       )}
@@ -66,27 +64,22 @@ function HistoryRow({ game, onPress }) {
   );
 }
 
-function useOpeningOptions(games, color) {
-  const openingBook = useOpeningBook();
-  return useMemo(() => {
-    if (!openingBook) return [];
-    const openings = listTopOpenings(filterGames(games, { color }), {
-      openingBook,
-      limit: MAX_OPENING_OPTIONS,
-    });
-    return openings.map(({ eco, name }) => ({ value: eco, label: `${eco} ${name}` }));
-  }, [games, color, openingBook]);
+/** The player's opening families with the filter's colour, after the selected opening if it is not one. */
+function useOpeningOptions(games, { color, opening }) {
+  const names = useMemo(
+    () => listTopOpenings(filterGames(games, { color })).map(({ name }) => name),
+    [games, color],
+  );
+  const allNames = !opening || names.includes(opening) ? names : [opening, ...names];
+  return allNames.map((name) => ({ value: name, label: name }));
 }
 
 function HistoryFilters({ games, filter, onChange }) {
   const { t } = useTranslation();
-  const openingOptions = useOpeningOptions(games, filter.color);
-  const hasOpeningOption = !filter.eco || openingOptions.some(({ value }) => value === filter.eco);
+  const openingOptions = useOpeningOptions(games, filter);
   const optionsByField = {
     color: COLORS.map((color) => ({ value: color, label: t(`profile.as.${color}`) })),
-    eco: hasOpeningOption
-      ? openingOptions
-      : [{ value: filter.eco, label: filter.eco }, ...openingOptions],
+    opening: openingOptions,
     score: [1, 0.5, 0].map((score) => ({
       value: score,
       label: t(`profile.results.${RESULT_STYLES.get(score).name}`),
@@ -140,15 +133,15 @@ function PagedGames({ games, onOpenGame }) {
   );
 }
 
-export default function GameHistory({ opponent, filter, onChangeFilter }) {
+export default function GameHistory({ playerId, games, filter, onChangeFilter }) {
   const { t } = useTranslation();
-  const openGame = useGameOpener(opponent.player.id);
-  const games = useMemo(() => filterGames(opponent.games, filter), [opponent.games, filter]);
+  const openGame = useGameOpener(playerId);
+  const matchingGames = useMemo(() => filterGames(games, filter), [games, filter]);
   return (
     <View style={styles.container}>
-      <HistoryFilters games={opponent.games} filter={filter} onChange={onChangeFilter} />
-      {games.length > 0 ? (
-        <PagedGames key={JSON.stringify(filter)} games={games} onOpenGame={openGame} />
+      <HistoryFilters games={games} filter={filter} onChange={onChangeFilter} />
+      {matchingGames.length > 0 ? (
+        <PagedGames key={JSON.stringify(filter)} games={matchingGames} onOpenGame={openGame} />
       ) : (
         <StatusMessage
           isCompact

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { buildRatingHistory } from '@rookscout/core/masters/preparation/profile.js';
+import { buildRatingHistory } from '@rookscout/core/masters/preparation/ratingHistory.js';
 import { NO_TITLE } from '@rookscout/core/players/player.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import ScreenFrame from '../../../components/ScreenFrame.js';
+import SkeletonRows from '../../../components/SkeletonRows.js';
 import TopBar from '../../../components/TopBar.js';
 import UnderlineTabs from '../../../components/UnderlineTabs.js';
 import QueryBoundary from '../../../containers/QueryBoundary.js';
@@ -17,16 +18,22 @@ import LinkedAccounts from './LinkedAccounts.js';
 import PlayerIdentity from './PlayerIdentity.js';
 import PlayerResolver from './PlayerResolver.js';
 import TopOpenings from './TopOpenings.js';
+import { useClassifiedGames } from './useClassifiedGames.js';
 
 const TAB_NAMES = ['openings', 'games', 'accounts'];
 
 function ProfileContent({ opponent, initialTab = 'openings' }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { isWide, isTablet } = useWindowLayout();
+  const { isWide, isTablet, isLandscape } = useWindowLayout();
   const { bottom } = useContentInsets();
   const [selectedTab, setSelectedTab] = useState(initialTab);
   const [filter, setFilter] = useState({});
+  const games = useClassifiedGames(opponent.games);
+  const scrollRef = useRef(null);
+  const heightsRef = useRef({ identity: 0, openings: 0 });
+  // A wide tablet shows both repertoires above the games, with no tabs.
+  const isSinglePage = isTablet && isLandscape;
   // A tablet has room for the accounts beside the tabs.
   const tabNames = TAB_NAMES.filter((name) => name !== 'accounts' || !isTablet);
   const tab = tabNames.includes(selectedTab) ? selectedTab : tabNames[0];
@@ -35,15 +42,39 @@ function ProfileContent({ opponent, initialTab = 'openings' }) {
   function showGames(gameFilter) {
     setFilter(gameFilter);
     setSelectedTab('games');
+    const { identity, openings } = heightsRef.current;
+    scrollRef.current.scrollTo({ y: isSinglePage ? openings : identity, animated: isSinglePage });
+  }
+
+  function recordHeight(part, { nativeEvent }) {
+    heightsRef.current[part] = nativeEvent.layout.height;
+  }
+
+  function renderGamePanels() {
+    if (opponent.games.length === 0) return <NoGamesMessage />;
+    if (!games) return <SkeletonRows />;
+    const openings = <TopOpenings games={games} isSideBySide={isSinglePage} onSelect={showGames} />;
+    const history = (
+      <GameHistory
+        playerId={opponent.player.id}
+        games={games}
+        filter={filter}
+        onChangeFilter={setFilter}
+      />
+    );
+    if (!isSinglePage) return tab === 'openings' ? openings : history;
+    return (
+      <>
+        <View style={styles.openings} onLayout={(event) => recordHeight('openings', event)}>
+          {openings}
+        </View>
+        {history}
+      </>
+    );
   }
 
   const identity = <PlayerIdentity opponent={opponent} />;
   const accounts = <LinkedAccounts player={opponent.player} links={opponent.links} />;
-  const panels = {
-    openings: <TopOpenings games={opponent.games} onSelect={showGames} />,
-    games: <GameHistory opponent={opponent} filter={filter} onChangeFilter={setFilter} />,
-  };
-  const gamesPanel = opponent.games.length > 0 ? panels[tab] : <NoGamesMessage />;
   return (
     <View style={styles.columns}>
       {isWide && (
@@ -55,20 +86,23 @@ function ProfileContent({ opponent, initialTab = 'openings' }) {
         </View>
       )}
       <ScrollView
+        ref={scrollRef}
         style={styles.mainColumn}
         contentContainerStyle={scrollStyle}
         stickyHeaderIndices={[1]}
         keyboardShouldPersistTaps="handled"
       >
-        <View>{!isWide && identity}</View>
+        <View onLayout={(event) => recordHeight('identity', event)}>{!isWide && identity}</View>
         <View style={styles.tabs}>
-          <UnderlineTabs
-            tabs={tabNames.map((value) => ({ value, label: t(`profile.tabs.${value}`) }))}
-            value={tab}
-            onChange={setSelectedTab}
-          />
+          {!isSinglePage && (
+            <UnderlineTabs
+              tabs={tabNames.map((value) => ({ value, label: t(`profile.tabs.${value}`) }))}
+              value={tab}
+              onChange={setSelectedTab}
+            />
+          )}
         </View>
-        {tab === 'accounts' ? accounts : gamesPanel}
+        {tab === 'accounts' ? accounts : renderGamePanels()}
       </ScrollView>
     </View>
   );
@@ -107,5 +141,6 @@ const createStyles = (colors) =>
     sideColumn: { width: 260, borderEndWidth: 1, borderEndColor: colors.border },
     tabletSideColumn: { width: 300 },
     mainColumn: { flex: 1 },
+    openings: { borderBottomWidth: 1, borderBottomColor: colors.border },
     tabs: { backgroundColor: colors.page },
   });

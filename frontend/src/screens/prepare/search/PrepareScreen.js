@@ -1,7 +1,7 @@
 // Each search counts against the daily limit, so typing starts one only after a clear pause.
 import { MAX_NAME_LENGTH } from '@rookscout/core/contracts/players.js';
 import { transliterate } from '@rookscout/core/players/names.js';
-import { TITLES } from '@rookscout/core/players/player.js';
+import { NO_TITLE, TITLES } from '@rookscout/core/players/player.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -50,7 +50,10 @@ function PlayerSearch() {
           <FilterChip
             label={t('players.search.title')}
             field="title"
-            options={TITLES.map((title) => ({ value: title, label: title }))}
+            options={[
+              ...TITLES.map((title) => ({ value: title, label: title })),
+              { value: NO_TITLE, label: t('players.search.untitled') },
+            ]}
             filter={filter}
             onChange={setFilter}
           />
