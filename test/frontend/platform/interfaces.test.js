@@ -1,6 +1,7 @@
 // A screen that works on a stand-in must find the same interface on a phone.
 import { readFileSync } from 'node:fs';
 import { parseSync } from '@babel/core';
+import { createBrowserClipboard } from '../../../dev/browser/adapters/clipboard.js';
 import {
   createBrowserDocumentPicker,
   createBrowserIncomingFiles,
@@ -9,6 +10,7 @@ import { createBrowserFileSystem } from '../../../dev/browser/adapters/fileSyste
 import { createBrowserHaptics } from '../../../dev/browser/adapters/haptics.js';
 import { createBrowserNetwork } from '../../../dev/browser/adapters/network.js';
 import { createBrowserShare } from '../../../dev/browser/adapters/share.js';
+import { createNativeClipboard } from '../../../frontend/src/services/native/clipboard.js';
 import {
   createNativeDocumentPicker,
   createNativeIncomingFiles,
@@ -33,6 +35,7 @@ test('the phone and the browser give the app the same services', () => {
 });
 
 test.each([
+  ['clipboard', createNativeClipboard, createBrowserClipboard],
   ['documentPicker', createNativeDocumentPicker, createBrowserDocumentPicker],
   ['fileSystem', createNativeFileSystem, createBrowserFileSystem],
   ['haptics', createNativeHaptics, createBrowserHaptics],

@@ -16,6 +16,7 @@ import { getLocales } from 'react-native-localize';
 import PagerView from 'react-native-pager-view';
 import Share from 'react-native-share';
 import NativeStockfish from '../../../native/specs/NativeStockfish.js';
+import { createNativeClipboard } from './clipboard.js';
 import { createNativeDatabaseOpener } from './database.js';
 import { createNativeDocumentPicker, createNativeIncomingFiles } from './documents.js';
 import { createNativeEngineTransport } from './engineProcess.js';
@@ -38,10 +39,7 @@ export function createNativePlatform({ apiUrl }) {
     localization: { getPreferredLanguages: () => getLocales().map((locale) => locale.languageTag) },
     startEngineProcess: createNativeEngineTransport(NativeStockfish),
     device: NativeStockfish.getDevice(),
-    clipboard: {
-      readText: () => Clipboard.getString(),
-      writeText: async (text) => Clipboard.setString(text),
-    },
+    clipboard: createNativeClipboard(Clipboard),
     haptics: createNativeHaptics(HapticFeedback),
     keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
     documentPicker: createNativeDocumentPicker({ picker, fs, temporaryFiles }),
