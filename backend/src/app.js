@@ -15,7 +15,7 @@ const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const DRAIN_INTERVAL_MS = 50;
 
-export function createApp(services) {
+function createApp(services) {
   const { settings, logger } = services;
   const app = express();
   app.locals.routes = createRouteTable(services);

@@ -1,10 +1,11 @@
 // The local `Billing`: a store that lives in AsyncStorage, and where a purchase succeeds at once.
 // To try another state, edit the stored record's `status` and `periodEnd`, or set its `failure`
 // to 'purchase_declined' or 'store_unreachable'.
+import { DAY_MS } from '@rookscout/core/time.js';
 
 export const LOCAL_BILLING_KEY = 'dev.billing';
 
-const PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
+const PERIOD_MS = 30 * DAY_MS;
 const NO_PURCHASE = { status: 'none', periodEnd: null, purchaseId: null };
 
 function createStoreError(code) {

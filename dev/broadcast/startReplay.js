@@ -1,6 +1,6 @@
 // Keeps a live round on the dev server. It acts as the test organiser, over the real HTTP routes.
 import { setTimeout as delay } from 'node:timers/promises';
-import { DAY_MS, SECOND_MS } from '../../backend/src/lib/time.js';
+import { DAY_MS, SECOND_MS } from '@rookscout/core/time.js';
 import { createOrganiserClient } from '../../backend/src/organiser/organiserClient.js';
 import { DEV_ACCOUNTS } from '../server/accounts.js';
 import { formatFeedAt } from './feedTimeline.js';

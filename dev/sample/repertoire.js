@@ -1,4 +1,5 @@
 // Each sample player's opening preferences and weak lines.
+import { COLORS } from '@rookscout/core/chess/fen.js';
 import { OPENING_LINES } from './openingLines.js';
 import { chooseWeighted, drawRandom } from './random.js';
 
@@ -40,7 +41,7 @@ export function chooseOpening({ white, black, year, gameKey }) {
 export function findWeakLines(pairings) {
   const countsByPlayerColor = new Map();
   for (const pairing of pairings) {
-    for (const color of ['white', 'black']) {
+    for (const color of COLORS) {
       const playerColor = `${pairing[color].fideId} ${color}`;
       const counts = countsByPlayerColor.get(playerColor) ?? new Map();
       const key = toWeakLineKey(pairing, color);

@@ -1,9 +1,10 @@
 // The test logins of dev/accounts.json, and the seed step that creates them.
 import { readFileSync } from 'node:fs';
+import { DAY_MS } from '@rookscout/core/time.js';
 import { users } from '../../backend/db/schema/accounts.js';
 import { saveSubscription } from '../../backend/src/lib/accounts/subscriptions.js';
 import { findCredentials } from '../../backend/src/lib/accounts/users.js';
-import { addMilliseconds, DAY_MS } from '../../backend/src/lib/time.js';
+import { addMilliseconds } from '../../backend/src/lib/time.js';
 
 const SUBSCRIPTION_PERIOD_MS = 365 * DAY_MS;
 const PRIVILEGES = { subscriber: { tier: 'subscriber' }, organiser: { role: 'organiser' } };

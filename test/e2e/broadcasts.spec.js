@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
+import { MINUTE_MS } from '@rookscout/core/time.js';
 import { createTestBroadcast } from '../support/broadcasts.js';
 import { expectPiece, playMoves } from './support/board.js';
 import { fillField, getButton, pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
-const MINUTE_MS = 60_000;
 const OPENING = '1. e4 {[%clk 1:30:00]} c5 {[%clk 1:20:00]}';
 const SECOND_BOARD = { White: 'Costa, Carla', Black: 'Dahl, David', moves: '1. d4' };
 

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../backend/src/lib/time.js';
+import { DAY_MS } from '@rookscout/core/time.js';
 import { chooseMenuAction, expectCurrentMove, pasteAnalysis } from './support/analysis.js';
 import { expectPiece, getSquare, playMoves } from './support/board.js';
 import { getButton, pressButton } from './support/controls.js';

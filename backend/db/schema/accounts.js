@@ -13,7 +13,8 @@ export const users = pgTable('users', {
   deletedAt: timestamptz(),
 });
 
-const referenceUser = () =>
+/** A required column that names a user. Its row is deleted together with that user. */
+export const referenceUser = () =>
   uuid()
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });

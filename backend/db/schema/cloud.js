@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../columns.js';
-import { users } from './accounts.js';
+import { referenceUser } from './accounts.js';
 
 export const engineWorkers = pgTable('engine_workers', {
   id: uuid().primaryKey(),
@@ -15,9 +15,7 @@ export const cloudSessions = pgTable(
   'cloud_sessions',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: referenceUser(),
     // Set only while the session holds one of the worker's slots.
     workerId: uuid().references(() => engineWorkers.id),
     state: text().notNull(),

@@ -12,19 +12,14 @@ import {
   primaryKey,
   smallint,
   text,
-  uuid,
 } from 'drizzle-orm/pg-core';
 import { bytea } from '../columns.js';
-import { users } from './accounts.js';
+import { referenceUser } from './accounts.js';
 
 const bigNumber = () => bigint({ mode: 'number' });
-const ownerId = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
 
 const syncedColumns = () => ({
-  userId: ownerId(),
+  userId: referenceUser(),
   id: text().notNull(),
   changeNumber: bigNumber().notNull(),
   fieldTimes: jsonb().notNull(),
@@ -41,7 +36,7 @@ const syncedIndexes = (table, tableName) => [
 
 // Every write locks this row first, so one user's change numbers commit in order.
 export const libraries = pgTable('libraries', {
-  userId: ownerId().primaryKey(),
+  userId: referenceUser().primaryKey(),
   changeNumber: bigNumber().notNull().default(0),
   // The newest purged tombstone. A device whose cursor is older has missed a deletion.
   purgedChangeNumber: bigNumber().notNull().default(0),
@@ -96,14 +91,14 @@ export const libraryGames = pgTable(
 // The two parts of the position index: see core/src/library/positionIndex.js.
 export const positionEntries = pgTable(
   'position_entries',
-  { userId: ownerId(), entry: integer().notNull(), positionKeys: bytea().notNull() },
+  { userId: referenceUser(), entry: integer().notNull(), positionKeys: bytea().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.entry] })],
 );
 
 export const positionBuckets = pgTable(
   'position_buckets',
   {
-    userId: ownerId(),
+    userId: referenceUser(),
     bucket: smallint().notNull(),
     segment: integer().notNull(),
     postings: bytea().notNull(),
@@ -114,7 +109,7 @@ export const positionBuckets = pgTable(
 export const libraryImports = pgTable(
   'library_imports',
   {
-    userId: ownerId(),
+    userId: referenceUser(),
     id: text().notNull(),
     reply: json().notNull(),
     createdAt: bigNumber().notNull(),

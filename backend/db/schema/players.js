@@ -11,7 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../columns.js';
-import { users } from './accounts.js';
+import { referenceUser, users } from './accounts.js';
 
 export const players = pgTable(
   'players',
@@ -110,9 +110,7 @@ export const playerLinks = pgTable(
 export const followedPlayers = pgTable(
   'followed_players',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: referenceUser(),
     playerId: text().notNull(),
     createdAt: timestamptz().notNull(),
   },

@@ -11,10 +11,9 @@ import {
   primaryKey,
   smallint,
   text,
-  uuid,
 } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../columns.js';
-import { users } from './accounts.js';
+import { referenceUser } from './accounts.js';
 
 export const puzzles = pgTable(
   'puzzles',
@@ -41,9 +40,7 @@ export const puzzles = pgTable(
 export const puzzleAttempts = pgTable(
   'puzzle_attempts',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: referenceUser(),
     // No foreign key, so that attempts outlive a replacement of the puzzles.
     puzzleId: text().notNull(),
     solved: boolean().notNull(),
@@ -53,9 +50,7 @@ export const puzzleAttempts = pgTable(
 );
 
 export const puzzleProgress = pgTable('puzzle_progress', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: referenceUser().primaryKey(),
   rating: doublePrecision().notNull(),
   deviation: doublePrecision().notNull(),
   volatility: doublePrecision().notNull(),

@@ -1,12 +1,10 @@
-import { date, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { users } from './accounts.js';
+import { date, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { referenceUser } from './accounts.js';
 
 export const dailyQuotas = pgTable(
   'daily_quotas',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: referenceUser(),
     date: date().notNull(),
     searchCount: integer().notNull().default(0),
     prepCount: integer().notNull().default(0),

@@ -1,5 +1,5 @@
+import { SECOND_MS } from '@rookscout/core/time.js';
 import morgan from 'morgan';
-import { SECOND_MS } from '../lib/time.js';
 
 /** Records the route's pattern and not the URL, since a query names whom a player prepares for. */
 export function createRequestLog({ logger, metrics }) {

@@ -1,5 +1,5 @@
+import { SECOND_MS } from '@rookscout/core/time.js';
 import { purgeLostWorkers } from '../lib/cloud/workerRegistry.js';
-import { SECOND_MS } from '../lib/time.js';
 
 export function createCloudJobs(services) {
   return [

@@ -1,11 +1,11 @@
 // Fixed-window rate limits. A rule is `{ name, points, durationSeconds }`, and a limiter's
 // `consume(subject)` counts one attempt or throws rate_limited.
 import { AppError } from '@rookscout/core/contracts/errors.js';
+import { SECOND_MS } from '@rookscout/core/time.js';
 import { getTableName } from 'drizzle-orm';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { rateLimitCounters } from '../../db/schema/infrastructure.js';
 import { computeSignature, deriveKey } from './crypto.js';
-import { SECOND_MS } from './time.js';
 
 async function consumePoint(limiter, key) {
   try {

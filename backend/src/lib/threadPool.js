@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
+import { MINUTE_MS } from '@rookscout/core/time.js';
 import { Piscina } from 'piscina';
-import { MINUTE_MS } from './time.js';
 
 /** A pool for a request's CPU-bound work. Threads start on demand and leave half the cores free. */
 export function createThreadPool(moduleUrl) {

@@ -1,8 +1,5 @@
-// Durations in milliseconds, UTC days, and the clock that production hands to the services.
-
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+// Date arithmetic, UTC days, and the clock that production hands to the services.
+import { DAY_MS, SECOND_MS } from '@rookscout/core/time.js';
 
 export const systemClock = { now: () => new Date() };
 

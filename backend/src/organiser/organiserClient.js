@@ -1,5 +1,6 @@
 // An organiser's HTTP client. It signs in on first use and renews its session when that expires.
 import { AppError } from '@rookscout/core/contracts/errors.js';
+import { PGN_MIME_TYPE } from '@rookscout/core/contracts/library.js';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -56,7 +57,7 @@ export function createOrganiserClient({ serverUrl, email, password }) {
       request('POST', `/broadcasts/${encodeURIComponent(id)}/rounds`, toJsonContent(fields)),
     pushPgn: (roundId, body) =>
       request('POST', `/broadcast-rounds/${encodeURIComponent(roundId)}/pgn`, {
-        type: 'application/x-chess-pgn',
+        type: PGN_MIME_TYPE,
         body,
       }),
   };

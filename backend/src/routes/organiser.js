@@ -9,6 +9,7 @@ import {
   RoundReplySchema,
 } from '@rookscout/core/contracts/broadcasts.js';
 import { EmptyReplySchema } from '@rookscout/core/contracts/common.js';
+import { PGN_MIME_TYPE } from '@rookscout/core/contracts/library.js';
 
 const MAX_PUSH_BYTES = 4 * 1024 * 1024;
 const CHANGE_BY_ID = { access: 'organiser', params: BroadcastIdParamsSchema };
@@ -69,7 +70,7 @@ export function createOrganiserRoutes({ organiserActions, broadcastFeed }) {
       method: 'post',
       path: '/broadcast-rounds/:id/pgn',
       summary: "Push the current PGN of a round's games",
-      bodyType: 'application/x-chess-pgn',
+      bodyType: PGN_MIME_TYPE,
       maxBodyBytes: MAX_PUSH_BYTES,
       reply: PushReplySchema,
       handler: ({ user, params, body }) => broadcastFeed.pushPgn(user, params.id, body),

@@ -3,9 +3,11 @@
 
 export const START_FEN = 'rnbqkbnr/pppppppp/8/8/8/8/PPPPPPPP/RNBQKBNR w KQkq - 0 1';
 export const FILE_LETTERS = 'abcdefgh';
+export const COLORS = ['white', 'black'];
+export const MAX_FEN_LENGTH = 200;
 
 const BOARD_SIZE = 8;
-const MAX_FEN_LENGTH = 200;
+
 const FEN_PATTERN =
   /^([pnbrqkPNBRQK1-8/]+)(?: ([wbWB]))?(?: (-|[KQkqA-Ha-h]{1,4}))?(?: (-|[a-h][36]))?(?: (\d{1,4}))?(?: (\d{1,5}))?$/;
 

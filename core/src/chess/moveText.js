@@ -3,6 +3,7 @@
 import { FILE_LETTERS } from './fen.js';
 
 export const NULL_MOVE_UCI = '0000';
+export const UCI_PATTERN = /^([a-h][1-8][a-h][1-8][qrbn]?|0000)$/;
 export const UNSPECIFIED = -1;
 
 const PIECE_TYPES = 'kqrbnp';

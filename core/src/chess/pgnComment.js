@@ -2,10 +2,10 @@
 //
 // PGN has no escapes in comments, so text is written with the fullwidth forms of "{", "}" and the
 // "%" of "[%". A bare line break only wraps; one that follows two spaces is the author's own.
+import { SECONDS_PER_MINUTE } from '../time.js';
 
 const FLAG_LABEL = 'Illegal move: ';
 const COLORS_BY_LETTER = { G: 'green', R: 'red', Y: 'yellow', B: 'blue' };
-const SECONDS_PER_MINUTE = 60;
 
 const COMMAND_PATTERN = /\[%([A-Za-z]\w*)(?:\s([^[\]]*))?\]/g;
 const CLOCK_PATTERN = /^\d{1,4}(:\d{1,2}){1,2}(\.\d+)?$/;

@@ -1,10 +1,8 @@
 // The rules of chess as functions of a FEN. A move is `{ san, uci, fen }`, with the FEN after it.
 //   playUci(START_FEN, 'e2e4').san === 'e4'
 import { getTurn, listPieces, toFenKey } from './fen.js';
-import { NULL_MOVE_UCI, parseMoveText } from './moveText.js';
+import { NULL_MOVE_UCI, parseMoveText, UCI_PATTERN } from './moveText.js';
 import { createPosition } from './position.js';
-
-const UCI_PATTERN = /^([a-h][1-8][a-h][1-8][qrbn]?|0000)$/;
 
 export function listLegalMoves(fen, variant) {
   return createPosition(fen, variant).listLegalMoves();

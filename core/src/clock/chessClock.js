@@ -4,8 +4,8 @@
 // A time control is `{ white, black, secondPeriod }`. Each side is `{ baseSeconds,
 // incrementSeconds, delaySeconds }`; `secondPeriod` is `{ afterMoves, addedSeconds }` or null.
 import { getOppositeColor } from '../chess/fen.js';
+import { SECOND_MS } from '../time.js';
 
-const MS_PER_SECOND = 1000;
 const MAX_LOW_TIME_MS = 60_000;
 const LOW_TIME_FRACTION = 0.1;
 
@@ -15,8 +15,8 @@ export function createClock(control) {
     turn: 'white',
     hasStarted: false,
     turnStartRemainingMs: {
-      white: control.white.baseSeconds * MS_PER_SECOND,
-      black: control.black.baseSeconds * MS_PER_SECOND,
+      white: control.white.baseSeconds * SECOND_MS,
+      black: control.black.baseSeconds * SECOND_MS,
     },
     moveCounts: { white: 0, black: 0 },
     elapsedBeforePauseMs: 0,
@@ -30,19 +30,19 @@ function getTurnElapsedMs({ elapsedBeforePauseMs, runningSinceMs }, nowMs) {
 
 /** The part of this turn's delay that is left, during which the main time stands still. */
 export function getRemainingDelayMs(clock, nowMs) {
-  const delayMs = clock.control[clock.turn].delaySeconds * MS_PER_SECOND;
+  const delayMs = clock.control[clock.turn].delaySeconds * SECOND_MS;
   return Math.max(0, delayMs - getTurnElapsedMs(clock, nowMs));
 }
 
 export function getRemainingMs(clock, color, nowMs) {
   if (color !== clock.turn) return clock.turnStartRemainingMs[color];
-  const delayMs = clock.control[color].delaySeconds * MS_PER_SECOND;
+  const delayMs = clock.control[color].delaySeconds * SECOND_MS;
   const chargedMs = Math.max(0, getTurnElapsedMs(clock, nowMs) - delayMs);
   return Math.max(0, clock.turnStartRemainingMs[color] - chargedMs);
 }
 
 export function isLowOnTime(clock, color, nowMs) {
-  const baseMs = clock.control[color].baseSeconds * MS_PER_SECOND;
+  const baseMs = clock.control[color].baseSeconds * SECOND_MS;
   return (
     getRemainingMs(clock, color, nowMs) <= Math.min(MAX_LOW_TIME_MS, baseMs * LOW_TIME_FRACTION)
   );
@@ -75,7 +75,7 @@ export function pressClock(clock, color, nowMs) {
   const { secondPeriod } = clock.control;
   const moveCount = clock.moveCounts[color] + 1;
   const periodSeconds = moveCount === secondPeriod?.afterMoves ? secondPeriod.addedSeconds : 0;
-  const addedMs = (clock.control[color].incrementSeconds + periodSeconds) * MS_PER_SECOND;
+  const addedMs = (clock.control[color].incrementSeconds + periodSeconds) * SECOND_MS;
   return {
     ...clock,
     turn: getOppositeColor(color),

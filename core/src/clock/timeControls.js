@@ -1,6 +1,5 @@
 // Preset time controls, and the notation in which any control is shown.
-
-const SECONDS_PER_MINUTE = 60;
+import { SECONDS_PER_MINUTE } from '../time.js';
 
 export function createTimeControl({
   minutes,

@@ -59,7 +59,7 @@ export const UserChangesSchema = z.object({ locale: LocaleSchema });
 
 export const ReceiptRequestSchema = z.object({ receipt: TokenSchema });
 
-export const UserSchema = z.object({
+const UserSchema = z.object({
   id: z.uuid(),
   email: z.string(),
   tier: z.enum(Object.keys(TIER_LIMITS)),

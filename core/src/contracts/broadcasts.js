@@ -1,9 +1,10 @@
 // Requests, replies and socket events of live broadcasts.
 import { z } from 'zod';
 import { SPEEDS } from '../masters/facets.js';
+import { ColorSchema, VariantSchema } from './common.js';
 
 export const BROADCAST_FORMATS = ['swiss', 'round_robin'];
-export const ROUND_STATUSES = ['upcoming', 'live', 'finished'];
+const ROUND_STATUSES = ['upcoming', 'live', 'finished'];
 export const TIE_BREAKS = [
   'direct_encounter',
   'sonneborn_berger',
@@ -14,7 +15,7 @@ export const TIE_BREAKS = [
   'buchholz',
   'opponent_rating_cut_1',
 ];
-export const TEAM_TIE_BREAKS = ['game_points', 'sonneborn_berger', 'sonneborn_berger_cut_1'];
+const TEAM_TIE_BREAKS = ['game_points', 'sonneborn_berger', 'sonneborn_berger_cut_1'];
 
 const ROOM_PREFIX = 'broadcast:';
 const MAX_NAME_LENGTH = 120;
@@ -132,7 +133,7 @@ export const BroadcastGameReplySchema = z.object({
   game: z.object({
     headers: z.record(z.string(), z.string()),
     startFen: z.string(),
-    variant: z.enum(['standard', 'chess960']),
+    variant: VariantSchema,
     revision: z.int(),
     moves: z.array(MoveSchema.extend(ScoreSchema.shape)),
   }),
@@ -145,7 +146,7 @@ export const BroadcastPlayerReplySchema = z.object({
       gameId: z.uuid(),
       roundId: z.uuid(),
       roundName: z.string(),
-      color: z.enum(['white', 'black']),
+      color: ColorSchema,
       opponent: PlayerSchema,
       result: ResultSchema,
     }),

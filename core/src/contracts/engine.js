@@ -1,17 +1,17 @@
 // Engine positions and results, as they travel to and from the cloud engine and in stored reviews.
 import { z } from 'zod';
+import { UCI_PATTERN } from '../chess/moveText.js';
 import { FIFTY_MOVE_PLY_COUNT } from '../engine/enginePosition.js';
-
-const MAX_FEN_LENGTH = 120;
+import { FenTextSchema, VariantSchema } from './common.js';
 
 export const MAX_ENGINE_LINE_COUNT = 3;
 
-const UciMoveSchema = z.string().regex(/^([a-h][1-8][a-h][1-8][qrbn]?|0000)$/);
+const UciMoveSchema = z.string().regex(UCI_PATTERN);
 
 export const EnginePositionSchema = z.object({
-  startFen: z.string().max(MAX_FEN_LENGTH),
+  startFen: FenTextSchema,
   moves: z.array(UciMoveSchema).max(FIFTY_MOVE_PLY_COUNT).default([]),
-  variant: z.enum(['standard', 'chess960']).default('standard'),
+  variant: VariantSchema.default('standard'),
 });
 
 export const EngineLineSchema = z

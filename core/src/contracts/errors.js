@@ -30,8 +30,6 @@ export const ERROR_STATUSES = {
   billing_unavailable: 501,
   provider_unavailable: 503,
 
-  // Master database
-
   // Library
   invalid_game: 400,
   no_games: 400,
@@ -44,15 +42,11 @@ export const ERROR_STATUSES = {
   too_many_links: 409,
   too_many_followed: 409,
 
-  // Broadcasts
-
   // Cloud engine
   cloud_credit_exhausted: 402,
   cloud_rate_changed: 409,
   cloud_session_ended: 409,
   cloud_unavailable: 503,
-
-  // Puzzles
 };
 
 export const ErrorReplySchema = z.looseObject({ error: z.string(), message: z.string() });

@@ -1,8 +1,8 @@
 // The opening explorer and the master games behind it.
 import { z } from 'zod';
 import { MAX_RATING, PERIOD_START_YEARS, RATING_STEP, SPEEDS } from '../masters/facets.js';
+import { FenTextSchema, optionalParameter } from './common.js';
 
-const MAX_FEN_LENGTH = 120;
 const MAX_GAME_ID = 2 ** 31 - 1;
 
 const RatingBoundSchema = z.coerce.number().int().min(0).max(MAX_RATING).multipleOf(RATING_STEP);
@@ -11,13 +11,9 @@ const SpeedListSchema = z
   .transform((text) => text.split(','))
   .pipe(z.array(z.enum(SPEEDS)));
 
-/** A query parameter that may be absent or empty. */
-export const optionalParameter = (schema) =>
-  z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
-
 /** The rating filter is `minRating ≤ players' average < maxRating`. `speeds` is comma-separated. */
 export const ExplorerQuerySchema = z.object({
-  fen: z.string().min(1).max(MAX_FEN_LENGTH),
+  fen: FenTextSchema,
   minRating: optionalParameter(RatingBoundSchema),
   maxRating: optionalParameter(RatingBoundSchema),
   speeds: optionalParameter(SpeedListSchema),
@@ -26,7 +22,7 @@ export const ExplorerQuerySchema = z.object({
 
 const GameSideSchema = z.object({ name: z.string(), rating: z.number().int().nullable() });
 
-export const MasterGameSummarySchema = z.object({
+const MasterGameSummarySchema = z.object({
   id: z.number().int(),
   white: GameSideSchema,
   black: GameSideSchema,

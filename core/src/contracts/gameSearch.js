@@ -1,6 +1,7 @@
 // Search in the master database, which also lists all games of a position.
 import { z } from 'zod';
-import { ExplorerQuerySchema, optionalParameter, PositionGameSchema } from './explorer.js';
+import { ColorSchema, FenTextSchema, optionalParameter } from './common.js';
+import { ExplorerQuerySchema, PositionGameSchema } from './explorer.js';
 
 export const SEARCHED_RESULTS = ['1-0', '1/2-1/2', '0-1'];
 export const MAX_SEARCH_TEXT_LENGTH = 120;
@@ -20,10 +21,10 @@ const YearSchema = optionalParameter(
 /** `color` is that of `player`. `opening` is a name, an ECO code or a range such as B90-B99. */
 export const GameSearchQuerySchema = ExplorerQuerySchema.omit({ sinceYear: true })
   .extend({
-    fen: optionalParameter(ExplorerQuerySchema.shape.fen),
+    fen: optionalParameter(FenTextSchema),
     player: TextSchema,
     opponent: TextSchema,
-    color: optionalParameter(z.enum(['white', 'black'])),
+    color: optionalParameter(ColorSchema),
     event: TextSchema,
     opening: TextSchema,
     fromYear: YearSchema,

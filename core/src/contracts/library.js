@@ -2,6 +2,7 @@
 // Times here are milliseconds since the Unix epoch, because devices compare and increment them.
 import { z } from 'zod';
 import { MAX_GAME_LENGTH } from '../chess/pgnLimits.js';
+import { ColorSchema, FenTextSchema } from './common.js';
 
 export const MAX_IMPORT_GAME_COUNT = 5000;
 export const MAX_IMPORT_BYTES = 64 * 1024 * 1024;
@@ -30,7 +31,7 @@ const CountSchema = z
   .int()
   .min(0)
   .max(2 ** 50);
-const RepertoireColorSchema = z.enum(['white', 'black']).nullable();
+const RepertoireColorSchema = ColorSchema.nullable();
 const ReviewSchema = z.record(z.string(), z.unknown()).nullable();
 
 export const LibraryNameSchema = z
@@ -189,7 +190,7 @@ export const ImportReplySchema = z.object({
 });
 
 export const PositionSearchSchema = z.object({
-  fen: z.string().max(200),
+  fen: FenTextSchema,
   cursor: z.int().min(0).max(MAX_INDEX_ENTRY).nullish(),
 });
 

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { FEDERATIONS } from '../players/federations.js';
 import { NO_TITLE, TITLES } from '../players/player.js';
-import { optionalParameter } from './explorer.js';
+import { optionalParameter } from './common.js';
 
 export const MAX_NAME_LENGTH = 100;
 export const MAX_ENTRY_COUNT = 500;
@@ -31,7 +31,7 @@ export const PlayerParamsSchema = z.object({
   id: z.string().regex(/^(-?[1-9]\d{0,8}|club:[ -\uffff]{1,100})$/),
 });
 
-export const PlayerSchema = z.object({
+const PlayerSchema = z.object({
   id: z.string(),
   name: z.string(),
   /** ISO 3166 alpha-3. */

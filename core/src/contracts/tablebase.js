@@ -2,7 +2,7 @@
 // describe the position after it, so a winning move has the category 'loss'.
 import { z } from 'zod';
 import { countPieces, hasCastlingRights } from '../chess/fen.js';
-import { ExplorerQuerySchema } from './explorer.js';
+import { FenTextSchema } from './common.js';
 
 export const MAX_TABLEBASE_PIECES = 7;
 
@@ -27,7 +27,7 @@ export const invertCategory = (category) =>
 export const isTablebasePosition = (fen) =>
   countPieces(fen) <= MAX_TABLEBASE_PIECES && !hasCastlingRights(fen);
 
-export const TablebaseQuerySchema = ExplorerQuerySchema.pick({ fen: true });
+export const TablebaseQuerySchema = z.object({ fen: FenTextSchema });
 
 const OutcomeSchema = z.object({
   /** Takes the halfmove clock into account. */

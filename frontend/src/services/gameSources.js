@@ -1,9 +1,10 @@
 // Where the analysis board loads a game from by its id, when the user swipes through a list.
 import { readPgnGame } from '@rookscout/core/chess/pgnReader.js';
 import { MasterGameReplySchema } from '@rookscout/core/contracts/explorer.js';
+import { DAY_MS } from '@rookscout/core/time.js';
 import { requestWithCache } from './requestWithCache.js';
 
-const MASTER_GAME_MAX_AGE_MS = 24 * 60 * 60 * 1000;
+const MASTER_GAME_MAX_AGE_MS = DAY_MS;
 
 async function loadMasterGame(services, gameId) {
   const config = {

@@ -1,9 +1,10 @@
 import { ExplorerReplySchema } from '@rookscout/core/contracts/explorer.js';
 import { GameSearchReplySchema } from '@rookscout/core/contracts/gameSearch.js';
+import { MINUTE_MS } from '@rookscout/core/time.js';
 import { serverApi } from './serverApi.js';
 
 // Long enough that walking back through a line is free, short enough that new games appear.
-const MAX_AGE_MS = 10 * 60_000;
+const MAX_AGE_MS = 10 * MINUTE_MS;
 
 const explorerApi = serverApi.injectEndpoints({
   endpoints: (build) => ({

@@ -1,9 +1,10 @@
 import { getHalfmoveClock, toFenKey } from '@rookscout/core/chess/fen.js';
 import { TablebaseReplySchema } from '@rookscout/core/contracts/tablebase.js';
+import { DAY_MS } from '@rookscout/core/time.js';
 import { serverApi } from './serverApi.js';
 
 // An answer only ever gains detail, when the operator installs more tables.
-const MAX_AGE_MS = 24 * 60 * 60_000;
+const MAX_AGE_MS = DAY_MS;
 
 const isCompleteAnswer = ({ category, isPreparing }) => category !== null && !isPreparing;
 

@@ -1,6 +1,6 @@
+import { DAY_MS, MINUTE_MS } from '@rookscout/core/time.js';
 import { eq } from 'drizzle-orm';
 import { refreshTokens, sessions } from '../../../backend/db/schema/accounts.js';
-import { DAY_MS, MINUTE_MS } from '../../../backend/src/lib/time.js';
 import { useTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
 

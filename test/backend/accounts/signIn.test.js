@@ -1,7 +1,7 @@
 import { PassThrough } from 'node:stream';
+import { MINUTE_MS } from '@rookscout/core/time.js';
 import { signInCodes } from '../../../backend/db/schema/accounts.js';
 import { createLogger } from '../../../backend/src/lib/logger.js';
-import { MINUTE_MS } from '../../../backend/src/lib/time.js';
 import { useTestServer } from '../../support/testServer.js';
 
 const PASSWORD = 'first password';

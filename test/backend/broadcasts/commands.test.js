@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { AppError } from '@rookscout/core/contracts/errors.js';
+import { HOUR_MS } from '@rookscout/core/time.js';
 import { execa } from 'execa';
 import { watchPgnFile } from '../../../backend/src/organiser/watchPgnFile.js';
 import { DEV_ACCOUNTS } from '../../../dev/server/accounts.js';
@@ -13,7 +14,6 @@ import { waitUntil } from '../../support/waitUntil.js';
 const COMMAND_PATH = fileURLToPath(
   new URL('../../../backend/src/organiser/index.js', import.meta.url),
 );
-const HOUR_MS = 3_600_000;
 const server = useTestServer({ seed: ['accounts'] });
 let filePath;
 

@@ -1,7 +1,7 @@
+import { MINUTE_MS } from '@rookscout/core/time.js';
 import { createTestBroadcast, formatFeedGame } from '../../support/broadcasts.js';
 import { useTestServer } from '../../support/testServer.js';
 
-const MINUTE_MS = 60_000;
 const SECOND_BOARD = { White: 'Costa, Carla', Black: 'Dahl, David' };
 const server = useTestServer();
 let broadcast, round;

@@ -1,6 +1,6 @@
+import { DAY_MS } from '@rookscout/core/time.js';
 import { eq } from 'drizzle-orm';
 import { positionBuckets } from '../../../backend/db/schema/library.js';
-import { DAY_MS } from '../../../backend/src/lib/time.js';
 import { useTestServer } from '../../support/testServer.js';
 
 const server = useTestServer();

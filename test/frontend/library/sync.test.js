@@ -1,8 +1,8 @@
 import { countMoves } from '@rookscout/core/chess/game.js';
 import { TIER_LIMITS } from '@rookscout/core/contracts/tiers.js';
+import { DAY_MS, MINUTE_MS } from '@rookscout/core/time.js';
 import { eq } from 'drizzle-orm';
 import { users } from '../../../backend/db/schema/accounts.js';
-import { DAY_MS, MINUTE_MS } from '../../../backend/src/lib/time.js';
 import { ApiError } from '../../../frontend/src/services/apiError.js';
 import { generateRepertoire } from '../../support/generateRepertoire.js';
 import {

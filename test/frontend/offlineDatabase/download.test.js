@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@rookscout/core/time.js';
 import { replaceSource } from '../../../backend/src/lib/masters/sources.js';
 import { buildPack } from '../../../backend/src/lib/offlinePack/buildPack.js';
 import { ApiError } from '../../../frontend/src/services/apiError.js';
@@ -6,8 +7,6 @@ import { buildPgn } from '../../support/masterGames.js';
 import { useTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { createDevice } from './testDevice.js';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 const server = useTestServer();
 

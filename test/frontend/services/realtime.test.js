@@ -1,3 +1,4 @@
+import { DAY_MS } from '@rookscout/core/time.js';
 import { createApiClient } from '../../../frontend/src/services/apiClient.js';
 import { createRealtime } from '../../../frontend/src/services/realtime.js';
 import { createSessionStore } from '../../../frontend/src/services/sessionStore.js';
@@ -6,7 +7,6 @@ import { createTestNetwork } from '../../support/testNetwork.js';
 import { useTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
-const DAY_MS = 86_400_000;
 const server = useTestServer();
 let user, network, sessionStore, realtime;
 

@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import { START_FEN } from '@rookscout/core/chess/fen.js';
 import { writePgn } from '@rookscout/core/chess/pgnWriter.js';
 import { hashText } from '@rookscout/core/library/positionKeys.js';
-import { DAY_MS, MINUTE_MS } from '../../../backend/src/lib/time.js';
+import { DAY_MS, MINUTE_MS } from '@rookscout/core/time.js';
 import { isUnreachableError } from '../../../frontend/src/services/apiError.js';
 import { importText } from '../testLibrary.js';
 import { createFaultyDevice, KilledError } from './faultyDevice.js';

@@ -1,18 +1,27 @@
 // Rate limits of sign-in. The tight ones are per e-mail address and are checked first; those per
 // network address are wide, because a tournament hotel shares one.
+import { SECONDS_PER_HOUR } from '@rookscout/core/time.js';
 import { createRateLimiter } from '../rateLimiter.js';
-
-const HOUR_SECONDS = 3600;
 
 const PASSWORD_RULES = [
   { name: 'passwords per client', keys: ['email', 'ipAddress'], points: 10, durationSeconds: 900 },
-  { name: 'passwords per account', keys: ['email'], points: 100, durationSeconds: HOUR_SECONDS },
+  {
+    name: 'passwords per account',
+    keys: ['email'],
+    points: 100,
+    durationSeconds: SECONDS_PER_HOUR,
+  },
   { name: 'passwords per network', keys: ['ipAddress'], points: 1000, durationSeconds: 900 },
 ];
 
 const CODE_RULES = [
-  { name: 'codes per address', keys: ['email'], points: 6, durationSeconds: HOUR_SECONDS },
-  { name: 'codes per network', keys: ['ipAddress'], points: 1000, durationSeconds: HOUR_SECONDS },
+  { name: 'codes per address', keys: ['email'], points: 6, durationSeconds: SECONDS_PER_HOUR },
+  {
+    name: 'codes per network',
+    keys: ['ipAddress'],
+    points: 1000,
+    durationSeconds: SECONDS_PER_HOUR,
+  },
 ];
 
 function createLimiters(services, rules) {

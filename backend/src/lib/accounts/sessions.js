@@ -5,11 +5,12 @@
 // proves that two parties hold its tokens, and revokes it.
 import { randomBytes } from 'node:crypto';
 import { AppError } from '@rookscout/core/contracts/errors.js';
+import { DAY_MS } from '@rookscout/core/time.js';
 import { and, eq, gt, inArray, isNull, ne, sql } from 'drizzle-orm';
 import { refreshTokens, sessions, users } from '../../../db/schema/accounts.js';
 import { computeDigest } from '../crypto.js';
 import { getSessionRoom } from '../sockets/rooms.js';
-import { addMilliseconds, DAY_MS } from '../time.js';
+import { addMilliseconds } from '../time.js';
 import { buildUser, readUser, selectUsers } from './users.js';
 
 const REFRESH_TOKEN_BYTES = 32;

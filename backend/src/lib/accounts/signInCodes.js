@@ -2,10 +2,11 @@
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH } from '@rookscout/core/contracts/accounts.js';
 import { AppError } from '@rookscout/core/contracts/errors.js';
+import { MINUTE_MS } from '@rookscout/core/time.js';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { signInCodes } from '../../../db/schema/accounts.js';
 import { computeSignature, deriveKey } from '../crypto.js';
-import { addMilliseconds, MINUTE_MS } from '../time.js';
+import { addMilliseconds } from '../time.js';
 import { buildCodeMessage } from './codeMessages.js';
 import { findCredentials } from './users.js';
 

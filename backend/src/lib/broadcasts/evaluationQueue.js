@@ -1,11 +1,12 @@
 // The positions that wait for an engine worker. A lease gives each to one worker at a time.
+import { MINUTE_MS } from '@rookscout/core/time.js';
 import { and, desc, eq, gte, isNull, lt, or } from 'drizzle-orm';
 import {
   broadcastEvaluations as evaluations,
   broadcastGames as games,
   broadcastRounds as rounds,
 } from '../../../db/schema/broadcasts.js';
-import { addMilliseconds, MINUTE_MS } from '../time.js';
+import { addMilliseconds } from '../time.js';
 
 export const PASS = { NONE: 0, QUICK: 1, DEEP: 2 };
 const LEASE_MS = MINUTE_MS;

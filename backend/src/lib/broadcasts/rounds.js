@@ -1,11 +1,12 @@
 // A round's row. Its lock orders everything that changes the round, and so its sequence numbers.
 import { AppError } from '@rookscout/core/contracts/errors.js';
+import { HOUR_MS, MINUTE_MS } from '@rookscout/core/time.js';
 import { and, eq, getTableColumns, lt, sql } from 'drizzle-orm';
 import { broadcastRounds as rounds, broadcasts } from '../../../db/schema/broadcasts.js';
-import { addMilliseconds, MINUTE_MS } from '../time.js';
+import { addMilliseconds } from '../time.js';
 
 const STALE_FEED_MS = 3 * MINUTE_MS;
-const ABANDONED_FEED_MS = 6 * 60 * MINUTE_MS;
+const ABANDONED_FEED_MS = 6 * HOUR_MS;
 
 export function createNotFoundError(resource, id) {
   return new AppError('not_found', `No ${resource} has id ${id}`);

@@ -1,7 +1,8 @@
 // When a cloud session ends by itself, and up to when it is billed. This reads only stored times,
 // so the bill is the same whichever process notices, and however late.
 import { CLOUD_HEARTBEAT_TIMEOUT_MS } from '@rookscout/core/contracts/cloud.js';
-import { addMilliseconds, MINUTE_MS, SECOND_MS } from '../time.js';
+import { MINUTE_MS, SECOND_MS } from '@rookscout/core/time.js';
+import { addMilliseconds } from '../time.js';
 
 export const WORKER_TIMEOUT_MS = 30 * SECOND_MS;
 

@@ -1,4 +1,5 @@
 import { SLOT_BITS } from '@rookscout/core/library/positionIndex.js';
+import { DAY_MS } from '@rookscout/core/time.js';
 import { and, eq, lte, notExists, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import {
@@ -10,7 +11,6 @@ import {
   positionBuckets,
   positionEntries,
 } from '../../../db/schema/library.js';
-import { DAY_MS } from '../time.js';
 
 const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
 const SYNCED_TABLES = [libraryFolders, libraryFiles, libraryGames];

@@ -1,9 +1,10 @@
 // The master statistics that travel inside a dossier, for the positions that its player reaches most.
 import { formatFenKey } from '../../board/boardFen.js';
 import { parseSan } from '../../board/san.js';
+import { COLORS } from '../../chess/fen.js';
 import { ByteReader, ByteWriter } from '../bytes.js';
 import { buildOpeningTree } from './openingTree.js';
-import { COLORS, playMove, START_POSITION } from './positions.js';
+import { playMove, START_POSITION } from './positions.js';
 
 const MAX_POSITIONS_PER_COLOR = 300;
 /** The masters' most played moves are kept, and any other that occurs in the player's games. */

@@ -1,6 +1,7 @@
 // Immutable positions, `{ id, board }`, for walking opening trees.
 import { Board } from '../../board/Board.js';
 import { parseBoard } from '../../board/boardFen.js';
+import { COLORS } from '../../chess/fen.js';
 import { START_BOARD } from '../GameReplay.js';
 import { PositionKeys } from '../PositionKeys.js';
 
@@ -19,8 +20,6 @@ export function playMove(position, move) {
   keys.play(board, move);
   return toPosition(board, keys);
 }
-
-export const COLORS = ['white', 'black'];
 
 /** The side to move after `ply` half-moves from the start. */
 export const getColorAtPly = (ply) => COLORS[ply % 2];

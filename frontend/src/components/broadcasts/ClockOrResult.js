@@ -1,4 +1,5 @@
 import { getTurn } from '@rookscout/core/chess/fen.js';
+import { SECOND_MS } from '@rookscout/core/time.js';
 import { useEffect, useReducer } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../theme/AppearanceContext.js';
@@ -6,8 +7,6 @@ import { SPACING } from '../../theme/metrics.js';
 import { formatClockTime } from '../../utils/formatClockTime.js';
 import Typography from '../Typography.js';
 import { describeOutcome } from './boardState.js';
-
-const SECOND_MS = 1000;
 
 /** Re-renders the caller after `delayMs`, unless that is null. */
 function useTick(delayMs) {

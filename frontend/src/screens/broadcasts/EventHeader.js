@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { SECONDS_PER_MINUTE } from '@rookscout/core/time.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import LiveBadge from '../../components/broadcasts/LiveBadge.js';
@@ -9,8 +10,6 @@ import { SPACING } from '../../theme/metrics.js';
 import { joinDetails } from '../../utils/joinDetails.js';
 import EventEmblem from './EventEmblem.js';
 import { getEventStatus } from './rounds.js';
-
-const SECONDS_PER_MINUTE = 60;
 
 /** `searchText` is null while the search field is closed. */
 export default function EventHeader({ broadcast, searchText, onChangeSearchText }) {

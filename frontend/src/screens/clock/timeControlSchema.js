@@ -1,8 +1,8 @@
 // The custom time control form's rules, and its conversion to and from a time control.
+import { SECONDS_PER_MINUTE } from '@rookscout/core/time.js';
 import { z } from 'zod';
 import { createIntegerInputSchema } from '../../utils/createIntegerInputSchema.js';
 
-const SECONDS_PER_MINUTE = 60;
 const DEFAULT_SECOND_PERIOD = { afterMoves: 40, addedSeconds: 1800 };
 
 export const FIELD_RANGES = {

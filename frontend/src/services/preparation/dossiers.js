@@ -2,9 +2,10 @@
 import { PlayerLinksReplySchema } from '@rookscout/core/contracts/players.js';
 import { createEmptyDossier } from '@rookscout/core/masters/preparation/dossier.js';
 import { createClubPlayer, isClubPlayerId } from '@rookscout/core/players/player.js';
+import { MINUTE_MS } from '@rookscout/core/time.js';
 import { getPlayerUrl } from './playerSource.js';
 
-const MAX_FRESH_AGE_MS = 10 * 60 * 1000;
+const MAX_FRESH_AGE_MS = 10 * MINUTE_MS;
 const DOWNLOAD_CONCURRENCY = 3;
 
 export const isDossierFresh = ({ savedAt }) => Math.abs(Date.now() - savedAt) < MAX_FRESH_AGE_MS;

@@ -4,9 +4,10 @@ import {
   EntryMatchReplySchema,
   PlayerSearchReplySchema,
 } from '@rookscout/core/contracts/players.js';
+import { HOUR_MS } from '@rookscout/core/time.js';
 import { requestWithCache } from '../requestWithCache.js';
 
-const SEARCH_MAX_AGE_MS = 6 * 60 * 60 * 1000;
+const SEARCH_MAX_AGE_MS = 6 * HOUR_MS;
 
 export const getPlayerUrl = (playerId) => `/players/${encodeURIComponent(playerId)}`;
 

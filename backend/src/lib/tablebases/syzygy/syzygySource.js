@@ -1,6 +1,6 @@
 // Probes the operator's Syzygy files on worker threads.
+import { MINUTE_MS } from '@rookscout/core/time.js';
 import { createThreadPool } from '../../threadPool.js';
-import { MINUTE_MS } from '../../time.js';
 import { listDamagedFileNames } from './verifyFiles.js';
 
 export function createSyzygySource({ db, settings: { syzygyPath }, clock, logger }) {

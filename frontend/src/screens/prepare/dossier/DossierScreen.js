@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getOppositeColor } from '@rookscout/core/chess/fen.js';
-import { COLORS } from '@rookscout/core/masters/preparation/positions.js';
+import { COLORS, getOppositeColor } from '@rookscout/core/chess/fen.js';
 import { getMainRating, NO_TITLE } from '@rookscout/core/players/player.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,6 @@
-import { getOppositeColor } from '@rookscout/core/chess/fen.js';
+import { COLORS, getOppositeColor } from '@rookscout/core/chess/fen.js';
 import { summarizeGame } from '@rookscout/core/masters/gameSummary.js';
 import { filterGames } from '@rookscout/core/masters/preparation/playerGames.js';
-import { COLORS } from '@rookscout/core/masters/preparation/positions.js';
 import { listTopOpenings } from '@rookscout/core/masters/preparation/topOpenings.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';

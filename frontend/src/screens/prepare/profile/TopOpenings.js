@@ -1,9 +1,9 @@
+import { COLORS } from '@rookscout/core/chess/fen.js';
 import {
   filterGames,
   isCountedGame,
   summarizeResults,
 } from '@rookscout/core/masters/preparation/playerGames.js';
-import { COLORS } from '@rookscout/core/masters/preparation/positions.js';
 import { listTopOpenings } from '@rookscout/core/masters/preparation/topOpenings.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
