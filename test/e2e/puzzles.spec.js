@@ -50,6 +50,14 @@ test('showing the solution plays it on the board', async ({ app, server }) => {
   await expectPiece(app.page, 'a8', 'wr');
 });
 
+test('a puzzle restarts after its solution was shown', async ({ app, server }) => {
+  await openPuzzle(app, server);
+  await app.page.getByRole('button', { name: 'Show the solution' }).click();
+  await expectPiece(app.page, 'a1', null);
+  await app.page.getByRole('button', { name: 'Retry' }).click();
+  await expectPiece(app.page, 'a1', 'wr');
+});
+
 test('attempts made offline survive a restart and are sent on reconnect', async ({
   app,
   server,

@@ -19,6 +19,8 @@ test.each([
   ['a header', `${HEADER}\n${ROW}\n`],
   ['a leading index column', `,${HEADER}\n0,${ROW}`],
   ['semicolons and CRLF', `${HEADER}\r\n${ROW}\r\n`.replaceAll(',', ';')],
+  ['mixed line ends', `\r\n${HEADER}\n${ROW}\r`],
+  ['a NUL character', ROW.replace('mateIn1', 'mateIn1\0')],
   ['empty rows', `\n${HEADER}\n,,,\n${ROW}\n\n`],
   ['a UTF-8 byte order mark', `\ufeff${ROW}`],
   ['UTF-16', Buffer.from(`\ufeff${HEADER}\r\n${ROW}\r\n`, 'utf16le')],

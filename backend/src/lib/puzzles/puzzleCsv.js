@@ -22,12 +22,13 @@ const PUBLISHED_COLUMNS = [
 const CSV_OPTIONS = {
   bom: true,
   delimiter: [',', ';', '\t'],
+  record_delimiter: ['\r\n', '\n', '\r'],
   max_record_size: 10_000,
   relax_column_count: true,
   relax_quotes: true,
 };
 
-const WordListSchema = z.string().transform((text) => text.match(/\S+/g) ?? []);
+const WordListSchema = z.string().transform((text) => text.match(/\w+/g) ?? []);
 const RowSchema = z.object({
   puzzleid: PuzzleIdSchema,
   fen: z.string(),

@@ -39,8 +39,8 @@ function PuzzleToolbar({ play, onAnalyse, onNext }) {
       <ToolbarButton
         icon="undo"
         label={t('common.retry')}
-        isDisabled={play.phase !== 'wrong'}
-        onPress={play.retryMove}
+        isDisabled={play.phase === 'solving'}
+        onPress={play.retryPuzzle}
       />
       <ToolbarButton isDisabled={['solved', 'revealed'].includes(play.phase)} {...revealProps} />
       <ToolbarButton icon="magnify" label={t('puzzles.analyse')} onPress={onAnalyse} />

@@ -45,8 +45,9 @@ export function usePuzzlePlay(puzzle, onOutcome) {
     finishTry(verdict);
   }
 
-  function retryMove() {
-    setPlayedMoves(playedMoves.slice(0, -1));
+  /** Takes back a wrong move, or restarts a finished puzzle. */
+  function retryPuzzle() {
+    setPlayedMoves(phase === 'wrong' ? playedMoves.slice(0, -1) : []);
     setPhase('solving');
   }
 
@@ -56,5 +57,5 @@ export function usePuzzlePlay(puzzle, onOutcome) {
   }
 
   const canMove = phase === 'solving' && !isOpponentTurn;
-  return { fullLine, playedMoves, phase, outcome, canMove, playMove, retryMove, revealSolution };
+  return { fullLine, playedMoves, phase, outcome, canMove, playMove, retryPuzzle, revealSolution };
 }
