@@ -1,6 +1,6 @@
 // Reads distances to mate from PostgreSQL through a cache of blocks.
-import { inflateSync } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
+import { decompressBlock } from './blockCodec.js';
 import { readBlocks } from './blockStore.js';
 import { BLOCK_SIZE } from './TableLayout.js';
 import { TableReader } from './TableReader.js';
@@ -25,8 +25,7 @@ export function createDtmSource({ db, logger }) {
 
   function cacheBlock({ tableName, blockIndex, data }) {
     try {
-      // The copy frees zlib's output buffer, which is twice the size.
-      blockCache.set(getCacheKey(tableName, blockIndex), new Uint8Array(inflateSync(data)));
+      blockCache.set(getCacheKey(tableName, blockIndex), decompressBlock(data));
     } catch (error) {
       logger.error(`Block ${blockIndex} of the table ${tableName} is damaged`, error);
     }

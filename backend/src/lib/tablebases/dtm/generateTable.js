@@ -1,15 +1,11 @@
 // Generates one distance-to-mate table. It is a worker thread's task.
-import { constants, deflateSync, inflateSync } from 'node:zlib';
 import { getPieceColor } from '@rookscout/core/board/pieces.js';
 import { getRank, PAWN_STEPS } from '@rookscout/core/board/squares.js';
 import { TRIANGLE_SQUARES } from '../symmetry.js';
+import { compressBlock, decompressBlock } from './blockCodec.js';
 import { SliceSolver } from './SliceSolver.js';
 import { BLOCK_SIZE, TableLayout } from './TableLayout.js';
 import { TableReader } from './TableReader.js';
-
-// The copy frees zlib's output buffer, which is much larger than a compressed block.
-const compressBlock = (entries) =>
-  new Uint8Array(deflateSync(entries, { level: constants.Z_BEST_SPEED }));
 
 /** Lists the slices, most advanced pawns first, so that a pawn move leads to a solved slice. */
 function listSlices(layout) {
@@ -36,7 +32,7 @@ export function generateTable({ name, dependencies, progressPort }) {
   const layout = new TableLayout(name);
   const blocks = new Map();
   const tables = { ...dependencies, [name]: blocks };
-  const readBlock = (tableName, blockIndex) => inflateSync(tables[tableName].get(blockIndex));
+  const readBlock = (tableName, blockIndex) => decompressBlock(tables[tableName].get(blockIndex));
 
   const slices = listSlices(layout);
   // Each group counts once when scanned, and once when solved.
