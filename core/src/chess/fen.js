@@ -7,9 +7,11 @@ export const COLORS = ['white', 'black'];
 export const MAX_FEN_LENGTH = 200;
 
 const BOARD_SIZE = 8;
+// Below the pattern's six digits, so that the positions that follow a FEN can be parsed too.
+const MAX_MOVE_COUNTER = 99_999;
 
 const FEN_PATTERN =
-  /^([pnbrqkPNBRQK1-8/]+)(?: ([wbWB]))?(?: (-|[KQkqA-Ha-h]{1,4}))?(?: (-|[a-h][36]))?(?: (\d{1,4}))?(?: (\d{1,5}))?$/;
+  /^([pnbrqkPNBRQK1-8/]+)(?: ([wbWB]))?(?: (-|[KQkqA-Ha-h]{1,4}))?(?: (-|[a-h][36]))?(?: (\d{1,6}))?(?: (\d{1,6}))?$/;
 
 /** Returns the first four fields of a canonical FEN, which identify its position. */
 export function toFenKey(fen) {
@@ -78,8 +80,8 @@ export function parseFen(text) {
     turn: turn.toLowerCase() === 'w' ? 'white' : 'black',
     castling: castling === '-' ? '' : castling,
     enPassant: enPassant === '-' ? null : enPassant,
-    halfmoveClock: Number(halfmoves),
-    fullmoveNumber: Math.max(1, Number(fullmoves)),
+    halfmoveClock: Math.min(Number(halfmoves), MAX_MOVE_COUNTER),
+    fullmoveNumber: Math.min(Number(fullmoves), MAX_MOVE_COUNTER) || 1,
   };
 }
 

@@ -7,7 +7,7 @@ import { SECONDS_PER_MINUTE } from '../time.js';
 const FLAG_LABEL = 'Illegal move: ';
 const COLORS_BY_LETTER = { G: 'green', R: 'red', Y: 'yellow', B: 'blue' };
 
-const COMMAND_PATTERN = /\[%([A-Za-z]\w*)(?:\s([^[\]]*))?\]/g;
+const COMMAND_PATTERN = /\[%([A-Za-z]\w*)(?:\s([^[\]{}]*))?\]/g;
 const CLOCK_PATTERN = /^\d{1,4}(:\d{1,2}){1,2}(\.\d+)?$/;
 const ARROWS_PATTERN = /^[GRYB]([a-h][1-8]){2}(\s?,\s?[GRYB]([a-h][1-8]){2})*$/;
 const SQUARES_PATTERN = /^[GRYB][a-h][1-8](\s?,\s?[GRYB][a-h][1-8])*$/;
@@ -75,7 +75,7 @@ function applyCommand(node, name, value) {
 /** Stores the commands of `rawComment` in `node`, which is still being built, and returns its text. */
 export function extractCommands(rawComment, node) {
   const text = rawComment.replace(COMMAND_PATTERN, (command, name, value = '') => {
-    applyCommand(node, name, value.trim().replace(/\s+/g, ' '));
+    applyCommand(node, name, value.replace(/[\s\0- ]+/g, ' ').trim());
     return '';
   });
   return decodeText(text);

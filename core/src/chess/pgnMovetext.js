@@ -18,11 +18,14 @@ export function createProblem(code, text = '') {
 }
 
 class MovetextReader {
-  constructor(tokenizer, { startFen, variant, parseMove }) {
+  constructor(tokenizer, { comments, startFen, variant, parseMove }) {
     this.tokenizer = tokenizer;
     this.parseMove = parseMove;
     this.position = createPosition(startFen, variant);
     this.node = createRootNode(startFen);
+    for (const comment of comments) {
+      this.node.comment = joinComments(this.node.comment, extractCommands(comment, this.node));
+    }
     this.nodes = [this.node];
     this.openVariations = [];
     // Between a parenthesis and the next move, comments belong to that move.

@@ -27,7 +27,7 @@ export const PATTERNS = {
   ),
   // Typographic or unescaped quotes, or a missing quote or bracket: the value ends with its line.
   malformedTag: createStickyPattern(
-    `${TAG_NAME}${BLANK}*${QUOTE}(.*?)${QUOTE}?${BLANK}{0,9}\\]?${BLANK}{0,99}(?=[\\r\\n\\u2028\\u2029]|$)`,
+    `${TAG_NAME}${BLANK}*${QUOTE}(.*?)${QUOTE}?(?:${BLANK}{0,9}\\])?${BLANK}{0,99}(?=[\\r\\n\\u2028\\u2029]|$)`,
   ),
   tagSection: /[\r\n]\[Event "|(?:\n\r?\n|\r\r)\[[A-Za-z]\w* "/g,
   adjacentComment: /[ \t]{0,9}\r?\n?[ \t]{0,9}\{/y,

@@ -30,20 +30,26 @@ function createMoveParser(alphabet) {
   };
 }
 
+// A comment may stand between two tags. It is kept like one before the first move.
 function readTags(tokenizer) {
   const headers = {};
+  const comments = [];
   let fenText = '';
   let movetextStart = tokenizer.gameStart;
   let type = tokenizer.nextToken();
-  while (type === TOKEN.TAG && tokenizer.end - tokenizer.gameStart <= MAX_GAME_LENGTH) {
-    const name = normalizeTagName(tokenizer.tagName);
-    const value = tokenizer.tagValue.trim();
-    if (name === 'FEN') fenText = value;
-    else if (name !== 'SetUp' && !isPlaceholderTag(name, value)) headers[name] = value;
+  while (tokenizer.isInTagSection(type) && tokenizer.end - tokenizer.gameStart <= MAX_GAME_LENGTH) {
+    if (type === TOKEN.COMMENT) {
+      comments.push(tokenizer.getCommentText());
+    } else {
+      const name = normalizeTagName(tokenizer.tagName);
+      const value = tokenizer.tagValue.trim();
+      if (name === 'FEN') fenText = value;
+      else if (name !== 'SetUp' && !isPlaceholderTag(name, value)) headers[name] = value;
+    }
     movetextStart = tokenizer.end;
     type = tokenizer.nextToken();
   }
-  return { headers, fenText, movetextStart, firstType: type };
+  return { headers, fenText, comments, movetextStart, firstType: type };
 }
 
 function readStartPosition(variantText, fenText) {
@@ -56,11 +62,11 @@ function readStartPosition(variantText, fenText) {
 }
 
 function readGame(tokenizer, parseMove) {
-  const { headers, fenText, movetextStart, firstType } = readTags(tokenizer);
+  const { headers, fenText, comments, movetextStart, firstType } = readTags(tokenizer);
   const { startFen, variant, problem } = readStartPosition(headers.Variant, fenText);
   if (problem) return { game: null, problem };
 
-  const options = { firstType, movetextStart, startFen, variant, parseMove };
+  const options = { comments, firstType, movetextStart, startFen, variant, parseMove };
   const movetext = readMovetext(tokenizer, options);
   if (movetext.limitProblem) return { game: null, problem: movetext.limitProblem };
   if (movetext.nodes.length === 1 && movetext.problem?.code === 'unreadable_move') {

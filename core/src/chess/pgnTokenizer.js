@@ -86,6 +86,11 @@ export class PgnTokenizer {
     return type;
   }
 
+  /** Tells whether the current token, of `type`, may be followed by more tags of its game. */
+  isInTagSection(type) {
+    return type === TOKEN.TAG || (type === TOKEN.COMMENT && !this.isCommentUnterminated);
+  }
+
   getTokenText() {
     return this.text.slice(this.start, this.end);
   }

@@ -20,7 +20,8 @@ function formatTags({ headers, startFen, variant }) {
   tags.FEN = hasSetup ? startFen : '';
 
   let text = '';
-  for (const name of Object.keys(tags)) {
+  // Object.keys alone would list a numeric name before the seven required tags.
+  for (const name of new Set([...Object.keys(ROSTER_PLACEHOLDERS), ...Object.keys(tags)])) {
     const safeValue = String(tags[name] ?? '').replace(
       UNSAFE_TAG_CHARACTER_PATTERN,
       escapeTagCharacter,

@@ -1,13 +1,16 @@
 // The text of the UCI protocol. Commands are built from checked numbers and from positions that
 // resolveEnginePosition has rewritten, so no caller's text reaches an engine.
 const OPTION_PATTERN = /^option name (.+?) type \w+(?:.* min (-?\d+) max (-?\d+))?/;
-const DEPTH_PATTERN = / depth (\d+)/;
-const MULTI_PV_PATTERN = / multipv (\d+)/;
-const NODES_PATTERN = / nodes (\d+)/;
-const NODES_PER_SECOND_PATTERN = / nps (\d+)/;
-const SCORE_PATTERN = / score (cp|mate) (-?\d+)/;
+const DEPTH_PATTERN = / depth (\d{1,15})\b/;
+const MULTI_PV_PATTERN = / multipv (\d{1,15})\b/;
+const NODES_PATTERN = / nodes (\d{1,15})\b/;
+const NODES_PER_SECOND_PATTERN = / nps (\d{1,15})\b/;
+const SCORE_PATTERN = / score (cp|mate) ([-+]?\d{1,9})\b/;
 const BOUND_PATTERN = / (?:lower|upper)bound/;
 const PV_PATTERN = / pv((?: [a-h][1-8][a-h][1-8][qrbn]?)+)/;
+
+// The protocol allows any whitespace between tokens.
+const collapseWhitespace = (line) => line.replace(/\s{2,}|\t/g, ' ');
 
 function readInteger(line, pattern, fallback) {
   const match = pattern.exec(line);
@@ -16,7 +19,7 @@ function readInteger(line, pattern, fallback) {
 
 /** Parses an `option` line into its name and numeric range, or returns null for another line. */
 export function parseOptionLine(line) {
-  const match = OPTION_PATTERN.exec(line);
+  const match = OPTION_PATTERN.exec(collapseWhitespace(line));
   if (!match) return null;
   const [, name, minimum = -Infinity, maximum = Infinity] = match;
   return { name, minimum: Number(minimum), maximum: Number(maximum) };
@@ -26,12 +29,15 @@ export function parseOptionLine(line) {
  * Parses an `info` line that has a score and a principal variation, or returns null for another
  * line. The score is from the side to move.
  */
-export function parseInfoLine(line) {
+export function parseInfoLine(text) {
+  const line = collapseWhitespace(text);
   if (!line.startsWith('info ') || line.startsWith('info string')) return null;
   const scoreMatch = SCORE_PATTERN.exec(line);
   const pvMatch = scoreMatch && PV_PATTERN.exec(line);
   if (!pvMatch) return null;
   const value = Number(scoreMatch[2]);
+  // Mate in 0 names no winner, and contradicts the variation.
+  if (scoreMatch[1] === 'mate' && value === 0) return null;
   return {
     depth: readInteger(line, DEPTH_PATTERN, 0),
     lineNumber: readInteger(line, MULTI_PV_PATTERN, 1),

@@ -46,7 +46,9 @@ export class GameReplay {
     this.reader.offset = HEADER_BYTES;
     const hasStartFen = readField(bytes, FIELDS.hasStartFen) === 1;
     this.startFen = hasStartFen ? String.fromCharCode(...this.reader.readBlock()) : START_FEN;
-    this.board.copyFrom(hasStartFen ? parseBoard(this.startFen) : START_BOARD);
+    const startBoard = hasStartFen ? parseBoard(this.startFen) : START_BOARD;
+    if (!startBoard) throw new RangeError(`Invalid start FEN in a packed game: ${this.startFen}`);
+    this.board.copyFrom(startBoard);
   }
 
   /** Returns the next move, or NO_MOVE at the end. The caller plays it on `board`. */

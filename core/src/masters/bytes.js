@@ -11,6 +11,10 @@ export function areBytesEqual(left, right) {
   return true;
 }
 
+function createTruncationError({ offset, bytes }) {
+  return new RangeError(`Truncated data: expected ${offset} bytes, got ${bytes.length}`);
+}
+
 export class ByteReader {
   constructor(bytes) {
     this.bytes = bytes;
@@ -45,6 +49,7 @@ export class ByteReader {
       byte = this.bytes[this.offset++];
       value += (byte & 0x7f) * scale;
     }
+    if (byte === undefined) throw createTruncationError(this);
     return value;
   }
 
@@ -52,6 +57,7 @@ export class ByteReader {
   readBlock() {
     const length = this.readVarint();
     this.offset += length;
+    if (this.offset > this.bytes.length) throw createTruncationError(this);
     return this.bytes.subarray(this.offset - length, this.offset);
   }
 }

@@ -1,5 +1,6 @@
 // Strictly ascending id lists, stored as varint gaps. A zero gap introduces a run of consecutive ids.
 import { ByteReader } from './bytes.js';
+import { WINDOW_SIZE } from './index/rowKeys.js';
 
 const RUN_MARKER = 0;
 const MIN_RUN_LENGTH = 3;
@@ -37,9 +38,13 @@ function forEachIdRun(bytes, visit) {
   }
 }
 
+/** Expands the list of one index window. */
 export function decodeIdList(bytes) {
   const ids = [];
   forEachIdRun(bytes, (firstId, endId) => {
+    if (ids.length + endId - firstId > WINDOW_SIZE) {
+      throw new RangeError(`An id list has more than ${WINDOW_SIZE} ids`);
+    }
     for (let id = firstId; id < endId; id++) ids.push(id);
   });
   return ids;

@@ -17,11 +17,10 @@ import { searchGames } from './search/searchGames.js';
 import { unpackGame } from './unpackGame.js';
 
 /** Returns null for a valid position that no game can reach, such as one with 33 pieces. */
-function parsePosition(fen) {
-  const position = parseBoard(fen);
-  const problems = position ? [] : validateFen(fen).problems;
-  if (problems.length > 0) throw new AppError('invalid_request', `fen: ${problems.join(', ')}`);
-  return position;
+function parsePosition(text) {
+  const { fen, problems } = validateFen(text);
+  if (!fen) throw new AppError('invalid_request', `fen: ${problems.join(', ')}`);
+  return parseBoard(fen);
 }
 
 async function findGameIdsOfNames({ segments, readRows }, nameIds) {

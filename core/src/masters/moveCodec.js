@@ -113,6 +113,7 @@ export function decodeMove(reader, board) {
   const origin = board.squareBySlot[board.turn * SLOTS_PER_SIDE + (code >> 4)];
   const index = (code & 15) === ESCAPE_INDEX ? reader.readUint8() : code & 15;
   const entry = MOVE_TABLE[getRowOffset(board.squares[origin], origin) + index];
+  if (!entry) throw new RangeError(`Invalid move code ${code} before offset ${reader.offset}`);
   if (entry < KINGSIDE_MARKER) return entry;
   const castlingIndex = getCastlingIndex(board.turn, entry === KINGSIDE_MARKER);
   return makeCastlingMove(origin, board.castlingRooks[castlingIndex]);

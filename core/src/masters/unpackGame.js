@@ -1,8 +1,10 @@
 import { formatUci, NO_MOVE } from '../board/moves.js';
+import { validateFen } from '../chess/fenValidation.js';
 import { createGame, ROOT_NODE_ID } from '../chess/game.js';
 import { addLine } from '../chess/gameEdits.js';
+import { parseMoveText } from '../chess/moveText.js';
 import { isPlaceholderTag } from '../chess/pgnTags.js';
-import { playUciLine } from '../chess/rules.js';
+import { createPosition } from '../chess/position.js';
 import { readHeader } from './gameHeader.js';
 import { GameReplay } from './GameReplay.js';
 import { formatPgnDate } from './gameSummary.js';
@@ -31,21 +33,32 @@ function buildTags(header, { names, events }) {
   );
 }
 
+/** Checks the start position and each move, so that corrupt bytes fail with a clear error. */
+function readMainLine(bytes, variant) {
+  const replay = new GameReplay();
+  replay.start(bytes);
+  const { startFen } = replay;
+  if (validateFen(startFen, variant).fen !== startFen) {
+    throw new RangeError(`Non-canonical start FEN in a packed game: ${startFen}`);
+  }
+
+  const position = createPosition(startFen, variant);
+  const moves = [];
+  for (let code = replay.readMove(); code !== NO_MOVE; code = replay.readMove()) {
+    const uci = formatUci(code, variant === 'chess960');
+    const move = position.playMove(parseMoveText(uci));
+    if (!move) throw new RangeError(`Illegal move in a packed game: ${uci}`);
+    moves.push(move);
+    replay.board.play(code);
+  }
+  return { startFen, moves };
+}
+
 /** Turns a packed game into the game that the rest of the app handles. */
 export function unpackGame({ bytes }, labels) {
   const header = readHeader(bytes);
   const { variant } = header;
-  const replay = new GameReplay();
-  replay.start(bytes);
-  const ucis = [];
-  for (let move = replay.readMove(); move !== NO_MOVE; move = replay.readMove()) {
-    ucis.push(formatUci(move, variant === 'chess960'));
-    replay.board.play(move);
-  }
-  const game = createGame({
-    startFen: replay.startFen,
-    variant,
-    headers: buildTags(header, labels),
-  });
-  return addLine(game, ROOT_NODE_ID, playUciLine(replay.startFen, ucis, variant)).game;
+  const { startFen, moves } = readMainLine(bytes, variant);
+  const game = createGame({ startFen, variant, headers: buildTags(header, labels) });
+  return addLine(game, ROOT_NODE_ID, moves).game;
 }

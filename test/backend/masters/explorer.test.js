@@ -74,6 +74,13 @@ test.each([
   expect((await explore(filter)).games).toBe(expected);
 });
 
+test.each([
+  ['underscores, as in a Lichess address', START_FEN.replaceAll(' ', '_')],
+  ['no side to move', START_FEN.replace(' w', '')],
+])('a FEN with %s finds the same games', async (_title, fen) => {
+  expect((await explore({ fen })).games).toBe(6);
+});
+
 test('a position with 33 pieces has no games', async () => {
   const fen = 'rnbqkbnr/pppppppp/8/8/3Q4/8/PPPPPPPP/RNBQKBNR w KQkq - 0 1';
   expect(await explore({ fen })).toMatchObject({ games: 0, moves: [], databaseGames: 8 });

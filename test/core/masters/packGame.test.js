@@ -26,6 +26,12 @@ function packPgn(pgn) {
 const roundTripSans = (pgn) => getMainLine(unpackGame(packPgn(pgn), LABELS)).map(({ san }) => san);
 const packHeader = (tags) => readHeader(packPgn(buildPgn('1. e4', tags)).bytes);
 
+test('tags after a comment in the tag section are stored', () => {
+  const { bytes } = packPgn('[White "Lee"] ; checked\n[WhiteElo "2500"]\n\n1. e4 1-0');
+
+  expect(readHeader(bytes).whiteRating).toBe(2500);
+});
+
 test('random games round-trip', () => {
   fc.assert(
     fc.property(

@@ -54,8 +54,8 @@ function encodeSan(writer, board, text, start, end) {
 function encodePlainGame(writer, tokenizer) {
   const tags = { ...NO_TAGS };
   let type = tokenizer.nextToken();
-  for (; type === TOKEN.TAG; type = tokenizer.nextToken()) {
-    setTag(tags, tokenizer.tagName, tokenizer.tagValue);
+  for (; tokenizer.isInTagSection(type); type = tokenizer.nextToken()) {
+    if (type === TOKEN.TAG) setTag(tags, tokenizer.tagName, tokenizer.tagValue);
   }
   if (tags.FEN || (tags.Variant && parseVariantTag(tags.Variant) !== 'standard')) return null;
 
@@ -71,6 +71,7 @@ function encodePlainGame(writer, tokenizer) {
       terminationText = tokenizer.getTokenText();
     } else if (
       type === TOKEN.UNKNOWN ||
+      type === TOKEN.TAG ||
       (type === TOKEN.COMMENT && tokenizer.isCommentUnterminated)
     ) {
       return null;

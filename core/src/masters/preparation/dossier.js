@@ -60,14 +60,24 @@ export async function buildDossier({ player, links, nameIds }, masters) {
   };
 }
 
+function assertLabelsExist({ id, bytes }, { names, events }) {
+  const hasLabels =
+    names.has(readField(bytes, FIELDS.whiteNameId)) &&
+    names.has(readField(bytes, FIELDS.blackNameId)) &&
+    events.has(readField(bytes, FIELDS.eventId));
+  if (!hasLabels) throw new RangeError(`The dossier lacks a name or the event of game ${id}`);
+}
+
 /** Returns `{ games, masterBook }`, with player games newest first. */
 export function openDossier({ ownNameIds, names, events, games, masterBook }) {
   const labels = {
     names: new Map(names.map(([name, fideId], id) => [id, { name, fideId }])),
     events: new Map(events.map(([name, site], id) => [id, { name, site }])),
   };
+  const packedGames = decodeGames(fromBase64(games));
+  for (const game of packedGames) assertLabelsExist(game, labels);
   return {
-    games: toPlayerGames(decodeGames(fromBase64(games)), labels, ownNameIds),
+    games: toPlayerGames(packedGames, labels, ownNameIds),
     masterBook: decodeMasterBook(fromBase64(masterBook)),
   };
 }
