@@ -109,6 +109,12 @@ export const GamePutSchema = GameFieldsSchema.extend(writerShape);
 export const GameDeleteSchema = GameVersionSchema.extend(writerShape).partial({ updatedAt: true });
 export const GameReplySchema = z.object({ game: GameSchema });
 
+// Each result may carry the whole game, so repeats would multiply the reply's size.
+function hasDistinctGames(edits) {
+  const gameIds = edits.filter(({ type }) => type === 'game').map(({ id }) => id);
+  return new Set(gameIds).size === gameIds.length;
+}
+
 export const SyncPushSchema = z.object({
   ...writerShape,
   edits: z
@@ -130,7 +136,8 @@ export const SyncPushSchema = z.object({
         }),
       ]),
     )
-    .max(MAX_SYNC_RECORD_COUNT),
+    .max(MAX_SYNC_RECORD_COUNT)
+    .refine(hasDistinctGames, 'expected at most one edit of each game'),
 });
 
 /** One result for each edit, in order: the record as it now stands, or why the edit was refused. */

@@ -9,6 +9,8 @@ import { countUtf8Bytes, readStoredGame } from './storedGame.js';
 // These merge field by field, so moving or reviewing a game never conflicts with editing its moves.
 const GAME_FIELDS = ['fileId', 'sortKey', 'review'];
 const COPY_ID_PREFIX_LENGTH = 40;
+// Comparing versions parses them while the library is locked, so one batch compares only this much.
+const MAX_COMPARED_LENGTH = 1_000_000;
 
 // An edit with a base revision for a game that is not stored comes from a device that was away for
 // longer than tombstones last. It loses to the deletion, and is kept as a conflict copy.
@@ -50,9 +52,15 @@ function measureGame(game) {
   return { sortKey: 0, ...game, deleted, review, sizeBytes };
 }
 
+function isKnownExtension(snapshot, pgn, earlierPgn) {
+  snapshot.comparedLength += pgn.length + earlierPgn.length;
+  if (snapshot.comparedLength > MAX_COMPARED_LENGTH) return false;
+  return extendsGame(readStoredGame(pgn), readStoredGame(earlierPgn));
+}
+
 function createConflictCopy(snapshot, game, loser) {
   if (!loser?.pgn) return null;
-  if (game.pgn && extendsGame(readStoredGame(game.pgn), readStoredGame(loser.pgn))) return null;
+  if (game.pgn && isKnownExtension(snapshot, game.pgn, loser.pgn)) return null;
 
   // The id follows from the losing version, so a repeated request makes no second copy.
   const { pgn, updatedAt } = loser;

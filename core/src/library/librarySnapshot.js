@@ -16,6 +16,7 @@ export class LibrarySnapshot {
     this.changeNumber = changeNumber;
     this.storage = storage;
     this.addedBytes = 0;
+    this.comparedLength = 0;
     this.containerCount = containerCount;
     this.now = now;
   }

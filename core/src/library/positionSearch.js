@@ -11,9 +11,9 @@ import { readStoredGame } from './storedGame.js';
 
 const PAGE_SIZE = 50;
 
-async function verifyCandidates(store, entries, fen) {
+/** Parses `rows`, and returns `{ row, game, nodes }` for those that have the canonical `fen`. */
+export function findMatchesInRows(rows, fen) {
   const keyPrefix = `${toFenKey(fen)} `;
-  const rows = await store.readGames(entries);
   return rows
     .sort((left, right) => right.indexEntry - left.indexEntry)
     .map((row) => {
@@ -23,8 +23,12 @@ async function verifyCandidates(store, entries, fen) {
     .filter(({ nodes }) => nodes.length > 0);
 }
 
-/** Returns a page of `{ row, game, nodes }` for the games that have the position `fenText`. */
-export async function findPositionMatches(store, fenText, cursor) {
+/** Returns a page of what `matchRows` returns for the games that have the position `fenText`. */
+export async function findPositionMatches(
+  store,
+  fenText,
+  { cursor, matchRows = findMatchesInRows } = {},
+) {
   const { fen, problems } = validateFen(fenText);
   if (!fen) throw new AppError('invalid_request', `fen is not a legal position: ${problems}`);
 
@@ -34,7 +38,7 @@ export async function findPositionMatches(store, fenText, cursor) {
     // One match more than a page shows that there is a next page.
     while (entries.length > 0 && matches.length <= PAGE_SIZE) {
       const candidates = entries.splice(0, Math.max(PAGE_SIZE + 1 - matches.length, PAGE_SIZE / 2));
-      matches.push(...(await verifyCandidates(store, candidates, fen)));
+      matches.push(...(await matchRows(await store.readGames(candidates), fen)));
     }
     if (matches.length > PAGE_SIZE) break;
   }

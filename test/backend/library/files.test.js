@@ -115,6 +115,14 @@ describe('POST /positions/search', () => {
     ]);
   });
 
+  test('finds a position in a game that is long enough to be read in a thread', async () => {
+    await postImport(`1. e4 {${'note '.repeat(30_000)}} *`);
+
+    const { body } = await user.post('/positions/search', { fen: FEN_AFTER_E4 });
+
+    expect(body.hits).toMatchObject([{ ply: 1, path: [0] }]);
+  });
+
   test('pages through sealed and open segments', async () => {
     await postImport(`1. e4 *\n${'1. d4 *\n'.repeat(29)}`.repeat(70));
     const first = (await user.post('/positions/search', { fen: FEN_AFTER_E4 })).body;

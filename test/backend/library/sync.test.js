@@ -1,6 +1,6 @@
 import { DAY_MS } from '@rookscout/core/time.js';
 import { eq } from 'drizzle-orm';
-import { positionBuckets } from '../../../backend/db/schema/library.js';
+import { libraryGames, positionBuckets } from '../../../backend/db/schema/library.js';
 import { useTestServer } from '../../support/testServer.js';
 
 const server = useTestServer();
@@ -49,6 +49,25 @@ test('a late duplicate does not undo a later edit of the same writer', async () 
   await putGame('game', { writerId: 'phone', sequence: 2, pgn: '1. d4 *' });
   await putGame('game', firstEdit);
   expect((await readChanges()).games).toMatchObject([{ pgn: expect.stringContaining('1. d4') }]);
+});
+
+test('a batch that repeats a game is refused', async () => {
+  const edit = createEdit({ type: 'game', id: 'game' });
+
+  expect((await user.post('/sync', { edits: [edit, edit] })).body).toEqual({
+    error: 'invalid_request',
+    message: 'body.edits: expected at most one edit of each game',
+  });
+});
+
+test.each([
+  ['short', 10, 1],
+  ['too long to compare', 1_100_000, 2],
+])('an extension that is %s (%i characters) leaves %i games', async (_title, length, gameCount) => {
+  await putGame('game');
+  await putGame('game', { pgn: `1. e4 e5 {${'x'.repeat(length)}} *` });
+
+  expect(await server.db.$count(libraryGames, eq(libraryGames.userId, user.id))).toBe(gameCount);
 });
 
 test('two users may use the same game id without touching each other', async () => {

@@ -2,6 +2,7 @@
 import '../../installTextDecoder.js';
 import { readPgnGames } from '@rookscout/core/chess/pgnReader.js';
 import { AppError } from '@rookscout/core/contracts/errors.js';
+import { findMatchesInRows, locateMatch } from '@rookscout/core/library/positionSearch.js';
 import { prepareImport } from '@rookscout/core/library/prepareImport.js';
 import { toStoredGame } from '@rookscout/core/library/storedGame.js';
 import { ensureString } from 'ensure-string';
@@ -27,4 +28,12 @@ function readSingleGame(pgn) {
 
 export function readSingleGames(pgns) {
   return pgns.map(readSingleGame);
+}
+
+export function findPositionHits({ rows, fen }) {
+  return findMatchesInRows(rows, fen).map((match) => {
+    const { id, fileId, indexEntry } = match.row;
+    const hit = { gameId: id, fileId, ...locateMatch(match), headers: match.game.headers };
+    return { row: { indexEntry }, hit };
+  });
 }

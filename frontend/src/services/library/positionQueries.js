@@ -14,11 +14,9 @@ function toHit(match) {
 }
 
 export async function searchPosition(database, fen, { cursor } = {}) {
-  const { matches, nextCursor } = await findPositionMatches(
-    createPositionStore(database),
-    fen,
+  const { matches, nextCursor } = await findPositionMatches(createPositionStore(database), fen, {
     cursor,
-  );
+  });
   return { hits: matches.map(toHit), nextCursor };
 }
 
