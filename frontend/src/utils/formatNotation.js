@@ -12,9 +12,13 @@ const LETTERS_BY_LOCALE = {
   zh: ['王', '后', '车', '象', '马'],
 };
 const PIECE_LETTER_PATTERN = /\b[KQRBN](?=[a-h]?[1-8]?x?[a-h][1-8])|(?<=[18]=)[QRBN]/g;
+const CASTLING_HYPHEN_PATTERN = /O-(?=O)/g;
+// Forbids the line break that is otherwise allowed after a hyphen.
+const WORD_JOINER = '\u2060';
 
 export function formatNotation(text, { notation, locale }) {
+  const joinedText = text.replace(CASTLING_HYPHEN_PATTERN, `O-${WORD_JOINER}`);
   const symbols = notation === 'figurine' ? FIGURINES : LETTERS_BY_LOCALE[locale];
-  if (symbols === undefined) return text;
-  return text.replace(PIECE_LETTER_PATTERN, (letter) => symbols[SAN_LETTERS.indexOf(letter)]);
+  if (symbols === undefined) return joinedText;
+  return joinedText.replace(PIECE_LETTER_PATTERN, (letter) => symbols[SAN_LETTERS.indexOf(letter)]);
 }

@@ -181,6 +181,13 @@ describe('position search', () => {
     expect(findNodeByPath(game, hit.path).comment).toBe('here');
   });
 
+  test('numbers a hit from the move number of a set-up position', async () => {
+    const pgn = '[FEN "4k3/8/8/8/8/8/8/R3K3 b - - 0 40"] 40... Kd7 41. Ra6 *';
+    await importText(library, pgn);
+    const [hit] = (await library.searchPosition(getFinalFen(pgn))).hits;
+    expect(hit.moveNumber).toBe(41);
+  });
+
   test('pages through every game of sealed and open segments once', async () => {
     const { gameIds } = await importText(library, `1. e4 *\n${'1. d4 *\n'.repeat(29)}`.repeat(150));
     const foundIds = [];

@@ -6,9 +6,9 @@ export default function PositionHitRow({ hit, onPress }) {
   const { t } = useTranslation();
   const detailParts = [
     hit.fileName,
-    hit.ply === 0
+    hit.moveNumber === null
       ? t('analysis.startPosition')
-      : t('positionSearch.atMove', { number: Math.ceil(hit.ply / 2) }),
+      : t('positionSearch.atMove', { number: hit.moveNumber }),
     !hit.isMainLine && t('positionSearch.inVariation'),
   ];
   return (

@@ -1,7 +1,9 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import BoardLayout from '../../components/board/BoardLayout.js';
 import { useBoardLayoutMode } from '../../components/board/useBoardLayoutMode.js';
+import StatusMessage from '../../components/StatusMessage.js';
 import UnderlineTabs from '../../components/UnderlineTabs.js';
 import ExplorerPanel from '../../containers/explorer/ExplorerPanel.js';
 import MyFilesPanel from '../../containers/files/MyFilesPanel.js';
@@ -11,6 +13,22 @@ import ReferenceSheet from './ReferenceSheet.js';
 
 const REFERENCE_PANELS = { explorer: ExplorerPanel, files: MyFilesPanel };
 const REFERENCE_NAMES = Object.keys(REFERENCE_PANELS);
+
+/** Fills a tablet's second card while the explorer is closed, so that no query is spent unasked. */
+function ExplorerPrompt({ onOpen }) {
+  const { t } = useTranslation();
+  return (
+    <ScrollView contentContainerStyle={styles.prompt}>
+      <StatusMessage
+        isCompact
+        icon="database-outline"
+        title={t('analysis.explorerPrompt.title')}
+        message={t('analysis.explorerPrompt.message')}
+        action={{ label: t('analysis.explorerPrompt.open'), onPress: onOpen }}
+      />
+    </ScrollView>
+  );
+}
 
 /**
  * A BoardLayout with the moves and the reference panels: in a sheet on an upright phone, in tabs
@@ -36,7 +54,11 @@ export default function AnalysisPanels({ workspace, referenceProps, children, ..
   const renderReference = (ScrollComponent) => (
     <>
       {renderTabs(REFERENCE_NAMES, referenceName)}
-      <ReferencePanel {...referenceProps} ScrollComponent={ScrollComponent} />
+      {isReferenceOpen ? (
+        <ReferencePanel {...referenceProps} ScrollComponent={ScrollComponent} />
+      ) : (
+        <ExplorerPrompt onOpen={() => setPanel('explorer')} />
+      )}
     </>
   );
   const renderSheet = ({ panelHeight }) => (
@@ -57,3 +79,7 @@ export default function AnalysisPanels({ workspace, referenceProps, children, ..
     </BoardLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  prompt: { flexGrow: 1 },
+});

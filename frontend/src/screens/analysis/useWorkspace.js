@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useWindowLayout } from '../../theme/layout.js';
 
 /** The open panel and the engine's switch, which carry over from game to game on one screen. */
-export function useWorkspace({ panel: initialPanel, startsEngine = false }) {
+export function useWorkspace({ panel: initialPanel = 'moves', startsEngine = false }) {
   const { isTablet } = useWindowLayout();
-  const [chosenPanel, setPanel] = useState(initialPanel);
+  const [panel, setPanel] = useState(initialPanel);
   const [isEngineOn, setIsEngineOn] = useState(startsEngine);
 
   // A tablet shows the moves beside the open panel; on a phone the panel covers them.
@@ -12,6 +12,5 @@ export function useWorkspace({ panel: initialPanel, startsEngine = false }) {
     if (!isTablet) setPanel('moves');
   }
 
-  const panel = chosenPanel ?? (isTablet ? 'explorer' : 'moves');
   return { panel, setPanel, revealMoves, isEngineOn, setIsEngineOn };
 }

@@ -1,3 +1,5 @@
+import { getFullmoveNumber } from '@rookscout/core/chess/fen.js';
+import { getNode } from '@rookscout/core/chess/game.js';
 import {
   findPositionMatches,
   listPositionNotes,
@@ -9,8 +11,18 @@ import { createPositionStore } from './positionStore.js';
 
 const identifyGame = ({ row }) => ({ gameId: row.id, fileName: row.fileName ?? '' });
 
+/** The number of the move that first reaches the position, or null for the start position. */
+function getMoveNumber({ game, nodes: [{ parentId }] }) {
+  return parentId === null ? null : getFullmoveNumber(getNode(game, parentId).fen);
+}
+
 function toHit(match) {
-  return { ...toGameSummary(match.row), ...identifyGame(match), ...locateMatch(match) };
+  return {
+    ...toGameSummary(match.row),
+    ...identifyGame(match),
+    ...locateMatch(match),
+    moveNumber: getMoveNumber(match),
+  };
 }
 
 export async function searchPosition(database, fen, { cursor } = {}) {
