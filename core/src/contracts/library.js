@@ -170,6 +170,8 @@ export const SyncReplySchema = z.object({
   cursor: z.string(),
   hasMore: z.boolean(),
   isReset: z.boolean(),
+  /** The server has lost changes that it had acknowledged, and needs all records again. */
+  isRestored: z.boolean(),
   serverTime: CountSchema,
 });
 

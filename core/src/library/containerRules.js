@@ -1,9 +1,6 @@
 // Sync rules for folders and files, the two kinds of container.
+import { SYNCED_FIELDS } from './syncedFields.js';
 
-const CONTAINER_FIELDS = {
-  folder: ['name', 'parentId', 'deleted'],
-  file: ['name', 'folderId', 'repertoireColor', 'deleted'],
-};
 const INITIAL_TOTALS = { folder: {}, file: { gameCount: 0, sizeBytes: 0 } };
 
 export function applyContainerEdit(snapshot, edit) {
@@ -11,7 +8,7 @@ export function applyContainerEdit(snapshot, edit) {
   const stored = snapshot.getRecord(type, id);
   if (!stored) snapshot.reserveContainer();
   const record = stored ?? { id, ...INITIAL_TOTALS[type] };
-  snapshot.putRecord(type, snapshot.mergeFields(record, edit, CONTAINER_FIELDS[type]));
+  snapshot.putRecord(type, snapshot.mergeFields(record, edit, SYNCED_FIELDS[type]));
 }
 
 /** Tells whether `folderId` is `ancestorId` or lies inside it. `getFolder` looks a folder up by id. */

@@ -5,9 +5,8 @@ import { applyContainerEdit } from './containerRules.js';
 import { extendsGame } from './mergeGames.js';
 import { hashText } from './positionKeys.js';
 import { countUtf8Bytes, readStoredGame } from './storedGame.js';
+import { SYNCED_FIELDS } from './syncedFields.js';
 
-// These merge field by field, so moving or reviewing a game never conflicts with editing its moves.
-const GAME_FIELDS = ['fileId', 'sortKey', 'review'];
 const COPY_ID_PREFIX_LENGTH = 40;
 // Comparing versions parses them while the library is locked, so one batch compares only this much.
 const MAX_COMPARED_LENGTH = 1_000_000;
@@ -106,7 +105,7 @@ export function applyGameEdit(snapshot, edit) {
   const merged = snapshot.mergeFields(
     { ...stored, ...winner, ...clearedFields },
     edit,
-    GAME_FIELDS,
+    SYNCED_FIELDS.game,
   );
   const game = measureGame({ ...merged, fileId: merged.fileId ?? edit.fileId ?? null });
   const conflictCopy = createConflictCopy(snapshot, game, loser);

@@ -3,6 +3,7 @@ import { TIER_LIMITS } from '@rookscout/core/contracts/tiers.js';
 import { DAY_MS, MINUTE_MS } from '@rookscout/core/time.js';
 import { eq } from 'drizzle-orm';
 import { users } from '../../../backend/db/schema/accounts.js';
+import { libraries, libraryFiles, libraryGames } from '../../../backend/db/schema/library.js';
 import { ApiError } from '../../../frontend/src/services/apiError.js';
 import { generateRepertoire } from '../../support/generateRepertoire.js';
 import {
@@ -178,6 +179,51 @@ describe('a true conflict', () => {
       { parentId: second.id },
       { parentId: null },
     ]);
+  });
+});
+
+describe('after the server is restored from an older backup', () => {
+  let restoreBackup;
+
+  beforeEach(async () => {
+    const tables = [libraries, libraryFiles, libraryGames];
+    const isOwnRow = (table) => eq(table.userId, user.id);
+    const backup = await Promise.all(
+      tables.map((table) => server.db.select().from(table).where(isOwnRow(table))),
+    );
+    restoreBackup = async () => {
+      for (const [index, table] of tables.entries()) {
+        await server.db.delete(table).where(isOwnRow(table));
+        await server.db.insert(table).values(backup[index]);
+      }
+    };
+  });
+
+  async function syncAcrossRestore() {
+    await syncInTurn(phone);
+    await restoreBackup();
+    await syncInTurn(phone, phone, tablet);
+  }
+
+  test("a device's newer version of a game replaces the backup's", async () => {
+    await saveMovetext(phone.library, gameId, '1. d4 {after the backup} *');
+    await syncAcrossRestore();
+    expect(await readMovetext(tablet.library, gameId)).toBe('1. d4 {after the backup} *');
+  });
+
+  test('a device uploads again the files that the backup lacks', async () => {
+    await importText(phone.library, '1. c4 *', { name: 'Later' });
+    await syncAcrossRestore();
+    expect(await tablet.library.listFiles()).toMatchObject([
+      { name: 'Games' },
+      { name: 'Later', gameCount: 1 },
+    ]);
+  });
+
+  test('a later rename is applied again', async () => {
+    await phone.library.updateFile(fileId, { name: 'Renamed' });
+    await syncAcrossRestore();
+    expect(await tablet.library.listFiles()).toMatchObject([{ name: 'Renamed' }]);
   });
 });
 

@@ -20,10 +20,11 @@ function resolveCursor(since, library) {
   const isReset = Math.max(position, listingStart) < library.purgedChangeNumber;
   // A cursor from the future means that the server was restored from a backup. The device gets
   // everything again, but no reset, which would delete the games that only it still has.
-  if (isReset || position === 0 || position > library.changeNumber) {
-    return { position: 0, listingStart: library.changeNumber, isReset };
+  const isRestored = position > library.changeNumber;
+  if (isReset || isRestored || position === 0) {
+    return { position: 0, listingStart: library.changeNumber, isReset, isRestored };
   }
-  return { position, listingStart, isReset };
+  return { position, listingStart, isReset, isRestored };
 }
 
 async function findPageEnd(transaction, userId, position, maxBytes) {
@@ -52,9 +53,16 @@ async function readPage(transaction, userId, { since, maxBytes, writerId }) {
     .select()
     .from(libraries)
     .where(eq(libraries.userId, userId));
-  const { position, listingStart, isReset } = resolveCursor(since, library);
+  const { position, listingStart, ...flags } = resolveCursor(since, library);
   if (position === library.changeNumber) {
-    return { folders: [], files: [], games: [], cursor: String(position), hasMore: false, isReset };
+    return {
+      folders: [],
+      files: [],
+      games: [],
+      cursor: String(position),
+      hasMore: false,
+      ...flags,
+    };
   }
 
   const pageEnd =
@@ -79,7 +87,7 @@ async function readPage(transaction, userId, { since, maxBytes, writerId }) {
     ),
     cursor: pageEnd < listingStart ? `${pageEnd}.${listingStart}` : String(pageEnd),
     hasMore: pageEnd < library.changeNumber,
-    isReset,
+    ...flags,
   };
 }
 

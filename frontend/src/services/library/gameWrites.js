@@ -5,6 +5,7 @@ import { MAX_REVIEW_LENGTH } from '@rookscout/core/contracts/library.js';
 import { extendsGame } from '@rookscout/core/library/mergeGames.js';
 import { indexGames } from '@rookscout/core/library/positionIndex.js';
 import { countUtf8Bytes, readStoredGame } from '@rookscout/core/library/storedGame.js';
+import { SYNCED_FIELDS } from '@rookscout/core/library/syncedFields.js';
 import { prepareGameContent } from './gameRows.js';
 import { createPositionStore } from './positionStore.js';
 import { IN_JSON_LIST, selectRow, upsertRows } from './rows.js';
@@ -29,7 +30,7 @@ export async function requireGameRow(connection, id) {
 }
 
 function stampNewGame(edit) {
-  const syncColumns = edit.stampNewRow(['fileId', 'sortKey', 'review']);
+  const syncColumns = edit.stampNewRow(SYNCED_FIELDS.game);
   return { ...syncColumns, updatedAt: edit.time, isPgnEdited: true };
 }
 

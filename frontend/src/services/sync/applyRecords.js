@@ -3,12 +3,14 @@
 import { indexGames } from '@rookscout/core/library/positionIndex.js';
 import { listPositionKeys } from '@rookscout/core/library/positionKeys.js';
 import { countUtf8Bytes, readStoredGame } from '@rookscout/core/library/storedGame.js';
+import { SYNCED_FIELDS } from '@rookscout/core/library/syncedFields.js';
 import { loadGameDescriber } from '../library/gameRows.js';
 import { toContentColumns } from '../library/gameWrites.js';
 import { createPositionStore } from '../library/positionStore.js';
 import {
   formatAssignments,
   IN_JSON_LIST,
+  readState,
   selectRows,
   TABLES,
   upsertRows,
@@ -122,8 +124,23 @@ async function updateAllTables(transaction, assignment) {
   }
 }
 
+/** Marks every row as edited at its own times. The server's rules then keep the newer of each. */
+async function requeueAllRows(transaction) {
+  const editSequence = (await readState(transaction)).lastEditSequence + 1;
+  await writeState(transaction, { lastEditSequence: editSequence });
+  for (const [type, table] of Object.entries(TABLES)) {
+    const fieldTimes = SYNCED_FIELDS[type].map((name) => `'${name}', fieldsUpdatedAt`);
+    await transaction.execute(
+      `UPDATE ${table} SET editSequence = ?, changedAt = json_object(${fieldTimes.join()})`,
+      [editSequence],
+    );
+  }
+  await transaction.execute('UPDATE games SET isPgnEdited = 1, revision = 0');
+}
+
 /** Applies a page of `GET /sync` together with its cursor. Returns whether the library changed. */
 export async function applyPage(transaction, page, { isListingAll }) {
+  if (page.isRestored) await requeueAllRows(transaction);
   if (page.isReset) await updateAllTables(transaction, 'isUnconfirmed = 1');
   let isChanged = false;
   for (const [type, table] of Object.entries(TABLES)) {
@@ -142,7 +159,7 @@ export async function applyPage(transaction, page, { isListingAll }) {
     syncCursor: page.cursor,
     isListingAll: isFullListing && page.hasMore,
   });
-  return isChanged || isFullListing;
+  return isChanged || isFullListing || page.isRestored;
 }
 
 /** Applies the server's `{ edit, error }` or `{ edit, record }` for each sent edit. */
