@@ -113,7 +113,7 @@ test('replacing a source applies corrections and keeps the ids of unchanged game
 
 test('a truncated archive is refused by name', async () => {
   await expect(loadFile('cut.pgn.gz', gzipSync(buildPgn('1. e4')).subarray(0, -9))).rejects.toThrow(
-    'Cannot read cut.pgn.gz: unexpected end of file',
+    'cut.pgn.gz is damaged, incomplete or not a .gz file',
   );
 });
 

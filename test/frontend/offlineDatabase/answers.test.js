@@ -55,6 +55,7 @@ test.each([
   { name: PLAYER.fideId },
   { federation: PLAYER.federation },
   { title: 'IM' },
+  { title: 'none' },
 ])('the player search %j', async (query) => {
   const { players } = await readServer('/players', query);
   expect(players).not.toEqual([]);

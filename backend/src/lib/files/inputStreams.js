@@ -4,7 +4,8 @@ import { createReadStream } from 'node:fs';
 import { access } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline, Readable } from 'node:stream';
-import { createGunzip } from 'node:zlib';
+import { crc32, createGunzip } from 'node:zlib';
+import { AppError } from '@rookscout/core/contracts/errors.js';
 import { Decompress } from 'fzstd';
 import yauzl from 'yauzl';
 
@@ -28,16 +29,14 @@ async function* decompressZstd(chunks) {
   yield* output;
 }
 
-const toByteStream = (chunks) => Readable.from(chunks, { objectMode: false });
-
-function openStream(filePath, extension, onBytesRead) {
+function decompressFile(filePath, extension, onBytesRead) {
   const chunks = readChunks(filePath, onBytesRead);
-  if (extension === '.zst') return toByteStream(decompressZstd(chunks));
+  if (extension === '.zst') return decompressZstd(chunks);
   // The callback is empty because pipeline also raises any error on the stream that it returns.
   if (extension === '.gz') {
     return pipeline(chunks, createGunzip({ chunkSize: CHUNK_BYTES }), () => {});
   }
-  return toByteStream(chunks);
+  return chunks;
 }
 
 async function* openZipEntries(filePath, entryPattern, onBytesRead) {
@@ -47,18 +46,36 @@ async function* openZipEntries(filePath, entryPattern, onBytesRead) {
     if (!entryPattern.test(entry.fileName) || entry.fileName.startsWith('__MACOSX/')) continue;
     entryCount++;
     const stream = await zipFile.openReadStreamPromise(entry);
-    yield {
-      name: entry.fileName,
-      stream: toByteStream(reportEntryProgress(stream, entry, onBytesRead)),
-    };
+    yield { name: entry.fileName, chunks: readEntryChunks(stream, entry, onBytesRead) };
   }
-  if (entryCount === 0) throw new Error(`The archive has no entry that matches ${entryPattern}`);
+  if (entryCount === 0) {
+    throw new AppError('invalid_request', `${filePath} has no entry that matches ${entryPattern}`);
+  }
 }
 
-async function* reportEntryProgress(stream, entry, onBytesRead) {
+// yauzl does not verify checksums, and damaged data often still inflates.
+async function* readEntryChunks(stream, entry, onBytesRead) {
+  let checksum = 0;
   for await (const chunk of stream) {
     onBytesRead(Math.floor((chunk.length * entry.compressedSize) / entry.uncompressedSize));
+    checksum = crc32(chunk, checksum);
     yield chunk;
+  }
+  if (checksum !== entry.crc32) throw new Error(`CRC-32 mismatch in ${entry.fileName}`);
+}
+
+/** Any error but an AppError or a file system error comes from decompression. */
+function toInputError(error, filePath) {
+  if (error instanceof AppError || error.syscall) return error;
+  const problem = `is damaged, incomplete or not a ${path.extname(filePath)} file`;
+  return new AppError('invalid_request', `${filePath} ${problem}`);
+}
+
+async function* mapChunkErrors(chunks, filePath) {
+  try {
+    for await (const chunk of chunks) yield chunk;
+  } catch (error) {
+    throw toInputError(error, filePath);
   }
 }
 
@@ -70,8 +87,23 @@ async function* reportEntryProgress(stream, entry, onBytesRead) {
 export async function* openInputStreams(filePath, { entryPattern, onBytesRead = () => {} }) {
   await access(filePath);
   const extension = path.extname(filePath).toLowerCase();
-  if (extension === '.zip') yield* openZipEntries(filePath, entryPattern, onBytesRead);
-  else {
-    yield { name: path.basename(filePath), stream: openStream(filePath, extension, onBytesRead) };
+  const inputs =
+    extension === '.zip'
+      ? openZipEntries(filePath, entryPattern, onBytesRead)
+      : [
+          {
+            name: path.basename(filePath),
+            chunks: decompressFile(filePath, extension, onBytesRead),
+          },
+        ];
+  try {
+    for await (const { name, chunks } of inputs) {
+      yield {
+        name,
+        stream: Readable.from(mapChunkErrors(chunks, filePath), { objectMode: false }),
+      };
+    }
+  } catch (error) {
+    throw toInputError(error, filePath);
   }
 }

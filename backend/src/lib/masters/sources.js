@@ -20,15 +20,11 @@ async function* openGameFiles({ filePaths, source, onProgress }) {
   }
 
   for (const filePath of filePaths) {
-    try {
-      for await (const input of openInputStreams(filePath, {
-        entryPattern: /\.pgn$/i,
-        onBytesRead,
-      })) {
-        yield { ...input, source: source ?? path.basename(filePath) };
-      }
-    } catch (error) {
-      throw new AppError('invalid_request', `Cannot read ${filePath}: ${error.message}`);
+    for await (const input of openInputStreams(filePath, {
+      entryPattern: /\.pgn$/i,
+      onBytesRead,
+    })) {
+      yield { ...input, source: source ?? path.basename(filePath) };
     }
   }
 }

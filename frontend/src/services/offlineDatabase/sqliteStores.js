@@ -1,5 +1,6 @@
 // The stores behind core's master reader and player directory, on a pack's SQLite tables.
 import { getBlockId, readBlockGame } from '@rookscout/core/masters/pack/packFormat.js';
+import { NO_TITLE } from '@rookscout/core/players/player.js';
 import { PROBE_LIMIT, STRONG_RATING } from '@rookscout/core/players/searchProbes.js';
 
 // A list travels as one JSON parameter, so that the statement is the same for any length.
@@ -66,6 +67,11 @@ function buildProbeCondition({ keys, keyPrefix, termGroups, isStrongOnly }) {
   ]);
 }
 
+function buildTitleCondition(title) {
+  if (title === NO_TITLE) return ['title IS NULL'];
+  return ['title IS NOT NULL AND ? IN (title, womensTitle)', title];
+}
+
 export function createSqlitePlayerStore(database) {
   const select = createSelect(database);
   const readPlayers = (ids) => select('* FROM players', isInList('id', ids));
@@ -94,8 +100,8 @@ export function createSqlitePlayerStore(database) {
     listPlayers({ federations, title, offset, limit }) {
       const condition = joinConditions([
         federations && isInList('federation', federations),
-        (title || !federations) && ['title IS NOT NULL'],
-        title && ['? IN (title, womensTitle)', title],
+        !title && !federations && ['title IS NOT NULL'],
+        title && buildTitleCondition(title),
       ]);
       return select(
         '* FROM players',

@@ -15,6 +15,7 @@ async function* listParseTasks(inputs, speed) {
         isFirstBatch = false;
       }
     } catch (error) {
+      if (error instanceof AppError) throw error;
       throw new AppError('invalid_request', `Cannot read ${name}: ${error.message}`);
     }
   }
