@@ -1,5 +1,5 @@
-import { stat } from 'node:fs/promises';
 import { Presets, SingleBar } from 'cli-progress';
+import { createReadProgress } from '../lib/files/inputStreams.js';
 
 const LOG_INTERVAL_MS = 5000;
 
@@ -30,14 +30,8 @@ export async function withProgressBar(operation) {
 }
 
 /** Runs `operation(onBytesRead)` with a progress bar over the total size of `filePaths`. */
-export async function withFileProgressBar(stage, filePaths, operation) {
-  const fileStats = await Promise.all(filePaths.map((filePath) => stat(filePath)));
-  const total = fileStats.reduce((sum, { size }) => sum + size, 0);
-  let completed = 0;
-  return withProgressBar((onProgress) =>
-    operation((byteCount) => {
-      completed += byteCount;
-      onProgress({ stage, completed, total });
-    }),
+export function withFileProgressBar(stage, filePaths, operation) {
+  return withProgressBar(async (onProgress) =>
+    operation(await createReadProgress(filePaths, stage, onProgress)),
   );
 }

@@ -1,5 +1,6 @@
 // Reads an entry list or pairings as copied from a results page: tab- or space-separated rows in
 // which names stand between ranks, titles, FIDE ids, federations, ratings and clubs.
+import { MAX_NAME_LENGTH } from '../contracts/players.js';
 import { isFederation } from './federations.js';
 import { transliterate } from './names.js';
 
@@ -24,7 +25,6 @@ const CSV_HEADER_PATTERN = /(^|,)"?name"?,|,"?name"?$/i;
 const GROUPED_RATING_PATTERN = /(^|\t)([12])[.,\u00a0\u202f ](\d{3})(?=\t|$)/g;
 
 const MAX_LINE_LENGTH = 500;
-const MAX_NAME_LENGTH = 100;
 const MIN_RATING = 1000;
 const MAX_RATING = 2999;
 

@@ -1,16 +1,16 @@
+import { createEmitter } from './createEmitter.js';
+
 /** A service's state that changes too often, or lives too briefly, for the Redux store. */
 export function createObservable(initialState) {
-  const listeners = new Set();
+  const emitter = createEmitter();
   let state = initialState;
   return {
     getState: () => state,
     updateState(changes) {
       state = { ...state, ...changes };
-      for (const listener of [...listeners]) listener(state);
+      emitter.emit();
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    // Each listener gets the newest state, also if an earlier listener has just changed it.
+    subscribe: (listener) => emitter.subscribe(() => listener(state)),
   };
 }

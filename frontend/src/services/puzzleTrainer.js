@@ -5,6 +5,7 @@ import {
   PuzzleProgressReplySchema,
 } from '@rookscout/core/contracts/puzzles.js';
 import { applyAttempt, INITIAL_PROGRESS } from '@rookscout/core/puzzles/progress.js';
+import { Mutex } from 'async-mutex';
 import { isUnreachableError } from './apiError.js';
 
 const MAX_STORED_PUZZLES = 200;
@@ -49,7 +50,7 @@ function pickNewerProgress(state, { progress }) {
 }
 
 export function createPuzzleTrainer({ apiClient, sessionStore, storage }) {
-  let lastUpdate = Promise.resolve();
+  const mutex = new Mutex();
   let retryTimer = null;
 
   const getUserId = () => sessionStore.getSession()?.user.id;
@@ -60,14 +61,12 @@ export function createPuzzleTrainer({ apiClient, sessionStore, storage }) {
 
   /** Applies `getChanges(state)` after all earlier updates, and resolves to the new state. */
   function updateState(userId, getChanges) {
-    const update = lastUpdate.then(async () => {
+    return mutex.runExclusive(async () => {
       const state = await readState(userId);
       const nextState = { ...state, ...getChanges(state) };
       await storage.setItem(getStorageKey(userId), JSON.stringify(nextState));
       return nextState;
     });
-    lastUpdate = update.catch(() => {});
-    return update;
   }
 
   async function fetchBatch(userId, theme) {
@@ -112,7 +111,7 @@ export function createPuzzleTrainer({ apiClient, sessionStore, storage }) {
   /** Waits for the server only if no stored puzzle fits. `puzzle` is null when none is left. */
   async function loadNextPuzzle(theme) {
     const userId = getUserId();
-    await lastUpdate;
+    await mutex.waitForUnlock();
     let state = await readState(userId);
     const candidates = listCandidates(state, theme);
     if (candidates.length === 0) {

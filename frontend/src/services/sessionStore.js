@@ -2,6 +2,7 @@
 // are stored, so that the app starts signed in without a connection.
 import { getTier } from '@rookscout/core/contracts/tiers.js';
 import { subDays } from 'date-fns/subDays';
+import { createEmitter } from './createEmitter.js';
 
 const STORAGE_KEY = 'session';
 // An active subscription has probably renewed while the device could not hear of it.
@@ -14,13 +15,12 @@ function hasTierLapsed({ tier, subscription }) {
 }
 
 export function createSessionStore({ storage }) {
-  const listeners = new Set();
+  const { emit, subscribe } = createEmitter();
   let session = null;
 
   function publishSession(nextSession, { hasExpired = false, deletedUserId = null } = {}) {
     session = nextSession;
-    const change = { user: session?.user ?? null, hasExpired, deletedUserId };
-    for (const listener of listeners) listener(change);
+    emit({ user: session?.user ?? null, hasExpired, deletedUserId });
   }
 
   async function restoreSession() {
@@ -47,11 +47,6 @@ export function createSessionStore({ storage }) {
   async function clearSession(reason) {
     publishSession(null, reason);
     await storage.removeItem(STORAGE_KEY);
-  }
-
-  function subscribe(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
   }
 
   return {

@@ -1,6 +1,6 @@
 import { getMainLine } from '@rookscout/core/chess/game.js';
 import { readPgnGame } from '@rookscout/core/chess/pgnReader.js';
-import { mergeGames } from '@rookscout/core/masters/preparation/importedGames.js';
+import { addImportedGames } from '@rookscout/core/masters/preparation/importedGames.js';
 import { listLikelyLines } from '@rookscout/core/masters/preparation/likelyLines.js';
 import { filterGames } from '@rookscout/core/masters/preparation/playerGames.js';
 import { describePosition } from '@rookscout/core/masters/preparation/positionReport.js';
@@ -125,7 +125,7 @@ test('a game that the user has saved twice counts once', () => {
     formatGame('1. e4 e5'),
     formatGame('1. e4 {again} e5', { Event: 'Copy' }),
   );
-  expect(mergeGames([], games)).toHaveLength(1);
+  expect(addImportedGames([], games)).toHaveLength(1);
 });
 
 test('the rating graph does not mix in blitz ratings', () => {

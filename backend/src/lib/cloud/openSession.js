@@ -38,21 +38,21 @@ function computeTerms(settings, { capCents, acceptedRateCents }, monthCostCents)
 
 /** Assigns a worker's slot to a new session, or returns the session that the user already has. */
 export function openSession({ db, clock, settings }, userId, options) {
-  return db.transaction(async (tx) => {
+  return db.transaction(async (transaction) => {
     // Starts are rare, so one lock can guard every slot and every user's credit.
-    await tx.execute(sql`SELECT pg_advisory_xact_lock(hashtext('rookscout cloud start'))`);
-    const [existingSession] = await tx
+    await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext('rookscout cloud start'))`);
+    const [existingSession] = await transaction
       .select()
       .from(cloudSessions)
       .where(isBilledSessionOf(userId));
     if (existingSession) return existingSession;
 
     const now = clock.now();
-    const terms = computeTerms(settings, options, await readMonthCost(tx, userId, now));
-    const worker = await findFreeWorker(tx, now);
+    const terms = computeTerms(settings, options, await readMonthCost(transaction, userId, now));
+    const worker = await findFreeWorker(transaction, now);
     if (!worker) throw new AppError('cloud_unavailable', 'No engine worker has a free slot');
     const times = { startedAt: now, lastRequestAt: now, lastHeartbeatAt: now };
-    const [session] = await tx
+    const [session] = await transaction
       .insert(cloudSessions)
       .values({ userId, workerId: worker.id, state: 'starting', ...terms, ...times })
       .returning();

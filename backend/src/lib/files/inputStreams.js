@@ -1,7 +1,7 @@
 // Opens the files that an operator loads: plain, .gz, .zst or .zip, by their extension.
 //   for await (const { name, stream } of openInputStreams(filePath, { entryPattern })) …
 import { createReadStream } from 'node:fs';
-import { access } from 'node:fs/promises';
+import { access, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline, Readable } from 'node:stream';
 import { crc32, createGunzip } from 'node:zlib';
@@ -106,4 +106,15 @@ export async function* openInputStreams(filePath, { entryPattern, onBytesRead = 
   } catch (error) {
     throw toInputError(error, filePath);
   }
+}
+
+/** Resolves to an `onBytesRead` that reports `{ stage, completed, total }` over all `filePaths`. */
+export async function createReadProgress(filePaths, stage, onProgress) {
+  const fileStats = await Promise.all(filePaths.map((filePath) => stat(filePath)));
+  const total = fileStats.reduce((sum, { size }) => sum + size, 0);
+  let completed = 0;
+  return (byteCount) => {
+    completed += byteCount;
+    onProgress({ stage, completed, total });
+  };
 }

@@ -1,24 +1,16 @@
 // Loading, replacing and unloading the sources of the master database.
-import { stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { masterSources } from '../../../db/schema/masters.js';
-import { openInputStreams } from '../files/inputStreams.js';
+import { createReadProgress, openInputStreams } from '../files/inputStreams.js';
 import { loadInputs } from './loading/loadInputs.js';
 import { removeGames } from './loading/segmentUpdates.js';
 import { detachSource } from './loading/sourceLists.js';
 import { updateDatabase } from './updateDatabase.js';
 
 async function* openGameFiles({ filePaths, source, onProgress }) {
-  const fileStats = await Promise.all(filePaths.map((filePath) => stat(filePath)));
-  const total = fileStats.reduce((sum, { size }) => sum + size, 0);
-  let completed = 0;
-  function onBytesRead(byteCount) {
-    completed += byteCount;
-    onProgress({ stage: 'Reading games', completed, total });
-  }
-
+  const onBytesRead = await createReadProgress(filePaths, 'Reading games', onProgress);
   for (const filePath of filePaths) {
     for await (const input of openInputStreams(filePath, {
       entryPattern: /\.pgn$/i,

@@ -15,28 +15,31 @@ export async function readProgress(db, userId) {
 
 /** Stores and rates each first attempt at a known puzzle, in order, and returns the progress. */
 export function saveAttempts({ db, clock }, userId, attempts) {
-  return db.transaction(async (tx) => {
-    await tx
+  return db.transaction(async (transaction) => {
+    await transaction
       .insert(puzzleProgress)
       .values({ userId, ...INITIAL_PROGRESS })
       .onConflictDoNothing();
-    let [progress] = await selectProgress(tx, userId).for('update');
+    let [progress] = await selectProgress(transaction, userId).for('update');
     const puzzleIds = attempts.map((attempt) => attempt.puzzleId);
-    const knownPuzzles = await tx.select().from(puzzles).where(inArray(puzzles.id, puzzleIds));
+    const knownPuzzles = await transaction
+      .select()
+      .from(puzzles)
+      .where(inArray(puzzles.id, puzzleIds));
 
     for (const { puzzleId, solved, at } of attempts) {
       const puzzle = knownPuzzles.find(({ id }) => id === puzzleId);
       if (!puzzle) continue;
       // The time comes from the device's clock, which may be wrong.
       const attemptedAt = new Date(Math.min(Math.max(0, Date.parse(at)), clock.now()));
-      const { rowCount } = await tx
+      const { rowCount } = await transaction
         .insert(puzzleAttempts)
         .values({ userId, puzzleId, solved, at: attemptedAt })
         .onConflictDoNothing();
       if (rowCount === 1) progress = applyAttempt(progress, puzzle, solved);
     }
 
-    await tx.update(puzzleProgress).set(progress).where(eq(userIdColumn, userId));
+    await transaction.update(puzzleProgress).set(progress).where(eq(userIdColumn, userId));
     return progress;
   });
 }

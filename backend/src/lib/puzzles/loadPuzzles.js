@@ -8,13 +8,16 @@ import { readPuzzleRows } from './puzzleCsv.js';
 const ROWS_PER_STATEMENT = 5000;
 const MAX_REPORTED_PROBLEMS = 10;
 
-async function loadInput(tx, input) {
+async function loadInput(transaction, input) {
   const report = { name: input.name, loadedCount: 0, skippedCount: 0, problems: [] };
   // Keyed by id, because one statement cannot update a row twice.
   const pendingPuzzles = new Map();
 
   async function flushPuzzles() {
-    await upsertRows(tx, puzzles, { rows: [...pendingPuzzles.values()], target: puzzles.id });
+    await upsertRows(transaction, puzzles, {
+      rows: [...pendingPuzzles.values()],
+      target: puzzles.id,
+    });
     report.loadedCount += pendingPuzzles.size;
     pendingPuzzles.clear();
   }
@@ -43,18 +46,18 @@ async function loadInput(tx, input) {
 
 /** Adds or updates the puzzles of CSV files in one transaction, and returns a report per input. */
 export function loadPuzzleFiles(db, { filePaths, isReplacement = false, onBytesRead }) {
-  return db.transaction(async (tx) => {
-    if (isReplacement) await tx.delete(puzzles);
+  return db.transaction(async (transaction) => {
+    if (isReplacement) await transaction.delete(puzzles);
     const reports = [];
     for (const filePath of filePaths) {
       for await (const input of openInputStreams(filePath, {
         entryPattern: /\.csv$/i,
         onBytesRead,
       })) {
-        reports.push(await loadInput(tx, input));
+        reports.push(await loadInput(transaction, input));
       }
     }
-    await tx.execute(sql`ANALYZE ${puzzles}`);
+    await transaction.execute(sql`ANALYZE ${puzzles}`);
     return reports;
   });
 }

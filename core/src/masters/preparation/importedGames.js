@@ -52,7 +52,7 @@ const getFingerprint = ({ color, date, bytes }) =>
   `${color} ${date} ${String.fromCharCode.apply(null, bytes.subarray(HEADER_BYTES))}`;
 
 /** A game that is in several files, or also in the master database, counts once. */
-export function mergeGames(masterGames, importedGames) {
+export function addImportedGames(masterGames, importedGames) {
   if (importedGames.length === 0) return masterGames;
   const games = [...masterGames];
   const fingerprints = new Set(masterGames.map(getFingerprint));

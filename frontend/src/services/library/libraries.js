@@ -1,6 +1,7 @@
 // The libraries on this device: one database for the guest and one for each account. An account's
 // stays when it signs out, so its unsent edits go out when it signs in again.
 import { TIER_LIMITS } from '@rookscout/core/contracts/tiers.js';
+import { createEmitter } from '../createEmitter.js';
 import { withMigrations } from '../migrateDatabase.js';
 import { createEditQueue } from '../sync/editQueue.js';
 import { createSyncEngine } from '../sync/syncEngine.js';
@@ -21,13 +22,12 @@ export function createLibraries({
   getTime = Date.now,
 }) {
   const ownersById = new Map();
-  const listeners = new Set();
+  const { emit: notifyListeners, subscribe } = createEmitter();
   const getUser = () => sessionStore.getSession()?.user;
   const getLimitBytes = () => TIER_LIMITS[getUser()?.tier]?.storageBytes ?? null;
 
   function openOwner(ownerId) {
     const database = withMigrations(openDatabase(`library-${ownerId}.sqlite`), LIBRARY_MIGRATIONS);
-    const notifyListeners = (change) => listeners.forEach((listener) => listener(change));
     const store = createLibraryStore({ database, getTime, notifyListeners });
     const library = createLibrary(store, getLimitBytes);
     // A database that cannot be opened is reported by the first query that a screen makes.
@@ -74,9 +74,6 @@ export function createLibraries({
     declineAdoption: withGuestAndAccount(declineAdoption),
 
     /** `listener({ isEdit })` is called after the user's edits and after changes from sync. */
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

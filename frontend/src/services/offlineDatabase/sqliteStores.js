@@ -2,9 +2,7 @@
 import { getBlockId, readBlockGame } from '@rookscout/core/masters/pack/packFormat.js';
 import { NO_TITLE } from '@rookscout/core/players/player.js';
 import { PROBE_LIMIT, STRONG_RATING } from '@rookscout/core/players/searchProbes.js';
-
-// A list travels as one JSON parameter, so that the statement is the same for any length.
-const LIST = '(SELECT value FROM json_each(?))';
+import { IN_JSON_LIST } from '../library/rows.js';
 
 /** `conditions` are `[sql, ...params]`; falsy ones are left out. Returns the same shape. */
 function joinConditions(conditions, operator = 'AND') {
@@ -13,7 +11,7 @@ function joinConditions(conditions, operator = 'AND') {
   return [sql, ...present.flatMap(([, ...params]) => params)];
 }
 
-const isInList = (column, values) => [`${column} IN ${LIST}`, JSON.stringify(values)];
+const isInList = (column, values) => [`${column} ${IN_JSON_LIST}`, JSON.stringify(values)];
 
 function createSelect(database) {
   return async (source, [condition, ...params], suffix = '') =>

@@ -2,7 +2,7 @@
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { openDossier } from '@rookscout/core/masters/preparation/dossier.js';
 import {
-  mergeGames,
+  addImportedGames,
   readImportedGames,
 } from '@rookscout/core/masters/preparation/importedGames.js';
 import { buildOpeningIndex } from '@rookscout/core/masters/preparation/topOpenings.js';
@@ -36,7 +36,7 @@ export function createOpponents({ dossiers, libraries }) {
     const { games, masterBook } = openDossier(dossier);
     const importedGames = readImportedGames(importedPgn, (name) => isNameOfPlayer(name, dossier));
     const { player, links } = dossier;
-    lastOpponent = { player, links, games: mergeGames(games, importedGames), masterBook };
+    lastOpponent = { player, links, games: addImportedGames(games, importedGames), masterBook };
     return lastOpponent;
   });
 
