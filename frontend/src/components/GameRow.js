@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
 import { SPACING } from '../theme/metrics.js';
@@ -5,7 +6,7 @@ import { formatResult } from '../utils/formatResult.js';
 import ColorDisc from './ColorDisc.js';
 import Typography from './Typography.js';
 
-function PlayerLine({ color, player }) {
+const PlayerLine = memo(function PlayerLine({ color, player }) {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.playerLine}>
@@ -20,7 +21,7 @@ function PlayerLine({ color, player }) {
       )}
     </View>
   );
-}
+});
 
 /** A game in any list. `white` and `black` are `{ name, rating }`; `detail` is a third line. */
 export default function GameRow({

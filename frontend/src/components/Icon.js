@@ -1,9 +1,10 @@
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppearance } from '../theme/AppearanceContext.js';
 
 /** A decorative Material icon. `isDirectional` mirrors it in a right-to-left layout. */
-export default function Icon({ name, size = 24, color = 'text', isDirectional = false }) {
+export default memo(function Icon({ name, size = 24, color = 'text', isDirectional = false }) {
   const { colors, direction } = useAppearance();
   return (
     <MaterialDesignIcons
@@ -14,7 +15,7 @@ export default function Icon({ name, size = 24, color = 'text', isDirectional = 
       style={isDirectional && direction === 'rtl' ? styles.mirrored : undefined}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   mirrored: { transform: [{ scaleX: -1 }] },

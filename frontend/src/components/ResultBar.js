@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance, useStyles } from '../theme/AppearanceContext.js';
 import DirectionView from './DirectionView.js';
 import Typography from './Typography.js';
 
 /** White's wins, draws and Black's wins as whole percentages that total 100. */
-export default function ResultBar({ white, draw, black }) {
+export default memo(function ResultBar({ white, draw, black }) {
   const { colors } = useAppearance();
   const styles = useStyles(createStyles);
   const segments = [
@@ -32,7 +33,7 @@ export default function ResultBar({ white, draw, black }) {
       ))}
     </DirectionView>
   );
-}
+});
 
 const createStyles = (colors) =>
   StyleSheet.create({

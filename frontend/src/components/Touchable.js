@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Animated, Pressable } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -20,8 +20,6 @@ export default function Touchable({ disabled, onPressIn, onPressOut, style, ...p
       bounciness: 0,
       useNativeDriver: true,
     }).start();
-  const interpolateTo = (pressedValue) =>
-    pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, pressedValue] });
 
   function handlePressIn(event) {
     animateTo(1);
@@ -33,10 +31,16 @@ export default function Touchable({ disabled, onPressIn, onPressOut, style, ...p
     onPressOut?.(event);
   }
 
-  const feedbackStyle = {
-    opacity: disabled ? DISABLED_OPACITY : interpolateTo(PRESSED_OPACITY),
-    transform: [{ scale: isMotionReduced ? 1 : interpolateTo(PRESSED_SCALE) }],
-  };
+  // A new interpolation would rebuild the native animation graph on every render.
+  const feedbackStyle = useMemo(() => {
+    const interpolateTo = (pressedValue) =>
+      pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, pressedValue] });
+    return {
+      opacity: disabled ? DISABLED_OPACITY : interpolateTo(PRESSED_OPACITY),
+      transform: [{ scale: isMotionReduced ? 1 : interpolateTo(PRESSED_SCALE) }],
+    };
+  }, [pressProgress, disabled, isMotionReduced]);
+
   return (
     <SpringPressable
       role="button"

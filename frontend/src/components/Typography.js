@@ -1,8 +1,10 @@
 // The one text component: picks the font for the language and a style from the type scale.
 //   <Typography variant="detail" color="muted">…</Typography>
+import { memo } from 'react';
 import { Platform, StyleSheet, Text } from 'react-native';
-import { useAppearance, useStyles } from '../theme/AppearanceContext.js';
+import { useStyles } from '../theme/AppearanceContext.js';
 import {
+  FONT_WEIGHTS,
   getFontStyle,
   getVariantStyle,
   TEXT_ALIGNMENTS,
@@ -15,7 +17,7 @@ const MAX_FONT_SCALE = 2;
 const LEFT_TO_RIGHT_MARK = Platform.select({ android: '\u200e' });
 
 /** `isLtr` is for notation, scores and times, which read left to right in every language. */
-export default function Typography({
+export default memo(function Typography({
   variant = 'body',
   color = 'text',
   weight = TEXT_VARIANTS[variant].weight,
@@ -25,8 +27,7 @@ export default function Typography({
   children,
   ...textProps
 }) {
-  const { colors, locale } = useAppearance();
-  const variantStyles = useStyles(createVariantStyles);
+  const { variantStyles, colorStyles, fontStyles } = useStyles(createTextStyles);
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -35,7 +36,8 @@ export default function Typography({
         variantStyles[variant],
         styles[align],
         isLtr && styles.leftToRight,
-        { color: colors[color], ...getFontStyle(locale, weight) },
+        colorStyles[color],
+        fontStyles[weight],
         style,
       ]}
     >
@@ -43,14 +45,18 @@ export default function Typography({
       {children}
     </Text>
   );
-}
+});
 
-const createVariantStyles = (colors, locale) =>
-  StyleSheet.create(
-    Object.fromEntries(
-      Object.keys(TEXT_VARIANTS).map((variant) => [variant, getVariantStyle(locale, variant)]),
-    ),
-  );
+const createStylesByKey = (keys, getStyle) =>
+  StyleSheet.create(Object.fromEntries(keys.map((key) => [key, getStyle(key)])));
+
+const createTextStyles = (colors, locale) => ({
+  variantStyles: createStylesByKey(Object.keys(TEXT_VARIANTS), (variant) =>
+    getVariantStyle(locale, variant),
+  ),
+  colorStyles: createStylesByKey(Object.keys(colors), (role) => ({ color: colors[role] })),
+  fontStyles: createStylesByKey(FONT_WEIGHTS, (weight) => getFontStyle(locale, weight)),
+});
 
 const styles = StyleSheet.create({
   start: { textAlign: TEXT_ALIGNMENTS.start },

@@ -1,6 +1,8 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import Icon from '../components/Icon.js';
 import Touchable from '../components/Touchable.js';
 import Typography from '../components/Typography.js';
@@ -12,16 +14,17 @@ import { TABS } from './routes.js';
 // Six labels share a phone's width, so they follow the system text size only a little.
 const MAX_LABEL_SCALE = 1.15;
 
-function TabButton({ tab, isActive, style, onPress }) {
+const TabButton = memo(function TabButton({ index, isActive, style, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const tab = TABS[index];
   const color = isActive ? 'accent' : 'muted';
   return (
     <Touchable
       role="tab"
       aria-label={t(`tabs.names.${tab.id}`)}
       aria-selected={isActive}
-      onPress={onPress}
+      onPress={() => onSelect(index)}
       style={[styles.tab, style]}
     >
       <Icon name={isActive ? tab.icon : `${tab.icon}-outline`} color={color} />
@@ -36,7 +39,7 @@ function TabButton({ tab, isActive, style, onPress }) {
       <View style={[styles.dot, isActive && styles.activeDot]} />
     </Touchable>
   );
-}
+});
 
 /** A floating capsule on an upright phone, and a leading rail in landscape and on tablets. */
 export default function TabBar({ state, navigation }) {
@@ -44,11 +47,12 @@ export default function TabBar({ state, navigation }) {
   const insets = useSafeAreaInsets();
   const { isWide } = useWindowLayout();
 
-  function selectTab(route) {
+  const selectTab = useLatestCallback((index) => {
+    const route = state.routes[index];
     // The tab's stack listens for this event, to pop to its root when it is already active.
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     navigation.navigate(route.name);
-  }
+  });
 
   const sideInset = Math.max(insets.left, insets.right);
   const railInsets = {
@@ -65,10 +69,10 @@ export default function TabBar({ state, navigation }) {
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}
-          tab={TABS[index]}
+          index={index}
           isActive={index === state.index}
           style={isWide && styles.railTab}
-          onPress={() => selectTab(route)}
+          onSelect={selectTab}
         />
       ))}
     </View>

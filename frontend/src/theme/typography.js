@@ -20,6 +20,8 @@ export const TEXT_ALIGNMENTS = Platform.select({
 
 const WEIGHT_NAMES = { 400: 'Regular', 600: 'SemiBold', 700: 'Bold' };
 
+export const FONT_WEIGHTS = Object.keys(WEIGHT_NAMES);
+
 export function getFontStyle(locale, weight) {
   if (locale === 'zh') return { fontWeight: String(weight) };
   const family = locale === 'ar' ? 'IBMPlexSansArabic' : 'OpenSans';

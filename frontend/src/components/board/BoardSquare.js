@@ -1,5 +1,4 @@
 import { memo, useId } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { BOARD_COLORS } from '../../theme/boardThemes.js';
@@ -41,7 +40,7 @@ function Coordinate({ style, children }) {
 
 /**
  * One square's highlights, and its element for screen readers. `state` is 'selected', 'target',
- * 'lastMove' or undefined.
+ * 'lastMove' or undefined. `t` comes from the board, which saves 64 subscriptions.
  */
 export default memo(function BoardSquare({
   square,
@@ -50,9 +49,9 @@ export default memo(function BoardSquare({
   orientation,
   state,
   isInCheck,
+  t,
   onActivate,
 }) {
-  const { t } = useTranslation();
   const { column, row } = getSquareCell(square, orientation);
   const labelParts = [
     square,

@@ -1,6 +1,7 @@
 // Draws a position and reports touches by square. It knows no rules: Board adds those, and the
 // position editor has an input of its own.
 import { memo, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
@@ -35,6 +36,7 @@ export default function BoardView({
   onTouchChange,
   children,
 }) {
+  const { t } = useTranslation();
   const squareSize = size / SQUARES_PER_SIDE;
   const squares = useMemo(() => listSquares(orientation), [orientation]);
   const piecesBySquare = useMemo(() => mapPiecesBySquare(fen), [fen]);
@@ -77,6 +79,7 @@ export default function BoardView({
               orientation={orientation}
               state={squareStates[square]}
               isInCheck={square === checkSquare}
+              t={t}
               onActivate={input ? activateSquare : undefined}
             />
           ))}

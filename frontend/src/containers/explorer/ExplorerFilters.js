@@ -1,4 +1,5 @@
 import { PERIOD_START_YEARS } from '@rookscout/core/masters/facets.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import ChipRow from '../../components/ChipRow.js';
@@ -7,7 +8,7 @@ import { selectExplorerFilter, updateExplorerFilter } from '../../store/explorer
 import RatingFilterChip from './RatingFilterChip.js';
 import SpeedFilterChip from './SpeedFilterChip.js';
 
-export default function ExplorerFilters() {
+export default memo(function ExplorerFilters() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const filter = useSelector(selectExplorerFilter);
@@ -30,4 +31,4 @@ export default function ExplorerFilters() {
       />
     </ChipRow>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Notation from '../../components/board/Notation.js';
 import GameRow from '../../components/GameRow.js';
@@ -8,7 +8,7 @@ import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
 import { useOpenPositionGames } from '../../hooks/useOpenPositionGames.js';
 
 /** The top and recent games of an explorer reply. Each opens on the board at `fen`. */
-export default function ExplorerGames({ fen, position, orientation, disabled }) {
+export default memo(function ExplorerGames({ fen, position, orientation, disabled }) {
   const { t } = useTranslation();
   const openAllGames = useOpenPositionGames(fen, orientation);
   const openAnalysis = useOpenAnalysis();
@@ -54,4 +54,4 @@ export default function ExplorerGames({ fen, position, orientation, disabled }) 
       )}
     </>
   );
-}
+});

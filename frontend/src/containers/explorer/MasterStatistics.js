@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import SkeletonRows from '../../components/SkeletonRows.js';
 import StatusMessage from '../../components/StatusMessage.js';
 import Typography from '../../components/Typography.js';
@@ -79,11 +80,11 @@ export default function MasterStatistics({
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [fen]);
 
-  function playMove({ uci }) {
+  const playMove = useLatestCallback(({ uci }) => {
     const move = playUci(fen, uci);
     setChosenFen(move.fen);
     onPlayMove(move);
-  }
+  });
 
   function renderContent() {
     if (hasFailed) return <QueryError isCompact error={error} onRetry={refetch} />;

@@ -1,4 +1,5 @@
 // The explorer's table of moves. The header is separate so that a scroll view can pin it.
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Notation from '../../components/board/Notation.js';
@@ -10,7 +11,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics.js';
 
 const MIN_SHOWN_SHARE = 0.01;
 
-function StatisticsCells({ statistics, share }) {
+const StatisticsCells = memo(function StatisticsCells({ statistics, share }) {
   const { formatNumber, formatPercent } = useFormatters();
   const styles = useStyles(createStyles);
   const { games, white, draw, black, avgRating } = statistics;
@@ -32,7 +33,7 @@ function StatisticsCells({ statistics, share }) {
       </Typography>
     </>
   );
-}
+});
 
 /** Each of `columns` is a `label` with Typography props. */
 export function MoveTableHeading({ columns }) {
@@ -65,7 +66,7 @@ export function MoveTableRow(pressableProps) {
   );
 }
 
-export function MoveTableHeader() {
+export const MoveTableHeader = memo(function MoveTableHeader() {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const columns = [
@@ -75,9 +76,9 @@ export function MoveTableHeader() {
     { label: t('explorer.columns.rating'), align: 'end', style: styles.ratingColumn },
   ];
   return <MoveTableHeading columns={columns} />;
-}
+});
 
-export default function MoveTable({ position, hasTotal = true, disabled, onSelectMove }) {
+export default memo(function MoveTable({ position, hasTotal = true, disabled, onSelectMove }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
 
@@ -124,7 +125,7 @@ export default function MoveTable({ position, hasTotal = true, disabled, onSelec
       )}
     </>
   );
-}
+});
 
 const createStyles = (colors) =>
   StyleSheet.create({

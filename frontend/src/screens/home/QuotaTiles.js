@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import FigureTile from '../../components/FigureTile.js';
@@ -31,7 +32,7 @@ function QuotaTile({ quota, kind }) {
   );
 }
 
-export default function QuotaTiles() {
+export default memo(function QuotaTiles() {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const getErrorMessage = useErrorMessage();
@@ -57,7 +58,7 @@ export default function QuotaTiles() {
       )}
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.small },

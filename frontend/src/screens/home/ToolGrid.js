@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card.js';
 import IconTile from '../../components/IconTile.js';
@@ -6,7 +7,7 @@ import { useTools } from '../../hooks/useTools.js';
 import { useWindowLayout } from '../../theme/layout.js';
 import { SPACING } from '../../theme/metrics.js';
 
-export default function ToolGrid() {
+export default memo(function ToolGrid() {
   const tools = useTools();
   const { isWide } = useWindowLayout();
   return (
@@ -21,7 +22,7 @@ export default function ToolGrid() {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
