@@ -129,7 +129,7 @@ export function parseEntryList(text) {
   for (const wholeLine of splitRows(text)) {
     isCsv ||= CSV_HEADER_PATTERN.test(wholeLine);
     const line = normalizeLine(wholeLine, isCsv);
-    const lineHeader = readHeader(line);
+    const lineHeader = readHeader(line.replace(/"/g, ''));
     // The lines above the first header are the page's title.
     if (lineHeader && !header) entries.clear();
     header = lineHeader ?? header;

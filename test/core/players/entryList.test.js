@@ -98,6 +98,10 @@ test('a federation is not taken as the second word of a single name', () => {
   ]);
 });
 
+test('a quoted header is not a player', () => {
+  expect(listNames(['"No.";"Name"', '"1";"Berg, Magnus"'])).toEqual(['Berg, Magnus']);
+});
+
 test('a bye is not a player', () => {
   expect(listNames(['White\tResult\tBlack', 'Berg, Magnus\t1\tbye'])).toEqual(['Berg, Magnus']);
 });
