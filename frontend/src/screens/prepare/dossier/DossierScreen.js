@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { COLORS, getOppositeColor } from '@rookscout/core/chess/fen.js';
 import { getMainRating, NO_TITLE } from '@rookscout/core/players/player.js';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button.js';
@@ -118,7 +118,7 @@ function Findings({ opponent, userColor, filter, onClearFilter }) {
   );
 }
 
-function DossierContent({ opponent }) {
+const DossierContent = memo(function DossierContent({ opponent }) {
   const { t } = useTranslation();
   const { isLandscape } = useWindowLayout();
   const [userColor, setUserColor] = useState('white');
@@ -146,7 +146,7 @@ function DossierContent({ opponent }) {
       />
     </ScrollContent>
   );
-}
+});
 
 export default function DossierScreen({ navigation, route }) {
   const { playerId, name } = route.params;

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import ScreenFrame from '../../../components/ScreenFrame.js';
@@ -22,7 +22,7 @@ import { useClassifiedGames } from './useClassifiedGames.js';
 
 const TAB_NAMES = ['openings', 'games', 'accounts'];
 
-function ProfileContent({ opponent, initialTab = 'openings' }) {
+const ProfileContent = memo(function ProfileContent({ opponent, initialTab = 'openings' }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { isWide, isTablet, isLandscape } = useWindowLayout();
@@ -106,7 +106,7 @@ function ProfileContent({ opponent, initialTab = 'openings' }) {
       </ScrollView>
     </View>
   );
-}
+});
 
 /** Params: `playerId`, or only `name`; `tab` picks the first tab. */
 export default function PlayerProfileScreen({ navigation, route }) {
