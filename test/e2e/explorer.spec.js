@@ -1,4 +1,6 @@
+import { pasteAnalysis } from './support/analysis.js';
 import { playMoves } from './support/board.js';
+import { pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 test.use({ serverOptions: { seed: ['games'] } });
@@ -55,6 +57,18 @@ test('returning to a position costs no further query', async ({ app, server }) =
   await page.getByRole('button', { name: 'Previous move' }).click();
   await expect(getMoveRow(page, 'e4')).toBeEnabled();
   expect(await countQueries(user)).toBe(2);
+});
+
+test('a tablet spends no query until the explorer is opened', async ({ app, server }) => {
+  const { page } = app;
+  const user = await server.createUser();
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await app.open({ user });
+  await pasteAnalysis(page, '1. e4 c5');
+  await pressButton(page, '1. e4');
+  await pressButton(page, 'Show statistics');
+  await expect(getMoveRow(page, 'c5')).toBeEnabled();
+  expect(await countQueries(user)).toBe(1);
 });
 
 test('offline, a position that was never loaded shows the offline message', async ({

@@ -1,6 +1,7 @@
+import { writeFile } from 'node:fs/promises';
 import { copyMovetext, expectCurrentMove, writeClipboard } from './support/analysis.js';
 import { playMoves } from './support/board.js';
-import { fillField, pressButton } from './support/controls.js';
+import { fillField, getButton, pressButton } from './support/controls.js';
 import { getGameRows, submitImport } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -17,10 +18,13 @@ async function openImport(app, user) {
   return app.page;
 }
 
-async function chooseFile(page, name, buffer) {
+const createFile = (name, buffer) => ({ name, mimeType: 'text/plain', buffer });
+
+/** `file` is a path, or the result of createFile. */
+async function chooseFile(page, file) {
   const chooserPromise = page.waitForEvent('filechooser');
   await pressButton(page, 'Choose a file');
-  await (await chooserPromise).setFiles({ name, mimeType: 'text/plain', buffer });
+  await (await chooserPromise).setFiles(file);
 }
 
 test('Acceptance 1: Import errors', async ({ app, server }) => {
@@ -55,7 +59,7 @@ test('repairs a flagged game from the report', async ({ app }) => {
 
 test('reads a file in the encoding that the user picks', async ({ app }) => {
   const page = await openImport(app);
-  await chooseFile(page, 'Moscow.pgn', Buffer.from('1. e4 {\xd5\xee\xe4} *', 'latin1'));
+  await chooseFile(page, createFile('Moscow.pgn', Buffer.from('1. e4 {\xd5\xee\xe4} *', 'latin1')));
   await expect(page.getByTestId('encoding-sample')).toHaveText('Õîä');
   await pressButton(page, 'Encoding');
   await pressButton(page, 'Cyrillic (Windows-1251)');
@@ -70,9 +74,27 @@ test('reads a file in the encoding that the user picks', async ({ app }) => {
 
 test('refuses more than 5,000 games before anything is written', async ({ app }) => {
   const page = await openImport(app);
-  await chooseFile(page, 'large.pgn', Buffer.from('[Event "Open"]\n\n1. e4 *\n\n'.repeat(5001)));
+  await chooseFile(
+    page,
+    createFile('large.pgn', Buffer.from('[Event "Open"]\n\n1. e4 *\n\n'.repeat(5001))),
+  );
 
   await expect(page.getByRole('alert')).toContainText('5,000');
+  await expect(page.getByRole('button', { name: /^Import \d/ })).toBeHidden();
+});
+
+test('refuses an import that exceeds the storage, and offers the subscription', async ({
+  app,
+  server,
+}) => {
+  const page = await openImport(app, await server.createUser());
+  const path = test.info().outputPath('large.pgn');
+  const megabyteGame = `1. e4 {${'x'.repeat(1024 * 1024)}} *\n\n`;
+  await writeFile(path, megabyteGame.repeat(51));
+  await chooseFile(page, path);
+
+  await expect(page.getByText(/51 MB.*50 MB/)).toBeVisible();
+  await expect(getButton(page, 'See Rookscout Pro')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Import \d/ })).toBeHidden();
 });
 

@@ -61,8 +61,10 @@ test("Write into the game adds the symbol and a line, and keeps the user's note"
   await pasteAnalysis(page, SCHOLARS_MATE);
   await reviewOpenGame(page);
   await pressButton(page, 'Write into the game');
-  await expect(getButton(page, 'Written into the game')).toBeDisabled();
-  await getButton(page, 'Back').dispatchEvent('click');
+  await expect(getButton(page, 'Written')).toBeDisabled();
+  await page.getByText('Symbols and better lines added.').click();
+  await expect(getButton(page, 'Undo')).toBeHidden();
+  await pressButton(page, 'Back');
   expect(await copyMovetext(page)).toMatch(/Nf6 \$4 \{ ?my note ?\} \(3\.\.\. (g6|Qe7|Qf6)/);
 });
 

@@ -23,18 +23,22 @@ export function findMatchesInRows(rows, fen) {
     .filter(({ nodes }) => nodes.length > 0);
 }
 
-/** Returns a page of what `matchRows` returns for the games that have the position `fenText`. */
+/**
+ * Returns a page of what `matchRows` returns for the games that have the position `fenText`.
+ * `isEntryIncluded(indexEntry)` limits the search to some games.
+ */
 export async function findPositionMatches(
   store,
   fenText,
-  { cursor, matchRows = findMatchesInRows } = {},
+  { cursor, matchRows = findMatchesInRows, isEntryIncluded = () => true } = {},
 ) {
   const { fen, problems } = validateFen(fenText);
   if (!fen) throw new AppError('invalid_request', `fen is not a legal position: ${problems}`);
 
   const matches = [];
   const key = computePositionKey(fen);
-  for await (const entries of findCandidateEntries(store, key, cursor ?? MAX_INDEX_ENTRY)) {
+  for await (const batch of findCandidateEntries(store, key, cursor ?? MAX_INDEX_ENTRY)) {
+    const entries = batch.filter(isEntryIncluded);
     // One match more than a page shows that there is a next page.
     while (entries.length > 0 && matches.length <= PAGE_SIZE) {
       const candidates = entries.splice(0, Math.max(PAGE_SIZE + 1 - matches.length, PAGE_SIZE / 2));

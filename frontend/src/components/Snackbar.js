@@ -1,4 +1,5 @@
-// Brief feedback that drops from the top of the screen.
+// Brief feedback that drops from the top of the screen. It covers the top bar, so taps pass through
+// it, or dismiss it if it has an action.
 //   const showSnackbar = useSnackbar();
 //   showSnackbar({ message, tone: 'danger', action: { label, onPress } });
 import { createContext, useContext, useEffect, useState } from 'react';
@@ -40,7 +41,7 @@ function Snackbar({ snackbar, onChange }) {
     >
       <SlideIn offset={-24} role="status" style={styles.snackbar}>
         <View style={[styles.edge, { backgroundColor: colors[tone] }]} />
-        <Typography weight={600} style={styles.message}>
+        <Typography weight={600} style={styles.message} onPress={() => onChange(null)}>
           {message}
         </Typography>
         {action && <Button variant="text" label={action.label} onPress={handleAction} />}

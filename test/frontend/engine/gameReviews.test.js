@@ -72,6 +72,16 @@ test('the review of a draft moves into the file that the game is saved to', asyn
   expect(await isReviewed(libraryGameId)).toBe(true);
 });
 
+test('the review of a draft is found for saving with the game', async () => {
+  const game = parseGame('1. e4 e5 *');
+  await Promise.all([gameReviews.startTask(gameReviews.openTask({ game })), answerSearches(1, 3)]);
+  expect(isReviewComplete(await gameReviews.findReview({ game }))).toBe(true);
+});
+
+test('a game that was never reviewed has no review to save', async () => {
+  expect(await gameReviews.findReview({ game: parseGame('1. e4 e5 *') })).toBeNull();
+});
+
 test('a file review skips an impossible game and searches a shared position once', async () => {
   const { fileId, gameIds } = await importText(library, THREE_GAMES);
   await Promise.all([fileReviews.queueFile(fileId), answerSearches(1, 5)]);

@@ -229,6 +229,16 @@ describe('position search', () => {
       isPartial: false,
     });
   });
+
+  test('summarises a repertoire that is older than a page of newer games', async () => {
+    const { fileId } = await importText(library, '1. d4 {my choice} *');
+    await library.updateFile(fileId, { repertoireColor: 'white' });
+    await importText(library, '1. e4 *\n'.repeat(60));
+    expect((await library.summarizePosition(START_FEN)).moves).toMatchObject([
+      { san: 'e4', gameCount: 50 },
+      { san: 'd4', comments: ['my choice'] },
+    ]);
+  });
 });
 
 describe('accounts on one device', () => {

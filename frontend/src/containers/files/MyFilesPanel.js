@@ -76,7 +76,7 @@ function PositionSummary({ summary, variant, orientation, onPlayMove }) {
   }
   return (
     <>
-      {isPartial && <GroupHeading title={t('myFiles.newestOnly', { total: hits.length })} />}
+      {isPartial && <GroupHeading title={t('myFiles.partial', { total: hits.length })} />}
       {moves.map(({ san, ...statistics }) => {
         // A Chess960 game may castle where the same position in standard chess cannot.
         const move = playSan(fen, san, variant);

@@ -7,13 +7,9 @@ import MoveMenu from './MoveMenu.js';
 import RepairMenu from './RepairMenu.js';
 import ShareMenu from './ShareMenu.js';
 
-function SaveAndLinkDialog({ game, controls, onClose }) {
+function SaveAndLinkDialog({ analysis, controls, onClose }) {
   return (
-    <SaveToFileDialog
-      game={game}
-      onSaved={(saved) => controls.linkLibraryGame({ ...saved, game })}
-      onClose={onClose}
-    />
+    <SaveToFileDialog analysis={analysis} onSaved={controls.linkLibraryGame} onClose={onClose} />
   );
 }
 

@@ -6,8 +6,9 @@ import {
   locateMatch,
   summarizeMoves,
 } from '@rookscout/core/library/positionSearch.js';
-import { toGameSummary } from './gameRows.js';
+import { IS_LISTED_GAME, toGameSummary } from './gameRows.js';
 import { createPositionStore } from './positionStore.js';
+import { selectRows } from './rows.js';
 
 const identifyGame = ({ row }) => ({ gameId: row.id, fileName: row.fileName ?? '' });
 
@@ -32,15 +33,36 @@ export async function searchPosition(database, fen, { cursor } = {}) {
   return { hits: matches.map(toHit), nextCursor };
 }
 
-/** The user's own moves and notes for a position, from the newest page of games that reach it. */
+async function findRepertoireMatches(database, fen, cursor) {
+  const rows = await selectRows(
+    database,
+    `SELECT indexEntry FROM games
+     WHERE fileId IN (SELECT id FROM files WHERE repertoireColor IS NOT NULL) AND ${IS_LISTED_GAME}`,
+  );
+  if (rows.length === 0) return [];
+  const entries = new Set(rows.map((row) => row.indexEntry));
+  const options = { cursor, isEntryIncluded: (entry) => entries.has(entry) };
+  return (await findPositionMatches(createPositionStore(database), fen, options)).matches;
+}
+
+/**
+ * The user's own moves and notes for a position, from the newest page of games that reach it.
+ * Repertoire files get a page of their own, so that a bulk import cannot displace them.
+ */
 export async function summarizePosition(database, fen) {
-  const { matches, nextCursor } = await findPositionMatches(createPositionStore(database), fen);
+  const { matches: newestMatches, nextCursor } = await findPositionMatches(
+    createPositionStore(database),
+    fen,
+  );
+  const isPartial = nextCursor !== null;
+  const repertoireMatches = isPartial ? await findRepertoireMatches(database, fen, nextCursor) : [];
+  const matches = [...repertoireMatches, ...newestMatches];
   return {
     moves: summarizeMoves(matches),
     notes: matches.flatMap((match) =>
       listPositionNotes(match).map((note) => ({ ...note, ...identifyGame(match) })),
     ),
     hits: matches.map(toHit),
-    isPartial: nextCursor !== null,
+    isPartial,
   };
 }

@@ -4,7 +4,7 @@
 import { createReview } from '@rookscout/core/engine/review/reviewRecord.js';
 import { createDeviceReviews, getLineKey } from './deviceReviews.js';
 import { createPositionEvaluator } from './positionEvaluator.js';
-import { createReviewTask } from './reviewTask.js';
+import { createReviewTask, selectFurthestReview } from './reviewTask.js';
 
 export function createGameReviews(services) {
   const { libraries, sessionStore } = services;
@@ -67,5 +67,12 @@ export function createGameReviews(services) {
     return runsByKey.get(task.key).finished;
   }
 
-  return { openTask, startTask, evaluatePosition };
+  /** Resolves to the furthest stored review of the game, or to null if it has none. */
+  async function findReview({ game, libraryGameId = null }) {
+    const lineKey = getLineKey(createReview(game));
+    const storedReviews = await createStorage({ game, libraryGameId, lineKey }).loadReviews();
+    return storedReviews.some(Boolean) ? selectFurthestReview(game, storedReviews) : null;
+  }
+
+  return { findReview, openTask, startTask, evaluatePosition };
 }

@@ -11,6 +11,12 @@ import { createObservable } from '../createObservable.js';
 // The first pass finishes dozens of searches a second, and each update redraws the graph.
 const PROGRESS_INTERVAL_MS = 250;
 
+export function selectFurthestReview(game, storedReviews) {
+  return storedReviews
+    .map((storedReview) => createReview(game, storedReview))
+    .sort((left, right) => estimateReviewProgress(right) - estimateReviewProgress(left))[0];
+}
+
 /** `loadReviews()` resolves to the stored candidates, of which the furthest one is resumed. */
 export function createReviewTask({ game, loadReviews, saveReview, evaluatePosition }) {
   const { getState, updateState, subscribe } = createObservable({
@@ -36,17 +42,14 @@ export function createReviewTask({ game, loadReviews, saveReview, evaluatePositi
     showProgress(review);
   }
 
-  async function loadFurthestReview() {
-    return [getState().review, ...(await loadReviews())]
-      .map((storedReview) => createReview(game, storedReview))
-      .sort((left, right) => estimateReviewProgress(right) - estimateReviewProgress(left))[0];
-  }
-
   async function runTask() {
     controller = new AbortController();
     const { signal } = controller;
     try {
-      const storedReview = await loadFurthestReview();
+      const storedReview = selectFurthestReview(game, [
+        getState().review,
+        ...(await loadReviews()),
+      ]);
       showProgress(storedReview);
       if (!isReviewComplete(storedReview)) updateState({ status: 'running', error: null });
       const options = { game, evaluatePosition, signal, onProgress: showThrottledProgress };
