@@ -1,5 +1,6 @@
 // Checks positions that come from outside: the editor, pasted text, PGN headers and requests.
 //   const { fen, variant, problems } = validateFen(text);
+import { AppError } from '../contracts/errors.js';
 import { findCastlingRooks, formatCastlingRights } from './castlingRights.js';
 import { findChess960Number } from './chess960.js';
 import { FILE_LETTERS, formatFen, getOppositeColor, getTurn, listPieces, parseFen } from './fen.js';
@@ -80,6 +81,13 @@ export function validateFen(text, variant) {
   const hasEnPassant = setup.enPassant && listEnPassantSquares(setup).includes(setup.enPassant);
   const fen = formatFen({ ...setup, castling, enPassant: hasEnPassant ? setup.enPassant : null });
   return { fen, variant: resolvedVariant, problems };
+}
+
+/** Returns the canonical FEN of a request's `text`, or throws invalid_request. */
+export function requireValidFen(text) {
+  const { fen, problems } = validateFen(text);
+  if (!fen) throw new AppError('invalid_request', `fen: ${problems.join(', ')}`);
+  return fen;
 }
 
 function getPieceKind({ square, type }) {

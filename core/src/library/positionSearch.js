@@ -1,9 +1,8 @@
 // Finds a position in a user's games, through sidelines and transpositions.
 import { toFenKey } from '../chess/fen.js';
-import { validateFen } from '../chess/fenValidation.js';
+import { requireValidFen } from '../chess/fenValidation.js';
 import { getNode, getNodePath, listNodes } from '../chess/game.js';
 import { splitFlaggedComment } from '../chess/pgnComment.js';
-import { AppError } from '../contracts/errors.js';
 import { MAX_INDEX_ENTRY } from '../contracts/library.js';
 import { findCandidateEntries } from './positionIndex.js';
 import { computePositionKey } from './positionKeys.js';
@@ -32,8 +31,7 @@ export async function findPositionMatches(
   fenText,
   { cursor, matchRows = findMatchesInRows, isEntryIncluded = () => true } = {},
 ) {
-  const { fen, problems } = validateFen(fenText);
-  if (!fen) throw new AppError('invalid_request', `fen is not a legal position: ${problems}`);
+  const fen = requireValidFen(fenText);
 
   const matches = [];
   const key = computePositionKey(fen);

@@ -11,7 +11,7 @@ export function areBytesEqual(left, right) {
   return true;
 }
 
-function createTruncationError({ offset, bytes }) {
+function createTruncationError(offset, bytes) {
   return new RangeError(`Truncated data: expected ${offset} bytes, got ${bytes.length}`);
 }
 
@@ -49,16 +49,24 @@ export class ByteReader {
       byte = this.bytes[this.offset++];
       value += (byte & 0x7f) * scale;
     }
-    if (byte === undefined) throw createTruncationError(this);
+    if (byte === undefined) throw createTruncationError(this.offset, this.bytes);
     return value;
+  }
+
+  /** Reads a block's length prefix, and returns the offset at which the block ends. */
+  readBlockEnd() {
+    const length = this.readVarint();
+    const endOffset = this.offset + length;
+    if (endOffset > this.bytes.length) throw createTruncationError(endOffset, this.bytes);
+    return endOffset;
   }
 
   /** Reads a length-prefixed block as a view, without copying it. */
   readBlock() {
-    const length = this.readVarint();
-    this.offset += length;
-    if (this.offset > this.bytes.length) throw createTruncationError(this);
-    return this.bytes.subarray(this.offset - length, this.offset);
+    const endOffset = this.readBlockEnd();
+    const block = this.bytes.subarray(this.offset, endOffset);
+    this.offset = endOffset;
+    return block;
   }
 }
 

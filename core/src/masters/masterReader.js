@@ -4,7 +4,7 @@
 //   readLabels({ nameIds, eventIds }) → { names: [{ id, name, fideId }], events: [{ id, name, site }] }
 //   findEventIds(patterns) → ids of the events whose search text is LIKE every pattern
 import { formatFenKey, parseBoard } from '../board/boardFen.js';
-import { validateFen } from '../chess/fenValidation.js';
+import { requireValidFen } from '../chess/fenValidation.js';
 import { loadOpeningBook } from '../chess/openings.js';
 import { writePgn } from '../chess/pgnWriter.js';
 import { AppError } from '../contracts/errors.js';
@@ -18,9 +18,7 @@ import { unpackGame } from './unpackGame.js';
 
 /** Returns null for a valid position that no game can reach, such as one with 33 pieces. */
 function parsePosition(text) {
-  const { fen, problems } = validateFen(text);
-  if (!fen) throw new AppError('invalid_request', `fen: ${problems.join(', ')}`);
-  return parseBoard(fen);
+  return parseBoard(requireValidFen(text));
 }
 
 async function findGameIdsOfNames({ segments, readRows }, nameIds) {

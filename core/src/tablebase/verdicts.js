@@ -3,7 +3,7 @@ import { getOppositeColor, getTurn } from '../chess/fen.js';
 import { CATEGORIES, invertCategory } from '../contracts/tablebase.js';
 
 /** Returns 1 if the side that `category` describes is the better one, -1 if the worse, else 0. */
-export const getAdvantage = (category) =>
+const getAdvantage = (category) =>
   category === null ? 0 : Math.sign(CATEGORIES.indexOf('draw') - CATEGORIES.indexOf(category));
 
 /** Returns the colour that wins, or would win without the fifty-move rule; null in a draw. */

@@ -10,51 +10,51 @@ SET xmloption = content;
 SET client_min_messages = warning;
 SET row_security = off;
 
-INSERT INTO public.users (id, email, password_hash, role, locale, storage_used_bytes, created_at, deleted_at) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', '1c8bedbf-0635-4ba6-9c9c-ce3dedfe6599@example.test', '$2b$04$VOhp5.7ldw.BkPvlGS7pDu7OfYFv5Dhq5iohUHbcPGwbmtsdjB2KS', 'organiser', 'en', 129, '2026-03-14 12:00:00+00', NULL);
+INSERT INTO public.users (id, email, password_hash, role, locale, storage_used_bytes, created_at, deleted_at) VALUES ('74fb3ff3-0958-4601-bcd6-2bd97bb56884', '331f960d-8a73-4a8a-b02d-8d050c385fe4@example.test', '$2b$04$6tH9XIjlck7iY1zCTl175.tV9HnhEYgg9jta00ZM8C/mf.8xNjJhy', 'organiser', 'en', 129, '2026-03-14 12:00:00+00', NULL);
 
 
-INSERT INTO public.broadcasts (id, organiser_id, name, location, format, speed, tie_breaks, delay_seconds) VALUES ('d4bb8656-b18e-4620-8513-f6ed56a10984', 'e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 'Open', NULL, 'swiss', 'classical', NULL, 900);
+INSERT INTO public.broadcasts (id, organiser_id, name, location, format, speed, tie_breaks, delay_seconds) VALUES ('a9aa703e-4294-4962-881b-c06d9ed80b98', '74fb3ff3-0958-4601-bcd6-2bd97bb56884', 'Open', NULL, 'swiss', 'classical', NULL, 900);
 
 
-INSERT INTO public.broadcast_rounds (id, broadcast_id, name, starts_at, ordinal, status, sequence, result_revision, delayed_push_count, pushed_at) OVERRIDING SYSTEM VALUE VALUES ('9504c830-5d27-47dc-8a13-324b693ed288', 'd4bb8656-b18e-4620-8513-f6ed56a10984', 'Round 1', '2026-03-14 11:00:00+00', 1, 'live', 1, 1, 1, '2026-03-14 12:00:00+00');
+INSERT INTO public.broadcast_rounds (id, broadcast_id, name, starts_at, ordinal, status, sequence, result_revision, delayed_push_count, pushed_at) OVERRIDING SYSTEM VALUE VALUES ('b6b80064-3fdb-474a-9215-3c540ea708ee', 'a9aa703e-4294-4962-881b-c06d9ed80b98', 'Round 1', '2026-03-14 11:00:00+00', 1, 'live', 1, 1, 1, '2026-03-14 12:00:00+00');
 
 
-INSERT INTO public.broadcast_delayed_pushes (id, round_id, received_at, entries) OVERRIDING SYSTEM VALUE VALUES (1, '9504c830-5d27-47dc-8a13-324b693ed288', '2026-03-14 12:00:00+00', '[{"digest":"iLb83tmA4A6tNLFXP2D95CJ7DKeps7qAQoOTXxIkI0Q","game":{"white":{"name":"Doe, Ada","fideId":null,"title":null,"rating":null,"team":null},"black":{"name":"Roe, Ben","fideId":null,"title":null,"rating":null,"team":null},"headers":{},"startFen":"rnbqkbnr/pppppppp/8/8/8/8/PPPPPPPP/RNBQKBNR w KQkq - 0 1","variant":"standard","moves":[{"uci":"e2e4","clockSeconds":null},{"uci":"e7e5","clockSeconds":null}],"fen":"rnbqkbnr/pppp1ppp/8/4p3/4P3/8/PPPP1PPP/RNBQKBNR w KQkq - 0 2","result":"*","hasIllegalMove":false}}]');
+INSERT INTO public.broadcast_delayed_pushes (id, round_id, received_at, entries) OVERRIDING SYSTEM VALUE VALUES (1, 'b6b80064-3fdb-474a-9215-3c540ea708ee', '2026-03-14 12:00:00+00', '[{"digest":"iLb83tmA4A6tNLFXP2D95CJ7DKeps7qAQoOTXxIkI0Q","game":{"white":{"name":"Doe, Ada","fideId":null,"title":null,"rating":null,"team":null},"black":{"name":"Roe, Ben","fideId":null,"title":null,"rating":null,"team":null},"headers":{},"startFen":"rnbqkbnr/pppppppp/8/8/8/8/PPPPPPPP/RNBQKBNR w KQkq - 0 1","variant":"standard","moves":[{"uci":"e2e4","clockSeconds":null},{"uci":"e7e5","clockSeconds":null}],"fen":"rnbqkbnr/pppp1ppp/8/4p3/4P3/8/PPPP1PPP/RNBQKBNR w KQkq - 0 2","result":"*","hasIllegalMove":false}}]');
 
 
-INSERT INTO public.broadcast_players (id, broadcast_id, first_round_id, name, name_keys, fide_id, title, rating, team) VALUES ('a49b943a-56b8-4a9e-be9a-9771771324b2', 'd4bb8656-b18e-4620-8513-f6ed56a10984', '9504c830-5d27-47dc-8a13-324b693ed288', 'Doe, Ada', '["ada doe"]', NULL, NULL, NULL, NULL);
-INSERT INTO public.broadcast_players (id, broadcast_id, first_round_id, name, name_keys, fide_id, title, rating, team) VALUES ('883abccd-d057-4784-88fc-01f31199b46b', 'd4bb8656-b18e-4620-8513-f6ed56a10984', '9504c830-5d27-47dc-8a13-324b693ed288', 'Roe, Ben', '["ben roe"]', NULL, NULL, NULL, NULL);
+INSERT INTO public.broadcast_players (id, broadcast_id, first_round_id, name, name_keys, fide_id, title, rating, team) VALUES ('61110077-e48d-47f4-a5a2-9477bde34889', 'a9aa703e-4294-4962-881b-c06d9ed80b98', 'b6b80064-3fdb-474a-9215-3c540ea708ee', 'Doe, Ada', '["ada doe"]', NULL, NULL, NULL, NULL);
+INSERT INTO public.broadcast_players (id, broadcast_id, first_round_id, name, name_keys, fide_id, title, rating, team) VALUES ('f1fb2b5d-9dc7-406d-9506-965e7186735b', 'a9aa703e-4294-4962-881b-c06d9ed80b98', 'b6b80064-3fdb-474a-9215-3c540ea708ee', 'Roe, Ben', '["ben roe"]', NULL, NULL, NULL, NULL);
 
 
-INSERT INTO public.broadcast_games (id, round_id, white_id, black_id, board_number, ordinal, digest, headers, start_fen, variant, moves, ply, fen, result, has_illegal_move, revision, moved_at) OVERRIDING SYSTEM VALUE VALUES ('242bd507-b1fe-455e-a7f6-e86f65c738b5', '9504c830-5d27-47dc-8a13-324b693ed288', 'a49b943a-56b8-4a9e-be9a-9771771324b2', '883abccd-d057-4784-88fc-01f31199b46b', NULL, 1, 'YOrgfJWD85NVxtkhiv6Ml3JvEZ9F2v0-ObBD9qgyP1w', '{}', 'rnbqkbnr/pppppppp/8/8/8/8/PPPPPPPP/RNBQKBNR w KQkq - 0 1', 'standard', '[{"uci":"e2e4","clockSeconds":null},{"uci":"e7e5","clockSeconds":null}]', 2, 'rnbqkbnr/pppp1ppp/8/4p3/4P3/8/PPPP1PPP/RNBQKBNR w KQkq - 0 2', '*', false, 0, '2026-03-14 12:00:00+00');
+INSERT INTO public.broadcast_games (id, round_id, white_id, black_id, board_number, ordinal, digest, headers, start_fen, variant, moves, ply, fen, result, has_illegal_move, revision, moved_at) OVERRIDING SYSTEM VALUE VALUES ('21714ce5-3a7b-4126-8878-14ef3284d743', 'b6b80064-3fdb-474a-9215-3c540ea708ee', '61110077-e48d-47f4-a5a2-9477bde34889', 'f1fb2b5d-9dc7-406d-9506-965e7186735b', NULL, 1, 'YOrgfJWD85NVxtkhiv6Ml3JvEZ9F2v0-ObBD9qgyP1w', '{}', 'rnbqkbnr/pppppppp/8/8/8/8/PPPPPPPP/RNBQKBNR w KQkq - 0 1', 'standard', '[{"uci":"e2e4","clockSeconds":null},{"uci":"e7e5","clockSeconds":null}]', 2, 'rnbqkbnr/pppp1ppp/8/4p3/4P3/8/PPPP1PPP/RNBQKBNR w KQkq - 0 2', '*', false, 0, '2026-03-14 12:00:00+00');
 
 
-INSERT INTO public.broadcast_evaluations (id, game_id, ply, pass, eval_cp, mate, position_digest, lease_expires_at) OVERRIDING SYSTEM VALUE VALUES (1, '242bd507-b1fe-455e-a7f6-e86f65c738b5', 1, 0, NULL, NULL, NULL, NULL);
-INSERT INTO public.broadcast_evaluations (id, game_id, ply, pass, eval_cp, mate, position_digest, lease_expires_at) OVERRIDING SYSTEM VALUE VALUES (2, '242bd507-b1fe-455e-a7f6-e86f65c738b5', 2, 0, NULL, NULL, NULL, NULL);
+INSERT INTO public.broadcast_evaluations (id, game_id, ply, pass, eval_cp, mate, position_digest, lease_expires_at) OVERRIDING SYSTEM VALUE VALUES (1, '21714ce5-3a7b-4126-8878-14ef3284d743', 1, 0, NULL, NULL, NULL, NULL);
+INSERT INTO public.broadcast_evaluations (id, game_id, ply, pass, eval_cp, mate, position_digest, lease_expires_at) OVERRIDING SYSTEM VALUE VALUES (2, '21714ce5-3a7b-4126-8878-14ef3284d743', 2, 0, NULL, NULL, NULL, NULL);
 
 
-INSERT INTO public.engine_workers (id, slot_count, threads, hash_mb, last_seen_at) VALUES ('c3ea735b-2cda-428b-a77b-a1bb77bf8169', 1000, 2, 64, '2026-03-14 12:00:00+00');
+INSERT INTO public.engine_workers (id, slot_count, threads, hash_mb, last_seen_at) VALUES ('a8a1dee2-207b-4f08-9ea0-fe355b6e0810', 1000, 2, 64, '2026-03-14 12:00:00+00');
 
 
-INSERT INTO public.cloud_sessions (id, user_id, worker_id, state, started_at, stopped_at, stop_reason, billed_minutes, rate_per_minute_cents, currency, max_minutes, limit_reason, last_request_at, last_heartbeat_at, disconnected_at, request) VALUES ('d85f4114-0914-4e10-82cc-5b9cca1d47f0', 'e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 'c3ea735b-2cda-428b-a77b-a1bb77bf8169', 'running', '2026-03-14 12:00:00+00', NULL, NULL, 0, 5, 'EUR', 400, 'credit_limit', '2026-03-14 12:00:00+00', '2026-03-14 12:00:00+00', NULL, NULL);
+INSERT INTO public.cloud_sessions (id, user_id, worker_id, state, started_at, stopped_at, stop_reason, billed_minutes, rate_per_minute_cents, currency, max_minutes, limit_reason, last_request_at, last_heartbeat_at, disconnected_at, request) VALUES ('53e5ebd7-f655-4ff3-a6eb-a3b7b1dc6f88', '74fb3ff3-0958-4601-bcd6-2bd97bb56884', 'a8a1dee2-207b-4f08-9ea0-fe355b6e0810', 'running', '2026-03-14 12:00:00+00', NULL, NULL, 0, 5, 'EUR', 400, 'credit_limit', '2026-03-14 12:00:00+00', '2026-03-14 12:00:00+00', NULL, NULL);
 
 
-INSERT INTO public.daily_quotas (user_id, date, search_count, prep_count, db_query_count, counted_keys) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', '2026-03-14', 1, 0, 0, '{}');
+INSERT INTO public.daily_quotas (user_id, date, search_count, prep_count, db_query_count, counted_keys) VALUES ('74fb3ff3-0958-4601-bcd6-2bd97bb56884', '2026-03-14', 1, 0, 0, '{}');
 
 
-INSERT INTO public.followed_players (user_id, player_id, created_at) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', '1000001', '2026-03-14 12:00:00+00');
+INSERT INTO public.followed_players (user_id, player_id, created_at) VALUES ('74fb3ff3-0958-4601-bcd6-2bd97bb56884', '1000001', '2026-03-14 12:00:00+00');
 
 
-INSERT INTO public.libraries (user_id, change_number, purged_change_number, next_index_entry) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 4, 0, 1);
+INSERT INTO public.libraries (user_id, change_number, purged_change_number, next_index_entry) VALUES ('74fb3ff3-0958-4601-bcd6-2bd97bb56884', 4, 0, 1);
 
 
-INSERT INTO public.library_files (user_id, id, change_number, field_times, deleted, deleted_at, folder_id, name, repertoire_color, game_count, size_bytes) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 'f5f278aa-317d-4094-ba81-850a13754091', 4, '{"name": 1773489600000, "deleted": 1773489600000, "folderId": 1773489600000, "repertoireColor": 1773489600000}', false, NULL, '037d3a8e-7c75-45bf-badb-c52a1dd92119', 'OwnerSecret', NULL, 1, 129);
+INSERT INTO public.library_files (user_id, id, change_number, field_times, deleted, deleted_at, folder_id, name, repertoire_color, game_count, size_bytes) VALUES ('74fb3ff3-0958-4601-bcd6-2bd97bb56884', 'bc27bff6-d287-4a69-996f-90b966e09eb0', 4, '{"name": 1773489600000, "deleted": 1773489600000, "folderId": 1773489600000, "repertoireColor": 1773489600000}', false, NULL, '3d772039-65d4-4bc4-8e3e-35cd8e801b17', 'OwnerSecret', NULL, 1, 129);
 
 
-INSERT INTO public.library_folders (user_id, id, change_number, field_times, deleted, deleted_at, parent_id, name) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', '037d3a8e-7c75-45bf-badb-c52a1dd92119', 1, '{"name": 1, "deleted": 1, "parentId": 1}', false, NULL, NULL, 'OwnerSecret');
+INSERT INTO public.library_folders (user_id, id, change_number, field_times, deleted, deleted_at, parent_id, name) VALUES ('74fb3ff3-0958-4601-bcd6-2bd97bb56884', '3d772039-65d4-4bc4-8e3e-35cd8e801b17', 1, '{"name": 1, "deleted": 1, "parentId": 1}', false, NULL, NULL, 'OwnerSecret');
 
 
-INSERT INTO public.library_games (user_id, id, change_number, field_times, deleted, deleted_at, file_id, sort_key, conflict_of, revision, updated_at, writer_id, writer_sequence, index_entry, size_bytes, review, pgn) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 'b10ca04b-29a5-4002-84f0-8786871dba38-1', 3, '{"fileId": 1773489600000, "sortKey": 1773489600000}', false, NULL, 'f5f278aa-317d-4094-ba81-850a13754091', 1, NULL, 3, 1773489600000, NULL, NULL, 0, 129, NULL, '[Event "OwnerSecret"]
+INSERT INTO public.library_games (user_id, id, change_number, field_times, deleted, deleted_at, file_id, sort_key, conflict_of, revision, updated_at, writer_id, writer_sequence, index_entry, size_bytes, review, pgn) VALUES ('74fb3ff3-0958-4601-bcd6-2bd97bb56884', '05ef86f0-2327-4f16-8663-3b7d80c33640-1', 3, '{"fileId": 1773489600000, "sortKey": 1773489600000}', false, NULL, 'bc27bff6-d287-4a69-996f-90b966e09eb0', 1, NULL, 3, 1773489600000, NULL, NULL, 0, 129, NULL, '[Event "OwnerSecret"]
 [Site "?"]
 [Date "????.??.??"]
 [Round "?"]
@@ -67,7 +67,7 @@ INSERT INTO public.library_games (user_id, id, change_number, field_times, delet
 ');
 
 
-INSERT INTO public.library_imports (user_id, id, reply, created_at) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 'a64fa46f-8ffb-4eda-be6e-bf2eb30d2afb', '{"file":{"id":"f5f278aa-317d-4094-ba81-850a13754091","folderId":"037d3a8e-7c75-45bf-badb-c52a1dd92119","name":"OwnerSecret","repertoireColor":null,"gameCount":1,"sizeBytes":129,"deleted":false,"updatedAt":1773489600000},"saved":1,"flagged":[],"skipped":[]}', 1773489600000);
+INSERT INTO public.library_imports (user_id, id, reply, created_at) VALUES ('74fb3ff3-0958-4601-bcd6-2bd97bb56884', '78111863-c6f6-4e33-92e4-0441a9952dde', '{"file":{"id":"bc27bff6-d287-4a69-996f-90b966e09eb0","folderId":"3d772039-65d4-4bc4-8e3e-35cd8e801b17","name":"OwnerSecret","repertoireColor":null,"gameCount":1,"sizeBytes":129,"deleted":false,"updatedAt":1773489600000},"saved":1,"flagged":[],"skipped":[]}', 1773489600000);
 
 
 INSERT INTO public.master_events (id, name, site, search_text) VALUES (1, '?', '?', ' ');
@@ -93,7 +93,7 @@ INSERT INTO public.master_names (id, name, fide_id, game_count, peak_rating) VAL
 INSERT INTO public.master_sources (name, game_count, first_id, last_id, game_ids) VALUES ('masters.pgn', 1, 1, 1, '\x02');
 
 
-INSERT INTO public.player_links (user_id, player_id, site, handle) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', '1000001', 'lichess', 'OwnerSecret');
+INSERT INTO public.player_links (user_id, player_id, site, handle) VALUES ('74fb3ff3-0958-4601-bcd6-2bd97bb56884', '1000001', 'lichess', 'OwnerSecret');
 
 
 INSERT INTO public.player_name_keys (key, strength, search_terms, player_id) VALUES ('ro', 0, ' ro ben - ', -2);
@@ -111,36 +111,36 @@ INSERT INTO public.players (id, name, federation, title, womens_title, birth_yea
 INSERT INTO public.players (id, name, federation, title, womens_title, birth_year, standard_rating, rapid_rating, blitz_rating, peak_game_rating, game_count, identity_key, search_terms) VALUES (-1, 'Doe, Ada', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 1, 'doe a', ' do ada - ');
 
 
-INSERT INTO public.position_buckets (user_id, bucket, segment, postings) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 0, 1000, '\x');
+INSERT INTO public.position_buckets (user_id, bucket, segment, postings) VALUES ('74fb3ff3-0958-4601-bcd6-2bd97bb56884', 0, 1000, '\x');
 
 
-INSERT INTO public.position_entries (user_id, entry, position_keys) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 0, '\xde182df79d0a1715a46f0ef3');
+INSERT INTO public.position_entries (user_id, entry, position_keys) VALUES ('74fb3ff3-0958-4601-bcd6-2bd97bb56884', 0, '\xde182df79d0a1715a46f0ef3');
 
 
-INSERT INTO public.provider_identities (issuer, subject, user_id) VALUES ('http://127.0.0.1:41695', 'e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 'e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3');
+INSERT INTO public.provider_identities (issuer, subject, user_id) VALUES ('http://127.0.0.1:43235', '74fb3ff3-0958-4601-bcd6-2bd97bb56884', '74fb3ff3-0958-4601-bcd6-2bd97bb56884');
 
 
-INSERT INTO public.purchases (id, user_id, receipt_issued_at) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 'e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', '2026-03-14 00:00:00+00');
+INSERT INTO public.purchases (id, user_id, receipt_issued_at) VALUES ('74fb3ff3-0958-4601-bcd6-2bd97bb56884', '74fb3ff3-0958-4601-bcd6-2bd97bb56884', '2026-03-14 00:00:00+00');
 
 
-INSERT INTO public.puzzle_attempts (user_id, puzzle_id, solved, at) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 'backRank', true, '2026-03-14 12:00:00+00');
+INSERT INTO public.puzzle_attempts (user_id, puzzle_id, solved, at) VALUES ('74fb3ff3-0958-4601-bcd6-2bd97bb56884', 'backRank', true, '2026-03-14 12:00:00+00');
 
 
-INSERT INTO public.puzzle_progress (user_id, rating, deviation, volatility, attempt_count, solved_count) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 1675.0295020928593, 250.48139002398045, 0.0599992078040415, 1, 1);
+INSERT INTO public.puzzle_progress (user_id, rating, deviation, volatility, attempt_count, solved_count) VALUES ('74fb3ff3-0958-4601-bcd6-2bd97bb56884', 1675.0295020928593, 250.48139002398045, 0.0599992078040415, 1, 1);
 
 
 INSERT INTO public.puzzles (id, previous_fen, moves, rating, rating_deviation, themes) VALUES ('backRank', '6k1/6pp/8/8/8/8/8/R5K1 b - - 0 1', 'g8h8 a1a8', 1500, 80, '[]');
 
 
-INSERT INTO public.sessions (id, user_id, last_used_token_hash, expires_at) VALUES ('d5aa8464-9c80-4c7a-8725-7fa18d74ab62', 'e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', NULL, '2026-06-12 12:00:00+00');
-INSERT INTO public.sessions (id, user_id, last_used_token_hash, expires_at) VALUES ('7be90633-f372-48d7-8f04-57795679a9aa', 'e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', NULL, '2026-06-12 12:00:00+00');
+INSERT INTO public.sessions (id, user_id, last_used_token_hash, expires_at) VALUES ('f9dc6792-4280-4dea-a9cb-323d935a2e50', '74fb3ff3-0958-4601-bcd6-2bd97bb56884', NULL, '2026-06-12 12:00:00+00');
+INSERT INTO public.sessions (id, user_id, last_used_token_hash, expires_at) VALUES ('e345f9f4-ee80-42f8-8005-4a9c7f17dc91', '74fb3ff3-0958-4601-bcd6-2bd97bb56884', NULL, '2026-06-12 12:00:00+00');
 
 
-INSERT INTO public.refresh_tokens (hash, session_id, parent_hash, expires_at) VALUES ('KYr-WwDfhIy8DFrIFDFXw0pn0XrARDgTLuHKjdJNUWY', 'd5aa8464-9c80-4c7a-8725-7fa18d74ab62', NULL, '2026-06-12 12:00:00+00');
-INSERT INTO public.refresh_tokens (hash, session_id, parent_hash, expires_at) VALUES ('GyMGwn9who6vfKlL29NjZHMITzZCiZ_I3LlhnD-QZMU', '7be90633-f372-48d7-8f04-57795679a9aa', NULL, '2026-06-12 12:00:00+00');
+INSERT INTO public.refresh_tokens (hash, session_id, parent_hash, expires_at) VALUES ('-IqD0bzU-PrPj6ZcAEJFAgaNpshIIlqzLXCIA5j7--8', 'f9dc6792-4280-4dea-a9cb-323d935a2e50', NULL, '2026-06-12 12:00:00+00');
+INSERT INTO public.refresh_tokens (hash, session_id, parent_hash, expires_at) VALUES ('n2grMES4uc2UZEhbaqMPSh7yD9YxAH6EVtNdGrx9Fws', 'e345f9f4-ee80-42f8-8005-4a9c7f17dc91', NULL, '2026-06-12 12:00:00+00');
 
 
-INSERT INTO public.subscriptions (user_id, status, period_end, purchase_id) VALUES ('e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3', 'active', '2030-01-01 00:00:00+00', 'e46ed9c2-fa7c-4069-9e0f-e70ffe0f47f3');
+INSERT INTO public.subscriptions (user_id, status, period_end, purchase_id) VALUES ('74fb3ff3-0958-4601-bcd6-2bd97bb56884', 'active', '2030-01-01 00:00:00+00', '74fb3ff3-0958-4601-bcd6-2bd97bb56884');
 
 
 SELECT pg_catalog.setval('public.broadcast_delayed_pushes_id_seq', 1, true);

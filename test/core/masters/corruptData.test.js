@@ -61,8 +61,11 @@ test('an id list with an impossible run is refused before it is expanded', () =>
   expect(() => decodeIdList(Uint8Array.of(0, ...HUGE_VARINT))).toThrow('more than 1048576 ids');
 });
 
-test('statistics with an impossible move count are refused at the end of their bytes', () => {
-  const groups = Uint8Array.of(0, 0, HUGE_VARINT.length, ...HUGE_VARINT);
+test.each([
+  ['move count', [HUGE_VARINT.length, ...HUGE_VARINT]],
+  ['group length', [...HUGE_VARINT, 0]],
+])('statistics with an impossible %s are refused', (_title, groupBytes) => {
+  const groups = Uint8Array.of(0, 0, ...groupBytes);
 
   expect(() => addHotGroups(new PositionStatistics(), groups, { firstId: 1 }, () => true)).toThrow(
     'Truncated data',

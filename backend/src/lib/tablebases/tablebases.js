@@ -2,7 +2,7 @@
 import { parseBoard } from '@rookscout/core/board/boardFen.js';
 import { generateLegalMoves } from '@rookscout/core/board/legalMoves.js';
 import { getHalfmoveClock } from '@rookscout/core/chess/fen.js';
-import { validateFen } from '@rookscout/core/chess/fenValidation.js';
+import { requireValidFen } from '@rookscout/core/chess/fenValidation.js';
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { isTablebasePosition, MAX_TABLEBASE_PIECES } from '@rookscout/core/contracts/tablebase.js';
 import { buildAnswer } from './buildAnswer.js';
@@ -15,8 +15,7 @@ import { readPlacement } from './positions.js';
 import { createSyzygySource } from './syzygy/syzygySource.js';
 
 function requireTablebaseFen(text) {
-  const { fen, problems } = validateFen(text);
-  if (problems.length > 0) throw new AppError('invalid_request', `fen: ${problems.join(', ')}`);
+  const fen = requireValidFen(text);
   if (!isTablebasePosition(fen)) {
     const rule = `at most ${MAX_TABLEBASE_PIECES} pieces and no castling rights`;
     throw new AppError('invalid_request', `fen: must have ${rule}`);

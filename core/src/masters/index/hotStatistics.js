@@ -76,8 +76,7 @@ export function addHotGroups(statistics, groups, segment, acceptsFacet) {
   const reader = new ByteReader(groups);
   while (reader.hasMore()) {
     const facet = reader.readUint16();
-    const length = reader.readVarint();
-    const endOffset = reader.offset + length;
+    const endOffset = reader.readBlockEnd();
     if (acceptsFacet(facet)) {
       addGroup(statistics, reader, endOffset, getFacetBand(facet), segment.firstId);
     }
