@@ -10,6 +10,12 @@ body,
   display: flex;
 }
 
+/* As on a phone, a placeholder takes its direction from its own first letter. */
+input:placeholder-shown,
+::placeholder {
+  unicode-bidi: plaintext;
+}
+
 @font-face {
   font-family: OpenSans-Regular;
   src: url('../../frontend/assets/generated/fonts/OpenSans-Regular.ttf');

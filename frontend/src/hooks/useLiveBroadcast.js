@@ -29,12 +29,20 @@ function recordDisconnection(connection) {
 }
 
 /** Refetches when the screen comes into view, and polls while it stays there. */
-export function useBroadcastList() {
+function usePolledQuery({ useQuery, useQuerySubscription }, queryArgument) {
   const isVisible = useIsVisible();
-  const { useQuery, useQuerySubscription } = broadcastsApi.endpoints.getBroadcasts;
-  useQuerySubscription(undefined, { skip: !isVisible, pollingInterval: LIST_POLLING_INTERVAL_MS });
-  return useQuery();
+  useQuerySubscription(queryArgument, {
+    skip: !isVisible,
+    pollingInterval: LIST_POLLING_INTERVAL_MS,
+  });
+  return useQuery(queryArgument);
 }
+
+export const useBroadcastList = () => usePolledQuery(broadcastsApi.endpoints.getBroadcasts);
+
+/** For a preview, which does not justify joining the event's room. */
+export const usePolledBoards = (roundId) =>
+  usePolledQuery(broadcastsApi.endpoints.getBoards, roundId);
 
 /** `connection` is `{ clockOffsetMs, disconnectedAt }`: server minus device time, and device time. */
 export function useLiveBroadcast(broadcastId) {

@@ -26,6 +26,7 @@ function createFormatters(locale, translate) {
   // `-u-nu-latn`, and with Latin digits Arabic uses the same separators as English.
   const numberLocale = locale === 'ar' ? 'en' : locale;
   const decimalFormat = new Intl.NumberFormat(numberLocale, { maximumFractionDigits: 1 });
+  const ungroupedFormat = new Intl.NumberFormat(numberLocale, { useGrouping: false });
   const percentFormat = new Intl.NumberFormat(numberLocale, { style: 'percent' });
   const dateOptions = { locale: DATE_LOCALES[locale] };
 
@@ -36,6 +37,7 @@ function createFormatters(locale, translate) {
 
   return {
     formatNumber: (value) => decimalFormat.format(value),
+    formatUngroupedNumber: (value) => ungroupedFormat.format(value),
     formatPercent: (fraction) => percentFormat.format(fraction),
     formatMoney: (cents, currency) =>
       new Intl.NumberFormat(numberLocale, { style: 'currency', currency }).format(cents / 100),

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
 import IconButton from '../../components/IconButton.js';
+import PageList from '../../components/PageList.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import SkeletonRows from '../../components/SkeletonRows.js';
 import StatusMessage from '../../components/StatusMessage.js';
@@ -13,7 +13,6 @@ import { useShowError } from '../../hooks/useErrorMessage.js';
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
 import { useRecentAnalyses } from '../../hooks/useRecentAnalyses.js';
 import { deleteRecentAnalysis } from '../../store/analysisStorage.js';
-import { useContentInsets } from '../../theme/layout.js';
 
 const BOARD_SIZE = 72;
 
@@ -22,7 +21,6 @@ export default function RecentAnalysesScreen({ navigation }) {
   const dispatch = useDispatch();
   const showError = useShowError();
   const openAnalysis = useOpenAnalysis();
-  const { bottom } = useContentInsets();
   const summaries = useRecentAnalyses();
   const [draftIdToDelete, setDraftIdToDelete] = useState(null);
 
@@ -55,13 +53,11 @@ export default function RecentAnalysesScreen({ navigation }) {
   return (
     <ScreenFrame>
       <TopBar title={t('analysis.recent.title')} onBack={navigation.goBack} />
-      <FlashList
+      <PageList
         data={summaries}
         renderItem={renderRow}
         keyExtractor={(summary) => summary.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={summaries === null ? <SkeletonRows /> : emptyState}
-        contentContainerStyle={{ paddingBottom: bottom }}
       />
       {draftIdToDelete && (
         <ConfirmDialog

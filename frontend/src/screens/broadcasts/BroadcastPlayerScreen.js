@@ -8,13 +8,14 @@ import ScrollContent from '../../components/ScrollContent.js';
 import Section from '../../components/Section.js';
 import TopBar from '../../components/TopBar.js';
 import TwoColumns from '../../components/TwoColumns.js';
+import FollowButton from '../../containers/FollowButton.js';
 import QueryBoundary from '../../containers/QueryBoundary.js';
 import SignInGate from '../../containers/SignInGate.js';
 import { useLiveBroadcast } from '../../hooks/useLiveBroadcast.js';
 import { useGetBroadcastPlayerQuery, useGetStandingsQuery } from '../../store/broadcastsApi.js';
 import PlayerGameRow from './PlayerGameRow.js';
 import PlayerSummary from './PlayerSummary.js';
-import { formatTieBreak } from './StandingsRow.js';
+import { useTieBreakFormatter } from './useTieBreakFormatter.js';
 
 function EventGames({ games, broadcastId, rounds = [] }) {
   const { t } = useTranslation();
@@ -42,6 +43,7 @@ function EventGames({ games, broadcastId, rounds = [] }) {
 
 function TieBreakValues({ names, values }) {
   const { t } = useTranslation();
+  const formatTieBreak = useTieBreakFormatter();
   if (names.length === 0) return null;
   return (
     <Section title={t('broadcasts.tieBreakOrder')}>
@@ -66,8 +68,9 @@ export default function BroadcastPlayerScreen({ navigation, route }) {
   const playerQuery = useGetBroadcastPlayerQuery(playerId);
   const standings = useGetStandingsQuery(broadcastId).currentData;
   const standing = standings?.players.find(({ player }) => player.id === playerId);
+  const fideId = playerQuery.currentData?.player.fideId;
 
-  function openProfile({ fideId, name }) {
+  function openProfile({ name }) {
     navigation.navigate('PlayerProfile', { playerId: fideId ?? undefined, name, tab: 'games' });
   }
 
@@ -90,7 +93,9 @@ export default function BroadcastPlayerScreen({ navigation, route }) {
 
   return (
     <ScreenFrame>
-      <TopBar title={broadcast?.name ?? t('tabs.names.broadcasts')} onBack={navigation.goBack} />
+      <TopBar title={broadcast?.name ?? t('tabs.names.broadcasts')} onBack={navigation.goBack}>
+        {fideId && <FollowButton playerId={fideId} />}
+      </TopBar>
       <SignInGate icon="trophy-outline" message={t('broadcasts.signIn')}>
         <QueryBoundary query={playerQuery}>{renderPlayer}</QueryBoundary>
       </SignInGate>

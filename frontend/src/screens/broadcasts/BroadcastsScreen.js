@@ -22,18 +22,23 @@ function EventSection({ status, broadcasts }) {
   const navigation = useNavigation();
   const { isWide } = useWindowLayout();
   if (broadcasts.length === 0) return null;
+
+  function renderCard(broadcast, index) {
+    const hasPreview = status === 'live' && index === 0;
+    return (
+      <EventCard
+        key={broadcast.id}
+        broadcast={broadcast}
+        hasPreview={hasPreview}
+        onPress={() => navigation.navigate('BroadcastEvent', { broadcastId: broadcast.id })}
+        style={isWide && !hasPreview ? styles.halfWidth : styles.fullWidth}
+      />
+    );
+  }
+
   return (
     <Section title={t(`broadcasts.sections.${status}`)}>
-      <View style={styles.cards}>
-        {broadcasts.map((broadcast) => (
-          <EventCard
-            key={broadcast.id}
-            broadcast={broadcast}
-            onPress={() => navigation.navigate('BroadcastEvent', { broadcastId: broadcast.id })}
-            style={isWide ? styles.halfWidth : styles.fullWidth}
-          />
-        ))}
-      </View>
+      <View style={styles.cards}>{broadcasts.map(renderCard)}</View>
     </Section>
   );
 }
@@ -83,12 +88,7 @@ export default function BroadcastsScreen() {
 }
 
 const styles = StyleSheet.create({
-  cards: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: SPACING.gap,
-  },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
   fullWidth: { width: '100%' },
-  halfWidth: { width: '49.2%' },
+  halfWidth: { flexBasis: '40%', flexGrow: 1 },
 });

@@ -9,6 +9,7 @@ import { RADII, SPACING } from '../../theme/metrics.js';
 import { joinDetails } from '../../utils/joinDetails.js';
 import EventEmblem from './EventEmblem.js';
 import { findCurrentRound, findNextRound, getEventStatus } from './rounds.js';
+import TopBoards from './TopBoards.js';
 import { useRoundName } from './useRoundName.js';
 
 function useScheduleText(broadcast, status) {
@@ -25,7 +26,7 @@ function useScheduleText(broadcast, status) {
   return joinDetails(formatRoundName(nextRound.name), formatDateTime(nextRound.startsAt));
 }
 
-export default function EventCard({ broadcast, onPress, style }) {
+export default function EventCard({ broadcast, hasPreview, onPress, style }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { name, location, speed, format, rounds } = broadcast;
@@ -44,6 +45,7 @@ export default function EventCard({ broadcast, onPress, style }) {
           </Typography>
         </View>
       </View>
+      {hasPreview && <TopBoards roundId={findCurrentRound(broadcast).id} />}
       <View style={styles.schedule}>
         <View style={styles.row}>
           {status === 'live' && <LiveBadge />}

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Badge from '../../components/Badge.js';
+import FigureTile from '../../components/FigureTile.js';
 import PlayerAvatar from '../../components/PlayerAvatar.js';
 import Typography from '../../components/Typography.js';
-import { useStyles } from '../../theme/AppearanceContext.js';
-import { RADII, SPACING } from '../../theme/metrics.js';
+import { SPACING } from '../../theme/metrics.js';
 import { formatPoints } from '../../utils/formatPoints.js';
 
 const NO_VALUE = '–';
@@ -12,12 +12,15 @@ const NO_VALUE = '–';
 /** A player's name, with their `standing` in the event once that has loaded. */
 export default function PlayerSummary({ player, standing }) {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const figures = [
     { label: t('broadcasts.rank'), value: standing?.rank },
     {
       label: t('broadcasts.score'),
-      value: standing && `${formatPoints(standing.points)} / ${standing.playedCount}`,
+      value:
+        standing &&
+        t('profile.record', {
+          record: `${formatPoints(standing.points)} / ${standing.playedCount}`,
+        }),
     },
     { label: t('broadcasts.rating'), value: player.rating },
   ];
@@ -37,36 +40,16 @@ export default function PlayerSummary({ player, standing }) {
       </View>
       <View style={styles.row}>
         {figures.map(({ label, value }) => (
-          <View key={label} accessible style={styles.tile}>
-            <Typography
-              variant="figure"
-              align="center"
-              isLtr
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {value ?? NO_VALUE}
-            </Typography>
-            <Typography variant="detail" color="muted" align="center">
-              {label}
-            </Typography>
-          </View>
+          <FigureTile key={label} isCompact label={label} value={value ?? NO_VALUE} />
         ))}
       </View>
     </View>
   );
 }
 
-const createStyles = (colors) =>
-  StyleSheet.create({
-    summary: { gap: SPACING.gutter },
-    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-    identity: { flex: 1, gap: 2 },
-    details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.small },
-    tile: {
-      flex: 1,
-      paddingVertical: SPACING.small,
-      borderRadius: RADII.input,
-      backgroundColor: colors.fill,
-    },
-  });
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.gutter },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  identity: { flex: 1, gap: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.small },
+});

@@ -8,13 +8,9 @@ import { useStyles } from '../../theme/AppearanceContext.js';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics.js';
 import { formatPoints } from '../../utils/formatPoints.js';
 import { joinDetails } from '../../utils/joinDetails.js';
+import { useTieBreakFormatter } from './useTieBreakFormatter.js';
 
 export const TIE_BREAK_COLUMN_WIDTH = 44;
-
-/** Zero means that the direct encounter did not apply. */
-export function formatTieBreak(name, value) {
-  return name === 'direct_encounter' && value === 0 ? '–' : String(value);
-}
 
 function Figure({ style, ...textProps }) {
   return (
@@ -66,6 +62,7 @@ export default memo(function StandingsRow({
 }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const formatTieBreak = useTieBreakFormatter();
   const { rank, player, playedCount, points, tieBreakValues } = standing;
   const name = player?.name ?? standing.name;
   const details = player ? joinDetails(formatStrength(player), player.team) : '';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import BrandMark from '../../components/BrandMark.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import ScrollContent from '../../components/ScrollContent.js';
@@ -9,6 +10,8 @@ import AdoptionCard from '../../containers/files/AdoptionCard.js';
 import OfflineBanner from '../../containers/OfflineBanner.js';
 import SignInGate from '../../containers/SignInGate.js';
 import { useRecentAnalyses } from '../../hooks/useRecentAnalyses.js';
+import { useWindowLayout } from '../../theme/layout.js';
+import { SPACING } from '../../theme/metrics.js';
 import EarlierAnalyses from './EarlierAnalyses.js';
 import QuotaTiles from './QuotaTiles.js';
 import ResumeCard from './ResumeCard.js';
@@ -17,16 +20,25 @@ import ToolGrid from './ToolGrid.js';
 export default function HomeScreen() {
   const { t } = useTranslation();
   const recentAnalyses = useRecentAnalyses();
+  const { isLandscape, isTablet } = useWindowLayout();
+  const isPhoneLandscape = isLandscape && !isTablet;
+  const columnStyle = isPhoneLandscape && styles.half;
   return (
     <ScreenFrame>
       <TopBar title={APP_NAME} leading={<BrandMark size={30} />} />
       <OfflineBanner />
       <ScrollContent>
         <AdoptionCard />
-        <ResumeCard summaries={recentAnalyses} />
-        <SignInGate isInline message={t('home.guestMessage')}>
-          <QuotaTiles />
-        </SignInGate>
+        <View style={[styles.overview, isPhoneLandscape && styles.row]}>
+          <View style={columnStyle}>
+            <ResumeCard summaries={recentAnalyses} />
+          </View>
+          <View style={columnStyle}>
+            <SignInGate isInline message={t('home.guestMessage')}>
+              <QuotaTiles />
+            </SignInGate>
+          </View>
+        </View>
         <Section title={t('tools.title')}>
           <ToolGrid />
         </Section>
@@ -35,3 +47,9 @@ export default function HomeScreen() {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  overview: { gap: SPACING.section },
+  row: { flexDirection: 'row', gap: SPACING.gutter },
+  half: { flex: 1 },
+});

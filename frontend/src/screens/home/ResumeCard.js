@@ -1,5 +1,5 @@
 import { START_FEN } from '@rookscout/core/chess/fen.js';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import MiniBoard from '../../components/board/MiniBoard.js';
@@ -7,70 +7,112 @@ import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import ListRow from '../../components/ListRow.js';
 import SkeletonRows from '../../components/SkeletonRows.js';
+import Touchable from '../../components/Touchable.js';
+import Typography from '../../components/Typography.js';
 import PasteDialog from '../../containers/analysis/PasteDialog.js';
-import RecentAnalysisRow from '../../containers/analysis/RecentAnalysisRow.js';
+import { useAnalysisPreview } from '../../hooks/useAnalysisPreview.js';
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
+import { useWindowLayout } from '../../theme/layout.js';
 import { SPACING } from '../../theme/metrics.js';
 
-const BOARD_SIZE = 96;
+const PHONE_BOARD_SIZE = 96;
+const TABLET_BOARD_SIZE = 272;
 
-function LatestAnalysis({ summaries }) {
-  const { t } = useTranslation();
-  const openAnalysis = useOpenAnalysis();
-  if (summaries === null) {
-    return <SkeletonRows isBlock rowCount={1} rowHeight={BOARD_SIZE} style={styles.skeleton} />;
-  }
-  if (summaries.length > 0) {
-    return <RecentAnalysisRow summary={summaries[0]} boardSize={BOARD_SIZE} hasChevron />;
-  }
+function PhoneCard({ preview, actions }) {
+  const { boardProps, ...rowProps } = preview ?? {};
   return (
-    <ListRow
-      leading={<MiniBoard fen={START_FEN} size={BOARD_SIZE} />}
-      label={t('analysis.home.boardTitle')}
-      detail={t('analysis.home.boardMessage')}
-      hasChevron
-      onPress={() => openAnalysis()}
-    />
+    <Card isFlush>
+      {preview ? (
+        <ListRow
+          leading={<MiniBoard {...boardProps} size={PHONE_BOARD_SIZE} />}
+          hasChevron
+          {...rowProps}
+        />
+      ) : (
+        <SkeletonRows isBlock rowCount={1} rowHeight={PHONE_BOARD_SIZE} style={styles.skeleton} />
+      )}
+      <View style={[styles.actions, styles.phoneActions]}>{actions}</View>
+    </Card>
   );
 }
 
-/** The latest of `summaries`, and the ways to start another analysis. */
-export default memo(function ResumeCard({ summaries }) {
+function TabletCard({ preview, actions }) {
   const { t } = useTranslation();
-  const openAnalysis = useOpenAnalysis();
-  const [isPasting, setIsPasting] = useState(false);
+  if (!preview) return <SkeletonRows isBlock rowCount={1} rowHeight={TABLET_BOARD_SIZE} />;
+  const { testID, boardProps, label, detail, onPress } = preview;
   return (
-    <Card isFlush>
-      <LatestAnalysis summaries={summaries} />
-      <View style={styles.actions}>
-        <Button
-          isCompact
-          variant="tonal"
-          label={t('analysis.home.newAnalysis')}
-          onPress={() => openAnalysis()}
-          style={styles.action}
-        />
-        <Button
-          isCompact
-          variant="outline"
-          label={t('analysis.paste.title')}
-          onPress={() => setIsPasting(true)}
-          style={styles.action}
-        />
+    <Card style={styles.tabletCard}>
+      <Touchable testID={testID} aria-label={label} onPress={onPress}>
+        <MiniBoard {...boardProps} size={TABLET_BOARD_SIZE} />
+      </Touchable>
+      <View style={styles.tabletBody}>
+        <Typography variant="title" numberOfLines={2}>
+          {label}
+        </Typography>
+        <Typography color="secondary" style={styles.detail}>
+          {detail}
+        </Typography>
+        <Button label={t('analysis.paste.open')} onPress={onPress} />
+        <View style={styles.actions}>{actions}</View>
       </View>
-      {isPasting && <PasteDialog onClose={() => setIsPasting(false)} />}
     </Card>
   );
-});
+}
+
+/** The latest analysis, an empty board when there is none, or null until `summaries` has loaded. */
+function useLatestPreview(summaries) {
+  const { t } = useTranslation();
+  const openAnalysis = useOpenAnalysis();
+  const createPreview = useAnalysisPreview();
+  if (summaries === null) return null;
+  if (summaries.length > 0) return { testID: 'recent-analysis', ...createPreview(summaries[0]) };
+  return {
+    boardProps: { fen: START_FEN },
+    label: t('analysis.home.boardTitle'),
+    detail: t('analysis.home.boardMessage'),
+    onPress: () => openAnalysis(),
+  };
+}
+
+/** The latest of `summaries`, and the ways to start another analysis. */
+export default function ResumeCard({ summaries }) {
+  const { t } = useTranslation();
+  const openAnalysis = useOpenAnalysis();
+  const preview = useLatestPreview(summaries);
+  const [isPasting, setIsPasting] = useState(false);
+  const CardLayout = useWindowLayout().isTablet ? TabletCard : PhoneCard;
+  const actions = (
+    <>
+      <Button
+        isCompact
+        variant="tonal"
+        label={t('analysis.home.newAnalysis')}
+        onPress={() => openAnalysis()}
+        style={styles.action}
+      />
+      <Button
+        isCompact
+        variant="outline"
+        label={t('analysis.paste.title')}
+        onPress={() => setIsPasting(true)}
+        style={styles.action}
+      />
+    </>
+  );
+  return (
+    <>
+      <CardLayout preview={preview} actions={actions} />
+      {isPasting && <PasteDialog onClose={() => setIsPasting(false)} />}
+    </>
+  );
+}
 
 const styles = StyleSheet.create({
   skeleton: { paddingVertical: SPACING.gap },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACING.small,
-    paddingHorizontal: SPACING.gutter,
-    paddingBottom: SPACING.gap,
-  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
+  phoneActions: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gap },
   action: { flexGrow: 1, paddingHorizontal: SPACING.gap },
+  tabletCard: { flexDirection: 'row', gap: SPACING.section },
+  tabletBody: { flex: 1, gap: SPACING.small },
+  detail: { flexGrow: 1 },
 });

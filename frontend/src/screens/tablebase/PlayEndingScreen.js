@@ -18,7 +18,11 @@ export default function PlayEndingScreen({ navigation, route }) {
       subtitle={t(`tablebase.youPlay.${userColor}`)}
       onBack={navigation.goBack}
     >
-      <IconButton icon="swap-vertical" label={t('tablebase.switchSides')} onPress={switchSides} />
+      <IconButton
+        icon="account-switch-outline"
+        label={t('tablebase.switchSides')}
+        onPress={switchSides}
+      />
     </TopBar>
   );
   return (

@@ -18,7 +18,7 @@ import SignInGate from '../../../containers/SignInGate.js';
 import { useWindowLayout } from '../../../theme/layout.js';
 import { SPACING } from '../../../theme/metrics.js';
 import { joinDetails } from '../../../utils/joinDetails.js';
-import FollowButton from '../FollowButton.js';
+import FollowButton from '../../../containers/FollowButton.js';
 import GameFilterChips from '../GameFilterChips.js';
 import NoGamesMessage from '../NoGamesMessage.js';
 import { useOpponent } from '../useOpponent.js';

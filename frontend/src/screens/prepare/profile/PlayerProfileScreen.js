@@ -10,7 +10,7 @@ import SignInGate from '../../../containers/SignInGate.js';
 import { useStyles } from '../../../theme/AppearanceContext.js';
 import { useContentInsets, useWindowLayout } from '../../../theme/layout.js';
 import { SPACING } from '../../../theme/metrics.js';
-import FollowButton from '../FollowButton.js';
+import FollowButton from '../../../containers/FollowButton.js';
 import NoGamesMessage from '../NoGamesMessage.js';
 import { useOpponent } from '../useOpponent.js';
 import GameHistory from './GameHistory.js';

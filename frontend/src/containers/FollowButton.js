@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import IconButton from '../../components/IconButton.js';
-import { useShowError } from '../../hooks/useErrorMessage.js';
-import { useFollowedPlayers } from '../../hooks/useFollowedPlayers.js';
-import { useSetFollowingMutation } from '../../store/playersApi.js';
+import IconButton from '../components/IconButton.js';
+import { useShowError } from '../hooks/useErrorMessage.js';
+import { useFollowedPlayers } from '../hooks/useFollowedPlayers.js';
+import { useSetFollowingMutation } from '../store/playersApi.js';
 
 export default function FollowButton({ playerId }) {
   const { t } = useTranslation();
