@@ -42,8 +42,8 @@ function forEachIdRun(bytes, visit) {
 export function decodeIdList(bytes) {
   const ids = [];
   forEachIdRun(bytes, (firstId, endId) => {
-    if (ids.length + endId - firstId > WINDOW_SIZE) {
-      throw new RangeError(`An id list has more than ${WINDOW_SIZE} ids`);
+    if (!Number.isSafeInteger(endId) || ids.length + endId - firstId > WINDOW_SIZE) {
+      throw new RangeError(`Ids up to ${endId} do not fit a window of ${WINDOW_SIZE}`);
     }
     for (let id = firstId; id < endId; id++) ids.push(id);
   });

@@ -57,8 +57,11 @@ test('a mutated dossier opens or is refused clearly', async () => {
   });
 });
 
-test('an id list with an impossible run is refused before it is expanded', () => {
-  expect(() => decodeIdList(Uint8Array.of(0, ...HUGE_VARINT))).toThrow('more than 1048576 ids');
+test.each([
+  ['run', [0, ...HUGE_VARINT]],
+  ['gap', [...Array(7).fill(0xff), 0x7f, 0, 100]],
+])('an id list with an impossible %s is refused before it is expanded', (_title, bytes) => {
+  expect(() => decodeIdList(Uint8Array.from(bytes))).toThrow('do not fit a window of 1048576');
 });
 
 test.each([
