@@ -172,7 +172,9 @@ test('replaces a wrong move and keeps the rest of the game', async ({ app }) => 
 test('inserts the moves whose absence made a later move illegal', async ({ app }) => {
   const page = await openGame(app, '1. e4 e5 2. Bb5 a6 3. O-O Nf6');
   await chooseMoveAction(page, '2. Bb5', 'Insert moves before it');
-  await playMoves(page, ['g1f3', 'b8c6']);
+  await playMoves(page, ['g1f3', 'g8f6']);
+  await pressButton(page, 'Previous move');
+  await playMoves(page, ['b8c6']);
   await pressButton(page, 'Done');
 
   expect(await copyMovetext(page)).toBe('1. e4 e5 2. Nf3 Nc6 3. Bb5 a6 4. O-O Nf6 *');

@@ -225,3 +225,17 @@ test('offers a guest’s files to the account after signing in', async ({ app, s
   await expect(getEntryRow(page, 'Games')).toContainText('3 games');
   await expect.poll(async () => (await user.get('/sync')).body.games).toHaveLength(3);
 });
+
+test('signing out closes the account’s open file', async ({ app, server }) => {
+  const { page } = app;
+  const user = await createUserWithFile(server, ONE_GAME);
+  await openFilesTab(app, user);
+  await getEntryRow(page, 'Games').click();
+  await app.openTab('More');
+  await page.getByRole('button', { name: user.email }).click();
+  await pressButton(page, 'Sign out');
+  await pressButton(page.getByRole('dialog'), 'Sign out');
+  await app.openTab('Files');
+
+  await expect(page.getByRole('heading', { name: 'No files yet' })).toBeVisible();
+});

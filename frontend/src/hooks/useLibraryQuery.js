@@ -1,4 +1,4 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useReducer, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectLibraryChangeCount } from '../store/librarySlice.js';
 import { useLibrary } from './useLibrary.js';
@@ -11,20 +11,23 @@ export function useLibraryQuery(loadData) {
   const library = useLibrary();
   const changeCount = useSelector(selectLibraryChangeCount);
   const [reloadCount, reload] = useReducer((count) => count + 1, 0);
-  const [result, setResult] = useState({});
+  const [result, setResult] = useState({ sequence: 0 });
+  const loadCountRef = useRef(0);
 
   useEffect(() => {
-    let isCurrent = true;
-    const finishLoad = (outcome) => isCurrent && setResult({ library, loadData, ...outcome });
+    loadCountRef.current += 1;
+    const load = { library, loadData, sequence: loadCountRef.current };
+    // A long sync changes the library faster than it can be read, so a superseded load still counts.
+    const finishLoad = (outcome) =>
+      setResult((previous) =>
+        previous.sequence > load.sequence ? previous : { ...load, ...outcome },
+      );
     Promise.resolve(library)
       .then(loadData)
       .then(
         (data) => finishLoad({ data }),
         (error) => finishLoad({ error }),
       );
-    return () => {
-      isCurrent = false;
-    };
   }, [library, loadData, changeCount, reloadCount]);
 
   const ownResult = result.library === library ? result : {};

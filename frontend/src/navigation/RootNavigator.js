@@ -7,10 +7,10 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { selectHasSessionExpired } from '../store/sessionSlice.js';
+import { selectHasSessionExpired, selectUserId } from '../store/sessionSlice.js';
 import { useAppearance } from '../theme/AppearanceContext.js';
 import { HasTabBarContext, useWindowLayout } from '../theme/layout.js';
-import { FULL_SCREENS, TAB_STACK_SCREENS, TABS } from './routes.js';
+import { ACCOUNT_SCOPED_SCREEN_NAMES, FULL_SCREENS, TAB_STACK_SCREENS, TABS } from './routes.js';
 import ScreenErrorBoundary from './ScreenErrorBoundary.js';
 import TabBar from './TabBar.js';
 import { useConflictAnnouncement, useIncomingFiles } from './useLibraryEvents.js';
@@ -26,16 +26,22 @@ function renderScreenLayout({ navigation, children }) {
   return <ScreenErrorBoundary navigation={navigation}>{children}</ScreenErrorBoundary>;
 }
 
-function renderScreens(screensByName) {
+function renderScreens(screensByName, userId) {
   return Object.entries(screensByName).map(([name, getScreen]) => (
-    <Stack.Screen key={name} name={name} getComponent={getScreen} />
+    <Stack.Screen
+      key={name}
+      name={name}
+      getComponent={getScreen}
+      navigationKey={ACCOUNT_SCOPED_SCREEN_NAMES.includes(name) ? (userId ?? 'guest') : undefined}
+    />
   ));
 }
 
 function TabStack({ tab }) {
+  const userId = useSelector(selectUserId);
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
-      {renderScreens({ [tab.name]: tab.getScreen, ...TAB_STACK_SCREENS })}
+      {renderScreens({ [tab.name]: tab.getScreen, ...TAB_STACK_SCREENS }, userId)}
     </Stack.Navigator>
   );
 }
@@ -64,6 +70,7 @@ export default function RootNavigator() {
   const { colors, direction, isDark } = useAppearance();
   const navigationRef = useNavigationContainerRef();
   const hasSessionExpired = useSelector(selectHasSessionExpired);
+  const userId = useSelector(selectUserId);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -86,7 +93,7 @@ export default function RootNavigator() {
     >
       <Stack.Navigator screenOptions={FULL_SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
         <Stack.Screen name="MainTabs" component={MainTabs} />
-        {renderScreens({ ...FULL_SCREENS, ...TAB_STACK_SCREENS })}
+        {renderScreens({ ...FULL_SCREENS, ...TAB_STACK_SCREENS }, userId)}
       </Stack.Navigator>
     </NavigationContainer>
   );

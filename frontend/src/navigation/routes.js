@@ -76,6 +76,9 @@ export const TAB_STACK_SCREENS = {
   About: () => AboutScreen,
 };
 
+/** These show one account's data, and close when another account or the guest takes over. */
+export const ACCOUNT_SCOPED_SCREEN_NAMES = ['FileGames', 'SyncIssues'];
+
 /** Opened above the tabs. */
 export const FULL_SCREENS = {
   ...SHARED_SCREENS,

@@ -7,9 +7,7 @@ import { readPgnGame } from '@rookscout/core/chess/pgnReader.js';
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { GAME_SOURCES } from '../services/gameSources.js';
 import { analysisActions, selectAnalysis } from './analysisSlice.js';
-import { selectUser } from './sessionSlice.js';
-
-const selectUserId = (state) => selectUser(state)?.id ?? null;
+import { selectUserId } from './sessionSlice.js';
 
 /** Finds the first node with `positionFen` or, without one, the first that needs repair. */
 function findLandingNodeId(game, positionFen) {

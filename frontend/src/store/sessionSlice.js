@@ -9,6 +9,7 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectUser: (state) => state.user,
+    selectUserId: (state) => state.user?.id ?? null,
     selectIsSignedIn: (state) => state.user !== null,
     selectIsSubscriber: (state) => state.user?.tier === 'subscriber',
     // A subscription whose period has ended counts as none, whatever its last status was.
@@ -20,6 +21,7 @@ export const sessionSlice = createSlice({
 
 export const {
   selectUser,
+  selectUserId,
   selectIsSignedIn,
   selectIsSubscriber,
   selectSubscriptionStatus,

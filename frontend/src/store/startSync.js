@@ -8,7 +8,7 @@ import {
   selectSyncRequestCount,
   updateSyncState,
 } from './librarySlice.js';
-import { selectIsSubscriber, selectUser } from './sessionSlice.js';
+import { selectIsSubscriber, selectUser, selectUserId } from './sessionSlice.js';
 
 const EDIT_DELAY_MS = 1000;
 const POLL_INTERVAL_MS = 60_000;
@@ -106,7 +106,7 @@ export function startSync(store, { libraries, sessionStore }) {
   sessionStore.subscribe(
     ({ deletedUserId }) => deletedUserId && libraries.deleteLibrary(deletedUserId),
   );
-  watchValue(store, (state) => selectUser(state)?.id, switchAccount);
+  watchValue(store, selectUserId, switchAccount);
   watchValue(store, selectIsSubscriber, syncAndRetryRefused);
   watchValue(store, selectSyncRequestCount, syncAndRetryRefused);
   watchValue(store, selectIsOnline, () => scheduler?.syncNow());

@@ -3,9 +3,11 @@ import { splitFlaggedComment } from '@rookscout/core/chess/pgnComment.js';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useNotationFormatter } from '../../components/board/useNotationFormatter.js';
 import Notice from '../../components/Notice.js';
 import { useMergeConflict } from '../../containers/files/useMergeConflict.js';
 import { useLibraryQuery } from '../../hooks/useLibraryQuery.js';
+import { formatMoves } from '../../utils/formatMoves.js';
 
 function useGameConflict(gameId) {
   const findConflict = useCallback(
@@ -19,6 +21,7 @@ function useGameConflict(gameId) {
 /** The most pressing thing that the user should know about the game, or do on the board. */
 export default function AnalysisNotice({ analysis, autosave, repair, isDrawing, onOpenDialog }) {
   const { t } = useTranslation();
+  const formatNotation = useNotationFormatter();
   const conflict = useGameConflict(analysis.libraryGame?.id);
   const mergeConflict = useMergeConflict();
   const { unreadMoves } = splitFlaggedComment(getNode(analysis.game, analysis.nodeId).comment);
@@ -29,12 +32,15 @@ export default function AnalysisNotice({ analysis, autosave, repair, isDrawing, 
       message: t('analysis.saveFailed'),
       action: { label: t('common.retry'), onPress: autosave.retry },
     },
+    repair.hasMoves && {
+      icon: 'playlist-plus',
+      message: formatNotation(formatMoves(repair.enteredMoves)),
+      action: { label: t('common.done'), onPress: repair.finish },
+    },
     repair.isActive && {
       icon: 'gesture-tap',
       message: repair.isInsertion ? t('repair.playMissingMoves') : t('repair.playCorrectMove'),
-      action: repair.hasMoves
-        ? { label: t('common.done'), onPress: repair.finish }
-        : { label: t('common.cancel'), onPress: repair.cancel },
+      action: { label: t('common.cancel'), onPress: repair.cancel },
     },
     isDrawing && { icon: 'gesture', message: t('analysis.drawing.hint') },
     analysis.wasUnlinked && {

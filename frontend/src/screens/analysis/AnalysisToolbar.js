@@ -15,6 +15,7 @@ export default memo(function AnalysisToolbar({
   controls,
   panel,
   drawingColor,
+  onPrevious,
   onChangePanel,
   onChangeDrawingColor,
   onOpenDialog,
@@ -38,7 +39,7 @@ export default memo(function AnalysisToolbar({
     <StepToolbar
       hasPrevious={hasPrevious}
       hasNext={hasNext}
-      onPrevious={controls.stepBack}
+      onPrevious={onPrevious}
       onNext={controls.stepForward}
     >
       {!hasPanelTabs && (

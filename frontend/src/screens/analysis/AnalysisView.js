@@ -48,6 +48,7 @@ export default function AnalysisView({
   const boardNode = getNode(repair.position.game, repair.position.nodeId);
   const playMoves = repair.isActive ? repair.playMoves : controls.playMoves;
   const playMove = (move) => playMoves([move]);
+  const stepBack = useLatestCallback(repair.hasMoves ? repair.undoMove : controls.stepBack);
   const openReview = useOpenReview(analysis);
   const engineLineCount = useEngineLineCount({
     hasPlayerRows: Boolean(aboveBoard),
@@ -89,12 +90,13 @@ export default function AnalysisView({
   );
   const toolbar = (
     <AnalysisToolbar
-      hasPrevious={node.parentId !== null}
+      hasPrevious={boardNode.parentId !== null}
       hasNext={node.children.length > 0}
       hasShapes={node.arrows.length + node.squares.length > 0}
       controls={controls}
       panel={workspace.panel}
       drawingColor={drawingColor}
+      onPrevious={stepBack}
       onChangePanel={workspace.setPanel}
       onChangeDrawingColor={setDrawingColor}
       onOpenDialog={openDialog}

@@ -46,8 +46,10 @@ export function useRepair({ game, nodeId }, controls, onStart) {
     isActive,
     isInsertion: isActive && repair.isInsertion,
     hasMoves: enteredMoves?.length > 0,
+    enteredMoves,
     position,
     playMoves,
+    undoMove: () => setRepair({ ...repair, moves: repair.moves.slice(0, -1) }),
     finish: () => finishRepair(repair.moves),
     cancel: () => setRepair(null),
     startReplacing: (node) =>

@@ -67,6 +67,7 @@ function WriteButton({ analysisId, game, review }) {
       isCompact
       variant="outline"
       label={isWritten ? t('review.written') : t('review.write')}
+      icon={isWritten ? 'check' : undefined}
       disabled={isWritten}
       onPress={writeIntoGame}
       style={styles.button}
