@@ -17,6 +17,9 @@ const DECIDED = 254;
 const CANNOT_LOSE = 253;
 const UNCOUNTED = 252;
 
+/** The part of a slice's time that passes before propagation, roughly. */
+const SCAN_SHARE = 0.3;
+
 const createListPerEntry = () => Array.from({ length: MAX_ENTRY + 1 }, () => new IndexList());
 
 export class SliceSolver {
@@ -33,18 +36,22 @@ export class SliceSolver {
     this.entries = new Uint8Array(groups.length * layout.groupSize);
     /** Per position, the moves not yet known to lose. All zeroing moves count as one. */
     this.openCounts = new Uint8Array(this.entries.length).fill(ILLEGAL);
+    this.decidedCount = 0;
     this.positionsByEntry = createListPerEntry();
     this.positionsByZeroingSuccessor = createListPerEntry();
   }
 
-  /** Returns the slice's entries. `onGroupScanned` is called once for each group. */
-  solve(onGroupScanned) {
+  /** Returns the slice's entries. `onProgress` receives estimates from 0 to 1. */
+  solve(onProgress) {
     this.groups.forEach((_, group) => this.markLegalPositions(group));
     this.groups.forEach((_, group) => {
       this.scanGroup(group);
-      onGroupScanned();
+      onProgress((SCAN_SHARE * (group + 1)) / this.groups.length);
     });
-    for (let entry = CHECKMATED; entry < MAX_ENTRY; entry++) this.propagateEntry(entry);
+    for (let entry = CHECKMATED; entry < MAX_ENTRY; entry++) {
+      this.propagateEntry(entry);
+      onProgress(SCAN_SHARE + ((1 - SCAN_SHARE) * this.decidedCount) / this.entries.length);
+    }
     return this.entries;
   }
 
@@ -100,6 +107,7 @@ export class SliceSolver {
   recordEntry(index, entry) {
     this.entries[index] = entry;
     this.openCounts[index] = DECIDED;
+    this.decidedCount++;
     this.positionsByEntry[entry].addIndex(index);
   }
 

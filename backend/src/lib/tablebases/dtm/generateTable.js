@@ -35,21 +35,21 @@ export function generateTable({ name, dependencies, progressPort }) {
   const readBlock = (tableName, blockIndex) => decompressBlock(tables[tableName].get(blockIndex));
 
   const slices = listSlices(layout);
-  // Each group counts once when scanned, and once when solved.
-  const progress = { completed: 0, total: 2 * slices.length * slices[0].groups.length };
-  function advanceProgress(stepCount) {
-    progress.completed += stepCount;
-    progressPort.postMessage(progress);
+  let reportedPercent = -1;
+  function reportProgress(solvedSlices) {
+    const percent = Math.floor((100 * solvedSlices) / slices.length);
+    if (percent > reportedPercent) progressPort.postMessage({ completed: percent, total: 100 });
+    reportedPercent = percent;
   }
 
-  for (const { firstGroup, groups } of slices) {
+  for (const [sliceIndex, { firstGroup, groups }] of slices.entries()) {
     const solver = new SliceSolver(layout, groups, new TableReader(readBlock));
-    const entries = solver.solve(() => advanceProgress(1));
+    const entries = solver.solve((fraction) => reportProgress(sliceIndex + fraction));
     for (let offset = 0; offset < entries.length; offset += BLOCK_SIZE) {
       const blockIndex = (firstGroup * layout.groupSize + offset) / BLOCK_SIZE;
       blocks.set(blockIndex, compressBlock(entries.subarray(offset, offset + BLOCK_SIZE)));
     }
-    advanceProgress(groups.length);
+    reportProgress(sliceIndex + 1);
   }
   return blocks;
 }
