@@ -43,7 +43,8 @@ function createFormatters(locale, translate) {
       new Intl.NumberFormat(numberLocale, { style: 'currency', currency }).format(cents / 100),
     formatBytes,
     formatDate: (date) => format(date, 'PP', dateOptions),
-    formatTime: (date) => format(date, 'p', dateOptions),
+    // The Chinese locale's own pattern writes midnight as 12:00.
+    formatTime: (date) => format(date, 'HH:mm'),
     formatDateTime: (date) => format(date, 'PPp', dateOptions),
     formatRelativeTime: (date) => formatDistanceToNow(date, { ...dateOptions, addSuffix: true }),
   };

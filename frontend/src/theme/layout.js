@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const MIN_TABLET_SIDE = 600;
+const MIN_LARGE_FONT_SCALE = 1.15;
 
 export const TAB_BAR = { height: 62, margin: 8, railWidth: 72 };
 
@@ -11,10 +12,11 @@ export const TAB_BAR = { height: 62, margin: 8, railWidth: 72 };
 export const HasTabBarContext = createContext(false);
 
 export function useWindowLayout() {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
   const isLandscape = width > height;
-  return { width, height, isTablet, isLandscape, isWide: isTablet || isLandscape };
+  const hasLargeText = fontScale >= MIN_LARGE_FONT_SCALE;
+  return { width, height, isTablet, isLandscape, isWide: isTablet || isLandscape, hasLargeText };
 }
 
 /** Returns the padding that keeps content visible, and the width left between the side insets. */

@@ -9,6 +9,7 @@ import Section from '../../components/Section.js';
 import TopBar from '../../components/TopBar.js';
 import TwoColumns from '../../components/TwoColumns.js';
 import FollowButton from '../../containers/FollowButton.js';
+import OfflineBanner from '../../containers/OfflineBanner.js';
 import QueryBoundary from '../../containers/QueryBoundary.js';
 import SignInGate from '../../containers/SignInGate.js';
 import { useLiveBroadcast } from '../../hooks/useLiveBroadcast.js';
@@ -97,7 +98,10 @@ export default function BroadcastPlayerScreen({ navigation, route }) {
         {fideId && <FollowButton playerId={fideId} />}
       </TopBar>
       <SignInGate icon="trophy-outline" message={t('broadcasts.signIn')}>
-        <QueryBoundary query={playerQuery}>{renderPlayer}</QueryBoundary>
+        <OfflineBanner cachedAt={playerQuery.currentData?.cachedAt} />
+        <QueryBoundary hasBanner={false} query={playerQuery}>
+          {renderPlayer}
+        </QueryBoundary>
       </SignInGate>
     </ScreenFrame>
   );

@@ -7,6 +7,7 @@ import Section from '../../components/Section.js';
 import SkeletonRows from '../../components/SkeletonRows.js';
 import StatusMessage from '../../components/StatusMessage.js';
 import TopBar from '../../components/TopBar.js';
+import OfflineBanner from '../../containers/OfflineBanner.js';
 import QueryBoundary from '../../containers/QueryBoundary.js';
 import SignInGate from '../../containers/SignInGate.js';
 import { useBroadcastList } from '../../hooks/useLiveBroadcast.js';
@@ -47,31 +48,38 @@ function EventList() {
   const { t } = useTranslation();
   const query = useBroadcastList();
   return (
-    <QueryBoundary query={query} skeleton={<SkeletonRows isBlock rowCount={3} rowHeight={116} />}>
-      {({ broadcasts }) => (
-        <ScrollContent>
-          {broadcasts.length === 0 && (
-            <StatusMessage
-              icon="trophy-outline"
-              title={t('broadcasts.emptyTitle')}
-              message={t('broadcasts.emptyMessage')}
-              action={{
-                label: t('broadcasts.checkAgain'),
-                isBusy: query.isFetching,
-                onPress: query.refetch,
-              }}
-            />
-          )}
-          {SECTION_STATUSES.map((status) => (
-            <EventSection
-              key={status}
-              status={status}
-              broadcasts={broadcasts.filter((broadcast) => getEventStatus(broadcast) === status)}
-            />
-          ))}
-        </ScrollContent>
-      )}
-    </QueryBoundary>
+    <>
+      <OfflineBanner cachedAt={query.currentData?.cachedAt} />
+      <QueryBoundary
+        hasBanner={false}
+        query={query}
+        skeleton={<SkeletonRows isBlock rowCount={3} rowHeight={116} />}
+      >
+        {({ broadcasts }) => (
+          <ScrollContent>
+            {broadcasts.length === 0 && (
+              <StatusMessage
+                icon="trophy-outline"
+                title={t('broadcasts.emptyTitle')}
+                message={t('broadcasts.emptyMessage')}
+                action={{
+                  label: t('broadcasts.checkAgain'),
+                  isBusy: query.isFetching,
+                  onPress: query.refetch,
+                }}
+              />
+            )}
+            {SECTION_STATUSES.map((status) => (
+              <EventSection
+                key={status}
+                status={status}
+                broadcasts={broadcasts.filter((broadcast) => getEventStatus(broadcast) === status)}
+              />
+            ))}
+          </ScrollContent>
+        )}
+      </QueryBoundary>
+    </>
   );
 }
 

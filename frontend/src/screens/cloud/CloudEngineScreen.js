@@ -7,6 +7,7 @@ import SkeletonRows from '../../components/SkeletonRows.js';
 import TopBar from '../../components/TopBar.js';
 import TwoColumns from '../../components/TwoColumns.js';
 import CloudControls from '../../containers/engine/CloudControls.js';
+import OfflineBanner from '../../containers/OfflineBanner.js';
 import QueryBoundary from '../../containers/QueryBoundary.js';
 import SignInGate from '../../containers/SignInGate.js';
 import { useCloudStatus } from '../../hooks/useCloudStatus.js';
@@ -21,27 +22,31 @@ function CloudEngineContent() {
   const statusQuery = useCloudStatus();
   const isUsable = useObservable(useServices().cloudEngine, (state) => state.isUsable);
   return (
-    <QueryBoundary
-      query={statusQuery}
-      skeleton={<SkeletonRows isBlock rowCount={3} rowHeight={140} />}
-    >
-      {(status) => (
-        <ScrollContent>
-          <TwoColumns splitIndex={isUsable ? 2 : 1}>
-            <Card>
-              <CloudControls status={status} />
-            </Card>
-            {isUsable && (
-              <Button
-                label={t('cloud.openBoard')}
-                onPress={() => openAnalysis({ startsEngine: true })}
-              />
-            )}
-            <CloudUsage status={status} />
-          </TwoColumns>
-        </ScrollContent>
-      )}
-    </QueryBoundary>
+    <>
+      <OfflineBanner cachedAt={statusQuery.currentData?.cachedAt} />
+      <QueryBoundary
+        hasBanner={false}
+        query={statusQuery}
+        skeleton={<SkeletonRows isBlock rowCount={3} rowHeight={140} />}
+      >
+        {(status) => (
+          <ScrollContent>
+            <TwoColumns splitIndex={isUsable ? 2 : 1}>
+              <Card>
+                <CloudControls status={status} />
+              </Card>
+              {isUsable && (
+                <Button
+                  label={t('cloud.openBoard')}
+                  onPress={() => openAnalysis({ startsEngine: true })}
+                />
+              )}
+              <CloudUsage status={status} />
+            </TwoColumns>
+          </ScrollContent>
+        )}
+      </QueryBoundary>
+    </>
   );
 }
 

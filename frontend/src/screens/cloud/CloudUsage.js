@@ -40,13 +40,16 @@ function MonthCard({ month, currency }) {
   );
 }
 
-function SessionRow({ session }) {
+function SessionRow({ serverSession }) {
   const { t } = useTranslation();
   const { formatDateTime, formatMoney } = useFormatters();
   const showError = useShowError();
   const [stopRemoteSession] = useStopRemoteCloudSessionMutation();
-  const ownSessionId = useObservable(useServices().cloudEngine, (state) => state.session?.id);
-  const isOnOtherDevice = isSessionBilled(session) && session.id !== ownSessionId;
+  const ownSession = useObservable(useServices().cloudEngine, (state) => state.session);
+  const isOwn = serverSession.id === ownSession?.id;
+  // After a stop made offline, the server lists the session as running until its heartbeat timeout.
+  const session = isOwn && isSessionBilled(serverSession) ? ownSession : serverSession;
+  const isOnOtherDevice = isSessionBilled(session) && !isOwn;
   const outcome = session.stopReason
     ? t(`cloud.stopReasons.${session.stopReason}`)
     : t(`cloud.states.${session.state}`);
@@ -84,7 +87,7 @@ export default function CloudUsage({ status }) {
         <Card isFlush={sessions.length > 0}>
           {sessions.length === 0 && <Typography color="muted">{t('cloud.noSessions')}</Typography>}
           {sessions.map((session) => (
-            <SessionRow key={session.id} session={session} />
+            <SessionRow key={session.id} serverSession={session} />
           ))}
         </Card>
       </Section>

@@ -6,6 +6,7 @@ import ScrollContent from '../../components/ScrollContent.js';
 import Section from '../../components/Section.js';
 import TopBar from '../../components/TopBar.js';
 import { APP_NAME } from '../../config/appName.js';
+import CloudSessionCard from '../../containers/engine/CloudSessionCard.js';
 import AdoptionCard from '../../containers/files/AdoptionCard.js';
 import OfflineBanner from '../../containers/OfflineBanner.js';
 import SignInGate from '../../containers/SignInGate.js';
@@ -28,6 +29,7 @@ export default function HomeScreen() {
       <TopBar title={APP_NAME} leading={<BrandMark size={30} />} />
       <OfflineBanner />
       <ScrollContent>
+        <CloudSessionCard />
         <AdoptionCard />
         <View style={[styles.overview, isPhoneLandscape && styles.row]}>
           <View style={columnStyle}>

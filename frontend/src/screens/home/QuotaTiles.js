@@ -8,6 +8,7 @@ import Section from '../../components/Section.js';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { countRemaining, useQuota } from '../../hooks/useQuota.js';
 import { useFormatters } from '../../i18n/formatters.js';
+import { useWindowLayout } from '../../theme/layout.js';
 import { SPACING } from '../../theme/metrics.js';
 
 const QUOTA_KINDS = ['search', 'prep', 'dbQuery'];
@@ -37,6 +38,7 @@ export default memo(function QuotaTiles() {
   const { formatTime } = useFormatters();
   const getErrorMessage = useErrorMessage();
   const { data, error, refetch } = useQuota();
+  const { isTablet, hasLargeText } = useWindowLayout();
   const quota = data?.quota;
   return (
     <Section
@@ -50,7 +52,7 @@ export default memo(function QuotaTiles() {
           action={{ label: t('common.retry'), onPress: refetch }}
         />
       ) : (
-        <View style={styles.row}>
+        <View style={[styles.tiles, (isTablet || !hasLargeText) && styles.row]}>
           {QUOTA_KINDS.map((kind) => (
             <QuotaTile key={kind} quota={quota} kind={kind} />
           ))}
@@ -61,5 +63,6 @@ export default memo(function QuotaTiles() {
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.small },
+  tiles: { gap: SPACING.small },
+  row: { flexDirection: 'row' },
 });

@@ -1,5 +1,5 @@
 import { START_FEN } from '@rookscout/core/chess/fen.js';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import MiniBoard from '../../components/board/MiniBoard.js';
@@ -75,7 +75,7 @@ function useLatestPreview(summaries) {
 }
 
 /** The latest of `summaries`, and the ways to start another analysis. */
-export default function ResumeCard({ summaries }) {
+export default memo(function ResumeCard({ summaries }) {
   const { t } = useTranslation();
   const openAnalysis = useOpenAnalysis();
   const preview = useLatestPreview(summaries);
@@ -105,7 +105,7 @@ export default function ResumeCard({ summaries }) {
       {isPasting && <PasteDialog onClose={() => setIsPasting(false)} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   skeleton: { paddingVertical: SPACING.gap },

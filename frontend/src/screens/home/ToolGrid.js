@@ -9,13 +9,17 @@ import { SPACING } from '../../theme/metrics.js';
 
 export default memo(function ToolGrid() {
   const tools = useTools();
-  const { isWide } = useWindowLayout();
+  const { isWide, hasLargeText } = useWindowLayout();
   return (
     <View style={styles.grid}>
       {tools.map(({ icon, label, onPress }) => (
-        <Card key={icon} onPress={onPress} style={[styles.tile, isWide && styles.thirdWidth]}>
+        <Card
+          key={icon}
+          onPress={onPress}
+          style={[styles.tile, isWide && styles.thirdWidth, hasLargeText && styles.stacked]}
+        >
           <IconTile icon={icon} />
-          <Typography variant="row" style={styles.label}>
+          <Typography variant="row" style={!hasLargeText && styles.label}>
             {label}
           </Typography>
         </Card>
@@ -36,5 +40,6 @@ const styles = StyleSheet.create({
     padding: SPACING.gap,
   },
   thirdWidth: { flexBasis: '30%' },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   label: { flex: 1 },
 });

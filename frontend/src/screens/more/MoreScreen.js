@@ -12,6 +12,7 @@ import { APP_NAME } from '../../config/appName.js';
 import AccountRow from '../../containers/account/AccountRow.js';
 import SubscriptionRow from '../../containers/account/SubscriptionRow.js';
 import SignInGate from '../../containers/SignInGate.js';
+import CloudSessionCard from '../../containers/engine/CloudSessionCard.js';
 import { useTools } from '../../hooks/useTools.js';
 import { selectIsSubscriber } from '../../store/sessionSlice.js';
 import NavigationRow from './NavigationRow.js';
@@ -26,7 +27,7 @@ function ToolsSection() {
         {tools.map((tool) => (
           <ListRow key={tool.icon} hasChevron {...tool} />
         ))}
-        <NavigationRow route="CloudEngine" icon="cloud-outline" label={t('more.cloudEngine')} />
+        <NavigationRow route="CloudEngine" icon="cloud-outline" label={t('cloud.title')} />
       </Card>
     </Section>
   );
@@ -57,6 +58,7 @@ export default function MoreScreen({ navigation }) {
     <ScreenFrame>
       <TopBar title={t('tabs.names.more')} />
       <ScrollContent>
+        <CloudSessionCard />
         <SignInGate isInline message={t('home.guestMessage')}>
           <Card isFlush>
             <AccountRow

@@ -1,3 +1,4 @@
+import { createGame, ROOT_NODE_ID } from '@rookscout/core/chess/game.js';
 import FeedBanner from '../../../containers/broadcasts/FeedBanner.js';
 import { useKeepAwake } from '../../../hooks/useKeepAwake.js';
 import {
@@ -8,6 +9,12 @@ import {
 } from '../../../hooks/useLiveBroadcast.js';
 import AnalysisPlaceholder from '../AnalysisPlaceholder.js';
 import LiveAnalysis from './LiveAnalysis.js';
+
+/** The grid's position, shown until the game's moves arrive. */
+function createPreview({ fen, white, black }, orientation) {
+  const game = createGame({ startFen: fen, headers: { White: white.name, Black: black.name } });
+  return { game, nodeId: ROOT_NODE_ID, orientation };
+}
 
 /** A broadcast game on the analysis board. */
 export default function LiveGameScreen({ navigation, route }) {
@@ -24,7 +31,13 @@ export default function LiveGameScreen({ navigation, route }) {
 
   if (!game || !board) {
     const retry = () => [gameQuery, boardsQuery].forEach((query) => query.refetch());
-    return <AnalysisPlaceholder error={gameQuery.error ?? boardsQuery.error} onRetry={retry} />;
+    return (
+      <AnalysisPlaceholder
+        analysis={board && createPreview(board, orientation)}
+        error={gameQuery.error ?? boardsQuery.error}
+        onRetry={retry}
+      />
+    );
   }
 
   // Stable, so that the user's lines are there again when they return to the game.
