@@ -11,6 +11,7 @@ import { useFileTree } from '../../hooks/useFileTree.js';
 import { useLibrary } from '../../hooks/useLibrary.js';
 import { SPACING } from '../../theme/metrics.js';
 import { getFolderPath } from '../../utils/folderTree.js';
+import { joinDetails } from '../../utils/joinDetails.js';
 import NameForm from './NameForm.js';
 
 const MIN_SEARCHABLE_FILE_COUNT = 8;
@@ -28,7 +29,7 @@ function FileChoices({ folders, files, disabled, onSelectFile }) {
     const path = getFolderPath(folders, folderId)
       .map(({ name }) => name)
       .join(' / ');
-    return [path, t('common.gameCount', { count: gameCount })].filter(Boolean).join(' · ');
+    return joinDetails(path, t('common.gameCount', { count: gameCount }));
   }
 
   return (

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge.js';
 import GameRow from '../../components/GameRow.js';
 import ListRow from '../../components/ListRow.js';
+import { formatResult } from '../../utils/formatResult.js';
+import { joinDetails } from '../../utils/joinDetails.js';
 
 const YEAR_PATTERN = /^\d{4}/;
 
@@ -14,11 +16,12 @@ export default function LibraryGameRow({ summary, detail, ...rowProps }) {
 
   if (!white && !black) {
     const moveCountText = t('files.moveCount', { count: Math.ceil(plyCount / 2) });
+    const resultText = result !== '*' && t('analysis.result', { result: formatResult(result) });
     return (
       <ListRow
         testID="game-row"
         label={event || openingText || t('analysis.title')}
-        detail={detail ?? [event && openingText, moveCountText].filter(Boolean).join(' · ')}
+        detail={detail ?? joinDetails(event && openingText, moveCountText, resultText)}
         trailing={badge}
         {...rowProps}
       />
@@ -30,7 +33,7 @@ export default function LibraryGameRow({ summary, detail, ...rowProps }) {
       black={{ name: black || t('colors.black'), rating: blackElo }}
       result={result}
       year={YEAR_PATTERN.exec(date)?.[0]}
-      detail={detail ?? [event, openingText].filter(Boolean).join(' · ')}
+      detail={detail ?? joinDetails(event, openingText)}
       trailing={badge}
       {...rowProps}
     />

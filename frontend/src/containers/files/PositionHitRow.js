@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../utils/joinDetails.js';
 import LibraryGameRow from './LibraryGameRow.js';
 
 /** A game that reaches a position: its file, and where in the game that is. */
@@ -11,11 +12,5 @@ export default function PositionHitRow({ hit, onPress }) {
       : t('positionSearch.atMove', { number: hit.moveNumber }),
     !hit.isMainLine && t('positionSearch.inVariation'),
   ];
-  return (
-    <LibraryGameRow
-      summary={hit}
-      detail={detailParts.filter(Boolean).join(' · ')}
-      onPress={onPress}
-    />
-  );
+  return <LibraryGameRow summary={hit} detail={joinDetails(...detailParts)} onPress={onPress} />;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import TopBar from '../../components/TopBar.js';
 import { formatGameTitle } from '../../utils/formatGameTitle.js';
 import { formatResult } from '../../utils/formatResult.js';
+import { joinDetails } from '../../utils/joinDetails.js';
 
 /** Names the players, the event and the game's index in its sequence. Children are the actions. */
 export default function AnalysisHeader({ game, paging, children }) {
@@ -17,11 +18,7 @@ export default function AnalysisHeader({ game, paging, children }) {
     headers.Event !== title && headers.Event,
   ];
   return (
-    <TopBar
-      title={title}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
-      onBack={navigation.goBack}
-    >
+    <TopBar title={title} subtitle={joinDetails(...subtitleParts)} onBack={navigation.goBack}>
       {children}
     </TopBar>
   );

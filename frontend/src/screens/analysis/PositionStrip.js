@@ -12,6 +12,7 @@ import { useOpeningName } from '../../hooks/useOpeningName.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { SPACING } from '../../theme/metrics.js';
 import { formatClockTime } from '../../utils/formatClockTime.js';
+import { joinDetails } from '../../utils/joinDetails.js';
 
 function getStatusAt(game, node) {
   const fens = [game.startFen, ...getLineTo(game, node.id).map(({ fen }) => fen)];
@@ -25,7 +26,7 @@ function useCaption(game, node) {
   if (status !== 'ongoing') return t(`analysis.statuses.${status}`);
   const clockText = node.clockSeconds !== null && formatClockTime(Math.floor(node.clockSeconds));
   const parts = [clockText, opening && `${opening.eco} ${opening.name}`];
-  return parts.filter(Boolean).join(' · ') || null;
+  return joinDetails(...parts) || null;
 }
 
 function BranchChip({ node, onSelectNode }) {

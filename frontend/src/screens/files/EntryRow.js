@@ -3,6 +3,7 @@ import IconButton from '../../components/IconButton.js';
 import IconTile from '../../components/IconTile.js';
 import ListRow from '../../components/ListRow.js';
 import { useFormatters } from '../../i18n/formatters.js';
+import { joinDetails } from '../../utils/joinDetails.js';
 import SelectionMark from './SelectionMark.js';
 import { getSelectableRowProps } from './useSelection.js';
 
@@ -31,7 +32,7 @@ export default function EntryRow({ entry, selection, onOpen, onOpenMenu }) {
         )
       }
       label={entry.name}
-      detail={detailParts.filter(Boolean).join(' · ')}
+      detail={joinDetails(...detailParts)}
       action={
         !selection.isActive && (
           <IconButton

@@ -8,6 +8,7 @@ import TopBar from '../../components/TopBar.js';
 import { useFileTree } from '../../hooks/useFileTree.js';
 import { useFormatters } from '../../i18n/formatters.js';
 import { SPACING } from '../../theme/metrics.js';
+import { joinDetails } from '../../utils/joinDetails.js';
 import EntryDialog from './EntryDialog.js';
 import FilesFrame from './FilesFrame.js';
 import GameList from './GameList.js';
@@ -32,11 +33,7 @@ function FileHeader({ file, folders, selection, navigation }) {
     onPress: () => selection.selectIds([]),
   };
   return (
-    <TopBar
-      title={file.name}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
-      onBack={navigation.goBack}
-    >
+    <TopBar title={file.name} subtitle={joinDetails(...subtitleParts)} onBack={navigation.goBack}>
       <IconButton
         icon="dots-vertical"
         label={t('common.moreActions')}

@@ -11,6 +11,7 @@ import { useLibraryQuery } from '../../hooks/useLibraryQuery.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { SPACING } from '../../theme/metrics.js';
 import { formatGameTitle } from '../../utils/formatGameTitle.js';
+import { joinDetails } from '../../utils/joinDetails.js';
 
 const PREVIEW_WIDTH = 320;
 const BOARD_SIZE = PREVIEW_WIDTH - 2 * SPACING.gutter;
@@ -30,7 +31,7 @@ function GameDetails({ record, onOpen }) {
         <Typography role="heading" variant="heading">
           {formatGameTitle(game.headers) || t('analysis.title')}
         </Typography>
-        <Typography color="secondary">{eventParts.filter(Boolean).join(' · ')}</Typography>
+        <Typography color="secondary">{joinDetails(...eventParts)}</Typography>
         <Typography color="muted">{[eco, opening].filter(Boolean).join(' ')}</Typography>
       </View>
       <Button label={t('analysis.paste.open')} onPress={onOpen} />

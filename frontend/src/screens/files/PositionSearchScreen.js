@@ -10,6 +10,7 @@ import { useOpenPositionHit } from '../../containers/files/useOpenPositionHit.js
 import { useShowError } from '../../hooks/useErrorMessage.js';
 import { useLibrary } from '../../hooks/useLibrary.js';
 import { useLibraryQuery } from '../../hooks/useLibraryQuery.js';
+import { joinDetails } from '../../utils/joinDetails.js';
 import LibraryList from './LibraryList.js';
 
 const MAX_BOARD_HEIGHT_RATIO = 0.25;
@@ -49,7 +50,7 @@ export default function PositionSearchScreen({ navigation, route }) {
       header={
         <TopBar
           title={t('positionSearch.title')}
-          subtitle={subtitleParts.filter(Boolean).join(' · ')}
+          subtitle={joinDetails(...subtitleParts)}
           onBack={navigation.goBack}
         />
       }

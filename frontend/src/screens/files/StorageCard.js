@@ -11,6 +11,8 @@ import { useFormatters } from '../../i18n/formatters.js';
 import { SPACING } from '../../theme/metrics.js';
 
 const NEARLY_FULL_FRACTION = 0.9;
+// Fewer edits are sent before their count could be read.
+const MIN_PROGRESS_EDIT_COUNT = 10;
 const STATUS_STYLES = {
   guest: { icon: 'cellphone', color: 'secondary' },
   offline: { icon: 'cloud-off-outline', color: 'warning' },
@@ -31,6 +33,7 @@ export default function StorageCard() {
   const status = syncStatus === 'synced' && refusedCount > 0 ? 'partial' : syncStatus;
   const { icon, color } = STATUS_STYLES[status];
   const isGuest = status === 'guest';
+  const isStalled = status === 'offline' || status === 'failed';
   const usedFraction = isGuest ? 0 : usedBytes / limitBytes;
   const usedText = isLoading ? '…' : formatBytes(usedBytes);
   const usageText = isGuest
@@ -70,7 +73,7 @@ export default function StorageCard() {
           color={usedFraction >= NEARLY_FULL_FRACTION ? 'danger' : 'accent'}
         />
       )}
-      {pendingCount > 0 && (status === 'offline' || status === 'failed') && (
+      {pendingCount >= (isStalled ? 1 : MIN_PROGRESS_EDIT_COUNT) && (
         <Typography variant="detail" color="muted">
           {t('sync.pendingCount', { total: pendingCount })}
         </Typography>

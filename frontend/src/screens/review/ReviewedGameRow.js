@@ -44,12 +44,14 @@ export default memo(function ReviewedGameRow({ gameId, isRunning, onOpen }) {
       color={accuracies ? 'accent' : 'muted'}
     />
   );
+  const hasMoves = summary.plyCount > 0;
+  const unreviewedText = hasMoves ? t('review.notReviewed') : t('files.moveCount', { count: 0 });
   return (
     <LibraryGameRow
       summary={summary}
       leading={isRunning ? <ActivityIndicator aria-hidden color={colors.accent} /> : statusIcon}
-      detail={accuracies ? t('review.accuracies', { white, black }) : t('review.notReviewed')}
-      disabled={summary.plyCount === 0}
+      detail={accuracies ? t('review.accuracies', { white, black }) : unreviewedText}
+      disabled={!hasMoves}
       onPress={() => onOpen(gameId)}
     />
   );
