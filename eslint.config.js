@@ -76,6 +76,9 @@ export default [
   {
     files: ['frontend/**', 'dev/browser/**', 'dev/phone/**'],
     plugins: { 'react-hooks': reactHooks },
+    languageOptions: {
+      globals: { requestAnimationFrame: 'readonly', cancelAnimationFrame: 'readonly' },
+    },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   { files: ['dev/browser/**', 'test/e2e/**'], languageOptions: { globals: globals.browser } },

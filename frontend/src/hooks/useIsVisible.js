@@ -1,9 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { selectIsForeground } from '../store/deviceSlice.js';
+import { useNextFrameValue } from './useNextFrameValue.js';
 
 /** True while the calling screen is focused and the app is in the foreground. */
 export function useIsVisible() {
   const isForeground = useSelector(selectIsForeground);
-  return useIsFocused() && isForeground;
+  // A frame late, so that a screen winds down after the tap that leaves it has been answered.
+  return useNextFrameValue(useIsFocused()) && isForeground;
 }

@@ -64,10 +64,10 @@ export function useLiveBroadcast(broadcastId) {
   return { query, broadcast: query.currentData?.broadcast, connection };
 }
 
-export function useLiveBoards(broadcastId, roundId) {
+export function useLiveBoards(broadcastId, roundId, queryOptions) {
   const dispatch = useDispatch();
   const isVisible = useIsVisible();
-  const query = useGetBoardsQuery(roundId);
+  const query = useGetBoardsQuery(roundId, queryOptions);
   useEffect(
     () => (isVisible ? dispatch(followBoards(broadcastId, roundId)) : undefined),
     [dispatch, broadcastId, roundId, isVisible],

@@ -10,6 +10,7 @@ import { useSelector } from 'react-redux';
 import { selectHasSessionExpired, selectUserId } from '../store/sessionSlice.js';
 import { useAppearance } from '../theme/AppearanceContext.js';
 import { HasTabBarContext, useWindowLayout } from '../theme/layout.js';
+import DeferredScreen from './DeferredScreen.js';
 import { ACCOUNT_SCOPED_SCREEN_NAMES, FULL_SCREENS, TAB_STACK_SCREENS, TABS } from './routes.js';
 import ScreenErrorBoundary from './ScreenErrorBoundary.js';
 import TabBar from './TabBar.js';
@@ -23,7 +24,11 @@ const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
 
 function renderScreenLayout({ navigation, children }) {
-  return <ScreenErrorBoundary navigation={navigation}>{children}</ScreenErrorBoundary>;
+  return (
+    <ScreenErrorBoundary navigation={navigation}>
+      <DeferredScreen>{children}</DeferredScreen>
+    </ScreenErrorBoundary>
+  );
 }
 
 function renderScreens(screensByName, userId) {

@@ -4,23 +4,29 @@ import { isTablebasePosition } from '@rookscout/core/contracts/tablebase.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import StatusMessage from '../../components/StatusMessage.js';
+import { useNextFrameValue } from '../../hooks/useNextFrameValue.js';
 import SignInGate from '../SignInGate.js';
 import TablebasePanel from '../tablebase/TablebasePanel.js';
 import MasterStatistics from './MasterStatistics.js';
 
 export default function ExplorerPanel({
+  fen,
   variant = 'standard',
+  onPlayMove,
   onRequestEngine,
   ScrollComponent = ScrollView,
   ...panelProps
 }) {
   const { t } = useTranslation();
+  // The board moves first. Until the table follows, its moves are of another position.
+  const shownFen = useNextFrameValue(fen);
+  const playMove = (move) => shownFen === fen && onPlayMove(move);
   const engineAction = onRequestEngine && {
     label: t('explorer.askEngine'),
     icon: 'chip',
     onPress: () => onRequestEngine(),
   };
-  const isEnding = isTablebasePosition(panelProps.fen);
+  const isEnding = isTablebasePosition(shownFen);
   const Panel = isEnding ? TablebasePanel : MasterStatistics;
   const guestMessage = isEnding ? t('tablebase.guestMessage') : t('explorer.guestMessage');
   return (
@@ -33,7 +39,13 @@ export default function ExplorerPanel({
           action={engineAction}
         />
       ) : (
-        <Panel {...panelProps} engineAction={engineAction} ScrollComponent={ScrollComponent} />
+        <Panel
+          {...panelProps}
+          fen={shownFen}
+          onPlayMove={playMove}
+          engineAction={engineAction}
+          ScrollComponent={ScrollComponent}
+        />
       )}
     </SignInGate>
   );

@@ -1,11 +1,14 @@
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import MoveTree from '../../components/moveTree/MoveTree.js';
 import Typography from '../../components/Typography.js';
+import { useNextFrameValue } from '../../hooks/useNextFrameValue.js';
 import { SPACING } from '../../theme/metrics.js';
 import PositionStrip from './PositionStrip.js';
 
-export default function MovesPanel({ game, node, onSelectNode, onLongPressNode }) {
+const MoveList = memo(function MoveList({ game, node, onSelectNode, onLongPressNode }) {
   const { t } = useTranslation();
   return (
     <>
@@ -23,6 +26,16 @@ export default function MovesPanel({ game, node, onSelectNode, onLongPressNode }
       <PositionStrip game={game} node={node} onSelectNode={onSelectNode} />
     </>
   );
+});
+
+/** Follows the board by one frame, since a new variation lays out many moves again. */
+export default function MovesPanel({ game, node, onSelectNode, onLongPressNode }) {
+  const shownPosition = useNextFrameValue(useMemo(() => ({ game, node }), [game, node]));
+  // A node of the previous game may have been deleted.
+  const isCurrentGame = shownPosition.game === game;
+  const selectNode = useLatestCallback((nodeId) => isCurrentGame && onSelectNode(nodeId));
+  const longPressNode = useLatestCallback((nodeId) => isCurrentGame && onLongPressNode(nodeId));
+  return <MoveList {...shownPosition} onSelectNode={selectNode} onLongPressNode={longPressNode} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton.js';
 import SearchField from '../../components/SearchField.js';
 import StatusMessage from '../../components/StatusMessage.js';
 import TopBar from '../../components/TopBar.js';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
 import { useFileTree } from '../../hooks/useFileTree.js';
 import { useFormatters } from '../../i18n/formatters.js';
 import { SPACING } from '../../theme/metrics.js';
@@ -17,6 +18,24 @@ import LibraryList from './LibraryList.js';
 import SortButton from './SortButton.js';
 import { GAME_SORTS, useFileGames } from './useFileGames.js';
 import { useSelection } from './useSelection.js';
+
+const FILTER_DELAY_MS = 200;
+
+/** Holds the typed text itself, so that a key does not render the list. */
+function FilterField({ onSettled }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const settledText = useDebouncedValue(text, FILTER_DELAY_MS);
+  useEffect(() => onSettled(settledText), [onSettled, settledText]);
+  return (
+    <SearchField
+      label={t('files.filterGames')}
+      value={text}
+      onChangeText={setText}
+      style={styles.filter}
+    />
+  );
+}
 
 function FileHeader({ file, folders, selection, navigation }) {
   const { t } = useTranslation();
@@ -89,12 +108,7 @@ export default function FileGamesScreen({ navigation, route }) {
   );
   const controls = (
     <View style={styles.controls}>
-      <SearchField
-        label={t('files.filterGames')}
-        value={filterText}
-        onChangeText={setFilterText}
-        style={styles.filter}
-      />
+      <FilterField onSettled={setFilterText} />
       <SortButton sorts={GAME_SORTS} value={sort} onChange={setSort} />
     </View>
   );

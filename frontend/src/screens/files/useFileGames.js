@@ -1,10 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
 import { useLibrary } from '../../hooks/useLibrary.js';
 import { useLibraryQuery } from '../../hooks/useLibraryQuery.js';
 
 const FIRST_PAGE_SIZE = 100;
-const FILTER_DELAY_MS = 200;
 const ORDERS_BY_SORT = {
   file: { sort: 'file' },
   newest: { sort: 'date', isDescending: true },
@@ -20,10 +18,9 @@ export const GAME_SORTS = Object.keys(ORDERS_BY_SORT);
 /** The summaries of a file's games, as far as the user has scrolled. */
 export function useFileGames({ fileId, sort, filterText }) {
   const library = useLibrary();
-  const settledFilterText = useDebouncedValue(filterText, FILTER_DELAY_MS);
   const criteria = useMemo(
-    () => ({ fileId, filterText: settledFilterText, ...ORDERS_BY_SORT[sort] }),
-    [fileId, settledFilterText, sort],
+    () => ({ fileId, filterText, ...ORDERS_BY_SORT[sort] }),
+    [fileId, filterText, sort],
   );
   const [extent, setExtent] = useState(null);
   const limit = extent?.criteria === criteria ? extent.limit : FIRST_PAGE_SIZE;

@@ -21,8 +21,14 @@ export default function LiveGameScreen({ navigation, route }) {
   const { broadcastId, roundId, gameId, orientation } = route.params;
   const { broadcast, connection } = useLiveBroadcast(broadcastId);
   const round = broadcast?.rounds.find(({ id }) => id === roundId);
-  const boardsQuery = useLiveBoards(broadcastId, roundId);
-  const board = boardsQuery.currentData?.boards.find((candidate) => candidate.gameId === gameId);
+  const boardsQuery = useLiveBoards(broadcastId, roundId, {
+    // A move on another board does not render this screen.
+    selectFromResult: ({ currentData, error }) => ({
+      board: currentData?.boards.find((candidate) => candidate.gameId === gameId),
+      error,
+    }),
+  });
+  const { board } = boardsQuery;
   const gameQuery = useLiveGame(gameId, board);
   const { game, cachedAt } = gameQuery.currentData ?? {};
   const timing = useClockTiming(round, connection);
