@@ -114,6 +114,20 @@ test('offline, the boards stay and the clocks stop; online again, the round catc
   await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toHaveCount(0);
 });
 
+test('offline, a game that was never opened shows the position from the grid', async ({
+  app,
+  server,
+}) => {
+  const { page } = app;
+  await openEvent(app, await server.createUser());
+  await app.goOffline();
+
+  await pressButton(page, 'Open Adler, Anna against Brandt, Boris');
+
+  await expect(page.getByRole('heading', { name: 'Adler – Brandt' })).toBeVisible();
+  await expect(page.getByTestId('mini-board').last().locator('use')).toHaveCount(32);
+});
+
 test('a stale feed says so', async ({ app, server }) => {
   await openEvent(app, await server.createUser());
   server.clock.advance(4 * MINUTE_MS);
@@ -144,10 +158,11 @@ test("a followed player's board comes first", async ({ app, server }) => {
     readFileSync(new URL('../../dev/sample/players.json', import.meta.url)),
   );
   await round.pushGames({ White: name, WhiteFideId: fideId, Black: 'Evans, Eve' });
-  const user = await server.createUser();
-  await user.put(`/followed-players/${fideId}`);
+  await openEvent(app, await server.createUser());
 
-  await openEvent(app, user);
+  await pressButton(app.page, `Games of ${name}`);
+  await pressButton(app.page, 'Follow');
+  await pressButton(app.page, 'Back');
 
   await expect(getCards(app.page)).toHaveCount(3);
   const getOffset = async (name) => {

@@ -15,6 +15,13 @@ async function switchBoardToCloud(page) {
   await pressButton(page, 'Start cloud engine');
 }
 
+async function startFromMoreTab({ page, openTab }) {
+  await openTab('More');
+  await page.getByRole('button', { name: 'Cloud engine' }).click();
+  await pressButton(page, 'Start cloud engine');
+  await getButton(page, 'Stop cloud engine').waitFor();
+}
+
 async function readRequestedSearch(server) {
   const [session] = await server.db.select().from(cloudSessions);
   return session?.request?.search;
@@ -98,16 +105,38 @@ test('leaving the app stops the session, and the app says so on return', async (
   const { page } = app;
   const user = await server.createUser();
   await app.open({ user });
-  await app.openTab('More');
-  await page.getByRole('button', { name: 'Cloud engine' }).click();
-  await pressButton(page, 'Start cloud engine');
-  await getButton(page, 'Stop cloud engine').waitFor();
+  await startFromMoreTab(app);
   await setAppVisibility(page, 'hidden');
   await expect
     .poll(() => readSession(user))
     .toMatchObject({ state: 'stopped', stopReason: 'app_closed' });
   await setAppVisibility(page, 'visible');
   await expect(page.getByText('Cloud engine · Stopped when you left the app')).toBeVisible();
+});
+
+test('Home stops a session that outlives its board', async ({ app, server }) => {
+  const { page } = app;
+  const user = await server.createUser();
+  await app.open({ user });
+  await pasteAnalysis(page, '7k/6pp/8/8/8/8/8/R5K1 w - - 0 1');
+  await switchBoardToCloud(page);
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Stop cloud engine');
+
+  await expect.poll(() => readSession(user)).toMatchObject({ stopReason: 'user' });
+});
+
+test('a session stopped offline is listed as stopped', async ({ app, server }) => {
+  const { page } = app;
+  await app.open({ user: await server.createUser() });
+  await startFromMoreTab(app);
+  await page.getByText('1 min · Running').waitFor();
+  await app.goOffline();
+
+  await pressButton(page, 'Stop cloud engine');
+
+  await expect(page.getByText('1 min · Stopped by you')).toBeVisible();
 });
 
 test('a guest who picks the cloud is asked to sign in', async ({ app }) => {

@@ -1,9 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useContentInsets } from '../theme/layout.js';
-import { SPACING } from '../theme/metrics.js';
-
-const MIN_TWO_COLUMN_WIDTH = 700;
+import { MIN_TWO_COLUMN_WIDTH, SPACING } from '../theme/metrics.js';
 
 /** Puts the children from `splitIndex` on in a second column, where there is room for one. */
 export default function TwoColumns({ splitIndex, children }) {

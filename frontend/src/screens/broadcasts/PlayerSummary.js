@@ -18,8 +18,8 @@ export default function PlayerSummary({ player, standing }) {
       label: t('broadcasts.score'),
       value:
         standing &&
-        t('profile.record', {
-          record: `${formatPoints(standing.points)} / ${standing.playedCount}`,
+        t('broadcasts.scoreValue', {
+          score: `${formatPoints(standing.points)} / ${standing.playedCount}`,
         }),
     },
     { label: t('broadcasts.rating'), value: player.rating },

@@ -11,8 +11,8 @@ import AdoptionCard from '../../containers/files/AdoptionCard.js';
 import OfflineBanner from '../../containers/OfflineBanner.js';
 import SignInGate from '../../containers/SignInGate.js';
 import { useRecentAnalyses } from '../../hooks/useRecentAnalyses.js';
-import { useWindowLayout } from '../../theme/layout.js';
-import { SPACING } from '../../theme/metrics.js';
+import { useContentInsets, useWindowLayout } from '../../theme/layout.js';
+import { MIN_TWO_COLUMN_WIDTH, SPACING } from '../../theme/metrics.js';
 import EarlierAnalyses from './EarlierAnalyses.js';
 import QuotaTiles from './QuotaTiles.js';
 import ResumeCard from './ResumeCard.js';
@@ -21,9 +21,10 @@ import ToolGrid from './ToolGrid.js';
 export default function HomeScreen() {
   const { t } = useTranslation();
   const recentAnalyses = useRecentAnalyses();
-  const { isLandscape, isTablet } = useWindowLayout();
-  const isPhoneLandscape = isLandscape && !isTablet;
-  const columnStyle = isPhoneLandscape && styles.half;
+  const { isTablet } = useWindowLayout();
+  const { contentWidth } = useContentInsets();
+  const isSideBySide = !isTablet && contentWidth >= MIN_TWO_COLUMN_WIDTH;
+  const columnStyle = isSideBySide && styles.half;
   return (
     <ScreenFrame>
       <TopBar title={APP_NAME} leading={<BrandMark size={30} />} />
@@ -31,7 +32,7 @@ export default function HomeScreen() {
       <ScrollContent>
         <CloudSessionCard />
         <AdoptionCard />
-        <View style={[styles.overview, isPhoneLandscape && styles.row]}>
+        <View style={[styles.overview, isSideBySide && styles.row]}>
           <View style={columnStyle}>
             <ResumeCard summaries={recentAnalyses} />
           </View>

@@ -52,9 +52,11 @@ export default memo(function QuotaTiles() {
           action={{ label: t('common.retry'), onPress: refetch }}
         />
       ) : (
-        <View style={[styles.tiles, (isTablet || !hasLargeText) && styles.row]}>
+        <View style={styles.tiles}>
           {QUOTA_KINDS.map((kind) => (
-            <QuotaTile key={kind} quota={quota} kind={kind} />
+            <View key={kind} style={[styles.cell, hasLargeText && !isTablet && styles.fullWidth]}>
+              <QuotaTile quota={quota} kind={kind} />
+            </View>
           ))}
         </View>
       )}
@@ -63,6 +65,7 @@ export default memo(function QuotaTiles() {
 });
 
 const styles = StyleSheet.create({
-  tiles: { gap: SPACING.small },
-  row: { flexDirection: 'row' },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
+  cell: { flexDirection: 'row', flexBasis: '30%', flexGrow: 1 },
+  fullWidth: { flexBasis: '100%' },
 });
