@@ -94,7 +94,9 @@ test('announces the version that lost a conflict, and merges it in one tap', asy
   await pressButton(page, 'Merge');
 
   await expect(page.getByText('Both versions are merged')).toBeVisible();
-  await expect.poll(() => copyMovetext(page)).toBe('1. e4 {older} 1... e5 (1... c5) *');
+  // The merged game reloads, which would close a menu that was opened too early.
+  await expect(page.getByTestId('move-tree')).toContainText(/older.*c5/);
+  expect(await copyMovetext(page)).toBe('1. e4 {older} 1... e5 (1... c5) *');
 });
 
 test('saves a board to a new file, and later edits to the same game', async ({ app }) => {

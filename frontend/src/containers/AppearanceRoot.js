@@ -8,18 +8,19 @@ import { getLayoutDirection } from '../i18n/locales.js';
 import { selectSettings } from '../store/settingsSlice.js';
 import { AppearanceProvider } from '../theme/AppearanceContext.js';
 
+function BoardPreferencesProvider({ children }) {
+  const { boardTheme, notation } = useSelector(selectSettings);
+  const boardPreferences = useMemo(() => ({ boardTheme, notation }), [boardTheme, notation]);
+  return <BoardPreferencesContext value={boardPreferences}>{children}</BoardPreferencesContext>;
+}
+
 /** Applies the language, layout direction and colour scheme from Settings, without a restart. */
 export default function AppearanceRoot({ children }) {
   const { i18n } = useTranslation();
-  const {
-    locale,
-    colorScheme: preferredScheme,
-    boardTheme,
-    notation,
-  } = useSelector(selectSettings);
+  const locale = useSelector((state) => selectSettings(state).locale);
+  const preferredScheme = useSelector((state) => selectSettings(state).colorScheme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = preferredScheme === 'system' ? systemScheme : preferredScheme;
-  const boardPreferences = useMemo(() => ({ boardTheme, notation }), [boardTheme, notation]);
 
   useEffect(() => {
     if (i18n.language !== locale) i18n.changeLanguage(locale);
@@ -29,7 +30,7 @@ export default function AppearanceRoot({ children }) {
     <AppearanceProvider colorScheme={colorScheme} locale={locale}>
       <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
       <DirectionView direction={getLayoutDirection(locale)} lang={locale} style={styles.root}>
-        <BoardPreferencesContext value={boardPreferences}>{children}</BoardPreferencesContext>
+        <BoardPreferencesProvider>{children}</BoardPreferencesProvider>
       </DirectionView>
     </AppearanceProvider>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import GameRow from '../../../components/GameRow.js';
 import Section from '../../../components/Section.js';
+import { useNextFrameValue } from '../../../hooks/useNextFrameValue.js';
 import { SPACING } from '../../../theme/metrics.js';
 import { useGameOpener } from '../useGameOpener.js';
 
@@ -11,6 +12,7 @@ import { useGameOpener } from '../useGameOpener.js';
 export default function PositionGames({ playerId, games, fen, orientation, header }) {
   const { t } = useTranslation();
   const openGame = useGameOpener(playerId);
+  const hasDrawnHeader = useNextFrameValue(fen) === fen;
 
   function renderGame({ item: game }) {
     const { white, black, result, year, event } = summarizeGame(game, game.labels);
@@ -29,7 +31,7 @@ export default function PositionGames({ playerId, games, fen, orientation, heade
   return (
     <FlashList
       key={fen}
-      data={games}
+      data={hasDrawnHeader ? games : []}
       keyExtractor={(game) => String(game.id)}
       renderItem={renderGame}
       ListHeaderComponent={
