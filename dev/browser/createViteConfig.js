@@ -72,7 +72,7 @@ export function createViteConfig({ isProduction, apiUrl = null }) {
         plugins: [createCompilePlugin(UNCOMPILED_LIBRARY_PATTERN)],
       },
     },
-    worker: { format: 'es' },
+    worker: { format: 'es', rolldownOptions: { checks: { bundlerTimings: false } } },
     build: {
       outDir: path.join(REPOSITORY_ROOT, 'build/browser'),
       emptyOutDir: true,

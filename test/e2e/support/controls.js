@@ -1,6 +1,7 @@
 // Finds controls by the names that a user reads. Of several, the one on top is taken.
 
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true }).last();
+export const getButton = (page, name) =>
+  page.getByRole('button', { name, exact: true }).filter({ visible: true }).last();
 
 export const pressButton = (page, name) => getButton(page, name).click();
 
