@@ -50,3 +50,11 @@ input:placeholder-shown,
   font-family: MaterialDesignIcons;
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
+
+/* A covered screen keeps its layout, as on a phone. With react-native-screens' `display: none`, a
+   virtualised list measures its rows as empty and mounts all of them. */
+#root div[style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none;
+}
