@@ -1,4 +1,5 @@
 import { waitUntil } from '../support/waitUntil.js';
+import { pasteAnalysis } from './support/analysis.js';
 import { fillField, pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -109,6 +110,24 @@ test('a session ended on another device leads to the sign-in screen', async ({ a
   await app.page.reload();
 
   await expect(app.page.getByText('You were signed out.')).toBeVisible();
+});
+
+test('an open review closes when another account signs in', async ({ app, server }) => {
+  const { page } = app;
+  const user = await server.createUser();
+  const { email } = await server.createUser({ password: PASSWORD });
+  await app.open({ user });
+  await pasteAnalysis(page, '1. e4');
+  await pressButton(page, 'Review');
+  await page.getByTestId('review-white').waitFor();
+
+  await user.post('/auth/logout-all');
+  await pressButton(page, 'Local');
+  await page.getByRole('radio', { name: 'Cloud' }).click();
+  await submitPassword(page, email, PASSWORD);
+
+  await expect(page.getByRole('button', { name: 'Retry', exact: true })).toBeVisible();
+  await expect(page.getByTestId('review-white')).toHaveCount(0);
 });
 
 test('the password can be changed', async ({ app, server }) => {

@@ -16,7 +16,8 @@ function resolveGame({ game, pgn, fen, variant }) {
 /**
  * The game is `game`, `pgn`, `fen` with `variant`, or one of a `sequence` to swipe through; with
  * none it is a new game. It opens at `nodeId` or `positionFen`, seen from `orientation`. `panel`
- * opens that panel, and `startsEngine` switches the engine on.
+ * opens that panel, and `startsEngine` switches the engine on. With `targetFileId`, the first edit
+ * adds the game to that file.
  */
 export function useOpenAnalysis() {
   const navigation = useNavigation();

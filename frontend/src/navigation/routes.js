@@ -77,7 +77,7 @@ export const TAB_STACK_SCREENS = {
 };
 
 /** These show one account's data, and close when another account or the guest takes over. */
-export const ACCOUNT_SCOPED_SCREEN_NAMES = ['FileGames', 'SyncIssues'];
+export const ACCOUNT_SCOPED_SCREEN_NAMES = ['FileGames', 'FileReview', 'Pack', 'SyncIssues'];
 
 /** Opened above the tabs. */
 export const FULL_SCREENS = {

@@ -3,6 +3,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { getOppositeColor } from '@rookscout/core/chess/fen.js';
 import { findNodeByPath, getNode, getNodePath, ROOT_NODE_ID } from '@rookscout/core/chess/game.js';
+import { selectUserId } from './sessionSlice.js';
 
 const MAX_UNDO_COUNT = 200;
 
@@ -13,6 +14,8 @@ const INITIAL_ANALYSIS = {
   isEdited: false,
   // `{ id, version, game }` of the file's game that edits are saved to, as last loaded or saved.
   libraryGame: null,
+  // The file that the first edit adds this game to.
+  targetFileId: null,
   wasUnlinked: false,
   reloadCount: 0,
   undoStack: [],
@@ -73,7 +76,7 @@ export const analysisSlice = createSlice({
       Object.assign(analysis, { libraryGame, wasUnlinked: false });
     }),
     unlinkLibraryGame: forAnalysis((analysis) => {
-      Object.assign(analysis, { libraryGame: null, wasUnlinked: true });
+      Object.assign(analysis, { libraryGame: null, targetFileId: null, wasUnlinked: true });
     }),
     reloadLibraryGame: forAnalysis((analysis, { libraryGame }) => {
       const { game } = libraryGame;
@@ -98,6 +101,13 @@ export const analysisSlice = createSlice({
 export const analysisActions = analysisSlice.actions;
 export const { selectAnalysis, selectOpenAnalysisCount, selectRecentAnalyses } =
   analysisSlice.selectors;
+
+/** A board stays open while an expired session is replaced, perhaps by another account's. */
+export function selectHasOtherOwner(state, analysisId) {
+  const userId = selectUserId(state);
+  const ownerId = selectAnalysis(state, analysisId)?.ownerId;
+  return Boolean(userId && ownerId) && ownerId !== userId;
+}
 
 /**
  * Applies `edit(game, nodeId)`, which returns `{ game, nodeId? }`, as one step of undo.

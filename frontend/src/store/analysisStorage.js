@@ -9,23 +9,31 @@ import { GAME_SOURCES } from '../services/gameSources.js';
 import { analysisActions, selectAnalysis } from './analysisSlice.js';
 import { selectUserId } from './sessionSlice.js';
 
-/** Finds the first node with `positionFen` or, without one, the first that needs repair. */
-function findLandingNodeId(game, positionFen) {
-  const isLandingNode = positionFen
+/** The node at `nodePath`, or else the first with `positionFen`, or else the first to repair. */
+function findInitialNodeId(game, { nodePath, positionFen }) {
+  if (nodePath) return findNodeByPath(game, nodePath).id;
+  const isInitialNode = positionFen
     ? (node) => toFenKey(node.fen) === toFenKey(positionFen)
     : (node) => splitFlaggedComment(node.comment).unreadMoves !== null;
-  return listNodes(game).find(isLandingNode)?.id ?? ROOT_NODE_ID;
+  return listNodes(game).find(isInitialNode)?.id ?? ROOT_NODE_ID;
 }
 
 /** Opens `game` as a new analysis, and returns its id. */
-export function createAnalysis({ game, nodeId, positionFen, orientation = 'white' }) {
+export function createAnalysis({
+  game,
+  nodeId,
+  positionFen,
+  orientation = 'white',
+  targetFileId = null,
+}) {
   return (dispatch, getState) => {
     const analysis = {
       id: nanoid(),
       ownerId: selectUserId(getState()),
       game,
-      nodeId: nodeId ?? findLandingNodeId(game, positionFen),
+      nodeId: nodeId ?? findInitialNodeId(game, { positionFen }),
       orientation,
+      targetFileId,
     };
     dispatch(analysisActions.addAnalysis(analysis));
     return analysis.id;
@@ -47,7 +55,7 @@ async function loadSourceGame(services, { game, source, gameId }) {
 
 async function loadFromOrigin(services, origin) {
   const { game, libraryGame = null } = await loadSourceGame(services, origin);
-  const nodeId = findLandingNodeId(game, origin.positionFen);
+  const nodeId = findInitialNodeId(game, origin);
   return { game, libraryGame, nodeId, orientation: origin.orientation ?? 'white' };
 }
 
@@ -59,8 +67,9 @@ async function restoreAnalysis(services, { libraryGameId, pgn, path, ...stored }
 }
 
 /**
- * Reopens a stored analysis, or else starts it from `origin`: `{ source, gameId, positionFen,
- * orientation }`, where `source` is 'library' or one of GAME_SOURCES. A `game` replaces the source.
+ * Reopens a stored analysis, or else starts it from `origin`: `{ source, gameId, nodePath,
+ * positionFen, orientation }`, where `source` is 'library' or one of GAME_SOURCES. A `game` replaces
+ * the source.
  */
 export function loadAnalysis(analysisId, origin) {
   return async (dispatch, getState, services) => {
@@ -74,21 +83,26 @@ export function loadAnalysis(analysisId, origin) {
   };
 }
 
+function hasUnsavedFileEdit({ game, libraryGame, targetFileId, isEdited }) {
+  return libraryGame ? libraryGame.game !== game : isEdited && targetFileId !== null;
+}
+
+async function writeLibraryGame(library, { game, libraryGame, targetFileId }) {
+  if (!libraryGame) return { ...(await library.createGame({ fileId: targetFileId, game })), game };
+  const { version } = await library.saveGame({ ...libraryGame, game });
+  return { id: libraryGame.id, version, game };
+}
+
 function saveToLibrary(analysisId) {
   return async (dispatch, getState, { libraries }) => {
-    const { game, libraryGame } = selectAnalysis(getState(), analysisId) ?? {};
-    if (!libraryGame || libraryGame.game === game) return;
+    const analysis = selectAnalysis(getState(), analysisId);
+    if (analysis === undefined || !hasUnsavedFileEdit(analysis)) return;
     try {
-      const { version } = await libraries.getLibrary().saveGame({ ...libraryGame, game });
-      dispatch(
-        analysisActions.linkLibraryGame({
-          analysisId,
-          libraryGame: { id: libraryGame.id, version, game },
-        }),
-      );
+      const libraryGame = await writeLibraryGame(libraries.getLibrary(), analysis);
+      dispatch(analysisActions.linkLibraryGame({ analysisId, libraryGame }));
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
-      // The library refuses the game for good, as after signing out, so it becomes a draft.
+      // The library refuses the game permanently, as after signing out, so it becomes a draft.
       dispatch(analysisActions.unlinkLibraryGame({ analysisId }));
     }
   };

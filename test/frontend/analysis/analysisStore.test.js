@@ -10,6 +10,7 @@ import {
   analysisSlice,
   editAnalysis,
   selectAnalysis,
+  selectHasOtherOwner,
 } from '../../../frontend/src/store/analysisSlice.js';
 import {
   createAnalysis,
@@ -98,6 +99,14 @@ describe('editing', () => {
     expect(getMovetext(analysisId)).toBe('1. e4 (1. c4) *');
   });
 
+  test('a game opens at nodePath, not at the first occurrence of its position', async () => {
+    const game = parseGame('1. Nf3 Nf6 2. Ng1 Ng8');
+    const origin = { game, positionFen: game.startFen, nodePath: [0, 0, 0, 0] };
+    await store.dispatch(loadAnalysis('analysis', origin));
+
+    expect(getCurrentSan('analysis')).toBe('Ng8');
+  });
+
   test('a game opens at the requested position, whatever its move counters', () => {
     const positionFen = 'rnbqkbnr/pppp1ppp/4p3/8/2PP4/8/PP2PPPP/RNBQKBNR b KQkq - 7 9';
 
@@ -134,6 +143,21 @@ describe('history', () => {
 
     expect(await listStoredIds()).toEqual([]);
   });
+
+  test.each([
+    ['anna', false],
+    ['boris', true],
+  ])(
+    'after %s signs in, selectHasOtherOwner of anna’s analysis is %s',
+    async (userId, expected) => {
+      await signIn('anna');
+      const analysisId = openPgn('1. e4');
+      await services.sessionStore.clearSession({ hasExpired: true });
+      await signIn(userId);
+
+      expect(selectHasOtherOwner(store.getState(), analysisId)).toBe(expected);
+    },
+  );
 
   test('an account’s analyses are hidden from guests and other accounts', async () => {
     await signIn('alice');
@@ -199,5 +223,42 @@ describe('a game of a file', () => {
     expect(await services.analysisHistory.listAnalyses('alice')).toMatchObject([
       { isDraft: true, moveText: '1. d4' },
     ]);
+  });
+});
+
+describe('a new game in a file', () => {
+  let library;
+  let fileId;
+  let analysisId;
+
+  beforeEach(async () => {
+    library = services.libraries.getLibrary();
+    fileId = (await library.createFile({ name: 'Games' })).id;
+    analysisId = store.dispatch(createAnalysis({ game: createGame(), targetFileId: fileId }));
+  });
+
+  test('is not added until it is edited', async () => {
+    await store.dispatch(saveAnalysis(analysisId));
+
+    expect(await library.listGameIds({ fileId })).toEqual([]);
+  });
+
+  test('is added once, with all its edits', async () => {
+    playMove(analysisId, 'e4');
+    await store.dispatch(saveAnalysis(analysisId));
+    playMove(analysisId, 'e5');
+    await store.dispatch(saveAnalysis(analysisId));
+
+    const gameIds = await library.listGameIds({ fileId });
+    const movetexts = await Promise.all(gameIds.map((id) => readMovetext(library, id)));
+    expect(movetexts).toEqual(['1. e4 e5 *']);
+  });
+
+  test('becomes a draft if the current account does not have the file', async () => {
+    await signIn('anna');
+    playMove(analysisId, 'e4');
+    await store.dispatch(saveAnalysis(analysisId));
+
+    expect(await services.analysisHistory.listAnalyses('anna')).toMatchObject([{ isDraft: true }]);
   });
 });

@@ -87,13 +87,13 @@ function PositionSummary({ summary, variant, orientation, onPlayMove }) {
         );
       })}
       {notes.length > 0 && <GroupHeading title={t('myFiles.notes')} />}
-      {notes.slice(0, MAX_LISTED_COUNT).map(({ comment, fileName, gameId }, index) => (
+      {notes.slice(0, MAX_LISTED_COUNT).map(({ comment, fileName, gameId, path }, index) => (
         <ListRow
           key={index}
           icon="comment-text-outline"
           label={fileName}
           detail={comment}
-          onPress={() => openHit(gameId)}
+          onPress={() => openHit(gameId, path)}
         />
       ))}
       <GroupHeading title={t('myFiles.games')} />

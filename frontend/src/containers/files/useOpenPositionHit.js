@@ -1,11 +1,14 @@
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
 
-/** Returns `openHit(gameId)`, which opens one of `hits` at `fen`, with the others a swipe away. */
+/**
+ * Returns `openHit(gameId, nodePath)`, which opens one of `hits`, with the others a swipe away.
+ * Without `nodePath`, a game opens at its first node with `fen`.
+ */
 export function useOpenPositionHit({ hits, fen, orientation }) {
   const openAnalysis = useOpenAnalysis();
-  return (gameId) => {
+  return (gameId, nodePath) => {
     const ids = hits.map((hit) => hit.gameId);
-    const sequence = { source: 'library', ids, index: ids.indexOf(gameId) };
+    const sequence = { source: 'library', ids, index: ids.indexOf(gameId), nodePath };
     openAnalysis({ sequence, positionFen: fen, orientation });
   };
 }

@@ -11,10 +11,11 @@ export default function AnalysisScreen({ route }) {
 
   function renderPage(paging) {
     const gameId = sequence.ids[paging.index];
+    const nodePath = paging.index === sequence.index ? sequence.nodePath : undefined;
     return (
       <AnalysisPage
         analysisId={`${route.key}:${gameId}`}
-        origin={{ source: sequence.source, gameId, positionFen, orientation }}
+        origin={{ source: sequence.source, gameId, nodePath, positionFen, orientation }}
         workspace={workspace}
         paging={paging}
       />

@@ -6,7 +6,7 @@ import AccessCard from '../../components/AccessCard.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import TopBar from '../../components/TopBar.js';
 import { useShowError } from '../../hooks/useErrorMessage.js';
-import { selectAnalysis } from '../../store/analysisSlice.js';
+import { useRequiredAnalysis } from '../../hooks/useRequiredAnalysis.js';
 import { createAnalysis } from '../../store/analysisStorage.js';
 import { selectIsSubscriber } from '../../store/sessionSlice.js';
 import ProBoard from './ProBoard.js';
@@ -27,7 +27,7 @@ function AutosavedBoard({ analysis }) {
 function UnlockedBoard({ openAnalysisId }) {
   const dispatch = useDispatch();
   const [analysisId, setAnalysisId] = useState(openAnalysisId);
-  const analysis = useSelector((state) => selectAnalysis(state, analysisId));
+  const analysis = useRequiredAnalysis(analysisId);
 
   useEffect(() => {
     if (!analysisId) setAnalysisId(dispatch(createAnalysis({ game: createGame() })));

@@ -2,16 +2,15 @@ import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import { useShowError } from '../../hooks/useErrorMessage.js';
-import { selectAnalysis } from '../../store/analysisSlice.js';
+import { selectAnalysis, selectHasOtherOwner } from '../../store/analysisSlice.js';
 import { loadAnalysis, releaseAnalysis } from '../../store/analysisStorage.js';
-import { selectUser } from '../../store/sessionSlice.js';
 
 /** Keeps an analysis in the store while the caller is mounted, loading it if need be. */
 export function useLoadedAnalysis(analysisId, origin) {
   const dispatch = useDispatch();
   const showError = useLatestCallback(useShowError());
   const analysis = useSelector((state) => selectAnalysis(state, analysisId));
-  const user = useSelector(selectUser);
+  const hasOtherOwner = useSelector((state) => selectHasOtherOwner(state, analysisId));
   const [error, setError] = useState(null);
   const shouldLoad = analysis === undefined && error === null;
   const load = useLatestCallback(() => dispatch(loadAnalysis(analysisId, origin)).catch(setError));
@@ -28,9 +27,6 @@ export function useLoadedAnalysis(analysisId, origin) {
   );
 
   const retry = () => setError(null);
-  // The screen stays open while an expired session is replaced, perhaps by another account's.
-  if (user && analysis?.ownerId && analysis.ownerId !== user.id) {
-    return { error: { code: 'not_found' }, retry };
-  }
+  if (hasOtherOwner) return { error: { code: 'not_found' }, retry };
   return { analysis, error, retry };
 }

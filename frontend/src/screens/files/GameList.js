@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { createGame } from '@rookscout/core/chess/game.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import StatusMessage from '../../components/StatusMessage.js';
 import LibraryGameRow from '../../containers/files/LibraryGameRow.js';
 import { useShowError } from '../../hooks/useErrorMessage.js';
-import { useLibrary } from '../../hooks/useLibrary.js';
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
 import { useWindowLayout } from '../../theme/layout.js';
 import AddButton, { ADD_BUTTON_CLEARANCE } from './AddButton.js';
@@ -21,27 +19,24 @@ const MIN_PREVIEW_WINDOW_WIDTH = 1000;
 export default function GameList({ file, games, selection, controls }) {
   const { t } = useTranslation();
   const { navigate, isFocused } = useNavigation();
-  const library = useLibrary();
   const showError = useShowError();
   const openAnalysis = useOpenAnalysis();
   const hasPreview = useWindowLayout().width >= MIN_PREVIEW_WINDOW_WIDTH;
   const [tappedId, setTappedId] = useState(null);
   const { summaries } = games;
+  const orientation = file.repertoireColor ?? 'white';
   const previewId = hasPreview && (summaries.find(({ id }) => id === tappedId) ?? summaries[0])?.id;
 
   function openSequence(ids, gameId) {
     const sequence = { source: 'library', ids, index: ids.indexOf(gameId) };
     // While the ids loaded, sync may have removed the game, or an earlier tap may have opened it.
     if (sequence.index < 0 || !isFocused()) return;
-    openAnalysis({ sequence, orientation: file.repertoireColor ?? 'white' });
+    openAnalysis({ sequence, orientation });
   }
 
   const openGame = (gameId) =>
     games.listAllIds().then((ids) => openSequence(ids, gameId), showError);
-  const addGame = () =>
-    library
-      .createGame({ fileId: file.id, game: createGame() })
-      .then(({ id }) => openSequence([id], id), showError);
+  const addGame = () => openAnalysis({ targetFileId: file.id, orientation });
   const handleTap = (gameId) =>
     hasPreview && gameId !== previewId ? setTappedId(gameId) : openGame(gameId);
 

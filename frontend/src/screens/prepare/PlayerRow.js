@@ -10,14 +10,7 @@ import { joinDetails } from '../../utils/joinDetails.js';
 import { usePlayerSummary } from './usePlayerSummary.js';
 
 /** A player in any list. `detail` replaces the usual second line, and `action` is a separate control. */
-export default function PlayerRow({
-  player,
-  detail,
-  leading,
-  trailing,
-  action,
-  ...pressableProps
-}) {
+export default function PlayerRow({ player, detail, leading, badge, action, ...pressableProps }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const summarizePlayer = usePlayerSummary();
@@ -37,26 +30,28 @@ export default function PlayerRow({
       >
         {leading ?? <PlayerAvatar name={name} />}
         <View style={styles.texts}>
-          <View style={styles.nameLine}>
+          <View style={styles.line}>
             {title !== NO_TITLE && <Badge label={title} tone="warning" />}
-            <Typography variant="row" numberOfLines={1} style={styles.name}>
+            <Typography variant="row" numberOfLines={1} style={styles.text}>
               {name}
             </Typography>
           </View>
-          <Typography variant="detail" color="muted" numberOfLines={2}>
-            {detail ??
-              joinDetails(
-                summarizePlayer(player),
-                gameCount && t('common.gameCount', { count: gameCount }),
-              )}
-          </Typography>
+          <View style={styles.line}>
+            {badge}
+            <Typography variant="detail" color="muted" numberOfLines={2} style={styles.text}>
+              {detail ??
+                joinDetails(
+                  summarizePlayer(player),
+                  gameCount && t('common.gameCount', { count: gameCount }),
+                )}
+            </Typography>
+          </View>
         </View>
         {rating !== null && (
           <Typography weight={600} color="secondary">
             {rating}
           </Typography>
         )}
-        {trailing}
       </Pressable>
       {action && <View style={styles.action}>{action}</View>}
     </View>
@@ -79,7 +74,7 @@ const createStyles = (colors) =>
     beforeAction: { paddingEnd: SPACING.tight },
     pressed: { backgroundColor: colors.fill },
     texts: { flex: 1 },
-    nameLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-    name: { flexShrink: 1 },
+    line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    text: { flexShrink: 1 },
     action: { paddingEnd: SPACING.tight },
   });

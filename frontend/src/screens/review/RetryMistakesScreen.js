@@ -1,20 +1,19 @@
 import { listExercises } from '@rookscout/core/engine/review/exercises.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import StatusMessage from '../../components/StatusMessage.js';
 import TopBar from '../../components/TopBar.js';
-import { selectAnalysis } from '../../store/analysisSlice.js';
+import { useRequiredAnalysis } from '../../hooks/useRequiredAnalysis.js';
 import Exercise from './Exercise.js';
 
 /** Plays `params.color`'s mistakes in `params.review` of an open analysis as exercises. */
 export default function RetryMistakesScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { analysisId, review, color } = route.params;
-  const store = useStore();
+  const analysis = useRequiredAnalysis(analysisId);
   // The review belongs to the game as it is now, whatever sync does to it later.
-  const [game] = useState(() => selectAnalysis(store.getState(), analysisId).game);
+  const [game] = useState(() => analysis.game);
   const exercises = useMemo(() => listExercises(game, review, color), [game, review, color]);
   const [outcomes, setOutcomes] = useState([]);
   const index = outcomes.length;

@@ -6,7 +6,7 @@ import { formatScore } from '@rookscout/core/engine/score.js';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import BoardLayout from '../../components/board/BoardLayout.js';
 import StepToolbar from '../../components/board/StepToolbar.js';
@@ -16,7 +16,8 @@ import TopBar from '../../components/TopBar.js';
 import ConnectedBoard from '../../containers/board/ConnectedBoard.js';
 import EngineSourceChip from '../../containers/engine/EngineSourceChip.js';
 import { useRepertoireExits } from '../../hooks/useRepertoires.js';
-import { analysisActions, selectAnalysis } from '../../store/analysisSlice.js';
+import { useRequiredAnalysis } from '../../hooks/useRequiredAnalysis.js';
+import { analysisActions } from '../../store/analysisSlice.js';
 import { useAppearance } from '../../theme/AppearanceContext.js';
 import { useWindowLayout } from '../../theme/layout.js';
 import { SPACING } from '../../theme/metrics.js';
@@ -172,7 +173,7 @@ function Review({ analysis, navigation }) {
 
 /** Reviews the main line of the open analysis `params.analysisId`. */
 export default function ReviewScreen({ navigation, route }) {
-  const analysis = useSelector((state) => selectAnalysis(state, route.params.analysisId));
+  const analysis = useRequiredAnalysis(route.params.analysisId);
   // The key starts afresh when sync replaces the game.
   return (
     analysis && <Review key={analysis.reloadCount} analysis={analysis} navigation={navigation} />

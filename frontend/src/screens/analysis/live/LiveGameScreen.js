@@ -1,4 +1,5 @@
 import { createGame, ROOT_NODE_ID } from '@rookscout/core/chess/game.js';
+import { useSelector } from 'react-redux';
 import FeedBanner from '../../../containers/broadcasts/FeedBanner.js';
 import { useKeepAwake } from '../../../hooks/useKeepAwake.js';
 import {
@@ -7,6 +8,7 @@ import {
   useLiveBroadcast,
   useLiveGame,
 } from '../../../hooks/useLiveBroadcast.js';
+import { selectUserId } from '../../../store/sessionSlice.js';
 import AnalysisPlaceholder from '../AnalysisPlaceholder.js';
 import LiveAnalysis from './LiveAnalysis.js';
 
@@ -19,6 +21,7 @@ function createPreview({ fen, white, black }, orientation) {
 /** A broadcast game on the analysis board. */
 export default function LiveGameScreen({ navigation, route }) {
   const { broadcastId, roundId, gameId, orientation } = route.params;
+  const userId = useSelector(selectUserId);
   const { broadcast, connection } = useLiveBroadcast(broadcastId);
   const round = broadcast?.rounds.find(({ id }) => id === roundId);
   const boardsQuery = useLiveBoards(broadcastId, roundId, {
@@ -46,8 +49,8 @@ export default function LiveGameScreen({ navigation, route }) {
     );
   }
 
-  // Stable, so that the user's lines are there again when they return to the game.
-  const analysisId = `broadcast:${gameId}:${game.variant}:${game.startFen}`;
+  // Stable, so that the user's lines are restored, and distinct from another account's analysis.
+  const analysisId = `broadcast:${userId}:${gameId}:${game.variant}:${game.startFen}`;
   return (
     <LiveAnalysis
       key={analysisId}

@@ -124,8 +124,10 @@ function PackContent({ pack, dossiers, startsDownload }) {
       renderItem={({ item: player }) => (
         <PlayerRow
           player={player}
-          trailing={
-            unsavedPlayers.has(player) && <Badge tone="neutral" label={t('packs.notSaved')} />
+          badge={
+            unsavedPlayers.has(player) && (
+              <Badge tone="neutral" label={t('packs.notSaved')} style={styles.badge} />
+            )
           }
           onPress={() => navigation.navigate('Dossier', { playerId: player.id, name: player.name })}
         />
@@ -186,4 +188,5 @@ const styles = StyleSheet.create({
   // QueryError has gutters of its own.
   error: { margin: -SPACING.gutter },
   statusText: { flex: 1 },
+  badge: { marginTop: 2 },
 });

@@ -15,6 +15,7 @@ import ConnectedBoard from '../../../containers/board/ConnectedBoard.js';
 import MovePathBar, { MOVE_PATH_HEIGHT } from '../../../containers/explorer/MovePathBar.js';
 import MyFilesPanel from '../../../containers/files/MyFilesPanel.js';
 import QueryBoundary from '../../../containers/QueryBoundary.js';
+import SignInGate from '../../../containers/SignInGate.js';
 import { useMovePath } from '../../../hooks/useMovePath.js';
 import { useOpenAnalysis } from '../../../hooks/useOpenAnalysis.js';
 import { useOpeningName } from '../../../hooks/useOpeningName.js';
@@ -154,6 +155,7 @@ function OpponentTree({ opponent, params, onBack }) {
 
 /** Params: `playerId`, `name`, `userColor`, the games' `filter`, and the `ucis` to the first position. */
 export default function OpponentTreeScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
   const query = useOpponent(params.playerId);
   if (query.currentData) {
     return <OpponentTree opponent={query.currentData} params={params} onBack={navigation.goBack} />;
@@ -161,7 +163,9 @@ export default function OpponentTreeScreen({ navigation, route: { params } }) {
   return (
     <ScreenFrame>
       <TopBar title={params.name} onBack={navigation.goBack} />
-      <QueryBoundary query={query} />
+      <SignInGate message={t('players.guestMessage')}>
+        <QueryBoundary query={query} />
+      </SignInGate>
     </ScreenFrame>
   );
 }
