@@ -1,17 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useContentInsets } from '../theme/layout.js';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/metrics.js';
+import VirtualList from './VirtualList.js';
 
 /** A virtualised list in a centred column, whose end stays clear of the tab bar. */
 export default function PageList({ hasBottomInset = true, ...listProps }) {
   const { bottom } = useContentInsets();
   return (
     <View style={styles.column}>
-      <FlashList
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
+      <VirtualList
         contentContainerStyle={{ paddingBottom: (hasBottomInset ? bottom : 0) + SPACING.gutter }}
         {...listProps}
       />

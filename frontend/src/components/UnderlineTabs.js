@@ -5,10 +5,10 @@ import Touchable from './Touchable.js';
 import Typography from './Typography.js';
 
 /** Switches between the panels of one screen. Each of `tabs` is `{ value, label }`. */
-export default function UnderlineTabs({ tabs, value, onChange, style }) {
+export default function UnderlineTabs({ tabs, value, onChange }) {
   const styles = useStyles(createStyles);
   return (
-    <View role="tablist" style={[styles.bar, style]}>
+    <View role="tablist" style={styles.bar}>
       {tabs.map((tab) => (
         <Touchable
           key={tab.value}

@@ -8,6 +8,7 @@ import { useFormatters } from '../i18n/formatters.js';
 import { selectIsOnline } from '../store/deviceSlice.js';
 import { useStyles } from '../theme/AppearanceContext.js';
 import { SPACING } from '../theme/metrics.js';
+import { joinDetails } from '../utils/joinDetails.js';
 
 /** The strip above content that is not live. Renders nothing when online with fresh data. */
 export default function OfflineBanner({ cachedAt, isDisconnected = false, usesPack = false }) {
@@ -27,7 +28,7 @@ export default function OfflineBanner({ cachedAt, isDisconnected = false, usesPa
     <View role="status" style={styles.banner}>
       <Icon name="cloud-off-outline" size={16} color="warning" />
       <Typography variant="detail" weight={600} style={styles.text}>
-        {parts.filter(Boolean).join(' · ')}
+        {joinDetails(...parts)}
       </Typography>
     </View>
   );

@@ -1,6 +1,7 @@
 // The loading, failed, offline and loaded states of an RTK Query result.
 //   <QueryBoundary query={playersQuery}>{({ players }) => …}</QueryBoundary>
 import SkeletonRows from '../components/SkeletonRows.js';
+import { hasQueryFailed } from '../utils/hasQueryFailed.js';
 import OfflineBanner from './OfflineBanner.js';
 import QueryError from './QueryError.js';
 
@@ -11,7 +12,7 @@ export default function QueryBoundary({
   hasBanner = true,
   children,
 }) {
-  const { currentData, error, isFetching, refetch } = query;
+  const { currentData, error, refetch } = query;
   if (currentData !== undefined) {
     return (
       <>
@@ -22,7 +23,7 @@ export default function QueryBoundary({
       </>
     );
   }
-  if (error && !isFetching) {
+  if (hasQueryFailed(query)) {
     return <QueryError error={error} onRetry={refetch} isCompact={isCompact} />;
   }
   return skeleton;

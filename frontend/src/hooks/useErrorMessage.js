@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../components/Snackbar.js';
 
-/** Returns a function that words any error in the user's language, from its `code`. */
+/** Returns a function that describes any error in the user's language, from its `code`. */
 export function useErrorMessage() {
   const { t } = useTranslation();
   return useCallback(

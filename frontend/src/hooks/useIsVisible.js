@@ -6,6 +6,6 @@ import { useNextFrameValue } from './useNextFrameValue.js';
 /** True while the calling screen is focused and the app is in the foreground. */
 export function useIsVisible() {
   const isForeground = useSelector(selectIsForeground);
-  // A frame late, so that a screen winds down after the tap that leaves it has been answered.
+  // A frame late, so that a screen's cleanup runs after the navigation has started.
   return useNextFrameValue(useIsFocused()) && isForeground;
 }

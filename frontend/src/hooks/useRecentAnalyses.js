@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectOpenAnalysisCount, selectRecentAnalyses } from '../store/analysisSlice.js';
 import { loadRecentAnalyses } from '../store/analysisStorage.js';
-import { selectUser } from '../store/sessionSlice.js';
+import { selectUserId } from '../store/sessionSlice.js';
 import { useShowError } from './useErrorMessage.js';
 
 /** Returns the summaries of recent analyses, newest first, or null until they are loaded. */
@@ -11,7 +11,7 @@ export function useRecentAnalyses() {
   const dispatch = useDispatch();
   const showError = useShowError();
   const isFocused = useIsFocused();
-  const userId = useSelector(selectUser)?.id;
+  const userId = useSelector(selectUserId);
   // An analysis is saved for the last time when it closes, which is after this screen's focus.
   const openAnalysisCount = useSelector(selectOpenAnalysisCount);
 
@@ -20,5 +20,5 @@ export function useRecentAnalyses() {
   }, [dispatch, showError, isFocused, userId, openAnalysisCount]);
 
   const recent = useSelector(selectRecentAnalyses);
-  return recent?.userId === (userId ?? null) ? recent.summaries : null;
+  return recent?.userId === userId ? recent.summaries : null;
 }

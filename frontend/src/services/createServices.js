@@ -1,5 +1,5 @@
-import { createAnalysisHistory } from './analysisHistory.js';
 import { createAccount } from './account.js';
+import { createAnalysisHistory } from './analysisHistory.js';
 import { createApiClient } from './apiClient.js';
 import { createBroadcastRooms } from './broadcastRooms.js';
 import { createCloudEngine } from './engine/cloudEngine.js';

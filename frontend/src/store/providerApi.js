@@ -1,14 +1,13 @@
 import { ProviderReplySchema } from '@rookscout/core/contracts/accounts.js';
-import { serializeError, serverApi } from './serverApi.js';
+import { callServices, serverApi } from './serverApi.js';
 
 export const { useGetProviderQuery } = serverApi.injectEndpoints({
   endpoints: (build) => ({
     getProvider: build.query({
-      queryFn: (_, { extra: { apiClient } }) =>
-        apiClient.requestAsGuest({ url: '/auth/provider', schema: ProviderReplySchema }).then(
-          ({ provider }) => ({ data: provider }),
-          (error) => ({ error: serializeError(error) }),
-        ),
+      queryFn: callServices(async ({ apiClient }) => {
+        const config = { url: '/auth/provider', schema: ProviderReplySchema };
+        return (await apiClient.requestAsGuest(config)).provider;
+      }),
     }),
   }),
 });

@@ -2,6 +2,7 @@ import { isUnreachableError } from '../services/apiError.js';
 import { selectIsForeground, selectIsOnline } from './deviceSlice.js';
 import { selectUser } from './sessionSlice.js';
 import { selectSettings } from './settingsSlice.js';
+import { watchSelector } from './watchSelector.js';
 
 const LAPSE_CHECK_INTERVAL_MS = 10_000;
 
@@ -14,25 +15,20 @@ function selectSyncKey(state) {
 
 /** Keeps the subscription and the account's language current, on sign-in, resume and reconnect. */
 export function startAccountSync(store, { account, sessionStore, subscription }) {
-  let previousSyncKey = null;
-
   async function syncAccount() {
     const user = await subscription.refresh();
     const { locale } = selectSettings(store.getState());
     if (user.locale !== locale) await account.saveLocale(locale);
   }
 
-  function handleStateChange() {
-    const syncKey = selectSyncKey(store.getState());
-    if (syncKey === previousSyncKey) return;
-    previousSyncKey = syncKey;
+  function handleSyncKey(syncKey) {
     if (syncKey === null) return;
     syncAccount().catch((error) => {
       if (!isUnreachableError(error)) console.warn(error);
     });
   }
 
-  store.subscribe(handleStateChange);
-  handleStateChange();
+  watchSelector(store, selectSyncKey, handleSyncKey);
+  handleSyncKey(selectSyncKey(store.getState()));
   setInterval(() => sessionStore.expireLapsedTier().catch(console.warn), LAPSE_CHECK_INTERVAL_MS);
 }

@@ -9,6 +9,7 @@ import {
   updateSyncState,
 } from './librarySlice.js';
 import { selectIsSubscriber, selectUser, selectUserId } from './sessionSlice.js';
+import { watchSelector } from './watchSelector.js';
 
 const EDIT_DELAY_MS = 1000;
 const POLL_INTERVAL_MS = 60_000;
@@ -76,15 +77,6 @@ function createSyncScheduler({ dispatch, getState }, syncEngine) {
   return { syncNow, scheduleSync, publishState, stop };
 }
 
-function watchValue(store, selectValue, onChange) {
-  let value = selectValue(store.getState());
-  store.subscribe(() => {
-    const previousValue = value;
-    value = selectValue(store.getState());
-    if (value !== previousValue) onChange();
-  });
-}
-
 export function startSync(store, { libraries, sessionStore }) {
   let scheduler = null;
   const syncAndRetryRefused = () => scheduler?.syncNow({ retriesRefusedEdits: true });
@@ -106,11 +98,11 @@ export function startSync(store, { libraries, sessionStore }) {
   sessionStore.subscribe(
     ({ deletedUserId }) => deletedUserId && libraries.deleteLibrary(deletedUserId),
   );
-  watchValue(store, selectUserId, switchAccount);
-  watchValue(store, selectIsSubscriber, syncAndRetryRefused);
-  watchValue(store, selectSyncRequestCount, syncAndRetryRefused);
-  watchValue(store, selectIsOnline, () => scheduler?.syncNow());
+  watchSelector(store, selectUserId, switchAccount);
+  watchSelector(store, selectIsSubscriber, syncAndRetryRefused);
+  watchSelector(store, selectSyncRequestCount, syncAndRetryRefused);
+  watchSelector(store, selectIsOnline, () => scheduler?.syncNow());
   // Also on leaving the foreground, which is the last chance to send an edit that was just made.
-  watchValue(store, selectIsForeground, () => scheduler?.syncNow());
+  watchSelector(store, selectIsForeground, () => scheduler?.syncNow());
   switchAccount();
 }

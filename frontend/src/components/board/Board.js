@@ -29,13 +29,12 @@ export default function Board({
   arrows = [],
   markedSquares,
   badge,
-  movableColor,
   drawing,
   onMove,
   onTouchChange,
 }) {
   const canMove = Boolean(onMove) && !drawing;
-  const moves = useMoveInput({ fen, variant, movableColor, isEnabled: canMove, onMove });
+  const moves = useMoveInput({ fen, variant, isEnabled: canMove, onMove });
   const shapes = useShapeInput({ ...drawing });
   const checkSquare = useMemo(() => getCheckSquare(fen), [fen]);
   const promotionSquare = moves.selection?.promotionSquare;

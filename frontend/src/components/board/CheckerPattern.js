@@ -9,10 +9,10 @@ const DARK_SQUARES_PATH = listSquares('white')
   .map(({ column, row }) => `M${column} ${row}h1v1h-1z`)
   .join('');
 
-/** The 64 squares, for a BoardCanvas. `boardTheme` overrides the one in Settings. */
-export default function CheckerPattern({ boardTheme }) {
-  const preferences = useBoardPreferences();
-  const { light, dark } = BOARD_THEMES[boardTheme ?? preferences.boardTheme];
+/** The 64 squares, for a BoardCanvas. */
+export default function CheckerPattern() {
+  const { boardTheme } = useBoardPreferences();
+  const { light, dark } = BOARD_THEMES[boardTheme];
   return (
     <>
       <Rect width={SQUARES_PER_SIDE} height={SQUARES_PER_SIDE} fill={light} />

@@ -6,19 +6,11 @@ import DirectionView from '../DirectionView.js';
 import BoardCanvas from './BoardCanvas.js';
 import { getSquareCell, listMoveSquares } from './boardGeometry.js';
 import { mapPiecesBySquare } from './boardPieces.js';
-import BoardShapes from './BoardShapes.js';
 import CheckerPattern from './CheckerPattern.js';
 import { ARTWORK_SIZE, PIECE_ARTWORK } from './pieceArtwork.js';
 
 /** A static diagram in one SVG, for cards and grids. Screen readers skip it: label its container. */
-export default memo(function MiniBoard({
-  fen,
-  size,
-  orientation = 'white',
-  lastMove,
-  arrows,
-  boardTheme,
-}) {
+export default memo(function MiniBoard({ fen, size, orientation = 'white', lastMove }) {
   const idPrefix = useId();
   const piecesBySquare = mapPiecesBySquare(fen);
 
@@ -37,7 +29,7 @@ export default memo(function MiniBoard({
             </G>
           ))}
         </Defs>
-        <CheckerPattern boardTheme={boardTheme} />
+        <CheckerPattern />
         {listMoveSquares(lastMove).map((square) => (
           <Rect
             key={square}
@@ -50,7 +42,6 @@ export default memo(function MiniBoard({
         {Array.from(piecesBySquare, ([square, piece]) => (
           <Use key={square} href={`#${idPrefix}${piece}`} {...getPosition(square)} />
         ))}
-        <BoardShapes arrows={arrows} orientation={orientation} />
       </BoardCanvas>
     </DirectionView>
   );

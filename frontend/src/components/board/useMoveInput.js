@@ -4,23 +4,19 @@ import { playUci } from '@rookscout/core/chess/rules.js';
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { mapMoveTargets } from './moveTargets.js';
 
-function listMovableSquares(fen, movableColor) {
+function listMovableSquares(fen) {
   const turn = getTurn(fen);
-  if (movableColor !== undefined && movableColor !== turn) return [];
   return listPieces(fen)
     .filter(({ color }) => color === turn)
     .map(({ square }) => square);
 }
 
-export function useMoveInput({ fen, variant, movableColor, isEnabled, onMove }) {
+export function useMoveInput({ fen, variant, isEnabled, onMove }) {
   // `{ square, targets, promotionSquare }`. The ref serves touches that arrive before a render.
   const [selection, setSelection] = useState(null);
   const selectionRef = useRef(null);
   const isSecondPressRef = useRef(false);
-  const draggableSquares = useMemo(
-    () => listMovableSquares(fen, movableColor),
-    [fen, movableColor],
-  );
+  const draggableSquares = useMemo(() => listMovableSquares(fen), [fen]);
 
   function updateSelection(nextSelection) {
     selectionRef.current = nextSelection;

@@ -10,7 +10,7 @@ import { useObservable } from '../../hooks/useObservable.js';
 export default function EngineEvaluationBar({ engine, knownScore, ...barProps }) {
   const score = useEngineScore(engine);
   const isSearching = useObservable(engine.analysis, (state) => state.isSearching);
-  // Until a new position has a score the bar stays put, instead of swinging through the middle.
+  // Until a new position has a score the bar keeps the previous one, instead of animating to 50%.
   const isPending = engine.isOn && isSearching && score === null;
   const [shownScore, setShownScore] = useState(score);
   if (!isPending && shownScore !== score) setShownScore(score);

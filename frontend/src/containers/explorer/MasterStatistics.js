@@ -1,5 +1,5 @@
 import { playUci } from '@rookscout/core/chess/rules.js';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -9,9 +9,12 @@ import StatusMessage from '../../components/StatusMessage.js';
 import Typography from '../../components/Typography.js';
 import { useExplorerQuery } from '../../hooks/useExplorerQuery.js';
 import { countRemaining, useQuota } from '../../hooks/useQuota.js';
+import { useScrollReset } from '../../hooks/useScrollReset.js';
 import { clearExplorerFilter, selectHasExplorerFilter } from '../../store/explorerFilterSlice.js';
 import { useAppearance } from '../../theme/AppearanceContext.js';
 import { SPACING } from '../../theme/metrics.js';
+import { hasQueryFailed } from '../../utils/hasQueryFailed.js';
+import { joinDetails } from '../../utils/joinDetails.js';
 import OfflineBanner from '../OfflineBanner.js';
 import QueryError from '../QueryError.js';
 import ExplorerFilters from './ExplorerFilters.js';
@@ -49,7 +52,7 @@ function DatabaseFooter({ position: { databaseGames, hasSampleGames, packVersion
   ];
   return (
     <Typography variant="detail" color="muted" align="center" style={styles.footer}>
-      {parts.filter(Boolean).join(' · ')}
+      {joinDetails(...parts)}
     </Typography>
   );
 }
@@ -67,18 +70,14 @@ export default function MasterStatistics({
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const [chosenFen, setChosenFen] = useState(null);
-  const { data, currentData, error, isFetching, refetch } = useExplorerQuery(fen, {
-    isChosen: fen === chosenFen,
-  });
-  const hasFailed = Boolean(error) && !isFetching && !currentData;
+  const query = useExplorerQuery(fen, { isChosen: fen === chosenFen });
+  const { data, currentData, error, refetch } = query;
+  const hasFailed = hasQueryFailed(query);
   // The previous position stays in view, dimmed and disabled, so that the table does not flicker.
   const position = hasFailed ? undefined : data;
   const isStale = Boolean(position) && !currentData;
 
-  const scrollRef = useRef(null);
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [fen]);
+  const scrollRef = useScrollReset(fen);
 
   const playMove = useLatestCallback(({ uci }) => {
     const move = playUci(fen, uci);

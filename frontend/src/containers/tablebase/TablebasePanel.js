@@ -1,6 +1,6 @@
 import { getGameStatus, playUci } from '@rookscout/core/chess/rules.js';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.js';
@@ -9,8 +9,10 @@ import ListRow from '../../components/ListRow.js';
 import Notice from '../../components/Notice.js';
 import SkeletonRows from '../../components/SkeletonRows.js';
 import { useOpenPositionGames } from '../../hooks/useOpenPositionGames.js';
+import { useScrollReset } from '../../hooks/useScrollReset.js';
 import { useTablebaseQuery } from '../../hooks/useTablebaseQuery.js';
 import { SPACING } from '../../theme/metrics.js';
+import { hasQueryFailed } from '../../utils/hasQueryFailed.js';
 import OfflineBanner from '../OfflineBanner.js';
 import QueryError from '../QueryError.js';
 import TablebaseMoves from './TablebaseMoves.js';
@@ -62,17 +64,15 @@ export default function TablebasePanel({
 }) {
   const { t } = useTranslation();
   const openGames = useOpenPositionGames(fen, orientation);
-  const { currentData, error, isFetching, refetch } = useTablebaseQuery(fen);
-  const hasFailed = Boolean(error) && !isFetching && !currentData;
+  const query = useTablebaseQuery(fen);
+  const { currentData, error, refetch } = query;
+  const hasFailed = hasQueryFailed(query);
   // The previous position stays in view, dimmed and disabled, so that the list does not flicker.
   const [shown, setShown] = useState(null);
   if (currentData && currentData !== shown?.answer) setShown({ fen, answer: currentData });
   const isUnknown = shown?.answer.category === null;
 
-  const scrollRef = useRef(null);
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [fen]);
+  const scrollRef = useScrollReset(fen);
 
   function renderContent() {
     if (hasFailed) return <QueryError isCompact error={error} onRetry={refetch} />;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 
-/** Runs one named action at a time, and words its failure as `errorMessage`. */
+/** Runs one named action at a time, and returns its failure as `errorMessage`. */
 export function usePendingAction() {
   const getErrorMessage = useErrorMessage();
   const [{ pendingName, error }, setState] = useState({});

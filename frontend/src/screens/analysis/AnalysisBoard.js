@@ -8,7 +8,7 @@ import { useEngineArrows } from '../../hooks/useEngineAnalysis.js';
 import { useAppearance } from '../../theme/AppearanceContext.js';
 import { toArrow } from '../../utils/toArrow.js';
 
-/** Where lines part, an arrow shows each continuation. */
+/** At a branching node, an arrow shows each continuation. */
 function listBranchArrows(game, node) {
   if (node.children.length < 2) return [];
   return node.children

@@ -18,7 +18,7 @@ function useGameConflict(gameId) {
   return useLibraryQuery(findConflict).data;
 }
 
-/** The most pressing thing that the user should know about the game, or do on the board. */
+/** The highest-priority notice about the game, or prompt for input on the board. */
 export default function AnalysisNotice({ analysis, autosave, repair, isDrawing, onOpenDialog }) {
   const { t } = useTranslation();
   const formatNotation = useNotationFormatter();

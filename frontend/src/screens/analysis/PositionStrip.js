@@ -41,7 +41,7 @@ function BranchChip({ node, onSelectNode }) {
   );
 }
 
-/** Shows the clock and opening, or how the game ends; where lines part, offers each continuation. */
+/** Shows the clock and opening, or how the game ends, and the moves of a branching node. */
 export default function PositionStrip({ game, node, onSelectNode }) {
   const styles = useStyles(createStyles);
   const captionText = useCaption(game, node);

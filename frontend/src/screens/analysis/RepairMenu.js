@@ -4,7 +4,7 @@ import { splitFlaggedComment } from '@rookscout/core/chess/pgnComment.js';
 import { useTranslation } from 'react-i18next';
 import ActionMenu from '../../components/ActionMenu.js';
 
-/** The ways to mend a line that an illegal move cut short after `nodeId`. */
+/** The ways to repair a line that an illegal move truncated after `nodeId`. */
 export default function RepairMenu({ game, nodeId, controls, repair, onClose }) {
   const { t } = useTranslation();
   const { text: comment } = splitFlaggedComment(getNode(game, nodeId).comment);

@@ -1,10 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import SkeletonRows from '../../components/SkeletonRows.js';
 import StatusMessage from '../../components/StatusMessage.js';
+import VirtualList from '../../components/VirtualList.js';
 import QueryBoundary from '../../containers/QueryBoundary.js';
 import { useFollowedPlayers } from '../../hooks/useFollowedPlayers.js';
 import { useFormatters } from '../../i18n/formatters.js';
@@ -18,7 +18,6 @@ const MIN_TABLET_CARD_WIDTH = 200;
 const PHONE_COLUMN_COUNTS = { portrait: 2, landscape: 4 };
 // Each cell adds half a gap on both sides of its card.
 const SIDE_PADDING = SPACING.gutter - SPACING.gap / 2;
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 const getBoardKey = (board) => board.gameId;
 
@@ -93,15 +92,12 @@ function BoardList({
     [cardWidth, timing, isFollowed, onOpenGame, onOpenPlayer],
   );
   return (
-    <FlashList
+    <VirtualList
       key={`${round.id}:${columnCount}`}
       data={arrangedBoards}
       numColumns={columnCount}
       renderItem={renderCard}
       keyExtractor={getBoardKey}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       ListEmptyComponent={<NoBoardsMessage round={round} hasBoards={boards.length > 0} />}
       contentContainerStyle={{ ...styles.content, paddingBottom: bottom + SPACING.gap }}
     />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import SegmentPicker from '../../components/SegmentPicker.js';
 import SkeletonRows from '../../components/SkeletonRows.js';
 import StatusMessage from '../../components/StatusMessage.js';
 import Typography from '../../components/Typography.js';
+import VirtualList from '../../components/VirtualList.js';
 import QueryBoundary from '../../containers/QueryBoundary.js';
 import { useFollowedPlayers } from '../../hooks/useFollowedPlayers.js';
 import { useGetStandingsQuery } from '../../store/broadcastsApi.js';
@@ -17,7 +17,6 @@ import StandingsRow, { StandingsHeader, TIE_BREAK_COLUMN_WIDTH } from './Standin
 
 // Rank, a readable name, games and points. Tie-breaks get what is left; a player's page has all.
 const MAIN_COLUMNS_WIDTH = 260;
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 const getStandingKey = (standing) => standing.player?.id ?? standing.name;
 
@@ -67,13 +66,10 @@ function StandingsTable({ standings, tieBreaks, isTeamTable, width, searchText, 
   return (
     <>
       <StandingsHeader isTeamTable={isTeamTable} tieBreaks={shownTieBreaks} />
-      <FlashList
+      <VirtualList
         data={rows}
         renderItem={renderRow}
         keyExtractor={getStandingKey}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         ListFooterComponent={<TieBreakLegend tieBreaks={tieBreaks} />}
         contentContainerStyle={{ paddingBottom: bottom }}
       />

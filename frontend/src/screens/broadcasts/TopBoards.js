@@ -1,3 +1,4 @@
+import { COLORS } from '@rookscout/core/chess/fen.js';
 import { getSurname } from '@rookscout/core/players/names.js';
 import { StyleSheet, View } from 'react-native';
 import { snapBoardSize } from '../../components/board/boardGeometry.js';
@@ -26,7 +27,7 @@ export default function TopBoards({ roundId }) {
       {boards.slice(0, boardCount).map((board) => (
         <View key={board.gameId} style={[styles.cell, { width: cellWidth }]}>
           <MiniBoard fen={board.fen} lastMove={board.lastMove} size={snapBoardSize(cellWidth)} />
-          {['white', 'black'].map((color) => (
+          {COLORS.map((color) => (
             <View key={color} style={styles.player}>
               <ColorDisc color={color} />
               <Typography variant="detail" color="secondary" numberOfLines={1} style={styles.name}>

@@ -46,7 +46,7 @@ export default function GameSearchForm({ initialCriteria = {}, orientation, onSe
     defaultValues: toFormValues(initialCriteria),
   });
   const values = watch();
-  const submit = handleSubmit((criteria) => onSearch(omitEmptyValues(criteria)));
+  const submitForm = handleSubmit((criteria) => onSearch(omitEmptyValues(criteria)));
   const changeValues = (changes) =>
     Object.entries(changes).forEach(([name, value]) => setValue(name, value));
 
@@ -57,7 +57,7 @@ export default function GameSearchForm({ initialCriteria = {}, orientation, onSe
     maxLength: MAX_SEARCH_TEXT_LENGTH,
     autoCorrect: false,
     returnKeyType: 'search',
-    onSubmitEditing: submit,
+    onSubmitEditing: submitForm,
   });
   const getYearProps = (name) => ({
     ...getFieldProps(name),
@@ -107,7 +107,7 @@ export default function GameSearchForm({ initialCriteria = {}, orientation, onSe
       <View style={styles.chips}>
         <SearchFilters criteria={values} onChange={changeValues} />
       </View>
-      <Button icon="magnify" label={t('gameSearch.search')} onPress={submit} />
+      <Button icon="magnify" label={t('gameSearch.search')} onPress={submitForm} />
     </ScrollContent>
   );
 }

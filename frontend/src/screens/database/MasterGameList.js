@@ -12,6 +12,7 @@ import QueryError from '../../containers/QueryError.js';
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
 import { useSearchMasterGamesInfiniteQuery } from '../../store/explorerApi.js';
 import { SPACING } from '../../theme/metrics.js';
+import { joinDetails } from '../../utils/joinDetails.js';
 import PositionSummary from './PositionSummary.js';
 
 /** Says what was searched for, with the names that the typed text was taken to mean. */
@@ -25,7 +26,7 @@ function SearchSummary({ criteria, matches, orientation, hasPosition }) {
     fromYear === toYear
       ? fromYear
       : t('gameSearch.years', { range: `${fromYear || '…'}–${toYear || '…'}` });
-  const details = [matches.opening, event, years].filter(Boolean).join(' · ');
+  const details = joinDetails(matches.opening, event, years);
   const showsPosition = hasPosition && Boolean(fen);
   if (!showsPosition && !players && !details) return null;
   return (
@@ -93,7 +94,7 @@ export default function MasterGameList({ criteria, orientation, hasPosition = tr
       black={black}
       result={result}
       year={year}
-      detail={[eco, event].filter(Boolean).join(' · ')}
+      detail={joinDetails(eco, event)}
       trailing={san && <Notation color="secondary" text={san} />}
       onPress={() => openGame(index)}
     />

@@ -10,7 +10,7 @@ import { useShowError } from '../../hooks/useErrorMessage.js';
 import { useServices } from '../../hooks/useServices.js';
 import { unwrapFen } from '../../utils/readPastedText.js';
 
-/** Takes any well-formed FEN: an illegal position can be mended in the editor. */
+/** Takes any well-formed FEN: an illegal position can be corrected in the editor. */
 export default function FenDialog({ fen, onLoad, onClose }) {
   const { t } = useTranslation();
   const { clipboard } = useServices();

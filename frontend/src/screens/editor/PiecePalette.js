@@ -114,6 +114,6 @@ const createStyles = (colors) =>
       borderRadius: RADII.input - 3,
       backgroundColor: colors.fill,
     },
-    // Black pieces need a light ground in the dark theme too.
+    // Black pieces need a light background in the dark theme too.
     pieceFace: { backgroundColor: BOARD_THEMES.grey.light },
   });

@@ -51,13 +51,15 @@ export default function PositionEditorScreen({ navigation, route: { params = {} 
     applyEdit(editorActions.setPiece(placement)),
   );
 
-  const whenValid = (openPosition) => () => {
+  const createSubmitHandler = (openPosition) => () => {
     setWasRejected(problems.length > 0);
     if (problems.length > 0) triggerHaptic('error');
     else openPosition({ fen, variant, orientation });
   };
-  const openBoard = whenValid(openAnalysis);
-  const searchFiles = whenValid((searchParams) => navigation.push('PositionSearch', searchParams));
+  const openBoard = createSubmitHandler(openAnalysis);
+  const searchFiles = createSubmitHandler((searchParams) =>
+    navigation.push('PositionSearch', searchParams),
+  );
   const loadFen = (source) => applyEdit(editorActions.loadFen(source));
 
   const header = (

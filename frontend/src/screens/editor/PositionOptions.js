@@ -1,3 +1,4 @@
+import { COLORS } from '@rookscout/core/chess/fen.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Card from '../../components/Card.js';
@@ -52,7 +53,7 @@ export default function PositionOptions({ state, position, onEdit, onEnterFen })
     <ScrollView contentContainerStyle={styles.content}>
       <SegmentPicker
         label={t('editor.sideToMove')}
-        options={['white', 'black'].map((color) => ({
+        options={COLORS.map((color) => ({
           value: color,
           label: t(`editor.toMove.${color}`),
         }))}

@@ -1,11 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import SkeletonRows from '../../components/SkeletonRows.js';
+import VirtualList from '../../components/VirtualList.js';
 import QueryError from '../../containers/QueryError.js';
 import { useContentInsets } from '../../theme/layout.js';
 import { SPACING } from '../../theme/metrics.js';
-
-// Otherwise a change of sort order scrolls the list after its first row.
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 const getItemId = (item) => item.id;
 
@@ -24,11 +21,8 @@ export default function LibraryList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       keyExtractor={getItemId}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       ListEmptyComponent={renderPlaceholder()}
       contentContainerStyle={{ paddingBottom: bottom + bottomClearance }}
       {...listProps}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import ActionMenu from '../../components/ActionMenu.js';
 import IconButton from '../../components/IconButton.js';
 
-/** Picks one of `sorts`, each worded at `files.sorts.<name>`. */
+/** Picks one of `sorts`, each translated at `files.sorts.<name>`. */
 export default function SortButton({ sorts, value, onChange }) {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useOfflineDatabase } from '../../hooks/useOfflineDatabase.js';
 import { useFormatters } from '../../i18n/formatters.js';
 import { getDownloadState } from '../../services/offlineDatabase/offlineState.js';
+import { joinDetails } from '../../utils/joinDetails.js';
 import NavigationRow from './NavigationRow.js';
 
 export default function OfflineDatabaseRow(rowProps) {
@@ -22,7 +23,7 @@ export default function OfflineDatabaseRow(rowProps) {
       route="OfflineDatabase"
       icon="database-arrow-down-outline"
       label={t('more.offlineDatabase')}
-      detail={details.filter(Boolean).join(' · ') || undefined}
+      detail={joinDetails(...details) || undefined}
       {...rowProps}
     />
   );

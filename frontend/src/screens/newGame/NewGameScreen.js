@@ -3,6 +3,7 @@ import { START_FEN } from '@rookscout/core/chess/fen.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { snapBoardSize } from '../../components/board/boardGeometry.js';
 import MiniBoard from '../../components/board/MiniBoard.js';
 import Button from '../../components/Button.js';
 import IconButton from '../../components/IconButton.js';
@@ -52,7 +53,7 @@ export default function NewGameScreen({ navigation }) {
       <ScrollContent isForm={!isLandscape}>
         <View style={[styles.content, isLandscape && styles.row]}>
           <View style={styles.preview}>
-            <MiniBoard fen={fen ?? PAWNS_ONLY_FEN} size={8 * Math.floor(availableSize / 8)} />
+            <MiniBoard fen={fen ?? PAWNS_ONLY_FEN} size={snapBoardSize(availableSize)} />
           </View>
           <View style={[styles.content, isLandscape && styles.fill]}>
             <SegmentPicker

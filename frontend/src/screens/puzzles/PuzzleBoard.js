@@ -39,10 +39,10 @@ function PuzzleToolbar({ play, onAnalyse, onNext }) {
       <ToolbarButton
         icon="undo"
         label={t('common.retry')}
-        isDisabled={play.phase === 'solving'}
+        disabled={play.phase === 'solving'}
         onPress={play.retryPuzzle}
       />
-      <ToolbarButton isDisabled={['solved', 'revealed'].includes(play.phase)} {...revealProps} />
+      <ToolbarButton disabled={['solved', 'revealed'].includes(play.phase)} {...revealProps} />
       <ToolbarButton icon="magnify" label={t('puzzles.analyse')} onPress={onAnalyse} />
       <Button isCompact label={t('puzzles.next')} style={styles.wideButton} onPress={onNext} />
     </Toolbar>

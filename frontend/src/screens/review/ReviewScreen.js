@@ -97,7 +97,7 @@ function ReviewToolbar({ ply, lastPly, mistakes, onSelectPly, onFlip }) {
       <ToolbarButton
         icon="skip-next-circle-outline"
         label={t('review.nextMistake')}
-        isDisabled={!nextMistake}
+        disabled={!nextMistake}
         onPress={() => onSelectPly(nextMistake.ply)}
       />
     </StepToolbar>
@@ -174,7 +174,7 @@ function Review({ analysis, navigation }) {
 /** Reviews the main line of the open analysis `params.analysisId`. */
 export default function ReviewScreen({ navigation, route }) {
   const analysis = useRequiredAnalysis(route.params.analysisId);
-  // The key starts afresh when sync replaces the game.
+  // The key remounts the review when sync replaces the game.
   return (
     analysis && <Review key={analysis.reloadCount} analysis={analysis} navigation={navigation} />
   );

@@ -1,3 +1,4 @@
+import { COLORS } from '@rookscout/core/chess/fen.js';
 import { isReviewComplete } from '@rookscout/core/engine/review/reviewPlan.js';
 import { createReview } from '@rookscout/core/engine/review/reviewRecord.js';
 import { summarizeSide } from '@rookscout/core/engine/review/reviewSummary.js';
@@ -18,7 +19,7 @@ async function loadReviewedGame(library, gameId) {
   if (!libraryGame) return null;
   const review = createReview(libraryGame.game, libraryGame.review);
   const getAccuracy = (color) => summarizeSide(review, color).accuracy;
-  const accuracies = isReviewComplete(review) ? ['white', 'black'].map(getAccuracy) : null;
+  const accuracies = isReviewComplete(review) ? COLORS.map(getAccuracy) : null;
   return { summary: libraryGame, accuracies };
 }
 

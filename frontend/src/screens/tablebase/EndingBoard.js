@@ -14,12 +14,11 @@ import OfflineBanner from '../../containers/OfflineBanner.js';
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
 import { SPACING } from '../../theme/metrics.js';
 import { formatMoves } from '../../utils/formatMoves.js';
+import { toArrow } from '../../utils/toArrow.js';
 import EndingFeedback from './EndingFeedback.js';
 import { useEndingPlay } from './useEndingPlay.js';
 
 const MIN_PANEL_HEIGHT = 140;
-
-const createHintArrow = (uci) => ({ from: uci.slice(0, 2), to: uci.slice(2, 4), color: 'best' });
 
 /** One attempt at an ending. Key it by `userColor`. */
 export default function EndingBoard({ header, startFen, userColor, goal }) {
@@ -40,19 +39,19 @@ export default function EndingBoard({ header, startFen, userColor, goal }) {
       <ToolbarButton
         icon="restart"
         label={t('tablebase.restart')}
-        isDisabled={!play.canTakeBack}
+        disabled={!play.canTakeBack}
         onPress={play.restartGame}
       />
       <ToolbarButton
         icon="undo"
         label={t('tablebase.takeBack')}
-        isDisabled={!play.canTakeBack}
+        disabled={!play.canTakeBack}
         onPress={play.takeBackMove}
       />
       <ToolbarButton
         icon="lightbulb-on-outline"
         label={t('tablebase.showBestMove')}
-        isDisabled={play.hintMove === null}
+        disabled={play.hintMove === null}
         onPress={() => setHintedFen(showsHint ? null : play.fen)}
       />
       <ToolbarButton icon="magnify" label={t('database.analysePosition')} onPress={analyseGame} />
@@ -69,7 +68,7 @@ export default function EndingBoard({ header, startFen, userColor, goal }) {
           fen={play.fen}
           lastMove={play.moves.at(-1)?.uci}
           orientation={userColor}
-          arrows={showsHint ? [createHintArrow(play.hintMove.uci)] : undefined}
+          arrows={showsHint ? [toArrow(play.hintMove.uci, 'best')] : undefined}
           onMove={play.canMove ? play.playMove : undefined}
         />
       )}

@@ -6,6 +6,8 @@ import Typography from '../../components/Typography.js';
 import QueryError from '../../containers/QueryError.js';
 import TablebaseUnavailable from '../../containers/tablebase/TablebaseUnavailable.js';
 import { SPACING } from '../../theme/metrics.js';
+import { hasQueryFailed } from '../../utils/hasQueryFailed.js';
+import { joinDetails } from '../../utils/joinDetails.js';
 
 const POINTS = { win: 1, draw: 0.5, loss: 0 };
 
@@ -39,16 +41,16 @@ function describeProgress(t, { prospect, isUserTurn, query }, goal) {
   return {
     icon: goal === 'win' ? 'sword-cross' : 'shield-outline',
     title: t(`tablebase.goals.${goal}`),
-    detail: details.filter(Boolean).join(' · '),
+    detail: joinDetails(...details),
   };
 }
 
 /** `goal` is the user's result with best play from the start: 'win', 'draw' or 'loss'. */
 export default function EndingFeedback({ play, goal }) {
   const { t } = useTranslation();
-  const { currentData, error, isFetching, refetch } = play.query;
+  const { currentData, error, refetch } = play.query;
   const isOngoing = play.status === 'ongoing';
-  if (isOngoing && error && !isFetching && !currentData) {
+  if (isOngoing && hasQueryFailed(play.query)) {
     return <QueryError isCompact error={error} onRetry={refetch} />;
   }
   if (isOngoing && currentData?.category === null) {

@@ -83,7 +83,7 @@ function RepertoireFallback({ repertoire, userColor, onChooseRepertoire }) {
   );
 }
 
-/** The three answers that head a dossier: what they play, where they score badly, where mine ends. */
+/** A dossier's top findings: the likeliest line, the weakest line and the first repertoire gap. */
 export default function SummaryCards({ findings, userColor, onOpen, onChooseRepertoire }) {
   const { t } = useTranslation();
   const { isTablet } = useWindowLayout();

@@ -1,4 +1,4 @@
-// Words each finding once, for the cards, the lists and the annotated game alike.
+// Describes each finding once, for the cards, the lists and the annotated game alike.
 //   description = { ucis, moves, sentence, evidence }
 import { START_FEN } from '@rookscout/core/chess/fen.js';
 import { playUciLine } from '@rookscout/core/chess/rules.js';

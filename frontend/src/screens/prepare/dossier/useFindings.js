@@ -12,7 +12,7 @@ import { describeFindings } from './describeFindings.js';
 
 /**
  * Analyses the opponent's games for one colour. Returns their `gameCount`, the user's `repertoire`,
- * the `descriptions` for the screen, and `describeInSan()`, which words them for a PGN comment.
+ * the `descriptions` for the screen, and `describeInSan()`, which formats them for a PGN comment.
  */
 export function useFindings(opponent, userColor, filter) {
   const { t } = useTranslation();

@@ -32,7 +32,7 @@ function HistoryRow({ game, onPress }) {
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const summary = summarizeGame(game, game.labels);
-  const rival = summary[getOppositeColor(game.color)];
+  const otherPlayer = summary[getOppositeColor(game.color)];
   const result = RESULT_STYLES.get(game.score);
   return (
     <ListRow
@@ -40,7 +40,7 @@ function HistoryRow({ game, onPress }) {
       aria-label={joinDetails(
         t(`profile.results.${result.name}`),
         t(`profile.as.${game.color}`),
-        rival.name,
+        otherPlayer.name,
         summary.event,
       )}
       leading={
@@ -50,13 +50,13 @@ function HistoryRow({ game, onPress }) {
           </Typography>
         </View>
       }
-      label={rival.name}
+      label={otherPlayer.name}
       detail={joinDetails(
         game.opening?.eco,
         summary.event,
         game.source === 'files' && t('players.sources.files'),
       )}
-      value={rival.rating ?? undefined}
+      value={otherPlayer.rating ?? undefined}
       trailing={<ColorDisc color={game.color} />}
       onPress={onPress}
     />
