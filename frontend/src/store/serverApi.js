@@ -5,7 +5,7 @@ import { createApi } from '@reduxjs/toolkit/query/react';
 import { requestWithCache } from '../services/requestWithCache.js';
 
 /** Keeps the fields of an error that the screens need, as plain data for the store. */
-export function serializeError({ code, message, status, details }) {
+function serializeError({ code, message, status, details }) {
   return { code, message, status, details };
 }
 
