@@ -37,6 +37,7 @@ test('a FIDE id identifies a player under any name', async () => {
 });
 
 test.each([
+  ['names with two numbers', { White: 'Engine 1' }, { White: 'Engine 10' }],
   ['siblings', { White: 'Muzychuk, Anna' }, { White: 'Muzychuk, Mariya' }],
   [
     'namesakes with two FIDE ids',

@@ -3,6 +3,10 @@ import { listNeighborKeys, toPhoneticKey } from '@rookscout/core/players/phoneti
 // Shorter words that differ in one letter are usually different names.
 const MIN_MISTYPED_KEY_LENGTH = 6;
 
+function joinNumbers(name) {
+  return name.match(/\d+/g)?.join();
+}
+
 function isInitialOf(initial, word) {
   return initial.length === 1 && word.startsWith(initial);
 }
@@ -37,9 +41,10 @@ function removeMatchingWords(leftWords, rightWords, isMatch) {
 
 /**
  * Whether two normalised names differ only in transliteration, initials, omitted given names and
- * at most one typing error.
+ * at most one typing error. A number, as in an engine's version, must be equal.
  */
 export function areNamesSimilar(leftName, rightName) {
+  if (joinNumbers(leftName) !== joinNumbers(rightName)) return false;
   const [leftWords, rightWords] = [leftName.split(' '), rightName.split(' ')];
   const sameCount = removeMatchingWords(leftWords, rightWords, isSameWord);
   const mistypedCount = removeMatchingWords(leftWords, rightWords, isMistypedWord);
