@@ -3,6 +3,7 @@ import { SPEEDS } from '@rookscout/core/masters/facets.js';
 import { countGames } from '@rookscout/core/masters/index/manifest.js';
 import { Option } from 'commander';
 import { z } from 'zod';
+import { expandDirectories } from '../lib/files/expandDirectories.js';
 import { listSources, loadGameFiles, unloadSource } from '../lib/masters/sources.js';
 import { readManifest } from '../lib/masters/updateDatabase.js';
 import { parseInput } from '../lib/validation.js';
@@ -39,7 +40,8 @@ function printLoadReport({ added, removed, duplicates, skipped, problems }) {
   }
 }
 
-async function loadGames({ pool }, filePaths, { source, speed, replace, threads }) {
+async function loadGames({ pool }, inputPaths, { source, speed, replace, threads }) {
+  const filePaths = await expandDirectories(inputPaths, '.pgn');
   if (replace && !source) throw new AppError('invalid_request', '--replace requires --source');
   const options = { filePaths, source, speed, isReplacement: replace, threadCount: threads };
   printLoadReport(

@@ -1,10 +1,12 @@
 import { Option } from 'commander';
+import { expandDirectories } from '../lib/files/expandDirectories.js';
 import { loadRatingLists } from '../lib/players/loadRatingLists.js';
 import { replacePublicLinks } from '../lib/players/playerLinks.js';
 import { RATING_TYPES } from '../lib/players/ratingListFormat.js';
 import { withFileProgressBar } from './progressBar.js';
 
-async function loadPlayers({ db }, filePaths, { type }) {
+async function loadPlayers({ db }, inputPaths, { type }) {
+  const filePaths = await expandDirectories(inputPaths, '.txt');
   const reports = await withFileProgressBar('Reading players', filePaths, (onBytesRead) =>
     loadRatingLists(db, { filePaths, ratingType: type, onBytesRead }),
   );

@@ -1,7 +1,9 @@
+import { expandDirectories } from '../lib/files/expandDirectories.js';
 import { loadPuzzleFiles } from '../lib/puzzles/loadPuzzles.js';
 import { withFileProgressBar } from './progressBar.js';
 
-async function loadPuzzles({ db }, filePaths, { replace }) {
+async function loadPuzzles({ db }, inputPaths, { replace }) {
+  const filePaths = await expandDirectories(inputPaths, '.csv');
   const reports = await withFileProgressBar('Reading puzzles', filePaths, (onBytesRead) =>
     loadPuzzleFiles(db, { filePaths, isReplacement: replace, onBytesRead }),
   );
