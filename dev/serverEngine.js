@@ -9,7 +9,11 @@ const DEBIAN_GAMES_DIRECTORY = '/usr/games';
 const WASM_BUILD = 'stockfish/bin/stockfish-19-lite-single.js';
 
 export function findDevEngineProgram() {
-  const searchPath = [process.env.PATH, DEBIAN_GAMES_DIRECTORY].join(path.delimiter);
+  // npm scripts put the WASM package's own `stockfish` command, its largest build, first on PATH.
+  const directories = process.env.PATH.split(path.delimiter).filter(
+    (directory) => !directory.includes('node_modules'),
+  );
+  const searchPath = [...directories, DEBIAN_GAMES_DIRECTORY].join(path.delimiter);
   const command = which.sync('stockfish', { path: searchPath, nothrow: true });
   return command ? { command, args: [] } : getWasmEngineProgram();
 }
