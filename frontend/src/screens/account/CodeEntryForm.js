@@ -1,12 +1,12 @@
 import { CODE_LENGTH, CodeLoginSchema } from '@rookscout/core/contracts/accounts.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import EmblemHeading from '../../components/EmblemHeading.js';
 import Button from '../../components/Button.js';
 import FormField from '../../components/FormField.js';
 import IconTile from '../../components/IconTile.js';
 import Notice from '../../components/Notice.js';
 import { useSnackbar } from '../../components/Snackbar.js';
-import FormHeading from './FormHeading.js';
 import SubmitButton from './SubmitButton.js';
 import { useAccountForm } from './useAccountForm.js';
 import { usePendingAction } from './usePendingAction.js';
@@ -26,7 +26,7 @@ export default function CodeEntryForm({ email, onSubmit, onResend, onChangeEmail
 
   return (
     <>
-      <FormHeading
+      <EmblemHeading
         emblem={<IconTile icon="email-check-outline" />}
         title={t('account.codeHeading')}
         message={t('account.codeMessage', { email })}

@@ -1,8 +1,8 @@
 import { SetPasswordSchema } from '@rookscout/core/contracts/accounts.js';
 import { useTranslation } from 'react-i18next';
+import EmblemHeading from '../../components/EmblemHeading.js';
 import IconTile from '../../components/IconTile.js';
 import EmailField from './EmailField.js';
-import FormHeading from './FormHeading.js';
 import PasswordField from './PasswordField.js';
 import SubmitButton from './SubmitButton.js';
 import { useAccountForm } from './useAccountForm.js';
@@ -23,7 +23,7 @@ export default function CodeRequestForm({ flow, defaultValues, isEmailFixed, onS
 
   return (
     <>
-      <FormHeading
+      <EmblemHeading
         emblem={<IconTile icon={FLOW_ICONS[flow]} />}
         title={t(`account.flows.${flow}.heading`)}
         message={t(`account.flows.${flow}.message`)}

@@ -2,6 +2,7 @@ import { EmailSchema } from '@rookscout/core/contracts/accounts.js';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { z } from 'zod';
+import EmblemHeading from '../../components/EmblemHeading.js';
 import IconTile from '../../components/IconTile.js';
 import Notice from '../../components/Notice.js';
 import { useSnackbar } from '../../components/Snackbar.js';
@@ -9,7 +10,6 @@ import { useServices } from '../../hooks/useServices.js';
 import { selectSubscriptionStatus } from '../../store/sessionSlice.js';
 import AccountFrame from './AccountFrame.js';
 import EmailField from './EmailField.js';
-import FormHeading from './FormHeading.js';
 import SubmitButton from './SubmitButton.js';
 import { useAccountForm } from './useAccountForm.js';
 
@@ -34,7 +34,7 @@ function DeletionForm({ user, navigation }) {
 
   return (
     <>
-      <FormHeading
+      <EmblemHeading
         emblem={<IconTile icon="delete-forever-outline" tone="danger" />}
         title={t('account.deleteHeading')}
         message={t('account.deleteMessage')}

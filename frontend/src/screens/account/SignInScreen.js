@@ -2,6 +2,7 @@ import { PasswordLoginSchema } from '@rookscout/core/contracts/accounts.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import EmblemHeading from '../../components/EmblemHeading.js';
 import BrandMark from '../../components/BrandMark.js';
 import Button from '../../components/Button.js';
 import Notice from '../../components/Notice.js';
@@ -15,7 +16,6 @@ import { selectHasSessionExpired } from '../../store/sessionSlice.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { SPACING } from '../../theme/metrics.js';
 import EmailField from './EmailField.js';
-import FormHeading from './FormHeading.js';
 import PasswordField from './PasswordField.js';
 import ProviderButton from './ProviderButton.js';
 import SubmitButton from './SubmitButton.js';
@@ -46,7 +46,7 @@ export default function SignInScreen({ navigation }) {
       <TopBar title={t('common.signIn')} onBack={navigation.goBack} />
       <OfflineBanner />
       <ScrollContent isForm>
-        <FormHeading
+        <EmblemHeading
           emblem={<BrandMark size={56} />}
           title={t('account.welcomeTitle')}
           message={t('account.welcomeMessage')}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import EmblemHeading from '../../components/EmblemHeading.js';
 import Button from '../../components/Button.js';
 import IconTile from '../../components/IconTile.js';
 import Notice from '../../components/Notice.js';
@@ -12,7 +13,6 @@ import SignInGate from '../../containers/SignInGate.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useFormatters } from '../../i18n/formatters.js';
 import { selectSubscriptionStatus, selectUser } from '../../store/sessionSlice.js';
-import FormHeading from './FormHeading.js';
 import PlanComparison from './PlanComparison.js';
 import { usePendingAction } from './usePendingAction.js';
 
@@ -61,7 +61,7 @@ export default function SubscriptionScreen({ navigation }) {
       <TopBar title={t('subscription.title')} onBack={navigation.goBack} />
       <OfflineBanner />
       <ScrollContent isForm>
-        <FormHeading
+        <EmblemHeading
           emblem={
             <IconTile icon="crown-outline" tone={status === 'past_due' ? 'warning' : 'accent'} />
           }

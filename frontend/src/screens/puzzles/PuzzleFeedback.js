@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Notation from '../../components/board/Notation.js';
 import Piece from '../../components/board/Piece.js';
+import { useNotationFormatter } from '../../components/board/useNotationFormatter.js';
+import EmblemHeading from '../../components/EmblemHeading.js';
 import IconTile from '../../components/IconTile.js';
-import Typography from '../../components/Typography.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
-import { RADII, SPACING } from '../../theme/metrics.js';
+import { RADII } from '../../theme/metrics.js';
 
 const FEEDBACK_ICONS = {
   correct: { icon: 'check' },
@@ -24,34 +24,28 @@ function getFeedbackName({ phase, outcome, playedMoves }, solverColor) {
 export default function PuzzleFeedback({ play, solverColor }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const formatNotation = useNotationFormatter();
   const name = getFeedbackName(play, solverColor);
   const solutionSans = play.fullLine.slice(1).map((move) => move.san);
-  return (
-    <View role="status" aria-live="polite" style={styles.feedback}>
-      {name === solverColor ? (
-        <View style={styles.kingTile}>
-          <Piece piece={`${solverColor[0]}k`} size={34} />
-        </View>
-      ) : (
-        <IconTile {...FEEDBACK_ICONS[name]} />
-      )}
-      <View style={styles.texts}>
-        <Typography role="heading" variant="heading">
-          {t(`puzzles.titles.${name}`)}
-        </Typography>
-        {name === 'revealed' ? (
-          <Notation color="secondary" text={solutionSans.join('  ')} />
-        ) : (
-          <Typography color="secondary">{t(`puzzles.hints.${name}`)}</Typography>
-        )}
-      </View>
+  const isRevealed = name === 'revealed';
+  const kingTile = (
+    <View style={styles.kingTile}>
+      <Piece piece={`${solverColor[0]}k`} size={34} />
     </View>
+  );
+  return (
+    <EmblemHeading
+      role="status"
+      aria-live="polite"
+      emblem={name === solverColor ? kingTile : <IconTile {...FEEDBACK_ICONS[name]} />}
+      title={t(`puzzles.titles.${name}`)}
+      message={isRevealed ? formatNotation(solutionSans.join('  ')) : t(`puzzles.hints.${name}`)}
+      isMessageLtr={isRevealed}
+    />
   );
 }
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    feedback: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
     kingTile: { padding: 3, borderRadius: RADII.input, backgroundColor: colors.drawSide },
-    texts: { flex: 1 },
   });

@@ -1,11 +1,9 @@
 import { describePositionDistance } from '@rookscout/core/tablebase/verdicts.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import EmblemHeading from '../../components/EmblemHeading.js';
 import IconTile from '../../components/IconTile.js';
-import Typography from '../../components/Typography.js';
 import QueryError from '../../containers/QueryError.js';
 import TablebaseUnavailable from '../../containers/tablebase/TablebaseUnavailable.js';
-import { SPACING } from '../../theme/metrics.js';
 import { hasQueryFailed } from '../../utils/hasQueryFailed.js';
 import { joinDetails } from '../../utils/joinDetails.js';
 
@@ -60,19 +58,13 @@ export default function EndingFeedback({ play, goal }) {
   const describePlay = isOngoing ? describeProgress : describeEnd;
   const { icon, tone, title, detail } = describePlay(t, play, goal);
   return (
-    <View testID="ending-feedback" role="status" aria-live="polite" style={styles.feedback}>
-      <IconTile icon={icon} tone={tone} />
-      <View style={styles.texts}>
-        <Typography role="heading" variant="heading">
-          {title}
-        </Typography>
-        <Typography color="secondary">{detail}</Typography>
-      </View>
-    </View>
+    <EmblemHeading
+      testID="ending-feedback"
+      role="status"
+      aria-live="polite"
+      emblem={<IconTile icon={icon} tone={tone} />}
+      title={title}
+      message={detail}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  feedback: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  texts: { flex: 1 },
-});
