@@ -1,5 +1,5 @@
 // Finds a page of the games that meet all conditions, by descending id, one id window at a time.
-import { flagIdList, listFlaggedIds } from '../idLists.js';
+import { flagIdList } from '../idLists.js';
 import { countWindows, WINDOW_SIZE } from '../index/rowKeys.js';
 
 // Fetching this few games costs less than reading another condition's lists.
@@ -24,25 +24,49 @@ function listWindows(segments, beforeId) {
 async function flagCandidates(readRows, window, { listKeys, candidateIds = [] }) {
   const keys = listKeys(window.segment, window.number);
   if (keys === null) return null;
-  // A typed array ignores writes outside it, which drops the ids of other windows.
-  const flags = new Uint8Array(window.length);
-  for (const id of candidateIds) flags[id - window.firstId] = 1;
   const rows = keys.length > 0 ? await readRows(keys) : null;
-  for (const key of keys) {
-    if (rows.has(key)) flagIdList(rows.get(key), flags);
-  }
+  const lists = keys.map((key) => rows.get(key)).filter(Boolean);
+  const offsets = candidateIds
+    .map((id) => id - window.firstId)
+    .filter((offset) => offset >= 0 && offset < window.length);
+
+  // A list may reach past the cursor; the typed array ignores those writes.
+  const flags = new Uint8Array(lists.length + offsets.length > 0 ? window.length : 0);
+  for (const offset of offsets) flags[offset] = 1;
+  for (const list of lists) flagIdList(list, flags);
   return flags;
 }
 
-/** Returns ascending offsets in the window. */
-async function listCandidates(readRows, window, conditions) {
-  let offsets = null;
-  for (const condition of conditions) {
-    if (offsets !== null && offsets.length <= FEW_CANDIDATES) break;
-    const flags = await flagCandidates(readRows, window, condition);
-    if (flags) offsets = offsets?.filter((offset) => flags[offset] === 1) ?? listFlaggedIds(flags);
+function hasFewFlags(flags) {
+  let offset = -1;
+  for (let count = 0; count <= FEW_CANDIDATES; count++) {
+    offset = flags.indexOf(1, offset + 1);
+    if (offset < 0) return true;
   }
-  return offsets ?? listFlaggedIds(new Uint8Array(window.length).fill(1));
+  return false;
+}
+
+async function readFlagArrays(readRows, window, conditions) {
+  const flagArrays = [];
+  for (const condition of conditions) {
+    const flags = await flagCandidates(readRows, window, condition);
+    if (flags === null) continue;
+    flagArrays.push(flags);
+    if (hasFewFlags(flags)) break;
+  }
+  return flagArrays;
+}
+
+/** Returns up to `count` descending offsets below `endOffset` that all the arrays flag. */
+function intersectFlags(flagArrays, endOffset, count) {
+  const offsets = [];
+  let offset = endOffset - 1;
+  while (offset >= 0 && offsets.length < count) {
+    const unflagged = flagArrays.find((flags) => flags[offset] !== 1);
+    if (unflagged) offset = unflagged.lastIndexOf(1, offset);
+    else offsets.push(offset--);
+  }
+  return offsets;
 }
 
 /**
@@ -54,17 +78,19 @@ export async function findGames(store, { segments, readRows }, { conditions, bef
   let examinedCount = 0;
   let batchSize = FIRST_BATCH_SIZE;
   for (const window of listWindows(segments, beforeId)) {
-    const offsets = await listCandidates(readRows, window, conditions);
+    const flagArrays = await readFlagArrays(readRows, window, conditions);
+    let offsets = intersectFlags(flagArrays, window.length, batchSize);
     while (offsets.length > 0) {
-      const ids = offsets.splice(-batchSize).map((offset) => window.firstId + offset);
+      const ids = offsets.map((offset) => window.firstId + offset);
       const batch = (await store.readGames(ids)).sort((left, right) => right.id - left.id);
       games.push(...batch.filter(({ bytes }) => conditions.every(({ accepts }) => accepts(bytes))));
       if (games.length > pageSize) {
         return { games: games.slice(0, pageSize), nextBeforeId: games[pageSize - 1].id };
       }
       examinedCount += ids.length;
-      if (examinedCount >= MAX_EXAMINED_GAMES) return { games, nextBeforeId: ids[0] };
+      if (examinedCount >= MAX_EXAMINED_GAMES) return { games, nextBeforeId: ids.at(-1) };
       batchSize = Math.min(MAX_BATCH_SIZE, 2 * batchSize);
+      offsets = intersectFlags(flagArrays, offsets.at(-1), batchSize);
     }
   }
   return { games, nextBeforeId: null };

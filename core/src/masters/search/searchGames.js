@@ -27,11 +27,11 @@ async function buildConditions(store, index, criteria) {
     playerNameIds && createNameCondition(playerNameIds, color),
     opponentNameIds && createNameCondition(opponentNameIds, color && getOppositeColor(color)),
     event && createEventCondition(await store.findEventIds(listEventSearchPatterns(event))),
+    (fromYear || toYear) &&
+      createYearCondition([fromYear ?? MIN_SEARCHED_YEAR, toYear ?? MAX_SEARCHED_YEAR]),
     position && (await matchPositions([position])),
     openingPositions && (await matchPositions(openingPositions)),
     ecoRange && createEcoCondition(ecoRange),
-    (fromYear || toYear) &&
-      createYearCondition([fromYear ?? MIN_SEARCHED_YEAR, toYear ?? MAX_SEARCHED_YEAR]),
     Object.values(category).some((value) => value !== undefined) &&
       createCategoryCondition(category),
   ].filter(Boolean);
