@@ -122,8 +122,9 @@ test('an open review closes when another account signs in', async ({ app, server
   await page.getByTestId('review-white').waitFor();
 
   await user.post('/auth/logout-all');
-  await pressButton(page, 'Local');
-  await page.getByRole('radio', { name: 'Cloud' }).click();
+  // Reconnecting makes a request, which finds that the session has ended.
+  await app.goOffline();
+  await app.goOnline();
   await submitPassword(page, email, PASSWORD);
 
   await expect(page.getByRole('button', { name: 'Retry', exact: true })).toBeVisible();
