@@ -34,3 +34,8 @@ export function toApiError(error) {
 export function isUnreachableError(error) {
   return UNREACHABLE_CODES.includes(error?.code);
 }
+
+/** For background calls, where an unreachable server is expected and any other error is not. */
+export function warnUnlessUnreachable(error) {
+  if (!isUnreachableError(error)) console.warn(error);
+}

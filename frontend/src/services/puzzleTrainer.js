@@ -6,7 +6,7 @@ import {
 } from '@rookscout/core/contracts/puzzles.js';
 import { applyAttempt, INITIAL_PROGRESS } from '@rookscout/core/puzzles/progress.js';
 import { Mutex } from 'async-mutex';
-import { isUnreachableError } from './apiError.js';
+import { isUnreachableError, warnUnlessUnreachable } from './apiError.js';
 
 const MAX_STORED_PUZZLES = 200;
 const MIN_STORED_PUZZLES = 30;
@@ -22,10 +22,6 @@ const EMPTY_STATE = {
 };
 
 const getStorageKey = (userId) => `puzzles:${userId}`;
-
-function warnUnlessOffline(error) {
-  if (!isUnreachableError(error)) console.warn(error);
-}
 
 function getRatingDistance({ progress }, puzzle) {
   return Math.abs(puzzle.rating - progress.rating);
@@ -102,7 +98,7 @@ export function createPuzzleTrainer({ apiClient, sessionStore, storage }) {
   // Bad wifi often recovers without any network event, so a failed call is repeated on a timer.
   function syncAttempts() {
     sendAttempts(getUserId()).catch((error) => {
-      warnUnlessOffline(error);
+      warnUnlessUnreachable(error);
       clearTimeout(retryTimer);
       if (isUnreachableError(error)) retryTimer = setTimeout(syncAttempts, RETRY_DELAY_MS);
     });
@@ -120,7 +116,7 @@ export function createPuzzleTrainer({ apiClient, sessionStore, storage }) {
       candidates.length < MIN_STORED_PUZZLES ||
       getRatingDistance(state, candidates[0]) > MAX_RATING_DISTANCE
     ) {
-      fetchBatch(userId, theme).catch(warnUnlessOffline);
+      fetchBatch(userId, theme).catch(warnUnlessUnreachable);
     }
     const [puzzle = null] = listCandidates(state, theme);
     return { puzzle, progress: state.progress, availableThemes: state.availableThemes };

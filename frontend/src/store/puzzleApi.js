@@ -1,6 +1,5 @@
-import { selectIsForeground, selectIsOnline } from './deviceSlice.js';
+import { selectCanSync } from './selectCanSync.js';
 import { callServices, serverApi } from './serverApi.js';
-import { selectIsSignedIn } from './sessionSlice.js';
 import { watchSelector } from './watchSelector.js';
 
 export const { useGetNextPuzzleQuery } = serverApi.injectEndpoints({
@@ -13,12 +12,9 @@ export const { useGetNextPuzzleQuery } = serverApi.injectEndpoints({
   }),
 });
 
-const selectCanSend = (state) =>
-  selectIsSignedIn(state) && selectIsOnline(state) && selectIsForeground(state);
-
 /** Sends attempts that were made offline, at start-up and on sign-in, reconnect and resume. */
 export function startPuzzleSync(store, { puzzleTrainer }) {
   const sendIfPossible = (canSend) => canSend && puzzleTrainer.syncAttempts();
-  sendIfPossible(selectCanSend(store.getState()));
-  watchSelector(store, selectCanSend, sendIfPossible);
+  sendIfPossible(selectCanSync(store.getState()));
+  watchSelector(store, selectCanSync, sendIfPossible);
 }

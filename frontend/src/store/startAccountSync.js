@@ -1,5 +1,5 @@
-import { isUnreachableError } from '../services/apiError.js';
-import { selectIsForeground, selectIsOnline } from './deviceSlice.js';
+import { warnUnlessUnreachable } from '../services/apiError.js';
+import { selectCanSync } from './selectCanSync.js';
 import { selectUser } from './sessionSlice.js';
 import { selectSettings } from './settingsSlice.js';
 import { watchSelector } from './watchSelector.js';
@@ -8,9 +8,7 @@ const LAPSE_CHECK_INTERVAL_MS = 10_000;
 
 /** Null unless a sync is possible; a new value calls for one. */
 function selectSyncKey(state) {
-  const user = selectUser(state);
-  const canSync = user && selectIsOnline(state) && selectIsForeground(state);
-  return canSync ? `${user.id} ${selectSettings(state).locale}` : null;
+  return selectCanSync(state) ? `${selectUser(state).id} ${selectSettings(state).locale}` : null;
 }
 
 /** Keeps the subscription and the account's language current, on sign-in, resume and reconnect. */
@@ -23,9 +21,7 @@ export function startAccountSync(store, { account, sessionStore, subscription })
 
   function handleSyncKey(syncKey) {
     if (syncKey === null) return;
-    syncAccount().catch((error) => {
-      if (!isUnreachableError(error)) console.warn(error);
-    });
+    syncAccount().catch(warnUnlessUnreachable);
   }
 
   watchSelector(store, selectSyncKey, handleSyncKey);
