@@ -81,6 +81,13 @@ export default [
     },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
-  { files: ['dev/browser/**', 'test/e2e/**'], languageOptions: { globals: globals.browser } },
-  { files: ['test/**'], ignores: ['test/e2e/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['dev/browser/**', 'test/{e2e,tour}/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    files: ['test/**'],
+    ignores: ['test/{e2e,tour}/**'],
+    languageOptions: { globals: globals.jest },
+  },
 ];

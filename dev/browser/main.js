@@ -2,12 +2,16 @@
 import { AppRegistry } from 'react-native';
 import App from '../../frontend/App.js';
 import { createBrowserPlatform } from './createBrowserPlatform.js';
+import { emulateFontScale } from './emulateFontScale.js';
 
 // The end-to-end tests share one build between servers, so they set the address at run time.
 const apiUrl = window.rookscoutApiUrl ?? import.meta.env.API_URL;
 
 // A phone has its fonts installed; loading them now keeps them available offline.
 document.fonts.forEach((font) => font.load());
+
+const fontScale = new URLSearchParams(location.search).get('fontScale');
+if (fontScale) emulateFontScale(Number(fontScale));
 
 AppRegistry.registerComponent('Rookscout', () => App);
 AppRegistry.runApplication('Rookscout', {

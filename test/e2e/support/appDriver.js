@@ -29,14 +29,14 @@ export async function createAppDriver(context, server) {
   return {
     page,
 
-    /** With a `user`, the app starts signed in. */
-    async open({ user, settings } = {}) {
+    /** With a `user`, the app starts signed in. `fontScale` needs the `isMobile` option. */
+    async open({ user, settings, fontScale } = {}) {
       const storageItems = {
         session: user && (await createStoredSession(user.id)),
         settings: { engineThreads: 1, ...settings },
       };
       await page.addInitScript(preparePage, { apiUrl: server.url, storageItems });
-      await page.goto(appUrl);
+      await page.goto(fontScale ? `${appUrl}?fontScale=${fontScale}` : appUrl);
       await expect(page.getByRole('tablist')).toBeVisible();
     },
 
