@@ -9,8 +9,17 @@ export const dailyQuotas = pgTable(
     searchCount: integer().notNull().default(0),
     prepCount: integer().notNull().default(0),
     dbQueryCount: integer().notNull().default(0),
-    // The once-a-day keys counted so far. In this row, one statement checks and counts them.
-    countedKeys: text().array().notNull().default([]),
   },
   (table) => [primaryKey({ columns: [table.userId, table.date] })],
+);
+
+/** The uses that are free to repeat for the rest of the day: at most one for each count. */
+export const countedUses = pgTable(
+  'counted_uses',
+  {
+    userId: referenceUser(),
+    date: date().notNull(),
+    key: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.date, table.key] })],
 );

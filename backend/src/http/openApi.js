@@ -1,5 +1,6 @@
 // Builds the OpenAPI document from the route declarations and their zod contracts.
 import { ERROR_STATUSES, ErrorReplySchema } from '@rookscout/core/contracts/errors.js';
+import { IdempotencyHeadersSchema } from '@rookscout/core/contracts/quota.js';
 import { z } from 'zod';
 import { getMaxBodyBytes, JSON_TYPE } from './requestBody.js';
 
@@ -44,6 +45,7 @@ function describeOperation(route) {
     parameters: [
       ...describeParameters(route.params, 'path'),
       ...describeParameters(route.query, 'query'),
+      ...describeParameters(route.hasIdempotencyKey && IdempotencyHeadersSchema, 'header'),
     ],
     requestBody: hasBody && {
       description: `At most ${getMaxBodyBytes(route)} bytes.`,

@@ -5,6 +5,7 @@ import { Router } from 'express';
 import { createRateLimiter } from '../lib/rateLimiter.js';
 import { parseInput } from '../lib/validation.js';
 import { createBodyReader } from './requestBody.js';
+import { computeRequestKey } from './requestKey.js';
 
 const ACCESS_LEVELS = ['public', 'user', 'subscriber', 'organiser'];
 
@@ -39,7 +40,8 @@ function createRequestHandler(route, services) {
     const params = route.params && parseInput(route.params, request.params, 'params');
     const query = route.query && parseInput(route.query, request.query, 'query');
     const body = await readBody(request, response);
-    const reply = await route.handler({ user, params, query, body, request, response });
+    const requestKey = route.hasIdempotencyKey && computeRequestKey(request, body);
+    const reply = await route.handler({ user, params, query, body, requestKey, request, response });
     if (!route.replyType) response.json(reply ?? {});
   };
 }

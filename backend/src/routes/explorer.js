@@ -10,14 +10,15 @@ import {
 } from '@rookscout/core/contracts/gameSearch.js';
 
 export function createExplorerRoutes({ masters, gameSearch, quotas, cursors }) {
-  function searchGames({ user, query: { cursor, ...criteria } }) {
+  function searchGames({ user, requestKey, query: { cursor, ...criteria } }) {
     const binding = { user, scope: ['masterGames', criteria] };
     async function readPage(beforeId) {
       const { nextBeforeId, ...page } = await gameSearch.searchGames({ ...criteria, beforeId });
       return { ...page, nextCursor: nextBeforeId && cursors.encode(binding, nextBeforeId) };
     }
     if (cursor) return readPage(cursors.decode(binding, cursor));
-    return quotas.spend(user, criteria.fen ? 'dbQuery' : 'search', () => readPage());
+    const kind = criteria.fen ? 'dbQuery' : 'search';
+    return quotas.spend(user, kind, () => readPage(), { onceKey: requestKey });
   }
 
   return [
@@ -28,7 +29,9 @@ export function createExplorerRoutes({ masters, gameSearch, quotas, cursors }) {
       access: 'user',
       query: ExplorerQuerySchema,
       reply: ExplorerReplySchema,
-      handler: ({ query, user }) => quotas.spend(user, 'dbQuery', () => masters.explore(query)),
+      hasIdempotencyKey: true,
+      handler: ({ query, user, requestKey }) =>
+        quotas.spend(user, 'dbQuery', () => masters.explore(query), { onceKey: requestKey }),
     },
     {
       method: 'get',
@@ -38,6 +41,7 @@ export function createExplorerRoutes({ masters, gameSearch, quotas, cursors }) {
       query: GameSearchQuerySchema,
       reply: GameSearchReplySchema,
       rateLimit: { points: 300, durationSeconds: 60 },
+      hasIdempotencyKey: true,
       handler: searchGames,
     },
     {

@@ -19,7 +19,8 @@ import { addPrivateLink, listLinks, removePrivateLink } from '../lib/players/pla
 const MAX_ENTRY_LIST_BYTES = 256 * 1024;
 
 function createSearchRoutes({ players, quotas, cursors }) {
-  function searchPlayers({ user, query: { name, country, federation, title, cursor } }) {
+  function searchPlayers({ user, query, requestKey }) {
+    const { name, country, federation, title, cursor } = query;
     const binding = { user, scope: ['players', name, country, federation, title] };
     const countryFederations = country ? resolveFederations(country) : undefined;
     const federations = federation ? [federation] : countryFederations;
@@ -30,7 +31,12 @@ function createSearchRoutes({ players, quotas, cursors }) {
       return { players: page.players, nextCursor };
     }
     if (cursor) return readPage(cursors.decode(binding, cursor));
-    return quotas.spend(user, 'search', () => readPage(0));
+    return quotas.spend(user, 'search', () => readPage(0), { onceKey: requestKey });
+  }
+
+  async function matchEntries({ user, body, requestKey }) {
+    const findMatches = () => players.matchEntries(body.entries);
+    return { matches: await quotas.spend(user, 'search', findMatches, { onceKey: requestKey }) };
   }
 
   return [
@@ -41,6 +47,7 @@ function createSearchRoutes({ players, quotas, cursors }) {
       access: 'user',
       query: PlayerSearchQuerySchema,
       reply: PlayerSearchReplySchema,
+      hasIdempotencyKey: true,
       handler: searchPlayers,
     },
     {
@@ -52,9 +59,8 @@ function createSearchRoutes({ players, quotas, cursors }) {
       rateLimit: { points: 10, durationSeconds: 60 },
       body: EntryMatchBodySchema,
       reply: EntryMatchReplySchema,
-      handler: async ({ user, body }) => ({
-        matches: await quotas.spend(user, 'search', () => players.matchEntries(body.entries)),
-      }),
+      hasIdempotencyKey: true,
+      handler: matchEntries,
     },
   ];
 }

@@ -7,6 +7,13 @@ export const QUOTA_COUNT_FIELDS = {
   dbQuery: 'dbQueryCount',
 };
 
+/** A counted query that is repeated with the same value in this header counts once. */
+export const IDEMPOTENCY_HEADER = 'idempotency-key';
+
+export const IdempotencyHeadersSchema = z.object({
+  [IDEMPOTENCY_HEADER]: z.string().min(1).max(255).optional(),
+});
+
 export const QuotaReplySchema = z.object({
   quota: z.object({
     date: z.iso.date(),

@@ -1,24 +1,25 @@
 // Every call to the server: the bearer token, one shared refresh, the timeout and reply validation.
 //   const { quota } = await apiClient.request({ url: '/quota', schema: QuotaReplySchema });
 import { SessionReplySchema } from '@rookscout/core/contracts/accounts.js';
+import { IDEMPOTENCY_HEADER } from '@rookscout/core/contracts/quota.js';
 import axios from 'axios';
-import { ApiError, toApiError } from './apiError.js';
+import { ApiError, parseReply, toApiError } from './apiError.js';
+import { createIdempotencyKeys } from './idempotencyKeys.js';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-export function createApiClient({ apiUrl, sessionStore }) {
+export function createApiClient({ apiUrl, sessionStore, storage }) {
   const http = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
   // By refresh token, so that a new session never joins the exchange of the previous one.
   const pendingRefreshes = new Map();
+  const idempotencyKeys = createIdempotencyKeys(storage);
 
   /** Takes axios's request options plus the reply's zod `schema`, and rejects with an ApiError. */
   async function requestAsGuest({ schema, ...config }) {
-    try {
-      const { data } = await http.request(config);
-      return schema ? schema.parse(data) : data;
-    } catch (error) {
+    const { data } = await http.request(config).catch((error) => {
       throw toApiError(error);
-    }
+    });
+    return schema ? parseReply(schema, data) : data;
   }
 
   async function exchangeRefreshToken(refreshToken) {
@@ -77,7 +78,7 @@ export function createApiClient({ apiUrl, sessionStore }) {
     }
   }
 
-  async function request(config) {
+  async function requestAsUser(config) {
     const userId = sessionStore.getSession()?.user.id;
     const accessToken = await getAccessToken();
     try {
@@ -92,6 +93,14 @@ export function createApiClient({ apiUrl, sessionStore }) {
         isAlreadyRefreshed ? session.accessToken : await refreshAccessToken(),
       );
     }
+  }
+
+  /** A query that `spendsQuota` is counted once, however often it is repeated without a reply. */
+  function request({ spendsQuota = false, ...config }) {
+    if (!spendsQuota) return requestAsUser(config);
+    return idempotencyKeys.sendWithKey([config.url, config.params, config.data], (key) =>
+      requestAsUser({ ...config, headers: { ...config.headers, [IDEMPOTENCY_HEADER]: key } }),
+    );
   }
 
   return { request, requestAsGuest, getAccessToken, refreshAccessToken };

@@ -1,4 +1,4 @@
-import { isUnreachableError } from './apiError.js';
+import { allowsOfflineAnswer } from './apiError.js';
 
 /**
  * Answers from the cache while the entry is younger than `maxAgeMs`, and otherwise from the server.
@@ -28,8 +28,7 @@ export async function requestWithCache(
     responseCache.writeEntry(key, data).catch(console.warn);
     return { data, isFromServer: true };
   } catch (error) {
-    const canUseOlderEntry = isUnreachableError(error) || error.code === 'quota_exceeded';
-    if (!cachedData || !canUseOlderEntry) throw error;
+    if (!cachedData || !allowsOfflineAnswer(error)) throw error;
     return { data: { ...cachedData, cachedAt: entry.cachedAt }, isFromServer: false };
   }
 }

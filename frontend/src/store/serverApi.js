@@ -1,6 +1,6 @@
 // The RTK Query API that each area adds its endpoints to. A query is apiClient's request options
-// plus `maxAgeMs` (keep the reply on the device), `spendsQuota` (refresh the counters) and
-// `readPack` (the same answer from the offline database).
+// plus `maxAgeMs` (keep the reply on the device) and `readPack` (the same answer from the offline
+// database).
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { requestWithCache } from '../services/requestWithCache.js';
 
@@ -9,12 +9,12 @@ function serializeError({ code, message, status, details }) {
   return { code, message, status, details };
 }
 
-async function requestServer({ spendsQuota = false, ...config }, { extra: services, dispatch }) {
+async function requestServer(config, { extra: services, dispatch }) {
   const { data, isFromServer } =
     config.maxAgeMs === undefined
       ? { data: await services.apiClient.request(config), isFromServer: true }
       : await requestWithCache(services, config);
-  if (spendsQuota && isFromServer) dispatch(serverApi.util.invalidateTags(['Quota']));
+  if (config.spendsQuota && isFromServer) dispatch(serverApi.util.invalidateTags(['Quota']));
   return data;
 }
 

@@ -168,11 +168,11 @@ export const EVENT_NAMES = Object.keys(listEventCalls(PLACEHOLDER_DATA));
 
 export const getRouteName = ({ method, path }) => `${method.toUpperCase()} ${path}`;
 
-export function sendCall(client, routeName, { params, query, body, pgn }) {
+export function sendCall(client, routeName, { params, query, body, pgn, headers }) {
   const [method, pattern] = routeName.split(' ');
   const path = pattern.replace(/:(\w+)/g, (_, name) =>
     encodeURIComponent(String(params[name]).toWellFormed()),
   );
-  const headers = pgn === undefined ? {} : PGN_HEADERS;
-  return client.sendRequest(method.toLowerCase(), path, pgn ?? body, { query, headers });
+  const options = { query, headers: { ...(pgn !== undefined && PGN_HEADERS), ...headers } };
+  return client.sendRequest(method.toLowerCase(), path, pgn ?? body, options);
 }

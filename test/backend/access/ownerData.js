@@ -88,7 +88,7 @@ export async function createOwnerData(server) {
   const idToken = await server.issuer.buildIdToken({ sub: owner.id, email: owner.email });
   await server.guest.post('/auth/login', { idToken });
   await owner.post('/me/receipts', { receipt: buildReceipt(owner.id) });
-  await owner.get('/players', { query: { name: 'Doe' } });
+  await owner.get('/players', { query: { name: 'Doe' }, headers: { 'idempotency-key': '1' } });
   await owner.post(`/players/${PLAYER_ID}/links`, { site: 'lichess', handle: SECRET });
   await owner.put(`/followed-players/${PLAYER_ID}`);
   const attempt = { puzzleId: PUZZLE_ID, solved: true, at: server.clock.now() };

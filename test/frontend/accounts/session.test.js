@@ -68,6 +68,7 @@ test('a refused refresh expires the session', async () => {
 test.each([
   ['a dropped connection', 'offline', (request) => request.socket.destroy()],
   ["a captive portal's page", 'invalid_reply', (_, response) => response.send('<html>')],
+  ['a server of another version', 'incompatible_reply', (_, response) => response.json({})],
   ["a captive portal's 401", 'service_unavailable', (_, response) => response.sendStatus(401)],
 ])('starting behind %s keeps the user signed in', async (_, code, handleRefresh) => {
   device.server.overrides.set('POST /auth/refresh', handleRefresh);

@@ -1,7 +1,7 @@
 import { isNotNull, lt } from 'drizzle-orm';
 import { refreshTokens, sessions, signInCodes, users } from '../../../db/schema/accounts.js';
 import { rateLimitCounters } from '../../../db/schema/infrastructure.js';
-import { dailyQuotas } from '../../../db/schema/quotas.js';
+import { countedUses, dailyQuotas } from '../../../db/schema/quotas.js';
 import { formatUtcDate } from '../time.js';
 
 export async function purgeExpiredRows({ db, clock }) {
@@ -10,7 +10,9 @@ export async function purgeExpiredRows({ db, clock }) {
     await db.delete(table).where(lt(table.expiresAt, now));
   }
   await db.delete(rateLimitCounters).where(lt(rateLimitCounters.expire, now.getTime()));
-  await db.delete(dailyQuotas).where(lt(dailyQuotas.date, formatUtcDate(now)));
+  for (const table of [dailyQuotas, countedUses]) {
+    await db.delete(table).where(lt(table.date, formatUtcDate(now)));
+  }
 }
 
 /** Every row that belongs to a user cascades from the users table. */

@@ -1,7 +1,7 @@
 // The subscriber's copy of the master database: its download, and the choice between it and the
 // server for each question.
 import { sumChunkBytes } from '@rookscout/core/masters/pack/packFormat.js';
-import { ApiError, isUnreachableError } from '../apiError.js';
+import { ApiError, allowsOfflineAnswer } from '../apiError.js';
 import { createObservable } from '../createObservable.js';
 import {
   describeVersion,
@@ -104,7 +104,7 @@ export function createOfflineDatabase(services) {
     try {
       return await rejectWhenSlow(serverReply);
     } catch (error) {
-      if (!isUnreachableError(error) && error.code !== 'quota_exceeded') throw error;
+      if (!allowsOfflineAnswer(error)) throw error;
       return readFromPack().catch(() => serverReply);
     }
   }

@@ -15,7 +15,12 @@ export function createPlayerSource(services) {
   const { apiClient, offlineDatabase } = services;
   return {
     async searchPlayers(params) {
-      const config = { url: '/players', params, schema: PlayerSearchReplySchema };
+      const config = {
+        url: '/players',
+        params,
+        schema: PlayerSearchReplySchema,
+        spendsQuota: true,
+      };
       return offlineDatabase.readReply({
         cursor: params.cursor,
         readPack: (reader) => reader.searchPlayers(params),
@@ -33,6 +38,7 @@ export function createPlayerSource(services) {
             url: '/players/match',
             data: { entries },
             schema: EntryMatchReplySchema,
+            spendsQuota: true,
           }),
       }),
 
