@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -20,11 +21,15 @@ async function createRuntime(platform) {
   return { services, store, i18n };
 }
 
+// Android mounts App again in the same JavaScript runtime when it recreates the activity. A second
+// set of services would sync twice and reuse the refresh token, which revokes the session.
+const getRuntime = weakMapMemoize(createRuntime);
+
 /** `platform` holds the device's adapters and the server's address; an entry point builds it. */
 export default function App({ platform }) {
   const [runtime, setRuntime] = useState(null);
   useEffect(() => {
-    createRuntime(platform).then(setRuntime);
+    getRuntime(platform).then(setRuntime);
   }, [platform]);
   if (runtime === null) return null;
 
