@@ -5,6 +5,7 @@
 //
 // `startProcess({ onLine, onExit })` resolves to `{ sendLine, terminate }`. It is called at the
 // first search, and again after the process has died.
+import { Mutex } from 'async-mutex';
 import { createAnalysisCollector, createEmptyAnalysis } from './analysisCollector.js';
 import { EngineError } from './engineError.js';
 import { resolveEnginePosition } from './enginePosition.js';
@@ -22,11 +23,11 @@ function toResourceOptions({ threads, hashMb }) {
 }
 
 export function createUciClient({ startProcess, threads = 1, hashMb = 16 }) {
+  const mutex = new Mutex();
   const pendingControllers = new Set();
   let resourceOptions = toResourceOptions({ threads, hashMb });
   let connection = null;
   let shouldClearHash = false;
-  let queueTail = Promise.resolve();
 
   async function prepareConnection(options) {
     if (!connection || connection.isClosed) {
@@ -53,13 +54,6 @@ export function createUciClient({ startProcess, threads = 1, hashMb = 16 }) {
         }
       }
     }
-  }
-
-  function enqueueSearch(search) {
-    const finished = queueTail.then(() => runWithRestart(search));
-    // The failure goes to the caller of this search, and must not fail the next one.
-    queueTail = finished.catch(() => {});
-    return finished;
   }
 
   /**
@@ -90,13 +84,14 @@ export function createUciClient({ startProcess, threads = 1, hashMb = 16 }) {
     signal?.addEventListener('abort', abortSearch);
     pendingControllers.add(controller);
     try {
-      await enqueueSearch({
+      const request = {
         options: { MultiPV: multiPv, UCI_Chess960: position.variant === 'chess960' },
         positionCommand: formatPositionCommand(history),
         goCommand,
         signal: controller.signal,
         onLine: collector.addLine,
-      });
+      };
+      await mutex.runExclusive(() => runWithRestart(request));
       const analysis = { ...collector.getAnalysis(), isStopped: controller.signal.aborted };
       if (analysis.isStopped || analysis.lines.length > 0) return analysis;
       throw new EngineError('engine_unavailable', `The engine gave no line for "${fen}"`);

@@ -2,6 +2,7 @@
 // that are assigned to it. A process becomes a worker at its first `runCycle`.
 import { randomUUID } from 'node:crypto';
 import { isSessionBilled } from '@rookscout/core/engine/cloudBilling.js';
+import { Mutex } from 'async-mutex';
 import { eq } from 'drizzle-orm';
 import { cloudSessions } from '../../../db/schema/cloud.js';
 import { WORKER_TIMEOUT_MS } from './sessionExpiry.js';
@@ -21,7 +22,7 @@ export function createCloudWorker(services) {
     hashMb: settings.cloudEngineHashMb,
   };
   const runnersBySessionId = new Map();
-  let lastReconciliation = Promise.resolve();
+  const mutex = new Mutex();
   let isolationTimer = null;
   let isClosing = false;
 
@@ -63,10 +64,9 @@ export function createCloudWorker(services) {
 
   // One at a time, so that an older read of the records cannot undo a newer one.
   function scheduleReconciliation() {
-    lastReconciliation = lastReconciliation
-      .then(reconcileSessions)
+    return mutex
+      .runExclusive(reconcileSessions)
       .catch((error) => logger.error('Cannot reconcile the cloud sessions', error));
-    return lastReconciliation;
   }
 
   io.on(SESSIONS_CHANGED_EVENT, (workerId) => {
