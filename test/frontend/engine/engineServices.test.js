@@ -72,6 +72,24 @@ describe('the evaluation cache', () => {
   const readEvaluation = (position, options) =>
     services.evaluationCache.readEvaluation({ position, ...options });
 
+  test('an EngineEval holds the best line, and the others beside it', async () => {
+    const lines = [
+      { scoreCp: null, mate: 3, pv: ['e2e4', 'e7e5'] },
+      { scoreCp: 25, mate: null, pv: ['d2d4'] },
+    ];
+    const request = { position: START, multiPv: 2 };
+    await services.evaluationCache.writeEvaluation(request, { ...createAnalysis(20), lines });
+    expect(await services.evaluationCache.readEvaluation(request)).toEqual({
+      fenKey: 'rnbqkbnr/pppppppp/8/8/8/8/PPPPPPPP/RNBQKBNR w KQkq -',
+      depth: 20,
+      scoreCp: null,
+      mate: 3,
+      pv: ['e2e4', 'e7e5'],
+      source: 'local',
+      otherLines: [lines[1]],
+    });
+  });
+
   test('a transposition finds the evaluation', async () => {
     await writeEvaluation(toPosition(START_FEN, ['c2c4', 'e7e6', 'd2d4']), createAnalysis(20));
     expect((await readEvaluation(toPosition(START_FEN, ['d2d4', 'e7e6', 'c2c4']))).depth).toBe(20);

@@ -1,7 +1,7 @@
 // A device with the offline database service, signed in to a test server.
 import { createApiClient } from '../../../frontend/src/services/apiClient.js';
 import { createOfflineDatabase } from '../../../frontend/src/services/offlineDatabase/offlineDatabase.js';
-import { getDownloadState } from '../../../frontend/src/services/offlineDatabase/offlineState.js';
+import { toOfflineDb } from '../../../frontend/src/services/offlineDatabase/offlineState.js';
 import { createSessionStore } from '../../../frontend/src/services/sessionStore.js';
 import { createMemoryStorage } from '../../support/memoryStorage.js';
 import { openTestDatabase } from '../../support/openTestDatabase.js';
@@ -62,7 +62,7 @@ export async function createDevice(server, { freeBytes, isWifi = true } = {}) {
   device.startDownload = async () =>
     device.offlineDatabase.startDownload(await device.offlineDatabase.fetchLatestVersion());
   device.waitForState = (expected) =>
-    waitUntil(() => getDownloadState(device.offlineDatabase.getState()) === expected);
+    waitUntil(() => toOfflineDb(device.offlineDatabase.getState()).state === expected);
   device.installPack = async () => {
     await device.startDownload();
     await device.waitForState('ready');

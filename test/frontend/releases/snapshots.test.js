@@ -120,7 +120,10 @@ describe.each(versions)('a device that ran %s', (version) => {
 
     expect(await app.evaluationCache.readEvaluation({ position })).toMatchObject({
       depth: 22,
-      lines: [{ scoreCp: 20, pv: ['e2e4'] }],
+      scoreCp: 20,
+      mate: null,
+      pv: ['e2e4'],
+      otherLines: [],
     });
   });
 

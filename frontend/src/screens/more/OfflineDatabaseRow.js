@@ -1,22 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { useOfflineDatabase } from '../../hooks/useOfflineDatabase.js';
 import { useFormatters } from '../../i18n/formatters.js';
-import { getDownloadState } from '../../services/offlineDatabase/offlineState.js';
+import { toOfflineDb } from '../../services/offlineDatabase/offlineState.js';
 import { joinDetails } from '../../utils/joinDetails.js';
 import NavigationRow from './NavigationRow.js';
 
 export default function OfflineDatabaseRow(rowProps) {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
-  const downloadState = useOfflineDatabase(getDownloadState);
-  const installed = useOfflineDatabase((state) => state.installed);
-  const isSubscriber = useOfflineDatabase((state) => state.isSubscriber);
+  const offlineState = useOfflineDatabase();
+  const { version, state, bytes, gameCount } = toOfflineDb(offlineState);
+  const { isSubscriber } = offlineState;
   const details = [
-    isSubscriber && t(`offlineDatabase.states.${downloadState}`),
-    installed && !isSubscriber && t('offlineDatabase.locked'),
-    installed && t('common.gameCount', { count: installed.gameCount }),
-    installed && formatBytes(installed.sizeBytes),
-    installed && t('offlineDatabase.version', { version: installed.version }),
+    isSubscriber && t(`offlineDatabase.states.${state}`),
+    version && !isSubscriber && t('offlineDatabase.locked'),
+    version && t('common.gameCount', { count: gameCount }),
+    version && formatBytes(bytes),
+    version && t('offlineDatabase.version', { version }),
   ];
   return (
     <NavigationRow

@@ -4,7 +4,7 @@ const MIGRATIONS = [
   {
     id: 'create-engine-tables',
     statements: [
-      // `lines` is JSON, `[{ scoreCp, mate, pv }]`. A write takes a new `id`, so ids order by age.
+      // A write takes a new `id`, so ids order by age.
       `CREATE TABLE engine_evals (
         id INTEGER PRIMARY KEY,
         fen_key TEXT NOT NULL,
@@ -22,6 +22,18 @@ const MIGRATIONS = [
         owner_id TEXT,
         review TEXT NOT NULL
       )`,
+    ],
+  },
+  {
+    id: 'add-best-line-columns',
+    statements: [
+      'ALTER TABLE engine_evals ADD COLUMN score_cp INTEGER',
+      'ALTER TABLE engine_evals ADD COLUMN mate INTEGER',
+      "ALTER TABLE engine_evals ADD COLUMN pv TEXT NOT NULL DEFAULT '[]'",
+      `UPDATE engine_evals SET
+        score_cp = lines ->> '$[0].scoreCp', mate = lines ->> '$[0].mate', pv = lines -> '$[0].pv',
+        lines = json_remove(lines, '$[0]')`,
+      'ALTER TABLE engine_evals RENAME COLUMN lines TO other_lines',
     ],
   },
 ];

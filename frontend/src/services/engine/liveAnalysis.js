@@ -2,6 +2,7 @@
 // for an earlier position cannot show on a later one.
 import { getThreatPosition } from '@rookscout/core/engine/enginePosition.js';
 import { createObservable } from '../createObservable.js';
+import { listEvaluationLines } from './evaluationCache.js';
 
 export const DEFAULT_DEPTH = 22;
 
@@ -52,8 +53,8 @@ export function createLiveAnalysis(
   async function runAnalysis({ targetDepth, isThreatShown, signal }) {
     updateState({ isSearching: true, error: null });
     try {
-      const cachedAnalysis = await evaluationCache.readEvaluation({ position, multiPv });
-      if (cachedAnalysis) showAnalysis(cachedAnalysis);
+      const cached = await evaluationCache.readEvaluation({ position, multiPv });
+      if (cached) showAnalysis({ depth: cached.depth, lines: listEvaluationLines(cached) });
       if (isThreatShown) await searchThreat(signal);
       if (getState().depth < (targetDepth ?? Infinity)) await searchPosition(targetDepth, signal);
       if (!signal.aborted) updateState({ isSearching: false });

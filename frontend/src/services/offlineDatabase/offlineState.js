@@ -29,10 +29,18 @@ export const describeVersion = ({ version, baseId, gameCount, sizeBytes }) => ({
   sizeBytes,
 });
 
-/** Returns 'absent', 'downloading', 'ready' or 'failed'. */
-export function getDownloadState({ installed, pending, error }) {
+function getDownloadState({ installed, pending, error }) {
   if (pending) return error ? 'failed' : 'downloading';
   return installed ? 'ready' : 'absent';
+}
+
+/**
+ * Returns the OfflineDb record. `state` is 'absent', 'downloading', 'ready' or 'failed'; the other
+ * fields describe the installed version, which keeps answering during an update.
+ */
+export function toOfflineDb(state) {
+  const { version = null, sizeBytes: bytes = 0, gameCount = 0 } = state.installed ?? {};
+  return { version, state: getDownloadState(state), bytes, gameCount };
 }
 
 /** Returns what keeps a pending download from running, or null. */

@@ -2,7 +2,7 @@
 import { FORMAT_VERSION } from '@rookscout/core/masters/index/manifest.js';
 import { sumChunkBytes } from '@rookscout/core/masters/pack/packFormat.js';
 import { ApiError, isUnreachableError } from '../apiError.js';
-import { describeVersion, getDownloadState, getWaitReason } from './offlineState.js';
+import { describeVersion, getWaitReason, toOfflineDb } from './offlineState.js';
 import { downloadChunks, fetchPack } from './packDownload.js';
 
 const FIRST_RETRY_DELAY_MS = 500;
@@ -10,7 +10,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
 const MIN_RATE_SAMPLE_MS = 1000;
 
 const shouldDownload = (state) =>
-  getDownloadState(state) === 'downloading' && !getWaitReason(state);
+  toOfflineDb(state).state === 'downloading' && !getWaitReason(state);
 
 function waitUnlessAborted(delayMs, signal) {
   return new Promise((resolve) => {
