@@ -3,6 +3,7 @@ import { isInCheck, isKingSafeAfter } from './attacks.js';
 import { Board } from './Board.js';
 import { findCastlingMove, generateLegalMoves, hasOpponentPiece } from './legalMoves.js';
 import {
+  formatUci,
   getOrigin,
   getPromotion,
   getTarget,
@@ -19,6 +20,7 @@ import {
   PIECE_LETTERS,
   PIECE_TYPES,
   PROMOTION_TYPES,
+  QUEEN,
 } from './pieces.js';
 import {
   BACK_RANKS,
@@ -126,6 +128,14 @@ export function parseSan(board, text, start = 0, end = text.length) {
   const rank = RANKS[text.charCodeAt(last)];
   if (!file || !rank) return NO_MOVE;
   return resolveMove(board, text, start, last - 1, makeSquare(file - 1, rank - 1), promotion);
+}
+
+/** Tests any 16-bit value, at the cost of reading one move. */
+export function isLegalMove(board, move) {
+  if (isCastling(move)) return findCastlingMove(board, isKingside(move)) === move;
+  if (move === NO_MOVE || getPromotion(move) > QUEEN) return false;
+  const pieceLetter = PIECE_LETTERS[getPieceType(board.squares[getOrigin(move)])];
+  return parseSan(board, pieceLetter + formatUci(move)) === move;
 }
 
 function formatDisambiguator(board, type, origin, target) {

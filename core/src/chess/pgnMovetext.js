@@ -132,7 +132,9 @@ class MovetextReader {
   readComment() {
     const { tokenizer, node } = this;
     const text = extractCommands(tokenizer.getCommentText(), node);
-    if (this.isBeforeMove) this.pendingComment = joinComments(this.pendingComment, text);
+    // PGN cannot tell a comment before the game's first move from the game's own.
+    const belongsToNextMove = this.isBeforeMove && this.nodes.length > 1;
+    if (belongsToNextMove) this.pendingComment = joinComments(this.pendingComment, text);
     else node.comment = joinComments(node.comment, text);
     if (tokenizer.isCommentUnterminated) {
       this.problem ??= createProblem('unterminated_comment', tokenizer.getTokenText());

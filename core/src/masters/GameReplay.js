@@ -9,7 +9,7 @@ import { getOrigin, NO_MOVE } from '../board/moves.js';
 import { makePiece, PAWN } from '../board/pieces.js';
 import { getRank, PAWN_START_RANKS } from '../board/squares.js';
 import { START_FEN } from '../chess/fen.js';
-import { areBytesEqual, ByteReader } from './bytes.js';
+import { areBytesEqual, ByteReader, CorruptDataError } from './bytes.js';
 import { FIELDS, HEADER_BYTES, readField } from './gameHeader.js';
 import { decodeMove } from './moveCodec.js';
 
@@ -47,7 +47,9 @@ export class GameReplay {
     const hasStartFen = readField(bytes, FIELDS.hasStartFen) === 1;
     this.startFen = hasStartFen ? String.fromCharCode(...this.reader.readBlock()) : START_FEN;
     const startBoard = hasStartFen ? parseBoard(this.startFen) : START_BOARD;
-    if (!startBoard) throw new RangeError(`Invalid start FEN in a packed game: ${this.startFen}`);
+    if (!startBoard) {
+      throw new CorruptDataError(`Invalid start FEN in a packed game: ${this.startFen}`);
+    }
     this.board.copyFrom(startBoard);
   }
 

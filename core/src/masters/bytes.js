@@ -1,5 +1,13 @@
 // Little-endian integers and LEB128 varints over Uint8Array.
 
+/** Stored or downloaded bytes that no encoder could have written. */
+export class CorruptDataError extends Error {
+  constructor(message) {
+    super(message);
+    this.name = 'CorruptDataError';
+  }
+}
+
 export const readUint24At = (bytes, offset) =>
   bytes[offset] | (bytes[offset + 1] << 8) | (bytes[offset + 2] << 16);
 
@@ -12,7 +20,7 @@ export function areBytesEqual(left, right) {
 }
 
 function createTruncationError(offset, bytes) {
-  return new RangeError(`Truncated data: expected ${offset} bytes, got ${bytes.length}`);
+  return new CorruptDataError(`Truncated data: expected ${offset} bytes, got ${bytes.length}`);
 }
 
 export class ByteReader {
@@ -26,15 +34,17 @@ export class ByteReader {
   }
 
   readUint8() {
+    if (!this.hasMore()) throw createTruncationError(this.offset + 1, this.bytes);
     return this.bytes[this.offset++];
   }
 
   readUint16() {
-    return this.bytes[this.offset++] | (this.bytes[this.offset++] << 8);
+    return this.readUint8() | (this.readUint8() << 8);
   }
 
   readUint24() {
     this.offset += 3;
+    if (this.offset > this.bytes.length) throw createTruncationError(this.offset, this.bytes);
     return readUint24At(this.bytes, this.offset - 3);
   }
 
@@ -44,12 +54,16 @@ export class ByteReader {
 
   readVarint() {
     let byte = this.bytes[this.offset++];
+    if (byte < 0x80) return byte;
     let value = byte & 0x7f;
     for (let scale = 0x80; byte >= 0x80; scale *= 0x80) {
       byte = this.bytes[this.offset++];
       value += (byte & 0x7f) * scale;
     }
     if (byte === undefined) throw createTruncationError(this.offset, this.bytes);
+    if (!Number.isSafeInteger(value)) {
+      throw new CorruptDataError(`The varint before offset ${this.offset} exceeds 53 bits`);
+    }
     return value;
   }
 

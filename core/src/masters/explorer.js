@@ -1,12 +1,12 @@
 // Answers the opening explorer. Hot segments give stored statistics; in the others, the candidate
 // games are fetched and replayed.
 import { formatUci, NO_MOVE } from '../board/moves.js';
-import { formatSan } from '../board/san.js';
 import { createFacetFilter } from './facets.js';
 import { FIELDS, readFacet, readField, readRatingSum } from './gameHeader.js';
 import { addHotGroups } from './index/hotStatistics.js';
 import { countGames } from './index/manifest.js';
 import { lookUpPositions } from './index/positionLookup.js';
+import { formatStoredMove } from './moveCodec.js';
 import { toWholePercentages } from './percentages.js';
 import { findOccurrences, summarizeOccurrence } from './positionGames.js';
 import { PositionStatistics } from './PositionStatistics.js';
@@ -32,7 +32,7 @@ function listMoves(moveCounts, position) {
   return moveCounts
     .filter(({ move }) => move !== NO_MOVE)
     .map((counts) => ({
-      san: formatSan(position, counts.move),
+      san: formatStoredMove(position, counts.move),
       uci: formatUci(counts.move),
       ...summarizeCounts(counts),
     }))

@@ -1,4 +1,5 @@
 // The fixed-size header of a packed game. In every field but `result` and `speed`, 0 means unknown.
+import { CorruptDataError } from './bytes.js';
 import { getBand, getPeriod, makeFacet, SPEEDS } from './facets.js';
 
 export const HEADER_BYTES = 19;
@@ -48,6 +49,7 @@ export const getMonth = (packedDate) => (packedDate >> 5) & 15;
 export const getDay = (packedDate) => packedDate & 31;
 
 const ECO_VOLUMES = 'ABCDE';
+const MAX_PACKED_ECO = 100 * ECO_VOLUMES.length;
 
 /** Maps A00–E99 to 1–500, and any other text to 0. */
 export function packEco(code) {
@@ -85,6 +87,10 @@ export function isCountedInStatistics(bytes) {
 
 /** `date` is the integer yyyymmdd, with 0 for each unknown part. */
 export function readHeader(bytes) {
+  const speed = SPEEDS[readField(bytes, FIELDS.speed)];
+  if (bytes.length < HEADER_BYTES || !speed || readField(bytes, FIELDS.eco) > MAX_PACKED_ECO) {
+    throw new CorruptDataError('A packed game has a short header, or an unknown speed or ECO code');
+  }
   const packedDate = readField(bytes, FIELDS.date);
   return {
     whiteNameId: readField(bytes, FIELDS.whiteNameId),
@@ -95,7 +101,7 @@ export function readHeader(bytes) {
     date: getYear(packedDate) * 10000 + getMonth(packedDate) * 100 + getDay(packedDate),
     year: getYear(packedDate) || null,
     result: RESULTS[readField(bytes, FIELDS.result)],
-    speed: SPEEDS[readField(bytes, FIELDS.speed)],
+    speed,
     round: formatRound(readField(bytes, FIELDS.round), readField(bytes, FIELDS.board)),
     eco: formatEco(readField(bytes, FIELDS.eco)),
     variant: readField(bytes, FIELDS.isChess960) ? 'chess960' : 'standard',

@@ -1,4 +1,5 @@
 import { readHeader } from './gameHeader.js';
+import { requireLabels } from './labelReader.js';
 
 const formatDatePart = (value, length) =>
   value === 0 ? '?'.repeat(length) : String(value).padStart(length, '0');
@@ -10,16 +11,17 @@ export function formatPgnDate(date) {
 }
 
 /** Returns a row of a game list, as in MasterGameSummarySchema. */
-export function summarizeGame({ id, bytes }, { names, events }) {
+export function summarizeGame({ id, bytes }, labels) {
+  const { white, black, event } = requireLabels(bytes, labels);
   const header = readHeader(bytes);
   return {
     id,
-    white: { name: names.get(header.whiteNameId).name, rating: header.whiteRating },
-    black: { name: names.get(header.blackNameId).name, rating: header.blackRating },
+    white: { name: white.name, rating: header.whiteRating },
+    black: { name: black.name, rating: header.blackRating },
     result: header.result,
     date: formatPgnDate(header.date),
     year: header.year,
-    event: events.get(header.eventId).name,
+    event: event.name,
     speed: header.speed,
     eco: header.eco,
   };

@@ -1,5 +1,5 @@
 // Strictly ascending id lists, stored as varint gaps. A zero gap introduces a run of consecutive ids.
-import { ByteReader } from './bytes.js';
+import { ByteReader, CorruptDataError } from './bytes.js';
 import { WINDOW_SIZE } from './index/rowKeys.js';
 
 const RUN_MARKER = 0;
@@ -43,7 +43,7 @@ export function decodeIdList(bytes) {
   const ids = [];
   forEachIdRun(bytes, (firstId, endId) => {
     if (!Number.isSafeInteger(endId) || ids.length + endId - firstId > WINDOW_SIZE) {
-      throw new RangeError(`Ids up to ${endId} do not fit a window of ${WINDOW_SIZE}`);
+      throw new CorruptDataError(`Ids up to ${endId} do not fit a window of ${WINDOW_SIZE}`);
     }
     for (let id = firstId; id < endId; id++) ids.push(id);
   });

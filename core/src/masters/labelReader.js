@@ -1,8 +1,18 @@
 // Labels are the player names and events that game headers point at. A label never changes and
 // its id is never reused, so it can be cached without invalidation.
+import { CorruptDataError } from './bytes.js';
 import { FIELDS, readField } from './gameHeader.js';
 
 const MAX_CACHED_LABELS = 50_000;
+
+/** Returns the `{ white, black, event }` labels that a packed game's header points at. */
+export function requireLabels(bytes, { names, events }) {
+  const white = names.get(readField(bytes, FIELDS.whiteNameId));
+  const black = names.get(readField(bytes, FIELDS.blackNameId));
+  const event = events.get(readField(bytes, FIELDS.eventId));
+  if (white && black && event) return { white, black, event };
+  throw new CorruptDataError('A packed game refers to a name or an event that does not exist');
+}
 
 /** Copies the cached labels that `games` refer to into `labels`, and returns the other ids. */
 function collectCachedLabels(games, fields, cache, labels) {

@@ -2,6 +2,7 @@
 // into the moves that the piece has from its square on an empty board. A queen has up to 27, so
 // index 15 means that the real index follows in a second byte.
 import { getCastlingIndex, SLOTS_PER_SIDE } from '../board/Board.js';
+import { formatFenKey } from '../board/boardFen.js';
 import {
   getOrigin,
   getPromotion,
@@ -15,6 +16,7 @@ import {
 import {
   BLACK,
   EMPTY,
+  getPieceType,
   KING,
   makePiece,
   PAWN,
@@ -23,6 +25,7 @@ import {
   PROMOTION_TYPES,
   WHITE,
 } from '../board/pieces.js';
+import { formatSan, isLegalMove } from '../board/san.js';
 import {
   BACK_RANKS,
   getRank,
@@ -32,6 +35,7 @@ import {
   PIECE_RAYS,
   SQUARE_COUNT,
 } from '../board/squares.js';
+import { CorruptDataError } from './bytes.js';
 
 const ESCAPE_INDEX = 15;
 const MOVES_PER_ROW = 32;
@@ -108,13 +112,27 @@ export function encodeMove(writer, board, move) {
   if (index >= ESCAPE_INDEX) writer.writeUint8(index);
 }
 
+function decodeCastling(board, kingSquare, marker) {
+  const index = getCastlingIndex(board.turn, marker === KINGSIDE_MARKER);
+  const hasRight = (board.castlingRights & (1 << index)) !== 0;
+  return hasRight ? makeCastlingMove(kingSquare, board.castlingRooks[index]) : NO_MOVE;
+}
+
+/** Refuses a move that the board could not play. Full legality is left to what shows the move. */
 export function decodeMove(reader, board) {
   const code = reader.readUint8();
   const origin = board.squareBySlot[board.turn * SLOTS_PER_SIDE + (code >> 4)];
   const index = (code & 15) === ESCAPE_INDEX ? reader.readUint8() : code & 15;
   const entry = MOVE_TABLE[getRowOffset(board.squares[origin], origin) + index];
-  if (!entry) throw new RangeError(`Invalid move code ${code} before offset ${reader.offset}`);
-  if (entry < KINGSIDE_MARKER) return entry;
-  const castlingIndex = getCastlingIndex(board.turn, entry === KINGSIDE_MARKER);
-  return makeCastlingMove(origin, board.castlingRooks[castlingIndex]);
+  const move = entry >= KINGSIDE_MARKER ? decodeCastling(board, origin, entry) : entry;
+  if (!move || getPieceType(board.squares[getTarget(move)]) === KING) {
+    throw new CorruptDataError(`Invalid move code ${code} before offset ${reader.offset}`);
+  }
+  return move;
+}
+
+/** Returns the SAN of a move that was read from stored bytes, which must be legal on `board`. */
+export function formatStoredMove(board, move) {
+  if (isLegalMove(board, move)) return formatSan(board, move);
+  throw new CorruptDataError(`Stored move ${move} is illegal in ${formatFenKey(board)}`);
 }

@@ -1,8 +1,8 @@
 import { NO_MOVE } from '../board/moves.js';
-import { formatSan } from '../board/san.js';
 import { isCountedInStatistics } from './gameHeader.js';
 import { GameReplay } from './GameReplay.js';
 import { summarizeGame } from './gameSummary.js';
+import { formatStoredMove } from './moveCodec.js';
 
 const replay = new GameReplay();
 
@@ -18,6 +18,6 @@ export function findOccurrences(games, position) {
 
 export function summarizeOccurrence(occurrence, position, labels) {
   const { ply, move } = occurrence;
-  const san = move === NO_MOVE ? null : formatSan(position, move);
+  const san = move === NO_MOVE ? null : formatStoredMove(position, move);
   return Object.assign(summarizeGame(occurrence, labels), { ply, san });
 }

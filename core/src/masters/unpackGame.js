@@ -5,14 +5,13 @@ import { addLine } from '../chess/gameEdits.js';
 import { parseMoveText } from '../chess/moveText.js';
 import { isPlaceholderTag } from '../chess/pgnTags.js';
 import { createPosition } from '../chess/position.js';
+import { CorruptDataError } from './bytes.js';
 import { readHeader } from './gameHeader.js';
 import { GameReplay } from './GameReplay.js';
 import { formatPgnDate } from './gameSummary.js';
+import { requireLabels } from './labelReader.js';
 
-function buildTags(header, { names, events }) {
-  const white = names.get(header.whiteNameId);
-  const black = names.get(header.blackNameId);
-  const event = events.get(header.eventId);
+function buildTags(header, { white, black, event }) {
   const tags = {
     Event: event.name,
     Site: event.site,
@@ -39,7 +38,7 @@ function readMainLine(bytes, variant) {
   replay.start(bytes);
   const { startFen } = replay;
   if (validateFen(startFen, variant).fen !== startFen) {
-    throw new RangeError(`Non-canonical start FEN in a packed game: ${startFen}`);
+    throw new CorruptDataError(`Non-canonical start FEN in a packed game: ${startFen}`);
   }
 
   const position = createPosition(startFen, variant);
@@ -47,7 +46,7 @@ function readMainLine(bytes, variant) {
   for (let code = replay.readMove(); code !== NO_MOVE; code = replay.readMove()) {
     const uci = formatUci(code, variant === 'chess960');
     const move = position.playMove(parseMoveText(uci));
-    if (!move) throw new RangeError(`Illegal move in a packed game: ${uci}`);
+    if (!move) throw new CorruptDataError(`Illegal move in a packed game: ${uci}`);
     moves.push(move);
     replay.board.play(code);
   }
@@ -59,6 +58,7 @@ export function unpackGame({ bytes }, labels) {
   const header = readHeader(bytes);
   const { variant } = header;
   const { startFen, moves } = readMainLine(bytes, variant);
-  const game = createGame({ startFen, variant, headers: buildTags(header, labels) });
+  const headers = buildTags(header, requireLabels(bytes, labels));
+  const game = createGame({ startFen, variant, headers });
   return addLine(game, ROOT_NODE_ID, moves).game;
 }

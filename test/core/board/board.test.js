@@ -2,7 +2,7 @@ import { Board } from '@rookscout/core/board/Board.js';
 import { formatFenKey, parseBoard } from '@rookscout/core/board/boardFen.js';
 import { generateLegalMoves } from '@rookscout/core/board/legalMoves.js';
 import { formatUci, NO_MOVE } from '@rookscout/core/board/moves.js';
-import { formatSan, parseSan } from '@rookscout/core/board/san.js';
+import { formatSan, isLegalMove, parseSan } from '@rookscout/core/board/san.js';
 import fc from 'fast-check';
 import { moveChoicesArbitrary, playChoices } from '../../support/randomGames.js';
 
@@ -42,6 +42,18 @@ test('legal moves, SAN and positions equal those of chess.js in random games', (
     { seed: 1, numRuns: 30 },
   );
 });
+
+test.each([CASTLING_FEN, EN_PASSANT_FEN, PROMOTION_FEN])(
+  'of all 16-bit values, isLegalMove accepts the legal moves of %s',
+  (fen) => {
+    const board = parseBoard(fen);
+    const values = Array.from({ length: 2 ** 16 }, (_, value) => value);
+
+    const acceptedMoves = values.filter((move) => isLegalMove(board, move));
+
+    expect(new Set(acceptedMoves)).toEqual(new Set(generateLegalMoves(board)));
+  },
+);
 
 test.each([
   [START_FEN, 8902],

@@ -1,6 +1,6 @@
 // The manifest is the index row that lists the segments. A segment is an immutable index over the
 // games with ids from `firstId` to `lastId`; the answers of all segments add up.
-import { ByteReader, ByteWriter } from '../bytes.js';
+import { ByteReader, ByteWriter, CorruptDataError } from '../bytes.js';
 
 export const FORMAT_VERSION = 1;
 
@@ -29,13 +29,22 @@ export function encodeManifest({ revision, nextGameId, hasSampleGames, segments 
   return writer.toBytes();
 }
 
+function readSegment(reader) {
+  const segment = Object.fromEntries(SEGMENT_FIELDS.map((name) => [name, reader.readVarint()]));
+  const { id, firstId, lastId } = segment;
+  if (lastId >= firstId && lastId - firstId < 2 ** LOCAL_ID_BITS) return segment;
+  throw new CorruptDataError(`Segment ${id} has the impossible id range ${firstId} to ${lastId}`);
+}
+
 /** `bytes` is undefined before the first load. */
 export function decodeManifest(bytes) {
   if (bytes === undefined) return EMPTY_MANIFEST;
   const reader = new ByteReader(bytes);
   const formatVersion = reader.readVarint();
   if (formatVersion !== FORMAT_VERSION) {
-    throw new Error(`Master database format is ${formatVersion}, expected ${FORMAT_VERSION}`);
+    throw new CorruptDataError(
+      `Master database format is ${formatVersion}, expected ${FORMAT_VERSION}`,
+    );
   }
   const manifest = {
     revision: reader.readVarint(),
@@ -43,9 +52,6 @@ export function decodeManifest(bytes) {
     hasSampleGames: reader.readVarint() === 1,
     segments: [],
   };
-  while (reader.hasMore()) {
-    const entries = SEGMENT_FIELDS.map((name) => [name, reader.readVarint()]);
-    manifest.segments.push(Object.fromEntries(entries));
-  }
+  while (reader.hasMore()) manifest.segments.push(readSegment(reader));
   return manifest;
 }

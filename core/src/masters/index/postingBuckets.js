@@ -2,7 +2,7 @@
 // A bucket holds the posting count, a unary directory (for each slot a 1 bit per posting, then a
 // 0 bit), and 24 bits per posting: the local game id, below as many further key bits as fit.
 // The rest of the key is not stored, so a reader verifies every game that it is given.
-import { ByteReader, readUint24At } from '../bytes.js';
+import { ByteReader, CorruptDataError, readUint24At } from '../bytes.js';
 import { LOCAL_ID_BITS } from './manifest.js';
 import { makeRowKey, ROW_KINDS } from './rowKeys.js';
 
@@ -63,6 +63,11 @@ export function findPostings(rows, segment, key) {
   const postingCount = reader.readVarint();
   const directoryOffset = reader.offset;
   const postingsOffset = directoryOffset + getDirectoryLength(postingCount);
+  if (bucket.length !== postingsOffset + 3 * postingCount) {
+    throw new CorruptDataError(
+      `A bucket of ${bucket.length} bytes claims ${postingCount} postings`,
+    );
+  }
   const slot = getSlot(segment, key);
   const idMask = getIdMask(segment);
   const checkBits = getCheckBits(segment, key, idMask);

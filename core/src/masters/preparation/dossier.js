@@ -3,6 +3,7 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { ByteReader, ByteWriter } from '../bytes.js';
 import { FIELDS, readField, writeField } from '../gameHeader.js';
+import { requireLabels } from '../labelReader.js';
 import { decodeMasterBook, encodeMasterBook } from './masterBook.js';
 import { toPlayerGames } from './playerGames.js';
 
@@ -47,6 +48,7 @@ export async function buildDossier({ player, links, nameIds }, masters) {
   const games = allGames.slice(0, MAX_DOSSIER_GAMES);
   const packedGames = [...games].sort((left, right) => left.id - right.id);
   const labels = await masters.readLabels(packedGames);
+  for (const { bytes } of packedGames) requireLabels(bytes, labels);
   const masterBook = await encodeMasterBook(games, masters);
   const nameIndexes = mapIdsToIndexes(labels.names);
   return {
@@ -60,14 +62,6 @@ export async function buildDossier({ player, links, nameIds }, masters) {
   };
 }
 
-function assertLabelsExist({ id, bytes }, { names, events }) {
-  const hasLabels =
-    names.has(readField(bytes, FIELDS.whiteNameId)) &&
-    names.has(readField(bytes, FIELDS.blackNameId)) &&
-    events.has(readField(bytes, FIELDS.eventId));
-  if (!hasLabels) throw new RangeError(`The dossier lacks a name or the event of game ${id}`);
-}
-
 /** Returns `{ games, masterBook }`, with player games newest first. */
 export function openDossier({ ownNameIds, names, events, games, masterBook }) {
   const labels = {
@@ -75,7 +69,7 @@ export function openDossier({ ownNameIds, names, events, games, masterBook }) {
     events: new Map(events.map(([name, site], id) => [id, { name, site }])),
   };
   const packedGames = decodeGames(fromBase64(games));
-  for (const game of packedGames) assertLabelsExist(game, labels);
+  for (const { bytes } of packedGames) requireLabels(bytes, labels);
   return {
     games: toPlayerGames(packedGames, labels, ownNameIds),
     masterBook: decodeMasterBook(fromBase64(masterBook)),

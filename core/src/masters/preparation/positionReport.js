@@ -1,7 +1,7 @@
 // One position of an opponent's tree, as a table of their moves beside the masters'.
 import { formatFenKey } from '../../board/boardFen.js';
 import { formatUci } from '../../board/moves.js';
-import { formatSan } from '../../board/san.js';
+import { formatStoredMove } from '../moveCodec.js';
 import { summarizeResults } from './playerGames.js';
 import { getColorAtPly, parsePosition, playMove } from './positions.js';
 import { listRepertoireMoves } from './repertoire.js';
@@ -23,7 +23,10 @@ export function describePosition({ tree, masterBook }, fen, repertoire) {
   const position = parsePosition(fen);
   const node = tree.nodes.get(position.id);
   const masters = masterBook.getStatistics(position.id);
-  const describeMove = (move) => ({ san: formatSan(position.board, move), uci: formatUci(move) });
+  const describeMove = (move) => ({
+    san: formatStoredMove(position.board, move),
+    uci: formatUci(move),
+  });
   const getMasterShare = (move) =>
     masters && (masters.moves.find((entry) => entry.move === move)?.games ?? 0) / masters.games;
 
