@@ -7,6 +7,8 @@ import { Provider as StoreProvider } from 'react-redux';
 import { SnackbarProvider } from './src/components/Snackbar.js';
 import AppearanceRoot from './src/containers/AppearanceRoot.js';
 import CloudSessionAnnouncer from './src/containers/engine/CloudSessionAnnouncer.js';
+import ScreenReaderProvider from './src/containers/ScreenReaderProvider.js';
+import UncaughtErrorReporter from './src/containers/UncaughtErrorReporter.js';
 import { ServicesContext } from './src/hooks/useServices.js';
 import { createI18n } from './src/i18n/createI18n.js';
 import RootNavigator from './src/navigation/RootNavigator.js';
@@ -40,10 +42,13 @@ export default function App({ platform }) {
           <StoreProvider store={runtime.store}>
             <I18nextProvider i18n={runtime.i18n}>
               <AppearanceRoot>
-                <SnackbarProvider>
-                  <RootNavigator />
-                  <CloudSessionAnnouncer />
-                </SnackbarProvider>
+                <ScreenReaderProvider>
+                  <SnackbarProvider>
+                    <RootNavigator />
+                    <CloudSessionAnnouncer />
+                    <UncaughtErrorReporter />
+                  </SnackbarProvider>
+                </ScreenReaderProvider>
               </AppearanceRoot>
             </I18nextProvider>
           </StoreProvider>

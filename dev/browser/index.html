@@ -9,6 +9,7 @@
   </head>
   <body>
     <div id="root"></div>
+    <div id="announcements" role="log"></div>
     <script type="module" src="./main.js"></script>
   </body>
 </html>

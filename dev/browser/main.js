@@ -1,5 +1,6 @@
 // The dev browser entry: the real app on browser stand-ins for the phone's native libraries.
 import { AppRegistry } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import App from '../../frontend/App.js';
 import { createBrowserPlatform } from './createBrowserPlatform.js';
 import { emulateFontScale } from './emulateFontScale.js';
@@ -12,6 +13,9 @@ document.fonts.forEach((font) => font.load());
 
 const fontScale = new URLSearchParams(location.search).get('fontScale');
 if (fontScale) emulateFontScale(Number(fontScale));
+
+// On by default on phones alone. Without it, inactive tabs stay in the focus order.
+enableScreens();
 
 AppRegistry.registerComponent('Rookscout', () => App);
 AppRegistry.runApplication('Rookscout', {

@@ -10,6 +10,15 @@ body,
   display: flex;
 }
 
+#announcements {
+  position: fixed;
+  top: 0;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+}
+
 /* As on a phone, a placeholder takes its direction from its own first letter. */
 input:placeholder-shown,
 ::placeholder {

@@ -50,6 +50,7 @@ export default function ListRow({
       {pressableProps.onPress ? (
         <Pressable
           role="button"
+          accessibilityState={{ selected: isSelected }}
           {...pressableProps}
           style={({ pressed }) => [styles.content, pressed && styles.pressed]}
         >

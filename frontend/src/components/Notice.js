@@ -3,6 +3,7 @@ import { useAppearance } from '../theme/AppearanceContext.js';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics.js';
 import Button from './Button.js';
 import Icon from './Icon.js';
+import { useAnnouncement } from './ScreenReaderContext.js';
 import Typography from './Typography.js';
 
 const TONE_ICONS = {
@@ -20,10 +21,10 @@ export default function Notice({
   style,
 }) {
   const { colors } = useAppearance();
+  useAnnouncement(message);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, style]}
     >
       <Icon name={icon} size={20} color={tone} />

@@ -3,17 +3,20 @@
 //   const showSnackbar = useSnackbar();
 //   showSnackbar({ message, tone: 'danger', action: { label, onPress } });
 import { createContext, useContext, useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance, useStyles } from '../theme/AppearanceContext.js';
 import { MAX_FORM_WIDTH, SPACING } from '../theme/metrics.js';
+import { joinDetails } from '../utils/joinDetails.js';
 import Button from './Button.js';
+import { useScreenReader } from './ScreenReaderContext.js';
 import SlideIn from './SlideIn.js';
 import Typography from './Typography.js';
 
 const SHORT_DURATION_MS = 2600;
 // Errors and messages with an action need time to be read and answered.
 const LONG_DURATION_MS = 7000;
+const SCREEN_READER_DURATION_MS = 30_000;
 
 const SnackbarContext = createContext(null);
 
@@ -22,10 +25,15 @@ function Snackbar({ snackbar, onChange }) {
   const { colors } = useAppearance();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const durationMs = action || tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  const screenReader = useScreenReader();
+  const longDurationMs = screenReader.isEnabled ? SCREEN_READER_DURATION_MS : LONG_DURATION_MS;
+  const durationMs = action || tone === 'danger' ? longDurationMs : SHORT_DURATION_MS;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(snackbar.message);
+    screenReader.announce(joinDetails(snackbar.message, snackbar.action?.label));
+  }, [screenReader, snackbar]);
+
+  useEffect(() => {
     const timer = setTimeout(() => onChange(null), durationMs);
     return () => clearTimeout(timer);
   }, [snackbar, durationMs, onChange]);

@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
 import { RADII } from '../theme/metrics.js';
 import IconButton from './IconButton.js';
+import { useAnnouncement } from './ScreenReaderContext.js';
 import Typography from './Typography.js';
 
 /** Changes a number in steps. `label` names it for screen readers. */
 export default function Stepper({ label, value, valueText = value, min, max, step = 1, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  useAnnouncement(String(valueText), { skipsInitial: true });
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -18,7 +20,7 @@ export default function Stepper({ label, value, valueText = value, min, max, ste
         disabled={value - step < min}
         onPress={() => onChange(value - step)}
       />
-      <Typography variant="row" align="center" aria-live="polite" style={styles.value}>
+      <Typography variant="row" align="center" style={styles.value}>
         {valueText}
       </Typography>
       <IconButton

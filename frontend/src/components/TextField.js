@@ -4,6 +4,7 @@ import { useAppearance, useStyles } from '../theme/AppearanceContext.js';
 import { RADII, SPACING } from '../theme/metrics.js';
 import { getFontStyle } from '../theme/typography.js';
 import Icon from './Icon.js';
+import { useAnnouncement } from './ScreenReaderContext.js';
 import Typography from './Typography.js';
 
 /** A labelled input with its `error` or `hint` beneath. Other props go to the TextInput. */
@@ -23,6 +24,7 @@ export default function TextField({
   const { colors, direction, isDark } = useAppearance();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error && `${label}: ${error}`);
 
   function handleBlur(event) {
     setIsFocused(false);

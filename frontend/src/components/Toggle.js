@@ -8,7 +8,8 @@ export default function Toggle({ label, ...switchProps }) {
   const { colors } = useAppearance();
   return (
     <Switch
-      aria-label={label}
+      // React Native's Switch ignores aria-label.
+      accessibilityLabel={label}
       hitSlop={HIT_SLOP}
       trackColor={{ false: colors.drawSide, true: colors.accent }}
       thumbColor={colors.whiteSide}

@@ -10,11 +10,17 @@ import {
   TEXT_ALIGNMENTS,
   TEXT_VARIANTS,
 } from '../theme/typography.js';
+import { useScreenReader } from './ScreenReaderContext.js';
 
 // WCAG's 200%. The largest iOS setting is over 350%, where no row has room for its words.
 const MAX_FONT_SCALE = 2;
 // Android ignores writingDirection, and in Arabic would draw -0.45 as 0.45-.
 const LEFT_TO_RIGHT_MARK = Platform.select({ android: '\u200e' });
+
+function getSpokenLabel(text, { spellNotation }) {
+  const spokenText = typeof text === 'string' ? spellNotation(text) : text;
+  return spokenText === text ? undefined : spokenText;
+}
 
 /** `isLtr` is for notation, scores and times, which read left to right in every language. */
 export default memo(function Typography({
@@ -28,8 +34,10 @@ export default memo(function Typography({
   ...textProps
 }) {
   const { variantStyles, colorStyles, fontStyles } = useStyles(createTextStyles);
+  const screenReader = useScreenReader();
   return (
     <Text
+      aria-label={getSpokenLabel(children, screenReader)}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[

@@ -1,19 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { useServices } from './useServices.js';
 
 /** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
 export function useHardwareBack(isEnabled, onBack) {
-  const handleBack = useLatestCallback(() => {
-    onBack();
-    return true;
-  });
+  const { backButton } = useServices();
+  const handleBack = useLatestCallback(() => onBack());
   useFocusEffect(
-    useCallback(() => {
-      if (!isEnabled || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', handleBack);
-      return () => subscription.remove();
-    }, [isEnabled, handleBack]),
+    useCallback(
+      () => (isEnabled ? backButton.subscribe(handleBack) : undefined),
+      [backButton, isEnabled, handleBack],
+    ),
   );
 }

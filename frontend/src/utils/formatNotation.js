@@ -1,7 +1,7 @@
 // Shows SAN with figurines, or with the piece letters of a language.
 //   formatNotation('1. Nf3', { notation: 'letters', locale: 'de' }) === '1. Sf3'
 
-const SAN_LETTERS = 'KQRBN';
+export const SAN_LETTERS = ['K', 'Q', 'R', 'B', 'N'];
 const FIGURINES = ['♚', '♛', '♜', '♝', '♞'];
 // Arabic keeps the English letters, because its own would reverse each move's reading order.
 const LETTERS_BY_LOCALE = {
@@ -14,11 +14,14 @@ const LETTERS_BY_LOCALE = {
 const PIECE_LETTER_PATTERN = /\b[KQRBN](?=[a-h]?[1-8]?x?[a-h][1-8])|(?<=[18]=)[QRBN]/g;
 const CASTLING_HYPHEN_PATTERN = /O-(?=O)/g;
 // Forbids the line break that is otherwise allowed after a hyphen.
-const WORD_JOINER = '\u2060';
+export const WORD_JOINER = '\u2060';
 
-export function formatNotation(text, { notation, locale }) {
+export function getPieceSymbols({ notation, locale }) {
+  return notation === 'figurine' ? FIGURINES : (LETTERS_BY_LOCALE[locale] ?? SAN_LETTERS);
+}
+
+export function formatNotation(text, preferences) {
   const joinedText = text.replace(CASTLING_HYPHEN_PATTERN, `O-${WORD_JOINER}`);
-  const symbols = notation === 'figurine' ? FIGURINES : LETTERS_BY_LOCALE[locale];
-  if (symbols === undefined) return joinedText;
+  const symbols = getPieceSymbols(preferences);
   return joinedText.replace(PIECE_LETTER_PATTERN, (letter) => symbols[SAN_LETTERS.indexOf(letter)]);
 }

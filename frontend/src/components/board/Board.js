@@ -2,12 +2,13 @@
 //   <Board size={384} fen={fen} lastMove="e2e4" onMove={({ san, uci, fen }) => …} />
 import { getCheckSquare } from '@rookscout/core/chess/rules.js';
 import { useMemo } from 'react';
+import { useScreenReader } from '../ScreenReaderContext.js';
 import BoardCanvas from './BoardCanvas.js';
 import { listMoveSquares, SQUARES_PER_SIDE } from './boardGeometry.js';
 import BoardShapes from './BoardShapes.js';
 import BoardView from './BoardView.js';
-import PromotionPicker from './PromotionPicker.js';
 import SquareBadge from './SquareBadge.js';
+import TargetAnnouncement from './TargetAnnouncement.js';
 import { useMoveInput } from './useMoveInput.js';
 import { useShapeInput } from './useShapeInput.js';
 
@@ -30,9 +31,11 @@ export default function Board({
   markedSquares,
   badge,
   drawing,
+  PromotionPickerComponent,
   onMove,
   onTouchChange,
 }) {
+  const screenReader = useScreenReader();
   const canMove = Boolean(onMove) && !drawing;
   const moves = useMoveInput({ fen, variant, isEnabled: canMove, onMove });
   const shapes = useShapeInput({ ...drawing });
@@ -60,8 +63,11 @@ export default function Board({
         />
       </BoardCanvas>
       {badge && <SquareBadge {...badge} {...geometry} />}
+      {screenReader.isEnabled && moves.selection && (
+        <TargetAnnouncement targets={moves.selection.targets} />
+      )}
       {promotionSquare && (
-        <PromotionPicker
+        <PromotionPickerComponent
           square={promotionSquare}
           {...geometry}
           onSelect={moves.promoteTo}

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { BOARD_COLORS } from '../../theme/boardThemes.js';
 import { RADII } from '../../theme/metrics.js';
+import { getActivationProps } from '../../utils/getActivationProps.js';
 import Typography from '../Typography.js';
 import { getSquareCell, SQUARES_PER_SIDE } from './boardGeometry.js';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 const CAPTURE_RING_RATIO = 0.09;
 
 function CheckGlow({ size }) {
@@ -65,8 +65,7 @@ export default memo(function BoardSquare({
       testID={`square-${square}`}
       role={onActivate ? 'button' : 'img'}
       aria-label={labelParts.filter(Boolean).join(', ')}
-      accessibilityActions={onActivate && ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={() => onActivate?.(square)}
+      {...(onActivate && getActivationProps(() => onActivate(square)))}
       style={[styles.square, styles[state], { width: size, height: size }]}
     >
       {isInCheck && <CheckGlow size={size} />}

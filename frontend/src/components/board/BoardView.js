@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
+import { useScreenReader } from '../ScreenReaderContext.js';
 import BoardCanvas from './BoardCanvas.js';
 import { listSquares, SQUARES_PER_SIDE } from './boardGeometry.js';
 import { mapPiecesBySquare } from './boardPieces.js';
 import BoardSquare from './BoardSquare.js';
 import CheckerPattern from './CheckerPattern.js';
 import PieceLayer from './PieceLayer.js';
+import PositionDescription from './PositionDescription.js';
 import { useBoardGesture } from './useBoardGesture.js';
 
 const Background = memo(function Background({ size }) {
@@ -37,6 +39,7 @@ export default function BoardView({
   children,
 }) {
   const { t } = useTranslation();
+  const screenReader = useScreenReader();
   const squareSize = size / SQUARES_PER_SIDE;
   const squares = useMemo(() => listSquares(orientation), [orientation]);
   const piecesBySquare = useMemo(() => mapPiecesBySquare(fen), [fen]);
@@ -67,6 +70,7 @@ export default function BoardView({
   const sizeStyle = { width: size, height: size };
   return (
     <View testID="board" style={{ ...sizeStyle, direction: 'ltr' }}>
+      {screenReader.isEnabled && <PositionDescription fen={fen} />}
       <Background size={size} />
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={[styles.squares, sizeStyle]}>

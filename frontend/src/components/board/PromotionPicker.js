@@ -1,7 +1,9 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { BOARD_COLORS } from '../../theme/boardThemes.js';
 import { RADII } from '../../theme/metrics.js';
+import { useScreenReader } from '../ScreenReaderContext.js';
 import Touchable from '../Touchable.js';
 import { getSquareCell } from './boardGeometry.js';
 import Piece from './Piece.js';
@@ -11,11 +13,19 @@ const PROMOTION_TYPES = ['q', 'n', 'r', 'b'];
 /** A column of pieces that starts on the promotion square, so that tapping it again queens. */
 export default function PromotionPicker({ square, squareSize, orientation, onSelect, onCancel }) {
   const { t } = useTranslation();
+  const { focus } = useScreenReader();
+  const queenRef = useRef(null);
   const { column, row } = getSquareCell(square, orientation);
   const colorLetter = square[1] === '8' ? 'w' : 'b';
   const edgeStyle = row === 0 ? styles.fromTop : styles.fromBottom;
   return (
-    <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+    <View
+      // Only iOS confines the screen reader to this view, so focus is moved here too.
+      accessibilityViewIsModal
+      onLayout={() => focus(queenRef.current)}
+      onAccessibilityEscape={onCancel}
+      style={StyleSheet.absoluteFill}
+    >
       <Pressable
         role="button"
         aria-label={t('board.cancelPromotion')}
@@ -26,6 +36,7 @@ export default function PromotionPicker({ square, squareSize, orientation, onSel
         {PROMOTION_TYPES.map((type) => (
           <Touchable
             key={type}
+            ref={type === 'q' ? queenRef : undefined}
             testID={`promotion-${type}`}
             aria-label={t(`board.pieces.${colorLetter + type}`)}
             onPress={() => onSelect(type)}

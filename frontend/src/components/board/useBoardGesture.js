@@ -1,7 +1,7 @@
 // One gesture for taps and drags. A dragged piece moves on the UI thread; JavaScript is told
 // only which squares the touch starts on, crosses and ends on.
 import { useEffect, useMemo } from 'react';
-import { Gesture, State } from 'react-native-gesture-handler';
+import { Gesture, PointerType, State } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
@@ -43,6 +43,8 @@ export function useBoardGesture({ input, squareSize, orientation, onTouchChange 
         .minDistance(0)
         .maxPointers(1)
         .onBegin((event) => {
+          // A key press has no position; the focused square handles it.
+          if (event.pointerType === PointerType.KEY) return;
           const square = getCellSquare(getPointCell(event, squareSize), orientation);
           if (square === null) return;
           const isDraggable = draggableSquares.value.includes(square);

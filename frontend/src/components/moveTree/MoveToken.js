@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { RADII } from '../../theme/metrics.js';
+import { useScreenReader } from '../ScreenReaderContext.js';
 import Typography from '../Typography.js';
 import { findMoveJudgement } from './nagStyles.js';
 import NagSymbol from './NagSymbol.js';
@@ -30,6 +31,7 @@ export default memo(function MoveToken({
   onLongPress,
 }) {
   const styles = useStyles(createStyles);
+  const { spellSan } = useScreenReader();
   const moveNumber = formatMoveNumber(node);
   const color = getColorRole({ node, isCurrent, isMainLine });
   const variant = isMainLine ? 'row' : 'body';
@@ -42,7 +44,7 @@ export default memo(function MoveToken({
       ref={ref}
       role="button"
       testID={isCurrent ? 'current-move' : 'move'}
-      aria-label={[`${moveNumber} ${node.san}`, ...nagNames].join(', ')}
+      aria-label={[`${moveNumber} ${spellSan(node.san)}`, ...nagNames].join(', ')}
       accessibilityState={{ selected: isCurrent }}
       onPress={() => onSelect(node.id)}
       onLongPress={() => onLongPress(node.id)}

@@ -1,27 +1,28 @@
-import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import Board from '../../components/board/Board.js';
-import { listMoveSquares } from '../../components/board/boardGeometry.js';
+import { useScreenReader } from '../../components/ScreenReaderContext.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
+import ConnectedPromotionPicker from './ConnectedPromotionPicker.js';
+import MoveAnnouncement from './MoveAnnouncement.js';
 
-function useMoveAnnouncement(lastMove) {
-  const { t } = useTranslation();
-  useEffect(() => {
-    const [from, to] = listMoveSquares(lastMove);
-    if (from) AccessibilityInfo.announceForAccessibility(t('board.moveAnnouncement', { from, to }));
-  }, [t, lastMove]);
-}
-
-/** The Board for screens: it adds haptics, and tells a screen reader of each move. */
-export default function ConnectedBoard({ onMove, ...boardProps }) {
+/** The Board for screens, with haptics and announcements. `lastMove` is `{ san, uci }`. */
+export default function ConnectedBoard({ lastMove, onMove, ...boardProps }) {
   const triggerHaptic = useHaptics();
-  useMoveAnnouncement(boardProps.lastMove);
+  const screenReader = useScreenReader();
 
   function handleMove(move) {
     triggerHaptic(move.san.includes('x') ? 'capture' : 'move');
     onMove(move);
   }
 
-  return <Board {...boardProps} onMove={onMove && handleMove} />;
+  return (
+    <>
+      <Board
+        {...boardProps}
+        lastMove={lastMove?.uci}
+        PromotionPickerComponent={ConnectedPromotionPicker}
+        onMove={onMove && handleMove}
+      />
+      {screenReader.isEnabled && <MoveAnnouncement fen={boardProps.fen} san={lastMove?.san} />}
+    </>
+  );
 }

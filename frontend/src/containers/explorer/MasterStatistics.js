@@ -120,7 +120,7 @@ export default function MasterStatistics({
       </ScrollComponent>
       {isStale && (
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessibilityLabel={t('common.loading')}
           color={colors.accent}
           style={styles.spinner}
         />

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import Notation from '../../components/board/Notation.js';
 import DirectionView from '../../components/DirectionView.js';
 import IconButton from '../../components/IconButton.js';
+import { useScreenReader } from '../../components/ScreenReaderContext.js';
 import Touchable from '../../components/Touchable.js';
 import Typography from '../../components/Typography.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
@@ -23,6 +24,7 @@ function formatPathMove(node) {
 export default function MovePathBar({ line, currentNode, onSelectNode }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { spellSan } = useScreenReader();
   const scrollRef = useRef(null);
   const offsetsByNodeId = useRef(new Map());
 
@@ -56,7 +58,7 @@ export default function MovePathBar({ line, currentNode, onSelectNode }) {
         {line.map((node) => (
           <Touchable
             key={node.id}
-            aria-label={formatPathMove(node)}
+            aria-label={spellSan(formatPathMove(node))}
             hitSlop={{ top: SPACING.small, bottom: SPACING.small }}
             onLayout={(event) => recordOffset(node.id, event)}
             onPress={() => onSelectNode(node.id)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Notation from '../../components/board/Notation.js';
 import ResultBar from '../../components/ResultBar.js';
+import { useScreenReader } from '../../components/ScreenReaderContext.js';
 import Typography from '../../components/Typography.js';
 import { useFormatters } from '../../i18n/formatters.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
@@ -55,11 +56,13 @@ export function MoveTableHeading({ columns }) {
   );
 }
 
-export function MoveTableRow(pressableProps) {
+export function MoveTableRow({ 'aria-label': label, ...pressableProps }) {
+  const { spellSan } = useScreenReader();
   const styles = useStyles(createStyles);
   return (
     <Pressable
       role="button"
+      aria-label={spellSan(label)}
       {...pressableProps}
       style={({ pressed }) => [styles.row, pressed && styles.shaded]}
     />

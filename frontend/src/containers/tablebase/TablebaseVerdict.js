@@ -2,6 +2,7 @@ import { describePositionDistance, findStrongerColor } from '@rookscout/core/tab
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ColorDisc from '../../components/ColorDisc.js';
+import { useAnnouncement } from '../../components/ScreenReaderContext.js';
 import Typography from '../../components/Typography.js';
 import { useAppearance } from '../../theme/AppearanceContext.js';
 import { SPACING } from '../../theme/metrics.js';
@@ -41,10 +42,11 @@ export default function TablebaseVerdict({ fen, answer, children }) {
   const { title, detail } = describeVerdict(t, fen, answer);
   const backgroundColor = colors[TINTS[VERDICTS_BY_CATEGORY[answer.category]]];
   const color = findStrongerColor(fen, answer.category);
+  useAnnouncement(title);
   return (
     <View style={[styles.band, { backgroundColor }]}>
       <ColorDisc color={color ?? 'draw'} />
-      <View testID="tablebase-verdict" role="status" aria-live="polite" style={styles.texts}>
+      <View testID="tablebase-verdict" role="status" style={styles.texts}>
         <Typography variant="row" weight={700}>
           {title}
         </Typography>

@@ -49,7 +49,9 @@ function SecuritySection({ user, navigation }) {
           icon="devices"
           label={t('account.signOutEverywhere')}
           trailing={
-            pendingName === 'everywhere' && <ActivityIndicator aria-label={t('common.loading')} />
+            pendingName === 'everywhere' && (
+              <ActivityIndicator accessibilityLabel={t('common.loading')} />
+            )
           }
           onPress={() => setSignOutScope('everywhere')}
         />

@@ -46,7 +46,7 @@ export default function AnalysisBoard({
       {...boardProps}
       fen={node.fen}
       variant={game.variant}
-      lastMove={node.uci}
+      lastMove={node}
       arrows={[...listBranchArrows(game, node), ...engineArrows, ...node.arrows]}
       markedSquares={node.squares}
       badge={badge}

@@ -95,7 +95,7 @@ export default function ProBoard({ analysis: { id, game, nodeId, orientation } }
         fen={node.fen}
         variant={game.variant}
         orientation={orientation}
-        lastMove={node.uci}
+        lastMove={node}
         onMove={playMove}
       />
       {areControlsShown && (

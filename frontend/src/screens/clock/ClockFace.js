@@ -8,17 +8,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import ColorDisc from '../../components/ColorDisc.js';
+import { useAnnouncement } from '../../components/ScreenReaderContext.js';
 import Typography from '../../components/Typography.js';
 import { useAppearance } from '../../theme/AppearanceContext.js';
 import { RADII, SPACING } from '../../theme/metrics.js';
 import { formatClockTime } from '../../utils/formatClockTime.js';
+import { getActivationProps } from '../../utils/getActivationProps.js';
 
 const TENTHS_THRESHOLD_MS = 10_000;
 const CHARACTER_WIDTH_EM = 0.6;
 const MIN_CHARACTER_COUNT = 4;
 const MAX_FIGURE_HEIGHT_RATIO = 0.42;
 const FIGURE_LINE_HEIGHT = 1.3;
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 // Rounding up means that zero is shown only once the flag has fallen.
 function formatRemainingTime(remainingMs) {
@@ -67,14 +68,14 @@ export default function ClockFace({ clock, color, status, nowMs, isUpsideDown, o
   // It switches on touch-down, and unlike a Pressable also while the other half is still touched.
   const pressGesture = Gesture.Tap().runOnJS(true).onBegin(onPress);
   const statusText = getStatusText();
+  useAnnouncement(isTurn && status === 'flagged' && `${t(`colors.${color}`)}: ${statusText}`);
   return (
     <GestureDetector gesture={pressGesture}>
       <View
         accessible
         role="button"
         aria-label={[t(`colors.${color}`), timeText, statusText].filter(Boolean).join(', ')}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={onPress}
+        {...getActivationProps(onPress)}
         onLayout={(event) => setSize(event.nativeEvent.layout)}
         style={[
           styles.face,

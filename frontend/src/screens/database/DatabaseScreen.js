@@ -73,7 +73,7 @@ export default function DatabaseScreen({ navigation }) {
             size={size}
             fen={node.fen}
             orientation={orientation}
-            lastMove={node.uci}
+            lastMove={node}
             onMove={playMove}
           />
         )}

@@ -1,14 +1,18 @@
 import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import BoardView from '../../components/board/BoardView.js';
+import { useAnnounce } from '../../components/ScreenReaderContext.js';
 import { editorActions } from './editorState.js';
-import { ERASE_TOOL, MOVE_TOOL } from './editorTools.js';
+import { ERASE_TOOL, MOVE_TOOL, toPieceCode } from './editorTools.js';
 
 /**
  * A tap applies `tool`. A drag moves a piece, or removes it when it ends off the board; with the
  * eraser, or from an empty square, it applies the tool to each square that it crosses.
  */
 export default function EditorBoard({ ref, fen, pieces, tool, size, orientation, onEdit }) {
+  const { t } = useTranslation();
+  const announce = useAnnounce();
   const [selection, setSelection] = useState(null);
   const selectedSquare =
     selection?.pieces === pieces && tool === MOVE_TOOL ? selection.square : null;
@@ -19,17 +23,23 @@ export default function EditorBoard({ ref, fen, pieces, tool, size, orientation,
   );
   const toolLetter = tool === ERASE_TOOL ? null : tool;
 
+  function announceSquare(square, letter) {
+    const content = letter ? t(`board.pieces.${toPieceCode(letter)}`) : t('spoken.emptySquare');
+    announce(`${square}, ${content}`);
+  }
+
   function handlePress(square) {
     isPaintingRef.current = tool !== MOVE_TOOL && !draggableSquares.includes(square);
   }
 
   function handleTap(square) {
     if (tool !== MOVE_TOOL) {
-      onEdit(
-        editorActions.setPiece({ square, letter: pieces[square] === tool ? null : toolLetter }),
-      );
+      const letter = pieces[square] === tool ? null : toolLetter;
+      onEdit(editorActions.setPiece({ square, letter }));
+      announceSquare(square, letter);
     } else if (selectedSquare !== null && selectedSquare !== square) {
       onEdit(editorActions.movePiece({ from: selectedSquare, to: square }));
+      announceSquare(square, pieces[selectedSquare]);
     } else {
       setSelection(selectedSquare === null && pieces[square] ? { pieces, square } : null);
     }

@@ -5,6 +5,7 @@ import Card from '../../components/Card.js';
 import Chip from '../../components/Chip.js';
 import IconButton from '../../components/IconButton.js';
 import ListRow from '../../components/ListRow.js';
+import { useScreenReader } from '../../components/ScreenReaderContext.js';
 import Section from '../../components/Section.js';
 import SegmentPicker from '../../components/SegmentPicker.js';
 import ToggleRow from '../../components/ToggleRow.js';
@@ -26,6 +27,7 @@ function ChipSection({ title, children }) {
 
 function CastlingChips({ color, options, onEdit }) {
   const { t } = useTranslation();
+  const { spellSan } = useScreenReader();
   return (
     <ChipSection title={t(`editor.canCastle.${color}`)}>
       {options.map(({ right, isGranted }) => {
@@ -34,7 +36,7 @@ function CastlingChips({ color, options, onEdit }) {
           <Chip
             key={right}
             label={san}
-            aria-label={`${t(`colors.${color}`)} ${san}`}
+            aria-label={`${t(`colors.${color}`)} ${spellSan(san)}`}
             isSelected={isGranted}
             onPress={() => onEdit(editorActions.setCastlingRight({ right, isGranted: !isGranted }))}
           />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card.js';
 import IconTile from '../../components/IconTile.js';
+import { useAnnouncement } from '../../components/ScreenReaderContext.js';
 import Typography from '../../components/Typography.js';
 import { useFormatters } from '../../i18n/formatters.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
@@ -24,12 +25,13 @@ export default function VersionCard({ icon, tone, title, pack, children }) {
   const { t } = useTranslation();
   const { formatNumber, formatBytes } = useFormatters();
   const styles = useStyles(createStyles);
+  useAnnouncement(title);
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
         <IconTile icon={icon} tone={tone} />
         <View style={styles.titles}>
-          <Typography variant="heading" role="heading" aria-live="polite">
+          <Typography variant="heading" role="heading">
             {title}
           </Typography>
           <Typography variant="detail" color="secondary">

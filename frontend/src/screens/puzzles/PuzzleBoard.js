@@ -79,7 +79,7 @@ export default function PuzzleBoard({ header, puzzle, initialProgress, onNext })
         <ConnectedBoard
           size={size}
           fen={lastMove?.fen ?? puzzle.previousFen}
-          lastMove={lastMove?.uci}
+          lastMove={lastMove}
           orientation={solverColor}
           onMove={play.canMove ? play.playMove : undefined}
         />

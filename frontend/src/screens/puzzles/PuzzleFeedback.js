@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Piece from '../../components/board/Piece.js';
 import { useNotationFormatter } from '../../components/board/useNotationFormatter.js';
-import EmblemHeading from '../../components/EmblemHeading.js';
+import FeedbackHeading from '../../components/FeedbackHeading.js';
 import IconTile from '../../components/IconTile.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { RADII } from '../../theme/metrics.js';
@@ -34,9 +34,8 @@ export default function PuzzleFeedback({ play, solverColor }) {
     </View>
   );
   return (
-    <EmblemHeading
+    <FeedbackHeading
       role="status"
-      aria-live="polite"
       emblem={name === solverColor ? kingTile : <IconTile {...FEEDBACK_ICONS[name]} />}
       title={t(`puzzles.titles.${name}`)}
       message={isRevealed ? formatNotation(solutionSans.join('  ')) : t(`puzzles.hints.${name}`)}

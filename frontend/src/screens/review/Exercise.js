@@ -10,6 +10,7 @@ import Button from '../../components/Button.js';
 import ScoreBadge from '../../components/engine/ScoreBadge.js';
 import IconTile from '../../components/IconTile.js';
 import ListRow from '../../components/ListRow.js';
+import { useAnnouncement } from '../../components/ScreenReaderContext.js';
 import ConnectedBoard from '../../containers/board/ConnectedBoard.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { SPACING } from '../../theme/metrics.js';
@@ -33,10 +34,12 @@ function Prompt({ exercise }) {
   const { t } = useTranslation();
   const formatNotation = useNotationFormatter();
   const playedText = formatMoves([exercise.node]) + getSeveritySymbol(exercise.severity);
+  const label = t(`retry.prompts.${exercise.color}`);
+  useAnnouncement(label);
   return (
     <ListRow
       leading={<IconTile icon="head-question-outline" />}
-      label={t(`retry.prompts.${exercise.color}`)}
+      label={label}
       detail={t('retry.gameMove', { move: formatNotation(playedText) })}
     />
   );
@@ -46,10 +49,12 @@ function Feedback({ step, move, after, variant }) {
   const { t } = useTranslation();
   const formatNotation = useNotationFormatter();
   const line = [move, ...playUciLine(move.fen, after?.pv ?? [], variant)];
+  const label = t(`retry.steps.${step}`);
+  useAnnouncement(label);
   return (
     <ListRow
       leading={<IconTile {...STEP_ICONS[step]} />}
-      label={t(`retry.steps.${step}`)}
+      label={label}
       detail={formatNotation(formatMoves(line))}
       trailing={after && <ScoreBadge score={after} />}
     />
@@ -94,14 +99,14 @@ export default function Exercise({ game, exercise, header, onFinish }) {
       variant={game.variant}
       orientation={exercise.color}
       fen={move?.fen ?? exercise.fenBefore}
-      lastMove={move?.uci ?? getNode(game, exercise.node.parentId).uci}
+      lastMove={move ?? getNode(game, exercise.node.parentId)}
       arrows={listArrows({ exercise, move, result, isFinished })}
       onMove={move ? undefined : playMove}
     />
   );
   return (
     <BoardLayout header={header} renderBoard={renderBoard} minPanelHeight={MIN_PANEL_HEIGHT}>
-      <ScrollView aria-live="polite">
+      <ScrollView>
         {move ? (
           <Feedback step={step} move={move} after={result?.after} variant={game.variant} />
         ) : (

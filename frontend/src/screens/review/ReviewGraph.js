@@ -118,7 +118,8 @@ export default function ReviewGraph({
         <View
           accessible
           collapsable={false}
-          role="slider"
+          // With role="slider", iOS gets no adjustable trait.
+          accessibilityRole="adjustable"
           aria-label={t('review.graph')}
           aria-valuemin={0}
           aria-valuemax={plyCount}

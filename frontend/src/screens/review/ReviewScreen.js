@@ -80,7 +80,7 @@ function ReviewBoard({ node, mistake, ...boardProps }) {
       color: colors[SEVERITY_COLORS[mistake.severity]],
     },
   };
-  return <ConnectedBoard {...boardProps} {...markProps} fen={node.fen} lastMove={node.uci} />;
+  return <ConnectedBoard {...boardProps} {...markProps} fen={node.fen} lastMove={node} />;
 }
 
 function ReviewToolbar({ ply, lastPly, mistakes, onSelectPly, onFlip }) {

@@ -66,7 +66,7 @@ export default function EndingBoard({ header, startFen, userColor, goal }) {
         <ConnectedBoard
           size={size}
           fen={play.fen}
-          lastMove={play.moves.at(-1)?.uci}
+          lastMove={play.moves.at(-1)}
           orientation={userColor}
           arrows={showsHint ? [toArrow(play.hintMove.uci, 'best')] : undefined}
           onMove={play.canMove ? play.playMove : undefined}

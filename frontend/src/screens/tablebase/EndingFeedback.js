@@ -1,6 +1,6 @@
 import { describePositionDistance } from '@rookscout/core/tablebase/verdicts.js';
 import { useTranslation } from 'react-i18next';
-import EmblemHeading from '../../components/EmblemHeading.js';
+import FeedbackHeading from '../../components/FeedbackHeading.js';
 import IconTile from '../../components/IconTile.js';
 import QueryError from '../../containers/QueryError.js';
 import TablebaseUnavailable from '../../containers/tablebase/TablebaseUnavailable.js';
@@ -58,10 +58,9 @@ export default function EndingFeedback({ play, goal }) {
   const describePlay = isOngoing ? describeProgress : describeEnd;
   const { icon, tone, title, detail } = describePlay(t, play, goal);
   return (
-    <EmblemHeading
+    <FeedbackHeading
       testID="ending-feedback"
       role="status"
-      aria-live="polite"
       emblem={<IconTile icon={icon} tone={tone} />}
       title={title}
       message={detail}

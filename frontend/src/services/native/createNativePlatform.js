@@ -7,8 +7,9 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
 import * as picker from '@react-native-documents/picker';
+import { createNavigationContainerRef } from '@react-navigation/native';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { Linking, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Linking, Platform } from 'react-native';
 import { authorize } from 'react-native-app-auth';
 import fs from 'react-native-fs';
 import HapticFeedback from 'react-native-haptic-feedback';
@@ -16,6 +17,7 @@ import { getLocales } from 'react-native-localize';
 import PagerView from 'react-native-pager-view';
 import Share from 'react-native-share';
 import NativeStockfish from '../../../native/specs/NativeStockfish.js';
+import { createNativeBackButton } from './backButton.js';
 import { createNativeClipboard } from './clipboard.js';
 import { createNativeDatabaseOpener } from './database.js';
 import { createNativeDocumentPicker, createNativeIncomingFiles } from './documents.js';
@@ -24,8 +26,10 @@ import { createNativeFileSystem } from './fileSystem.js';
 import { createNativeHaptics } from './haptics.js';
 import { createNativeIdentityProvider } from './identityProvider.js';
 import { createNativeNetwork } from './network.js';
+import { createNativeScreenReader } from './screenReader.js';
 import { createNativeShare } from './share.js';
 import { createTemporaryFiles } from './temporaryFiles.js';
+import { createNativeUncaughtErrors } from './uncaughtErrors.js';
 
 export function createNativePlatform({ apiUrl }) {
   if (!apiUrl) throw new Error('API_URL is not set: add it to frontend/.env and rebuild the app.');
@@ -52,6 +56,10 @@ export function createNativePlatform({ apiUrl }) {
     share: createNativeShare({ shareSheet: Share, fs, temporaryFiles }),
     fileSystem: createNativeFileSystem({ fs, temporaryFiles }),
     Pager: PagerView,
+    navigationRef: createNavigationContainerRef(),
+    backButton: createNativeBackButton(BackHandler),
+    screenReader: createNativeScreenReader(AccessibilityInfo),
+    uncaughtErrors: createNativeUncaughtErrors(globalThis.ErrorUtils),
     identityProvider: createNativeIdentityProvider({ authorize }),
     // There is no billing vendor: the app says that buying is unavailable.
     billing: null,

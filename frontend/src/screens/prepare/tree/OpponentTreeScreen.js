@@ -135,7 +135,7 @@ function OpponentTree({ opponent, params, onBack }) {
           size={size}
           fen={fen}
           orientation={userColor}
-          lastMove={node.uci}
+          lastMove={node}
           onMove={playMove}
         />
       )}
