@@ -2,8 +2,8 @@
 import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { DOMParser } from '@xmldom/xmldom';
 import { collectLicenses } from './collectLicenses.js';
+import { flattenPieces } from './flattenPieces.js';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../assets/generated');
 const FONT_PACKAGES = {
@@ -11,7 +11,6 @@ const FONT_PACKAGES = {
   IBMPlexSansArabic: '@expo-google-fonts/ibm-plex-sans-arabic',
 };
 const FONT_WEIGHTS = { Regular: 400, SemiBold: 600, Bold: 700 };
-const PIECE_IDS = ['wk', 'wq', 'wr', 'wb', 'wn', 'wp', 'bk', 'bq', 'br', 'bb', 'bn', 'bp'];
 
 const require = createRequire(import.meta.url);
 
@@ -30,18 +29,8 @@ function copyFonts() {
 
 function extractPieces() {
   const spritePath = require.resolve('cm-chessboard/assets/pieces/standard.svg');
-  const sprite = new DOMParser().parseFromString(readFileSync(spritePath, 'utf8'), 'image/svg+xml');
-  const viewBox = sprite.documentElement.getAttribute('viewBox');
-  const entries = PIECE_IDS.map((pieceId) => [
-    pieceId,
-    `<svg viewBox="${viewBox}">${sprite.getElementById(pieceId)}</svg>`
-      .replace(/ (id|xmlns)="[^"]*"/g, '')
-      .replace(/>\s+</g, '><'),
-  ]);
-  writeFileSync(
-    path.join(OUTPUT_DIRECTORY, 'pieces.json'),
-    JSON.stringify(Object.fromEntries(entries)),
-  );
+  const layers = flattenPieces(readFileSync(spritePath, 'utf8'));
+  writeFileSync(path.join(OUTPUT_DIRECTORY, 'pieceLayers.json'), JSON.stringify(layers));
 }
 
 mkdirSync(path.join(OUTPUT_DIRECTORY, 'fonts'), { recursive: true });
