@@ -27,6 +27,7 @@ import { createPlayers } from './lib/players/players.js';
 import { createQuotas } from './lib/quotas/quotas.js';
 import { createSocketServer } from './lib/sockets/socketServer.js';
 import { createTableBuilder } from './lib/tablebases/dtm/tableBuilder.js';
+import { createFileVerifier } from './lib/tablebases/syzygy/fileVerifier.js';
 import { createTablebases } from './lib/tablebases/tablebases.js';
 
 /** Each service may use those above it. Without a `receiptVerifier`, receipts are refused. */
@@ -58,6 +59,7 @@ export function createServices(baseServices) {
   services.broadcastEvaluator = createBroadcastEvaluator(services);
   services.organiserActions = createOrganiserActions(services);
   services.tableBuilder = createTableBuilder(services);
+  services.syzygyVerifier = createFileVerifier(services);
   services.tablebases = createTablebases(services);
 
   return services;

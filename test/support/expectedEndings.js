@@ -10,13 +10,23 @@ export function readExpectedEndings() {
     .map((line) => JSON.parse(line));
 }
 
-/** Compares `fields` of the position and of each move. A null expected value is unknown. */
-export function listDifferences(expected, answer, fields) {
-  if (answer.moves.length !== expected.moves.length) return [`${expected.fen}: move count`];
+/** Returns `{ label, expected, actual }` for the known `fields` of the position and of each move. */
+export function pairValues(ending, answer, fields) {
   const findActual = ({ uci }) => (uci ? answer.moves.find((move) => move.uci === uci) : answer);
-  return [expected, ...expected.moves].flatMap((values) =>
+  return [ending, ...ending.moves].flatMap((values) =>
     fields
-      .filter((field) => values[field] !== null && values[field] !== findActual(values)[field])
-      .map((field) => `${expected.fen} ${values.uci ?? ''}: ${field} should be ${values[field]}`),
+      .filter((field) => values[field] !== null)
+      .map((field) => ({
+        label: `${ending.fen} ${values.uci ?? ''}: ${field}`,
+        expected: values[field],
+        actual: findActual(values)[field],
+      })),
   );
+}
+
+export function listDifferences(ending, answer, fields) {
+  if (answer.moves.length !== ending.moves.length) return [`${ending.fen}: move count`];
+  return pairValues(ending, answer, fields)
+    .filter(({ expected, actual }) => actual !== expected)
+    .map(({ label, expected, actual }) => `${label} is ${actual}, expected ${expected}`);
 }

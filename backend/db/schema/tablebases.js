@@ -1,5 +1,5 @@
-import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { bytea } from '../columns.js';
+import { bigint, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { bytea, timestamptz } from '../columns.js';
 
 // A distance-to-mate table, such as KRvK. It is inserted together with all its blocks.
 export const dtmTables = pgTable('dtm_tables', {
@@ -19,7 +19,16 @@ export const dtmBlocks = pgTable(
   (table) => [primaryKey({ columns: [table.tableName, table.blockIndex] })],
 );
 
-// Files that failed `tablebases verify`. No process reads them until they pass it.
+// Verified Syzygy files. Each page is compared with its CRC-32 here when it is read, so a row
+// holds for every copy of its file.
+export const intactSyzygyFiles = pgTable('intact_syzygy_files', {
+  fileName: text().primaryKey(),
+  size: bigint({ mode: 'number' }).notNull(),
+  pageChecksums: bytea().notNull(),
+});
+
+// Files that failed verification. A row holds while the file's ctime equals `changedAt`.
 export const damagedSyzygyFiles = pgTable('damaged_syzygy_files', {
   fileName: text().primaryKey(),
+  changedAt: timestamptz(),
 });

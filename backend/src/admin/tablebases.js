@@ -9,12 +9,14 @@ import {
   MIN_TABLE_PIECES,
   parseTableName,
 } from '../lib/tablebases/material.js';
-import { findTableFiles } from '../lib/tablebases/syzygy/tableDirectory.js';
+import { createHashForDigest, readChecksumList } from '../lib/tablebases/syzygy/checksumList.js';
 import {
-  listDamagedFileNames,
-  readChecksumList,
-  verifyFile,
-} from '../lib/tablebases/syzygy/verifyFiles.js';
+  readVerdicts,
+  selectByVerdict,
+  storeVerdict,
+} from '../lib/tablebases/syzygy/fileVerdicts.js';
+import { scanFile } from '../lib/tablebases/syzygy/scanFile.js';
+import { findTableFiles } from '../lib/tablebases/syzygy/tableDirectory.js';
 import { withFileProgressBar, withProgressBar } from './progressBar.js';
 
 const TABLE_NAME_PATTERN = /^K[QRBNP]*vK[QRBNP]*$/;
@@ -63,13 +65,19 @@ function describeCoverage(names, isPresent) {
   return isPartial ? `${summary}; missing ${formatNames(missingNames)}` : summary;
 }
 
-async function printCoverage({ db, settings }) {
-  const builtNames = await listBuiltNames(db);
-  const files = findTableFiles(settings.syzygyPath, await listDamagedFileNames(db));
+const listSyzygyFiles = ({ db, settings }) =>
+  readVerdicts(db, findTableFiles(settings.syzygyPath).values());
+
+const listFileNames = (files) => files.map((file) => file.fileName);
+
+async function printCoverage(services) {
+  const builtNames = await listBuiltNames(services.db);
+  const files = await listSyzygyFiles(services);
+  const usableNames = new Set(listFileNames(files.filter((file) => file.verdict !== 'damaged')));
   const kinds = {
     'distance to mate': (name) => builtNames.has(name),
-    'Syzygy results': (name) => files.has(`${name}.rtbw`),
-    'Syzygy distances': (name) => files.has(`${name}.rtbz`),
+    'Syzygy results': (name) => usableNames.has(`${name}.rtbw`),
+    'Syzygy distances': (name) => usableNames.has(`${name}.rtbz`),
   };
   for (let pieceCount = MIN_TABLE_PIECES; pieceCount <= MAX_TABLEBASE_PIECES; pieceCount++) {
     const names = listTableNames(pieceCount);
@@ -77,30 +85,50 @@ async function printCoverage({ db, settings }) {
       console.log(`${pieceCount} pieces, ${kind}: ${describeCoverage(names, isPresent)}`);
     }
   }
+  const unverifiedNames = listFileNames(selectByVerdict(files, 'unverified'));
+  if (unverifiedNames.length > 0) console.log(`Not verified yet: ${formatNames(unverifiedNames)}`);
+  for (const { fileName } of selectByVerdict(files, 'damaged')) {
+    console.log(`Damaged, and no longer used: ${fileName}`);
+  }
+}
+
+/** Checks the file's own checksum and, if there is one, `digest`. Returns whether both match. */
+async function verifyFile(db, { file, digest, onBytesRead }) {
+  const hash = digest && createHashForDigest(digest);
+  const pageChecksums = await scanFile({
+    filePath: file.filePath,
+    onChunk(chunk) {
+      hash?.update(chunk);
+      onBytesRead(chunk.length);
+    },
+  });
+  const isIntact = pageChecksums !== null && hash?.digest('hex') === digest;
+  await storeVerdict(db, file, isIntact ? pageChecksums : null);
+  return isIntact;
 }
 
 async function verifyFiles(services, listPath) {
-  const filePaths = findTableFiles(services.settings.syzygyPath);
-  if (filePaths.size === 0) {
+  const files = await listSyzygyFiles(services);
+  if (files.length === 0) {
     throw new AppError('invalid_request', 'SYZYGY_PATH names no directory with Syzygy files');
   }
-  const digests = await readChecksumList(listPath);
-  const listedNames = [...filePaths.keys()].filter((fileName) => digests.has(fileName));
-  const listedPaths = listedNames.map((fileName) => filePaths.get(fileName));
-  const damagedNames = [];
-  await withFileProgressBar('Verifying', listedPaths, async (onBytesRead) => {
-    for (const fileName of listedNames) {
-      const file = { fileName, filePath: filePaths.get(fileName), digest: digests.get(fileName) };
-      if (!(await verifyFile(services.db, file, onBytesRead))) damagedNames.push(fileName);
+  const digests = listPath ? await readChecksumList(listPath) : new Map();
+  const filePaths = files.map((file) => file.filePath);
+  let intactCount = 0;
+  await withFileProgressBar('Verifying', filePaths, async (onBytesRead) => {
+    for (const file of files) {
+      const digest = digests.get(file.fileName);
+      if (await verifyFile(services.db, { file, digest, onBytesRead })) intactCount++;
     }
   });
 
-  const unlistedNames = [...filePaths.keys()].filter((fileName) => !digests.has(fileName));
-  console.log(`Intact files: ${listedNames.length - damagedNames.length}`);
-  if (unlistedNames.length > 0) console.log(`Not in the list: ${formatNames(unlistedNames)}`);
-  for (const fileName of damagedNames) console.log(`Damaged, and no longer used: ${fileName}`);
+  const unlistedNames = listFileNames(files).filter((fileName) => !digests.has(fileName));
+  console.log(`Intact files: ${intactCount}`);
+  if (listPath && unlistedNames.length > 0) {
+    console.log(`Not in the list: ${formatNames(unlistedNames)}`);
+  }
   await printCoverage(services);
-  if (damagedNames.length > 0) process.exitCode = 1;
+  if (intactCount < files.length) process.exitCode = 1;
 }
 
 export function registerTablebaseCommands(program, withServices) {
@@ -110,8 +138,8 @@ export function registerTablebaseCommands(program, withServices) {
     .description('generate distance-to-mate tables, by name (KRPvKR) or piece count (5); resumable')
     .action(withServices(buildTables));
   tablebases
-    .command('verify <checksum-list>')
-    .description('check the files in SYZYGY_PATH, and stop using the damaged ones')
+    .command('verify [checksum-list]')
+    .description('check all files in SYZYGY_PATH now, against a list too if one is given')
     .action(withServices(verifyFiles));
   tablebases
     .command('coverage')

@@ -47,6 +47,6 @@ export const TablebaseReplySchema = OutcomeSchema.extend({
   moves: z.array(
     OutcomeSchema.extend({ uci: z.string(), san: z.string(), isZeroing: z.boolean() }),
   ),
-  /** The table is being generated, so a later request will know more. */
+  /** A table is being generated or verified, so a later request will know more. */
   isPreparing: z.boolean(),
 });

@@ -55,13 +55,14 @@ export function createTablebases(services) {
     const fen = requireTablebaseFen(fenText);
     const board = parseBoard(fen);
     const legalMoves = generateLegalMoves(board);
-    const [syzygyValues, { entries, isPreparing }] = await Promise.all([
+    const [syzygy, { entries, isPreparing }] = await Promise.all([
       syzygySource.probeWithMoves(fen),
       readEntries(board, legalMoves),
     ]);
     const halfmoveClock = getHalfmoveClock(fen);
+    const syzygyValues = syzygy.values;
     const answer = buildAnswer({ board, halfmoveClock, legalMoves, entries, syzygyValues });
-    return { ...answer, isPreparing };
+    return { ...answer, isPreparing: isPreparing || syzygy.isPreparing };
   }
 
   return { lookUpPosition, close: syzygySource.close };

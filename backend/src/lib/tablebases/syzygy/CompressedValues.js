@@ -3,6 +3,7 @@
 // Values are compressed in two steps. Recursive pairing makes each symbol stand for either a
 // value or two other symbols. The symbols are then Huffman-coded into blocks of a fixed size. A
 // sparse index gives the block of every `span`-th value, and a list gives each block's length.
+import { DamagedFileError } from './TableFile.js';
 
 const BYTES_PER_PAIR = 3;
 const NO_SYMBOL = 0xfff;
@@ -99,12 +100,7 @@ export class CompressedValues {
       blockLength = this.readBlockLength(++blockIndex);
     }
     const block = file.readBytes(this.blocksOffset + blockIndex * this.blockSize, this.blockSize);
-    // Zeros encode the rarest symbol, so only a final block can consist of nothing else.
-    file.assertIntact(
-      block.some(Boolean) || blockIndex === this.blockCount - 1,
-      'a block is zeroed',
-    );
-    return this.decodeValue(block, blockLength, valueIndex);
+    return this.decodeValue(block, valueIndex);
   }
 
   readBlockLength(blockIndex) {
@@ -115,32 +111,21 @@ export class CompressedValues {
     return file.readInteger(offset, BLOCK_LENGTH_SIZE) + 1;
   }
 
-  /** Decodes the whole block, since most damage changes the number of its values. */
-  decodeValue(block, blockLength, valueIndex) {
+  decodeValue(block, valueIndex) {
     const { firstCodes, firstSymbols, valueCounts } = this;
-    const bitCount = block.length * 8;
     let code = 0;
     let codeLength = 0;
-    let decodedCount = 0;
-    let value = 0;
-    let bitIndex = 0;
-    for (; bitIndex < bitCount && decodedCount < blockLength; bitIndex++) {
+    let remainingIndex = valueIndex;
+    for (let bitIndex = 0; bitIndex < block.length * 8; bitIndex++) {
       code = code * 2 + ((block[bitIndex >> 3] >> (7 - (bitIndex & 7))) & 1);
       if (code < firstCodes[++codeLength]) continue;
       const symbol = firstSymbols[codeLength] + code - firstCodes[codeLength];
-      const indexInSymbol = valueIndex - decodedCount;
-      if (indexInSymbol >= 0 && indexInSymbol < valueCounts[symbol]) {
-        value = this.expandSymbol(symbol, indexInSymbol);
-      }
-      decodedCount += valueCounts[symbol];
+      if (remainingIndex < valueCounts[symbol]) return this.expandSymbol(symbol, remainingIndex);
+      remainingIndex -= valueCounts[symbol];
       code = 0;
       codeLength = 0;
     }
-    // The last symbol may reach past the block's length, and only zeros may follow it.
-    const hasSurplusCodes = block.findLastIndex((byte) => byte !== 0) * 8 >= bitIndex;
-    const hasDeclaredLength = decodedCount >= blockLength && !hasSurplusCodes;
-    this.file.assertIntact(hasDeclaredLength, 'a block does not have its declared length');
-    return value;
+    throw new DamagedFileError(this.file.filePath, 'a block is shorter than its declared length');
   }
 
   expandSymbol(rootSymbol, valueIndex) {

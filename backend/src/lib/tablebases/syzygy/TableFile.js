@@ -1,10 +1,12 @@
 // Reads a Syzygy file in pages, on demand. Reads block, so this runs only on worker threads.
 // Offsets are plain numbers and never pass through 32-bit operators, since files exceed 4 GB.
 import { closeSync, openSync, readSync, statSync } from 'node:fs';
+import { crc32 } from 'node:zlib';
 
-export const PAGE_SIZE = 4096;
+export const PAGE_SIZE = 2 ** 17;
+export const PAGE_CHECKSUM_SIZE = 4;
 
-/** A table that is absent, unreadable or inconsistent. */
+/** A table that is absent, unverified, unreadable or inconsistent. */
 export class UnavailableTableError extends Error {}
 
 export class DamagedFileError extends UnavailableTableError {
@@ -14,35 +16,47 @@ export class DamagedFileError extends UnavailableTableError {
   }
 }
 
-function readPage(filePath, pageIndex) {
-  const page = Buffer.alloc(PAGE_SIZE);
-  const descriptor = openSync(filePath);
-  try {
-    return page.subarray(0, readSync(descriptor, page, 0, PAGE_SIZE, pageIndex * PAGE_SIZE));
-  } finally {
-    closeSync(descriptor);
-  }
-}
+export class ChangedFileError extends DamagedFileError {}
 
 export class TableFile {
-  /** `pageCache` is an LRU cache that all files share. */
-  constructor(filePath, pageCache) {
-    const { size, mtimeMs } = statSync(filePath);
+  /** `pageChecksums` come from scanFile. `pageCache` is an LRU cache that all files share. */
+  constructor(filePath, pageChecksums, pageCache) {
     this.filePath = filePath;
-    this.size = size;
+    this.size = statSync(filePath).size;
+    this.pageChecksums = Buffer.from(pageChecksums);
     this.pageCache = pageCache;
-    this.cacheKey = `${filePath}:${mtimeMs}:`;
+    this.cacheKey = `${filePath}:${crc32(pageChecksums)}:`;
   }
 
   assertIntact(condition, problem) {
     if (!condition) throw new DamagedFileError(this.filePath, problem);
   }
 
+  readPage(pageIndex) {
+    const buffer = Buffer.allocUnsafe(PAGE_SIZE);
+    const descriptor = openSync(this.filePath);
+    try {
+      return buffer.subarray(0, readSync(descriptor, buffer, { position: pageIndex * PAGE_SIZE }));
+    } finally {
+      closeSync(descriptor);
+    }
+  }
+
+  readVerifiedPage(pageIndex) {
+    const checksumOffset = pageIndex * PAGE_CHECKSUM_SIZE;
+    this.assertIntact(checksumOffset < this.pageChecksums.length, 'it ends too early');
+    const page = this.readPage(pageIndex);
+    if (crc32(page) !== this.pageChecksums.readUInt32LE(checksumOffset)) {
+      throw new ChangedFileError(this.filePath, `page ${pageIndex} changed after verification`);
+    }
+    return page;
+  }
+
   getPage(pageIndex) {
     const key = this.cacheKey + pageIndex;
     let page = this.pageCache.get(key);
     if (!page) {
-      page = readPage(this.filePath, pageIndex);
+      page = this.readVerifiedPage(pageIndex);
       this.pageCache.set(key, page);
     }
     return page;

@@ -1,14 +1,13 @@
-// The worker thread's task: probes the files of a catalog, which lists the usable ones.
+// The worker thread's task. Each new `revision` starts with a fresh listing and empty caches.
 import { parseBoard } from '@rookscout/core/board/boardFen.js';
 import { createSyzygyReader } from './syzygyReader.js';
 import { findTableFiles } from './tableDirectory.js';
 
 let current = { revision: null, reader: null };
 
-export function probeFen({ fen, catalog: { revision, syzygyPath, damagedFileNames } }) {
+export function probeFen({ fen, pageChecksums, revision, syzygyPath }) {
   if (current.revision !== revision) {
-    const filePaths = findTableFiles(syzygyPath, damagedFileNames);
-    current = { revision, reader: createSyzygyReader(filePaths) };
+    current = { revision, reader: createSyzygyReader(findTableFiles(syzygyPath)) };
   }
-  return current.reader.probeWithMoves(parseBoard(fen));
+  return current.reader.probeWithMoves(parseBoard(fen), pageChecksums);
 }

@@ -3,6 +3,7 @@
 // before the next part begins.
 import { BLACK, makePiece, PAWN, WHITE } from '@rookscout/core/board/pieces.js';
 import { isPawn, parseTableName } from '../material.js';
+import { CHECKSUM_SIZE, CONTENT_ALIGNMENT } from './checksum/fileChecksum.js';
 import { CompressedValues } from './CompressedValues.js';
 import { createPositionIndexer } from './positionIndexer.js';
 import { FileCursor } from './TableFile.js';
@@ -21,8 +22,6 @@ const BOTH_SIDES_FLAG = 1;
 const PAWN_FILES = [0, 1, 2, 3];
 /** The results that the distance maps belong to, in file order. */
 const MAPPED_RESULTS = [2, -2, 1, -1];
-const FILE_ALIGNMENT = 64;
-const TRAILER_SIZE = 16;
 
 const formatSorted = (pieces) => pieces.toSorted().join();
 
@@ -72,12 +71,10 @@ function locateData(cursor, sections) {
   for (const { values } of compressed) values.locateBlocks(cursor);
 }
 
-/** The file ends in a hash, which is missing or zero after an interrupted download. */
-function checkTrailer(cursor) {
+function checkFileSize(cursor) {
   const { file } = cursor;
-  cursor.alignTo(FILE_ALIGNMENT);
-  file.assertIntact(cursor.offset + TRAILER_SIZE === file.size, 'its size contradicts its header');
-  file.assertIntact(cursor.readBytes(TRAILER_SIZE).some(Boolean), 'it ends in zeros');
+  cursor.alignTo(CONTENT_ALIGNMENT);
+  file.assertIntact(cursor.offset + CHECKSUM_SIZE === file.size, 'its size contradicts its header');
 }
 
 /** Returns the sections as `[pawnFile][turn]`. `extension` is 'rtbw' or 'rtbz'. */
@@ -99,6 +96,6 @@ export function readSections(file, name, extension) {
     cursor.alignTo(2);
   }
   locateData(cursor, sections);
-  checkTrailer(cursor);
+  checkFileSize(cursor);
   return sectionsByFile;
 }

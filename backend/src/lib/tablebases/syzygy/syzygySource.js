@@ -1,28 +1,43 @@
 // Probes the operator's Syzygy files on worker threads.
 import { MINUTE_MS } from '@rookscout/core/time.js';
 import { createThreadPool } from '../../threadPool.js';
-import { listDamagedFileNames } from './verifyFiles.js';
 
-export function createSyzygySource({ db, settings: { syzygyPath }, clock, logger }) {
+const NO_ANSWER = { values: null, isPreparing: false };
+
+export function createSyzygySource({ settings: { syzygyPath }, syzygyVerifier, clock, logger }) {
   const threadPool = createThreadPool(new URL('./probeWorker.js', import.meta.url));
-  let catalog = null;
 
-  /** The revision changes every minute, so that new files and verdicts need no restart. */
-  async function loadCatalog() {
-    const revision = Math.floor(clock.now() / MINUTE_MS);
-    if (catalog?.revision !== revision) {
-      catalog = { revision, syzygyPath, damagedFileNames: await listDamagedFileNames(db) };
-    }
-    return catalog;
+  async function reportDamage(damagedFiles) {
+    for (const { message } of damagedFiles) logger.error(message);
+    const changedPaths = damagedFiles
+      .filter((file) => file.hasChanged)
+      .map((file) => file.filePath);
+    if (changedPaths.length > 0) await syzygyVerifier.verifyChangedFiles(changedPaths);
   }
 
-  /** Returns the result of the reader's probeWithMoves, or null if there is no answer. */
+  /** A thread names the files that it needs to open, and is then given their page checksums. */
+  async function probeVerifiedFiles(fen) {
+    // The revision changes every minute, so that new files and verdicts need no restart.
+    const revision = Math.floor(clock.now() / MINUTE_MS);
+    const task = { fen, pageChecksums: new Map(), revision, syzygyPath };
+    for (;;) {
+      const { values, neededPaths, damagedFiles } = await threadPool.run(task, {
+        name: 'probeFen',
+      });
+      await reportDamage(damagedFiles);
+      if (neededPaths.length === 0) return { values, isPreparing: false };
+      const pageChecksums = await syzygyVerifier.loadPageChecksums(neededPaths);
+      if (pageChecksums.size === 0) return { values, isPreparing: true };
+      task.pageChecksums = new Map([...task.pageChecksums, ...pageChecksums]);
+    }
+  }
+
+  /** Returns `{ values, isPreparing }`, with the values of the reader's probeWithMoves. */
   async function probeWithMoves(fen) {
-    if (!syzygyPath) return null;
-    const task = { fen, catalog: await loadCatalog() };
-    return threadPool.run(task, { name: 'probeFen' }).catch((error) => {
+    if (!syzygyPath) return NO_ANSWER;
+    return probeVerifiedFiles(fen).catch((error) => {
       logger.error('Probing the files in SYZYGY_PATH failed', error);
-      return null;
+      return NO_ANSWER;
     });
   }
 

@@ -10,7 +10,7 @@ const isTableFileName = (fileName) => fileName.match(FILE_NAME_PATTERN)?.[0] ===
  * Returns a Map from file name to path. `syzygyPath` lists directories as PATH does, and their
  * subdirectories are searched too.
  */
-export function findTableFiles(syzygyPath = '', excludedFileNames = []) {
+export function findTableFiles(syzygyPath = '') {
   const filePaths = syzygyPath
     .split(path.delimiter)
     .filter(Boolean)
@@ -18,9 +18,5 @@ export function findTableFiles(syzygyPath = '', excludedFileNames = []) {
       readdirSync(directory, { recursive: true }).map((entry) => path.join(directory, entry)),
     );
   const entries = filePaths.map((filePath) => [path.basename(filePath), filePath]);
-  return new Map(
-    entries.filter(
-      ([fileName]) => isTableFileName(fileName) && !excludedFileNames.includes(fileName),
-    ),
-  );
+  return new Map(entries.filter(([fileName]) => isTableFileName(fileName)));
 }
