@@ -1,34 +1,84 @@
 import { expectCurrentMove } from './support/analysis.js';
-import { playMoves } from './support/board.js';
-import { pressButton } from './support/controls.js';
+import { expectPiece, playMoves } from './support/board.js';
+import { fillField, getButton, pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
-// Runs in the page. Rendering any price throws.
-function injectCurrencyError() {
-  const { NumberFormat } = Intl;
-  Intl.NumberFormat = function createNumberFormat(locale, options) {
-    if (options?.style === 'currency') throw new Error('Injected rendering error');
-    return new NumberFormat(locale, options);
-  };
+const getCrashHeading = (page) =>
+  page.getByRole('heading', { name: 'This screen stopped working' });
+
+/** Runs `action` while translating `translationKey` throws, which i18next starts by splitting. */
+async function runWithFailingText(page, translationKey, action) {
+  const restoreSplit = await page.evaluateHandle((failingKey) => {
+    const { split } = String.prototype;
+    Object.assign(String.prototype, {
+      split(...args) {
+        if (String(this) === failingKey) throw new Error(`Injected error for ${failingKey}`);
+        return split.apply(this, args);
+      },
+    });
+    return () => Object.assign(String.prototype, { split });
+  }, translationKey);
+  await action();
+  await restoreSplit.evaluate((restore) => restore() && undefined);
 }
 
-test.beforeEach(async ({ app, server }) => {
-  const { page } = app;
-  await app.open({ user: await server.createUser() });
-  await pressButton(page, 'New analysis');
-  await playMoves(page, ['e2e4']);
-  await page.evaluate(injectCurrencyError);
-  await pressButton(page, 'Local');
-  await page.getByRole('radio', { name: 'Cloud' }).click();
-  await expect(page.getByText('This screen stopped working')).toBeVisible();
+/** Crashes the component that shows `translationKey`, in the render that a resize causes. */
+function crashComponent(page, translationKey) {
+  return runWithFailingText(page, translationKey, async () => {
+    await page.setViewportSize({ width: 400, height: 860 });
+    await expect(getCrashHeading(page)).toBeVisible();
+  });
+}
+
+test.beforeEach(({ app }) => app.open());
+
+test.describe('after a crash in the comment dialog', () => {
+  test.beforeEach(async ({ app: { page } }) => {
+    await pressButton(page, 'New analysis');
+    await playMoves(page, ['e2e4']);
+    await pressButton(page, 'Annotate');
+    await fillField(page, 'Comment', 'Best by test');
+    await crashComponent(page, 'analysis.nagGroups.move');
+  });
+
+  test('Retry restores the moves and the typed comment', async ({ app: { page } }) => {
+    await pressButton(page, 'Retry');
+    await expectCurrentMove(page, '1. e4');
+    await expect(page.getByTestId('move-comment')).toHaveText('Best by test');
+  });
+
+  test('Back leaves, and the analysis is there after a restart', async ({ app: { page } }) => {
+    await pressButton(page, 'Back');
+    await expect(page.getByTestId('recent-analysis')).toContainText('1. e4');
+    await page.reload();
+    await page.getByTestId('recent-analysis').click();
+    await expect(page.getByTestId('move-comment')).toHaveText('Best by test');
+  });
 });
 
-test('Retry restores a crashed screen with its moves', async ({ app: { page } }) => {
+test('a clock keeps running through a crash', async ({ app: { page } }) => {
+  await page.clock.setFixedTime(Date.UTC(2026, 2, 14, 12, 0, 0));
+  await pressButton(page, 'Clock');
+  await pressButton(page, 'Start the clock');
+  await crashComponent(page, 'clock.swapSides');
+  await page.clock.setFixedTime(Date.UTC(2026, 2, 14, 12, 0, 20));
   await pressButton(page, 'Retry');
-  await expectCurrentMove(page, '1. e4');
+  await expect(getButton(page, 'White, 4:40')).toBeVisible();
 });
 
-test('Back leaves a crashed screen, and its moves are kept', async ({ app: { page } }) => {
-  await pressButton(page, 'Back');
-  await expect(page.getByTestId('recent-analysis')).toContainText('1. e4');
+test('Retry restores the position in the editor', async ({ app: { page } }) => {
+  await pressButton(page, 'Editor');
+  await playMoves(page, ['d1d5']);
+  await crashComponent(page, 'board.pieces.wq');
+  await pressButton(page, 'Retry');
+  await expectPiece(page, 'd5', 'wq');
+});
+
+test('a crash in one tab leaves the others usable', async ({ app: { page, openTab } }) => {
+  await runWithFailingText(page, 'files.emptyMessage', async () => {
+    await openTab('Files');
+    await expect(getCrashHeading(page)).toBeVisible();
+  });
+  await openTab('Analyse');
+  await expect(getButton(page, 'New analysis')).toBeVisible();
 });

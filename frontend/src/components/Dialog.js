@@ -1,5 +1,6 @@
 // A modal panel: a bottom sheet on an upright phone and a centred card elsewhere.
 //   {isOpen && <Dialog title="…" onClose={…} footer={<Button … />}>…</Dialog>}
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,13 +8,16 @@ import { useAppearance, useStyles } from '../theme/AppearanceContext.js';
 import { useWindowLayout } from '../theme/layout.js';
 import { MAX_FORM_WIDTH, RADII, SPACING } from '../theme/metrics.js';
 import DirectionView from './DirectionView.js';
+import DiscardQuestion from './DiscardQuestion.js';
 import IconButton from './IconButton.js';
 import SlideIn from './SlideIn.js';
 import Typography from './Typography.js';
 
 const SUPPORTED_ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+// Above the keyboard of a phone on its side, a fixed header and footer would hide the fields.
+const MIN_FIXED_LAYOUT_HEIGHT = 260;
 
-/** `isFlush` drops the body's padding, for rows. `hasUnsavedInput` ignores taps on the scrim. */
+/** `isFlush` drops the body's padding, for rows. `hasUnsavedInput` asks before closing. */
 export default function Dialog({
   title,
   onClose,
@@ -28,10 +32,35 @@ export default function Dialog({
   const { isWide } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
+  const [isShort, setIsShort] = useState(false);
+  const [wasCloseRequested, setWasCloseRequested] = useState(false);
+  if (wasCloseRequested && !hasUnsavedInput) setWasCloseRequested(false);
   const insetStyle = {
     marginTop: insets.top + SPACING.small,
     paddingBottom: isWide ? 0 : insets.bottom,
   };
+
+  function requestClose() {
+    if (hasUnsavedInput) setWasCloseRequested(!wasCloseRequested);
+    else onClose();
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <Typography role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+        {title}
+      </Typography>
+      <IconButton icon="close" color="secondary" label={t('common.close')} onPress={requestClose} />
+    </View>
+  );
+  const actions = wasCloseRequested ? (
+    <DiscardQuestion onKeep={() => setWasCloseRequested(false)} onDiscard={onClose} />
+  ) : (
+    footer
+  );
+  const actionBar = actions && <View style={styles.body}>{actions}</View>;
+  const hasFixedActions = !isShort || wasCloseRequested;
+
   return (
     <Modal
       transparent
@@ -39,45 +68,37 @@ export default function Dialog({
       navigationBarTranslucent
       aria-label={title}
       supportedOrientations={SUPPORTED_ORIENTATIONS}
-      onRequestClose={() => onClose()}
+      onRequestClose={requestClose}
       {...modalProps}
     >
       <DirectionView direction={direction} style={styles.scrim}>
         <Pressable
           aria-hidden
           tabIndex={-1}
-          disabled={hasUnsavedInput}
-          onPress={() => onClose()}
+          onPress={requestClose}
           style={StyleSheet.absoluteFill}
         />
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.container, isWide && styles.centered]}
-        >
-          <SlideIn
-            offset={32}
-            onAccessibilityEscape={onClose}
-            style={[styles.panel, isWide && styles.card, insetStyle]}
+        <KeyboardAvoidingView behavior="padding" style={styles.keyboardFrame}>
+          <View
+            onLayout={({ nativeEvent }) =>
+              setIsShort(nativeEvent.layout.height < MIN_FIXED_LAYOUT_HEIGHT)
+            }
+            style={[styles.container, isWide && styles.centered]}
           >
-            <View style={styles.header}>
-              <Typography role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-                {title}
-              </Typography>
-              <IconButton
-                icon="close"
-                color="secondary"
-                label={t('common.close')}
-                onPress={() => onClose()}
-              />
-            </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={isFlush ? styles.flushBody : styles.body}
+            <SlideIn
+              offset={32}
+              onAccessibilityEscape={requestClose}
+              style={[styles.panel, isWide && styles.card, insetStyle]}
             >
-              {children}
-            </ScrollView>
-            {footer && <View style={styles.body}>{footer}</View>}
-          </SlideIn>
+              {!isShort && header}
+              <ScrollView keyboardShouldPersistTaps="handled">
+                {isShort && header}
+                <View style={isFlush ? styles.flushBody : styles.body}>{children}</View>
+                {!hasFixedActions && actionBar}
+              </ScrollView>
+              {hasFixedActions && actionBar}
+            </SlideIn>
+          </View>
         </KeyboardAvoidingView>
       </DirectionView>
     </Modal>
@@ -87,6 +108,7 @@ export default function Dialog({
 const createStyles = (colors) =>
   StyleSheet.create({
     scrim: { flex: 1, overflow: 'hidden', backgroundColor: colors.scrim },
+    keyboardFrame: { flex: 1, pointerEvents: 'box-none' },
     container: {
       flex: 1,
       alignItems: 'center',

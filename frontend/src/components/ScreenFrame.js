@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
 import { useContentInsets } from '../theme/layout.js';
@@ -9,13 +11,24 @@ import { useContentInsets } from '../theme/layout.js';
 export default function ScreenFrame({ hasBottomInset = false, children }) {
   const styles = useStyles(createStyles);
   const insets = useContentInsets();
+  const navigation = useContext(NavigationContext);
   const insetStyle = {
     paddingTop: insets.top,
     paddingStart: insets.start,
     paddingEnd: insets.end,
     paddingBottom: hasBottomInset ? insets.bottom : 0,
   };
-  return <View style={[styles.screen, insetStyle]}>{children}</View>;
+  // The stack navigator ignores VoiceOver's back gesture.
+  const handleEscape = () => navigation?.canGoBack() && navigation.goBack();
+  return (
+    <View
+      collapsable={false}
+      onAccessibilityEscape={handleEscape}
+      style={[styles.screen, insetStyle]}
+    >
+      {children}
+    </View>
+  );
 }
 
 const createStyles = (colors) =>

@@ -1,12 +1,15 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 import ScreenFrame from '../components/ScreenFrame.js';
+import { useAnnouncement } from '../components/ScreenReaderContext.js';
 import StatusMessage from '../components/StatusMessage.js';
 import TopBar from '../components/TopBar.js';
 import { APP_NAME } from '../config/appName.js';
+import { ScreenDraftsContext } from '../hooks/useDraftState.js';
 
 function CrashMessage({ navigation, onRetry }) {
   const { t } = useTranslation();
+  useAnnouncement(t('crash.title'));
   return (
     <ScreenFrame hasBottomInset>
       <TopBar title={APP_NAME} onBack={navigation.canGoBack() ? navigation.goBack : undefined} />
@@ -20,9 +23,10 @@ function CrashMessage({ navigation, onRetry }) {
   );
 }
 
-/** Confines a rendering error to one screen. The store, and the work in it, is unaffected. */
+/** Confines a rendering error to one screen. The store and the screen's drafts are unaffected. */
 export default class ScreenErrorBoundary extends Component {
   state = { hasCrashed: false };
+  drafts = new Map();
 
   static getDerivedStateFromError() {
     return { hasCrashed: true };
@@ -30,7 +34,9 @@ export default class ScreenErrorBoundary extends Component {
 
   render() {
     const { navigation, children } = this.props;
-    if (!this.state.hasCrashed) return children;
+    if (!this.state.hasCrashed) {
+      return <ScreenDraftsContext value={this.drafts}>{children}</ScreenDraftsContext>;
+    }
     return (
       <CrashMessage navigation={navigation} onRetry={() => this.setState({ hasCrashed: false })} />
     );

@@ -50,6 +50,7 @@ function PortraitLayout({ header, board, boardFooter, summary, panel, toolbar, r
         {board}
         <View
           aria-hidden={Boolean(renderOverlay)}
+          inert={Boolean(renderOverlay)}
           style={styles.fill}
           onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
         >

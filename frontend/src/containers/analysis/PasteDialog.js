@@ -8,6 +8,7 @@ import TextField from '../../components/TextField.js';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
 import { useServices } from '../../hooks/useServices.js';
+import { useSingleFlight } from '../../hooks/useSingleFlight.js';
 import { readPastedText } from '../../utils/readPastedText.js';
 
 /** Takes a PGN or a FEN, and opens it as a new analysis. */
@@ -43,8 +44,9 @@ export default function PasteDialog({ onClose }) {
     setErrorText(null);
   }
 
-  const openClipboard = () =>
-    clipboard.readText().then(openText, (error) => setErrorText(getErrorMessage(error)));
+  const openClipboard = useSingleFlight(() =>
+    clipboard.readText().then(openText, (error) => setErrorText(getErrorMessage(error))),
+  );
 
   const footer =
     text === '' ? (

@@ -10,6 +10,7 @@ import Typography from '../../components/Typography.js';
 import { useCloudMeter } from '../../hooks/useCloudMeter.js';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useServices } from '../../hooks/useServices.js';
+import { useSingleFlight } from '../../hooks/useSingleFlight.js';
 import { useFormatters } from '../../i18n/formatters.js';
 import { useStartCloudSessionMutation } from '../../store/cloudApi.js';
 import { SPACING } from '../../theme/metrics.js';
@@ -28,13 +29,13 @@ function StartForm({ status, onStarted }) {
     label: formatMoney(minutes * ratePerMinuteCents, currency),
   }));
 
-  async function handleStart() {
+  const handleStart = useSingleFlight(async () => {
     const result = await startCloudSession({
       capCents: capMinutes && capMinutes * ratePerMinuteCents,
       acceptedRateCents: ratePerMinuteCents,
     });
     if (!result.error) onStarted?.();
-  }
+  });
 
   return (
     <>

@@ -72,6 +72,7 @@ export default function FilePickerDialog({
   const getErrorMessage = useErrorMessage();
   const { data: tree, error: loadError } = useFileTree();
   const [isNaming, setIsNaming] = useState(false);
+  const [isNameDirty, setIsNameDirty] = useState(false);
   const [submission, setSubmission] = useState({ isPending: false });
   const error = submission.error ?? loadError;
 
@@ -93,8 +94,12 @@ export default function FilePickerDialog({
 
   if (isNaming) {
     return (
-      <Dialog title={t('files.newFile')} hasUnsavedInput onClose={onClose}>
-        <NameForm submitLabel={t('common.save')} onSubmit={createFile} />
+      <Dialog title={t('files.newFile')} hasUnsavedInput={isNameDirty} onClose={onClose}>
+        <NameForm
+          submitLabel={t('common.save')}
+          onSubmit={createFile}
+          onDirtyChange={setIsNameDirty}
+        />
       </Dialog>
     );
   }

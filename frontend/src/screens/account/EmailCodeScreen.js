@@ -7,6 +7,7 @@ import ScrollContent from '../../components/ScrollContent.js';
 import { useSnackbar } from '../../components/Snackbar.js';
 import TopBar from '../../components/TopBar.js';
 import OfflineBanner from '../../containers/OfflineBanner.js';
+import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import { useServices } from '../../hooks/useServices.js';
 import CodeEntryForm from './CodeEntryForm.js';
 import CodeRequestForm from './CodeRequestForm.js';
@@ -20,6 +21,7 @@ export default function EmailCodeScreen({ navigation, route }) {
   const [isCodeSent, setIsCodeSent] = useState(false);
   const locale = i18n.language;
   const isAboveSignIn = navigation.getState().routes.some(({ name }) => name === 'SignIn');
+  useHardwareBack(isCodeSent, () => setIsCodeSent(false));
 
   async function requestCode(values) {
     const purpose = flow === 'signIn' ? 'sign_in' : 'set_password';

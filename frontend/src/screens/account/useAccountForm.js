@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
+import { useSingleFlight } from '../../hooks/useSingleFlight.js';
 
 /** A form validated by `schema`, in which a rejection of `onSubmit` becomes `errorMessage`. */
 export function useAccountForm({ schema, defaultValues, onSubmit }) {
@@ -8,18 +9,15 @@ export function useAccountForm({ schema, defaultValues, onSubmit }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const { errors, isSubmitting } = form.formState;
 
-  const validateAndSubmit = form.handleSubmit(async (values) => {
-    try {
-      await onSubmit(values);
-    } catch (error) {
-      form.setError('root', { message: getErrorMessage(error) });
-    }
-  });
-
-  // The keyboard's return key stays active while the button is disabled.
-  function submitForm() {
-    if (!isSubmitting) validateAndSubmit();
-  }
+  const submitForm = useSingleFlight(
+    form.handleSubmit(async (values) => {
+      try {
+        await onSubmit(values);
+      } catch (error) {
+        form.setError('root', { message: getErrorMessage(error) });
+      }
+    }),
+  );
 
   return { ...form, submitForm, isSubmitting, errorMessage: errors.root?.message };
 }

@@ -4,6 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 import EngineEvaluationBar from '../../containers/engine/EngineEvaluationBar.js';
 import EnginePanel from '../../containers/engine/EnginePanel.js';
 import { useEngineAnalysis } from '../../hooks/useEngineAnalysis.js';
+import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import AnalysisBoard from './AnalysisBoard.js';
 import AnalysisDialog from './AnalysisDialog.js';
 import AnalysisHeader from './AnalysisHeader.js';
@@ -55,6 +56,8 @@ export default function AnalysisView({
     panel: workspace.panel,
   });
   const [drawingColor, setDrawingColor] = useState(null);
+  useHardwareBack(drawingColor !== null, () => setDrawingColor(null));
+  useHardwareBack(repair.isActive, repair.cancel);
   const [dialog, setDialog] = useState(null);
   const openDialog = useLatestCallback((name, dialogNodeId = nodeId) =>
     setDialog({ name, nodeId: dialogNodeId }),

@@ -23,7 +23,7 @@ function mergeHeaders(game, details) {
   return setHeaders(game, Object.fromEntries(entries.filter(([, value]) => value !== '')));
 }
 
-/** Edits the game's headers. Closing it saves too, so that typed text is never dropped. */
+/** Edits the game's headers. Closing it saves too; only input that was refused can be discarded. */
 export default function GameDetailsDialog({ game, controls, onClose }) {
   const { t } = useTranslation();
   const [initialDetails] = useState(() => getGameDetails(game.headers));
@@ -31,7 +31,8 @@ export default function GameDetailsDialog({ game, controls, onClose }) {
     resolver: zodResolver(createGameDetailsSchema(initialDetails)),
     defaultValues: initialDetails,
   });
-  const { isDirty } = formState;
+  const { isDirty, errors } = formState;
+  const hasErrors = Object.keys(errors).length > 0;
   const { field: resultField } = useController({ control, name: 'Result' });
 
   const submitForm = handleSubmit((details) => {
@@ -66,7 +67,8 @@ export default function GameDetailsDialog({ game, controls, onClose }) {
     <Dialog
       title={t('analysis.details.title')}
       footer={<Button label={t('common.done')} onPress={submitForm} />}
-      onClose={submitForm}
+      hasUnsavedInput={hasErrors}
+      onClose={hasErrors ? onClose : submitForm}
     >
       <View style={styles.row}>
         {renderField('White', { autoCapitalize: 'words' })}

@@ -6,6 +6,7 @@ import LiveBadge from '../../components/broadcasts/LiveBadge.js';
 import IconButton from '../../components/IconButton.js';
 import SearchField from '../../components/SearchField.js';
 import TopBar from '../../components/TopBar.js';
+import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import { SPACING } from '../../theme/metrics.js';
 import { joinDetails } from '../../utils/joinDetails.js';
 import EventEmblem from './EventEmblem.js';
@@ -18,6 +19,7 @@ export default function EventHeader({ broadcast, searchText, onChangeSearchText 
   const { name, location, speed, delaySeconds } = broadcast;
   const isLive = getEventStatus(broadcast) === 'live';
   const isSearching = searchText !== null;
+  useHardwareBack(isSearching, () => onChangeSearchText(null));
   const delayMinutes = Math.ceil(delaySeconds / SECONDS_PER_MINUTE);
   const subtitle = joinDetails(
     delayMinutes > 0 && t('broadcasts.delay', { minutes: delayMinutes }),

@@ -14,6 +14,7 @@ import Button from '../../components/Button.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
 import IconButton from '../../components/IconButton.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
+import LeaveGuard from '../../containers/LeaveGuard.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { useKeepAwake } from '../../hooks/useKeepAwake.js';
 import { selectChessClock, setClock, swapSides } from '../../store/chessClockSlice.js';
@@ -107,6 +108,14 @@ export default function ClockScreen({ navigation }) {
         </View>
         {renderFace(nearColor, false)}
       </View>
+      {isRunning && (
+        <LeaveGuard
+          title={t('clock.leave.title')}
+          message={t('clock.leave.message')}
+          confirmLabel={t('clock.leave.confirm')}
+          isDestructive={false}
+        />
+      )}
       {openDialog === 'reset' && (
         <ConfirmDialog
           title={t('clock.resetTitle')}

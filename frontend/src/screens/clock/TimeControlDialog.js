@@ -69,6 +69,7 @@ export default function TimeControlDialog({ currentControl, isGameInProgress, on
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [isEditing, setIsEditing] = useState(false);
+  const [isDirty, setIsDirty] = useState(false);
 
   function selectControl(control) {
     onSelect(control);
@@ -81,10 +82,14 @@ export default function TimeControlDialog({ currentControl, isGameInProgress, on
   }
 
   return (
-    <Dialog title={t('clock.timeControl')} hasUnsavedInput={isEditing} onClose={onClose}>
+    <Dialog title={t('clock.timeControl')} hasUnsavedInput={isDirty} onClose={onClose}>
       {isGameInProgress && <Notice tone="warning" message={t('clock.resetMessage')} />}
       {isEditing ? (
-        <TimeControlForm initialControl={currentControl} onSubmit={saveControl} />
+        <TimeControlForm
+          initialControl={currentControl}
+          onSubmit={saveControl}
+          onDirtyChange={setIsDirty}
+        />
       ) : (
         <>
           <TimeControlList currentControl={currentControl} onSelect={selectControl} />

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -44,12 +45,14 @@ function FieldGroup({ control, title, groupName, fieldNames }) {
   );
 }
 
-export default function TimeControlForm({ initialControl, onSubmit }) {
+export default function TimeControlForm({ initialControl, onSubmit, onDirtyChange }) {
   const { t } = useTranslation();
-  const { control, handleSubmit, getValues, setValue, watch } = useForm({
+  const { control, handleSubmit, getValues, setValue, watch, formState } = useForm({
     resolver: zodResolver(TimeControlFormSchema),
     defaultValues: toFormValues(initialControl),
   });
+  const { isDirty } = formState;
+  useEffect(() => onDirtyChange(isDirty), [onDirtyChange, isDirty]);
   const [hasEqualSides, hasSecondPeriod] = watch(['hasEqualSides', 'hasSecondPeriod']);
 
   function setHasEqualSides(value) {

@@ -21,7 +21,7 @@ export default function GameSearchScreen({ navigation, route }) {
   function searchGames(nextCriteria) {
     Keyboard.dismiss();
     setCriteria(nextCriteria);
-    if (!isWide) navigation.push('MasterGames', { criteria: nextCriteria, orientation });
+    if (!isWide) navigation.navigate('MasterGames', { criteria: nextCriteria, orientation });
   }
 
   return (

@@ -10,6 +10,8 @@ import Button from '../../components/Button.js';
 import IconButton from '../../components/IconButton.js';
 import Notice from '../../components/Notice.js';
 import TopBar from '../../components/TopBar.js';
+import LeaveGuard from '../../containers/LeaveGuard.js';
+import { useDraftState } from '../../hooks/useDraftState.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
 import { SPACING } from '../../theme/metrics.js';
@@ -33,18 +35,20 @@ export default function PositionEditorScreen({ navigation, route: { params = {} 
   const { t } = useTranslation();
   const openAnalysis = useOpenAnalysis();
   const triggerHaptic = useHaptics();
-  const [state, dispatch] = useReducer(reduceEditorState, params, createEditorState);
+  const [state, setState] = useDraftState('position', () => createEditorState(params));
   const [orientation, flipBoard] = useReducer(getOppositeColor, params.orientation ?? 'white');
   const [tool, setTool] = useState(MOVE_TOOL);
   const [isEnteringFen, setIsEnteringFen] = useState(false);
   const [wasRejected, setWasRejected] = useState(false);
   const position = useMemo(() => describePosition(state), [state]);
+  const [submittedFen, setSubmittedFen] = useState(null);
+  const hasUnusedEdits = Boolean(state.previous) && position.fen !== submittedFen;
   const { fen, variant, problems } = validateFen(position.fen, state.variant);
   if (wasRejected && problems.length === 0) setWasRejected(false);
 
   function applyEdit(action) {
     triggerHaptic('selection');
-    dispatch(action);
+    setState((currentState) => reduceEditorState(currentState, action));
   }
 
   const { boardRef, draggedLetter, dragProps } = usePaletteDrag(orientation, (placement) =>
@@ -53,8 +57,12 @@ export default function PositionEditorScreen({ navigation, route: { params = {} 
 
   const createSubmitHandler = (openPosition) => () => {
     setWasRejected(problems.length > 0);
-    if (problems.length > 0) triggerHaptic('error');
-    else openPosition({ fen, variant, orientation });
+    if (problems.length > 0) {
+      triggerHaptic('error');
+      return;
+    }
+    setSubmittedFen(position.fen);
+    openPosition({ fen, variant, orientation });
   };
   const openBoard = createSubmitHandler(openAnalysis);
   const searchFiles = createSubmitHandler((searchParams) =>
@@ -140,6 +148,7 @@ export default function PositionEditorScreen({ navigation, route: { params = {} 
         />
       </BoardLayout>
       {draggedLetter && <DraggedPiece letter={draggedLetter} drag={dragProps.drag} />}
+      {hasUnusedEdits && <LeaveGuard />}
       {isEnteringFen && (
         <FenDialog fen={position.fen} onLoad={loadFen} onClose={() => setIsEnteringFen(false)} />
       )}

@@ -17,6 +17,7 @@ import { useErrorMessage, useShowError } from '../../hooks/useErrorMessage.js';
 import { useLibrary } from '../../hooks/useLibrary.js';
 import { useLibraryQuery } from '../../hooks/useLibraryQuery.js';
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
+import { useSingleFlight } from '../../hooks/useSingleFlight.js';
 import { useSync } from '../../hooks/useSync.js';
 import { useFormatters } from '../../i18n/formatters.js';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/metrics.js';
@@ -40,11 +41,12 @@ function ConflictCard({ conflict, onDiscard }) {
   const showError = useShowError();
   const openAnalysis = useOpenAnalysis();
   const mergeConflict = useMergeConflict();
-  const viewVersion = () =>
+  const viewVersion = useSingleFlight(() =>
     library
       .getGame(conflict.id)
       .then(({ game }) => openAnalysis({ game }))
-      .catch(showError);
+      .catch(showError),
+  );
   return (
     <Card isFlush style={styles.card}>
       <LibraryGameRow

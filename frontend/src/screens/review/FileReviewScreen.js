@@ -3,7 +3,6 @@ import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import useLatestCallback from 'use-latest-callback';
 import Notice from '../../components/Notice.js';
 import PageList from '../../components/PageList.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
@@ -16,6 +15,7 @@ import { useKeepAwake } from '../../hooks/useKeepAwake.js';
 import { useLibraryQuery } from '../../hooks/useLibraryQuery.js';
 import { useObservable } from '../../hooks/useObservable.js';
 import { useServices } from '../../hooks/useServices.js';
+import { useSingleFlight } from '../../hooks/useSingleFlight.js';
 import { loadAnalysis } from '../../store/analysisStorage.js';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/metrics.js';
 import ReviewedGameRow from './ReviewedGameRow.js';
@@ -64,9 +64,9 @@ export default function FileReviewScreen({ navigation, route }) {
     fileReviews.queueFile(fileId);
   }, [fileReviews, fileId]);
 
-  const openReview = useLatestCallback((gameId) => {
+  const openReview = useSingleFlight((gameId) => {
     const analysisId = nanoid();
-    dispatch(loadAnalysis(analysisId, { source: 'library', gameId })).then(() => {
+    return dispatch(loadAnalysis(analysisId, { source: 'library', gameId })).then(() => {
       navigation.push('Analysis', { analysisId });
       navigation.push('Review', { analysisId });
     }, showError);

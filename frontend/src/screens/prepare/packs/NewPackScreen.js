@@ -1,11 +1,13 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ConfirmDialog from '../../../components/ConfirmDialog.js';
 import ScreenFrame from '../../../components/ScreenFrame.js';
 import TopBar from '../../../components/TopBar.js';
+import LeaveGuard from '../../../containers/LeaveGuard.js';
 import OfflineBanner from '../../../containers/OfflineBanner.js';
+import { useDraftState } from '../../../hooks/useDraftState.js';
 import { useShowError } from '../../../hooks/useErrorMessage.js';
+import { useHardwareBack } from '../../../hooks/useHardwareBack.js';
+import { useSingleFlight } from '../../../hooks/useSingleFlight.js';
 import { useFormatters } from '../../../i18n/formatters.js';
 import { useCreatePackMutation } from '../../../store/playersApi.js';
 import EntryListForm from './EntryListForm.js';
@@ -15,15 +17,11 @@ export default function NewPackScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const showError = useShowError();
-  const [draft, setDraft] = useState({ name: '', text: '' });
+  const [draft, setDraft] = useDraftState('entryList', { name: '', text: '' });
   const [matches, setMatches] = useState(null);
-  const [leaveAction, setLeaveAction] = useState(null);
   const [createPack, { data: pack, isLoading }] = useCreatePackMutation();
-
-  // Going back returns to the pasted list, and from there asks before discarding it.
-  usePreventRemove(draft.text !== '' && !pack, ({ data }) =>
-    matches ? setMatches(null) : setLeaveAction(data.action),
-  );
+  const returnToList = () => setMatches(null);
+  useHardwareBack(matches !== null, returnToList);
 
   useEffect(() => {
     if (!pack) return;
@@ -31,16 +29,16 @@ export default function NewPackScreen({ navigation }) {
     navigation.navigate('MainTabs', { screen: 'PrepareTab', params: packRoute }, { pop: true });
   }, [navigation, pack]);
 
-  function savePack(players) {
+  const savePack = useSingleFlight((players) => {
     const name = draft.name.trim() || t('packs.defaultName', { date: formatDate(Date.now()) });
-    createPack({ name, players }).unwrap().catch(showError);
-  }
+    return createPack({ name, players }).unwrap().catch(showError);
+  });
 
   return (
     <ScreenFrame>
       <TopBar
         title={matches ? t('packs.review.title') : t('packs.create')}
-        onBack={navigation.goBack}
+        onBack={matches ? returnToList : navigation.goBack}
       />
       <OfflineBanner usesPack />
       {matches ? (
@@ -48,16 +46,7 @@ export default function NewPackScreen({ navigation }) {
       ) : (
         <EntryListForm draft={draft} onChange={setDraft} onMatched={setMatches} />
       )}
-      {leaveAction && (
-        <ConfirmDialog
-          title={t('packs.discard.title')}
-          message={t('packs.discard.message')}
-          confirmLabel={t('packs.discard.confirm')}
-          isDestructive
-          onConfirm={() => navigation.dispatch(leaveAction)}
-          onClose={() => setLeaveAction(null)}
-        />
-      )}
+      {draft.text !== '' && !pack && <LeaveGuard />}
     </ScreenFrame>
   );
 }

@@ -8,6 +8,7 @@ import FormField from '../../../components/FormField.js';
 import Notice from '../../../components/Notice.js';
 import SegmentPicker from '../../../components/SegmentPicker.js';
 import { useErrorMessage } from '../../../hooks/useErrorMessage.js';
+import { useSingleFlight } from '../../../hooks/useSingleFlight.js';
 import { useAddPlayerLinkMutation } from '../../../store/playersApi.js';
 import { LINK_SITE_DETAILS } from './linkSites.js';
 
@@ -27,10 +28,12 @@ export default function AddLinkDialog({ playerId, onClose }) {
   const { field: siteField } = useController({ control, name: 'site' });
   const isFide = siteField.value === 'fide';
 
-  const submitLink = handleSubmit(async (link) => {
-    const result = await addLink({ playerId, ...link });
-    if (!result.error) onClose();
-  });
+  const submitLink = useSingleFlight(
+    handleSubmit(async (link) => {
+      const result = await addLink({ playerId, ...link });
+      if (!result.error) onClose();
+    }),
+  );
 
   return (
     <Dialog

@@ -1,0 +1,14 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+
+/** A Map that the screen's error boundary holds, so that it outlives a crash. */
+export const ScreenDraftsContext = createContext(null);
+
+/** useState for unsaved input. After a crash, Retry restores the last value that rendered. */
+export function useDraftState(draftName, initialState) {
+  const drafts = useContext(ScreenDraftsContext);
+  const [draft, setDraft] = useState(drafts.get(draftName) ?? initialState);
+  useEffect(() => {
+    drafts.set(draftName, draft);
+  }, [drafts, draftName, draft]);
+  return [draft, setDraft];
+}
