@@ -110,3 +110,30 @@ test('previews a file that another app opens with Rookscout', async ({ app }) =>
   await expect(page.getByRole('textbox', { name: 'Name of the new file' })).toHaveValue('Round 3');
   await expect(page.getByTestId('import-saved')).toHaveText('3To import');
 });
+
+test.describe('an import whose screen is left', () => {
+  const GAME = '1. e4 e5 2. Nf3 Nc6 3. Bb5 a6 4. Ba4 Nf6 5. O-O Be7 6. Re1 b5 7. Bb3 d6';
+  const SHUFFLES = ' Kh1 Rb8 Kg1 Ra8'.repeat(100);
+  const pgn = `[Event "Open"]\n\n${GAME}${SHUFFLES} *\n\n`.repeat(1000);
+
+  test.beforeEach(async ({ app }) => {
+    await chooseFile(await openImport(app), createFile('Open.pgn', Buffer.from(pgn)));
+  });
+
+  test('goes on, and is announced when its preview is ready', async ({ app: { page } }) => {
+    await page.getByRole('progressbar', { name: 'Reading games' }).waitFor();
+    await pressButton(page, 'Back');
+    await page.getByTestId('background-import').getByText('ready to import').waitFor();
+    await pressButton(page, 'View');
+
+    await expect(page.getByTestId('import-saved')).toHaveText('1,000To import');
+  });
+
+  test('can be cancelled from its card', async ({ app: { page } }) => {
+    await page.getByRole('progressbar', { name: 'Reading games' }).waitFor();
+    await pressButton(page, 'Back');
+    await page.getByTestId('background-import').getByRole('button', { name: 'Cancel' }).click();
+
+    await expect(page.getByTestId('background-import')).toBeHidden();
+  });
+});

@@ -17,13 +17,14 @@ const getSegment = (entry) => entry >>> SLOT_BITS;
 const getBucket = (key) => key >>> (32 - BUCKET_BITS);
 
 // A posting is the key's low 21 bits and the entry's slot in its segment.
-function buildBuckets(entries) {
+async function buildBuckets(entries, yieldIfBusy) {
   const buckets = Array.from({ length: 1 << BUCKET_BITS }, () => []);
   for (const { entry, positionKeys } of entries) {
     const keys = decodeWords(positionKeys);
     for (let index = 0; index < keys.length; index++) {
       buckets[getBucket(keys[index])].push((keys[index] << SLOT_BITS) | (entry & SLOT_MASK));
     }
+    await yieldIfBusy?.();
   }
   return buckets
     .map((postings, bucket) => ({ bucket, postings: encodeWords(postings) }))
@@ -44,7 +45,8 @@ export async function indexGames(store, games) {
   const openSegment = getSegment(nextEntry);
   for (let segment = firstOpenSegment; segment < openSegment; segment++) {
     const storedEntries = await store.takeOpenEntries();
-    await store.writeSegment(segment, buildBuckets([...storedEntries, ...listEntries(segment)]));
+    const segmentEntries = [...storedEntries, ...listEntries(segment)];
+    await store.writeSegment(segment, await buildBuckets(segmentEntries, store.yieldIfBusy));
   }
   await store.writeOpenEntries(listEntries(openSegment));
   await store.writeNextEntry(nextEntry);

@@ -14,7 +14,11 @@ import DeferredScreen from './DeferredScreen.js';
 import { ACCOUNT_SCOPED_SCREEN_NAMES, FULL_SCREENS, TAB_STACK_SCREENS, TABS } from './routes.js';
 import ScreenErrorBoundary from './ScreenErrorBoundary.js';
 import TabBar from './TabBar.js';
-import { useConflictAnnouncement, useIncomingFiles } from './useLibraryEvents.js';
+import {
+  useConflictAnnouncement,
+  useImportAnnouncement,
+  useIncomingFiles,
+} from './useLibraryEvents.js';
 
 const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 // Boards reach the screen's edge, where iOS's back swipe would take an a-file piece's drag.
@@ -53,6 +57,7 @@ function TabStack({ tab }) {
 
 function MainTabs({ navigation }) {
   useIncomingFiles(navigation);
+  useImportAnnouncement(navigation);
   useConflictAnnouncement(navigation);
   const { isWide } = useWindowLayout();
   return (

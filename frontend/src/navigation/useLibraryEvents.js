@@ -5,18 +5,39 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import { useSnackbar } from '../components/Snackbar.js';
+import { useImportStatus } from '../containers/files/useImportStatus.js';
 import { useShowError } from '../hooks/useErrorMessage.js';
 import { useServices } from '../hooks/useServices.js';
 import { selectSyncState } from '../store/librarySlice.js';
 
+function openImportJob(navigation, job) {
+  navigation.dispatch(StackActions.push('Import', { jobId: job.id }));
+}
+
 /** Opens Import for each file that another app opens with this one. */
 export function useIncomingFiles(navigation) {
-  const { incomingFiles, importInbox } = useServices();
+  const { incomingFiles, importJobs } = useServices();
   const onError = useLatestCallback(useShowError());
   const onFile = useLatestCallback((file) => {
-    navigation.dispatch(StackActions.push('Import', { inboxFileId: importInbox.addFile(file) }));
+    const job = importJobs.createJob();
+    job.loadFile(file);
+    openImportJob(navigation, job);
   });
   useEffect(() => incomingFiles.subscribe({ onFile, onError }), [incomingFiles, onFile, onError]);
+}
+
+/** Announces the preview, the report or the error of each import that ran in the background. */
+export function useImportAnnouncement(navigation) {
+  const { t } = useTranslation();
+  const { importJobs } = useServices();
+  const showSnackbar = useSnackbar();
+  const getStatus = useImportStatus();
+  const announceOutcome = useLatestCallback((job) => {
+    const { message, tone } = getStatus(job.getState());
+    const action = { label: t('import.view'), onPress: () => openImportJob(navigation, job) };
+    showSnackbar({ message, tone, action });
+  });
+  useEffect(() => importJobs.subscribeToOutcomes(announceOutcome), [importJobs, announceOutcome]);
 }
 
 /** Announces each new sync conflict. */

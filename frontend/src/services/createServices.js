@@ -6,7 +6,7 @@ import { createCloudEngine } from './engine/cloudEngine.js';
 import { openEngineDatabase } from './engine/engineDatabase.js';
 import { createEngineScheduler } from './engine/engineScheduler.js';
 import { createEvaluationCache } from './engine/evaluationCache.js';
-import { createImportInbox } from './importInbox.js';
+import { createImportJobs } from './import/importJobs.js';
 import { createLibraries } from './library/libraries.js';
 import { createOfflineDatabase } from './offlineDatabase/offlineDatabase.js';
 import { createDossiers } from './preparation/dossiers.js';
@@ -49,6 +49,6 @@ export function createServices(platform) {
   services.gameReviews = createGameReviews(services);
   services.fileReviews = createFileReviews(services);
   services.puzzleTrainer = createPuzzleTrainer(services);
-  services.importInbox = createImportInbox();
+  services.importJobs = createImportJobs(services);
   return services;
 }

@@ -159,6 +159,26 @@ describe('import', () => {
     expect([await library.listFiles(), await library.listGames({})]).toEqual([[], []]);
   });
 
+  test('an edit does not wait for a running import, and sees none of its games', async () => {
+    let filesPromise;
+    function createFileOnce() {
+      filesPromise ??= library.createFile({ name: 'Notes' }).then(() => library.listFiles());
+    }
+    await importText(library, '1. e4 *\n'.repeat(1000), {
+      name: 'Many',
+      onProgress: createFileOnce,
+    });
+    expect(await filesPromise).toMatchObject([{ name: 'Notes' }]);
+  });
+
+  test('a file lists none of the games that are still being imported into it', async () => {
+    const { id: fileId } = await library.createFile({ name: 'Games' });
+    const listings = [];
+    const onProgress = () => listings.push(library.listGameIds({ fileId }));
+    await importText(library, '1. e4 *', { fileId, onProgress });
+    expect(await Promise.all(listings)).toEqual([[]]);
+  });
+
   test('of two racing imports that together exceed the storage, one is refused whole', async () => {
     device.user = { id: 'alice' };
     const preview = await device.library.previewImport(

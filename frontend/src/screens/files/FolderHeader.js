@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Notice from '../../components/Notice.js';
 import AdoptionCard from '../../containers/files/AdoptionCard.js';
+import BackgroundImports from '../../containers/files/BackgroundImports.js';
 import { useSync } from '../../hooks/useSync.js';
 import { useWindowLayout } from '../../theme/layout.js';
 import { SPACING } from '../../theme/metrics.js';
@@ -21,6 +22,7 @@ export default function FolderHeader({ path, onSelectFolder }) {
       <View style={styles.cards}>
         {!isWide && <StorageCard />}
         <AdoptionCard />
+        <BackgroundImports />
         {conflictCount > 0 && (
           <Notice
             tone="warning"

@@ -8,6 +8,7 @@ import TopBar from '../../components/TopBar.js';
 import { APP_NAME } from '../../config/appName.js';
 import CloudSessionCard from '../../containers/engine/CloudSessionCard.js';
 import AdoptionCard from '../../containers/files/AdoptionCard.js';
+import BackgroundImports from '../../containers/files/BackgroundImports.js';
 import OfflineBanner from '../../containers/OfflineBanner.js';
 import SignInGate from '../../containers/SignInGate.js';
 import { useRecentAnalyses } from '../../hooks/useRecentAnalyses.js';
@@ -32,6 +33,7 @@ export default function HomeScreen() {
       <ScrollContent>
         <CloudSessionCard />
         <AdoptionCard />
+        <BackgroundImports />
         <View style={[styles.overview, isSideBySide && styles.row]}>
           <View style={columnStyle}>
             <ResumeCard summaries={recentAnalyses} />

@@ -1,6 +1,5 @@
 import { MAX_NAME_LENGTH } from '@rookscout/core/contracts/library.js';
-import { ensureString } from 'ensure-string';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
@@ -10,6 +9,7 @@ import LibraryGameRow from '../../containers/files/LibraryGameRow.js';
 import { useNameForm } from '../../containers/files/useNameForm.js';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useFileTree } from '../../hooks/useFileTree.js';
+import { useObservable } from '../../hooks/useObservable.js';
 import { useStorageUsage } from '../../hooks/useStorageUsage.js';
 import ImportCounts from './ImportCounts.js';
 import ImportTarget from './ImportTarget.js';
@@ -17,9 +17,6 @@ import ProblemList from './ProblemList.js';
 import ProgressCard from './ProgressCard.js';
 import SourcePicker from './SourcePicker.js';
 import StorageLimitCard from './StorageLimitCard.js';
-import { useImportPreview } from './useImportPreview.js';
-import { useImportRun } from './useImportRun.js';
-import { useImportSource } from './useImportSource.js';
 
 const PREVIEW_ROW_COUNT = 3;
 
@@ -69,45 +66,30 @@ function Preview({ preview, targetProps, onImport }) {
   );
 }
 
-/** From a source to a stored import: calls `onImported(report)`. */
-export default function ImportForm({ params, onImported }) {
+/** An import job up to its report: the source, the preview, and the progress of both. */
+export default function ImportForm({ job }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const input = useImportSource(params);
-  const { kind, name, content, encoding } = input.source;
-  const text = useMemo(() => ensureString(content, { encoding }), [content, encoding]);
-  const reading = useImportPreview(text);
-  const { targetProps, submitTarget } = useImportTarget(params, name);
-  const run = useImportRun(onImported);
+  const { phase, source, progress, preview, error } = useObservable(job);
+  const { targetProps, submitTarget } = useImportTarget(job.initialTarget, source.name);
+  const progressProps = { progress, hint: t('import.backgroundHint'), onCancel: job.cancelPhase };
 
-  if (run.progress !== null) {
-    return (
-      <ProgressCard
-        label={t('import.saving')}
-        progress={run.progress}
-        onCancel={run.cancelImport}
-      />
-    );
-  }
-
-  const hasSource = kind !== 'typed' || text.trim() !== '';
-  const error = input.error ?? reading.error ?? run.error;
+  if (phase === 'saving') return <ProgressCard label={t('import.saving')} {...progressProps} />;
   return (
     <>
-      <SourcePicker input={input} text={text} />
+      <SourcePicker job={job} source={source} />
       {error && <Notice tone="danger" message={getErrorMessage(error)} />}
-      {hasSource && reading.progress !== undefined && (
+      {phase === 'reading' && (
         <ProgressCard
           label={t('import.reading')}
-          progress={reading.progress}
-          onCancel={kind === 'typed' ? undefined : () => input.setText('')}
+          {...(source.kind === 'typed' ? { progress } : progressProps)}
         />
       )}
-      {hasSource && reading.preview && (
+      {preview && (
         <Preview
-          preview={reading.preview}
+          preview={preview}
           targetProps={targetProps}
-          onImport={() => submitTarget((target) => run.startImport(reading.preview, target))}
+          onImport={() => submitTarget(job.savePreview)}
         />
       )}
     </>

@@ -1,15 +1,28 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import ScrollContent from '../../components/ScrollContent.js';
 import TopBar from '../../components/TopBar.js';
+import { useObservable } from '../../hooks/useObservable.js';
+import { useServices } from '../../hooks/useServices.js';
 import ImportForm from './ImportForm.js';
 import ImportReport from './ImportReport.js';
 
-/** Params: a target, `fileId` or `folderId`, and a source, `text` or `inboxFileId`; all optional. */
+function useImportJob(params) {
+  const { importJobs } = useServices();
+  const [job] = useState(() => importJobs.findJob(params.jobId) ?? importJobs.createJob(params));
+  useEffect(() => {
+    importJobs.moveToForeground(job);
+    return () => importJobs.releaseJob(job);
+  }, [importJobs, job]);
+  return job;
+}
+
+/** Params, all optional: the `jobId` of a started import, or `text` and a `fileId` or `folderId`. */
 export default function ImportScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
-  const [report, setReport] = useState(null);
+  const job = useImportJob(params);
+  const report = useObservable(job, (state) => state.report);
   return (
     <ScreenFrame>
       <TopBar title={t('import.title')} onBack={navigation.goBack} />
@@ -20,7 +33,7 @@ export default function ImportScreen({ navigation, route: { params = {} } }) {
             onImportMore={() => navigation.replace('Import', { fileId: report.file.id })}
           />
         ) : (
-          <ImportForm params={params} onImported={setReport} />
+          <ImportForm job={job} />
         )}
       </ScrollContent>
     </ScreenFrame>

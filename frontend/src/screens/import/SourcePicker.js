@@ -56,11 +56,11 @@ function EncodingPicker({ text, encoding, onChange }) {
   );
 }
 
-/** Takes text, the clipboard or a file. `input` is from useImportSource, and `text` its content. */
-export default function SourcePicker({ input, text }) {
+/** Gives an import job its `source`: text, the clipboard or a file. */
+export default function SourcePicker({ job, source }) {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
-  const { kind, name, content, encoding } = input.source;
+  const { kind, name, text, bytes, encoding } = source;
 
   if (kind !== 'typed') {
     return (
@@ -68,18 +68,18 @@ export default function SourcePicker({ input, text }) {
         <ListRow
           leading={<IconTile icon={kind === 'file' ? 'file-document-outline' : 'content-paste'} />}
           label={name ?? t('import.pastedText')}
-          detail={formatBytes(content.length)}
+          detail={formatBytes((bytes ?? text).length)}
           action={
             <IconButton
               icon="close"
               color="muted"
               label={t('common.clear')}
-              onPress={() => input.setText('')}
+              onPress={() => job.setText('')}
             />
           }
         />
         {kind === 'file' && (
-          <EncodingPicker text={text} encoding={encoding} onChange={input.setEncoding} />
+          <EncodingPicker text={text} encoding={encoding} onChange={job.setEncoding} />
         )}
       </Card>
     );
@@ -91,27 +91,27 @@ export default function SourcePicker({ input, text }) {
           variant="tonal"
           icon="folder-open-outline"
           label={t('import.chooseFile')}
-          onPress={input.pickFile}
+          onPress={job.pickFile}
           style={styles.button}
         />
         <Button
           variant="tonal"
           icon="content-paste"
           label={t('import.paste')}
-          onPress={input.pasteClipboard}
+          onPress={job.pasteClipboard}
           style={styles.button}
         />
       </View>
       <TextField
         label={t('import.textLabel')}
-        hint={content === '' && t('import.textHint', { max: MAX_IMPORT_GAME_COUNT })}
+        hint={text === '' && t('import.textHint', { max: MAX_IMPORT_GAME_COUNT })}
         placeholder="1. e4 e5 2. Nf3"
         multiline
         isLtr
         autoCapitalize="none"
         autoCorrect={false}
-        value={content}
-        onChangeText={input.setText}
+        value={text}
+        onChangeText={job.setText}
       />
     </>
   );

@@ -53,9 +53,8 @@ export function createLibrary(store, getLimitBytes) {
     moveGames: bindEdit(moveGames),
 
     previewImport,
-    importGames: bindEdit((edit, preview, options) =>
-      importGames(edit, preview, { ...options, limitBytes: getLimitBytes() }),
-    ),
+    importGames: (preview, options) =>
+      importGames(store, preview, { ...options, limitBytes: getLimitBytes() }),
     exportPgn: bindQuery(exportPgn),
     getUsedBytes: bindQuery(getUsedBytes),
 

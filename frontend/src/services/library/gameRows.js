@@ -5,8 +5,9 @@ import { splitFlaggedComment } from '@rookscout/core/chess/pgnComment.js';
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { toStoredGame } from '@rookscout/core/library/storedGame.js';
 import { normalizeName, transliterate } from '@rookscout/core/players/names.js';
+import { IS_PUBLISHED } from './rows.js';
 
-export const IS_LISTED_GAME = 'NOT deleted AND conflictOf IS NULL';
+export const IS_LISTED_GAME = `NOT deleted AND conflictOf IS NULL AND ${IS_PUBLISHED}`;
 
 const SUMMARY_FIELDS = [
   'id',

@@ -10,17 +10,16 @@ import { prepareGameContent } from './gameRows.js';
 import { createPositionStore } from './positionStore.js';
 import { IN_JSON_LIST, selectRow, upsertRows } from './rows.js';
 
-/** Returns the last sort key of a file that is about to get games, and restores it if deleted. */
-async function openFileForGames(edit, fileId) {
-  const file = await selectRow(
-    edit,
-    `SELECT deleted, (SELECT IFNULL(MAX(sortKey), 0) FROM games WHERE fileId = files.id) AS lastSortKey
-     FROM files WHERE id = ?`,
-    [fileId],
-  );
+/** Checks a file that is about to get games, and restores it if deleted. */
+export async function openFileForGames(edit, fileId) {
+  const file = await selectRow(edit, 'SELECT deleted FROM files WHERE id = ?', [fileId]);
   if (!file) throw new AppError('not_found', `No file has id ${fileId}`);
   if (file.deleted) await edit.updateFields('files', { deleted: false }, 'id = ?', [fileId]);
-  return file.lastSortKey;
+}
+
+async function readLastSortKey(connection, fileId) {
+  const sql = 'SELECT IFNULL(MAX(sortKey), 0) AS lastSortKey FROM games WHERE fileId = ?';
+  return (await selectRow(connection, sql, [fileId])).lastSortKey;
 }
 
 export async function requireGameRow(connection, id) {
@@ -29,7 +28,7 @@ export async function requireGameRow(connection, id) {
   return row;
 }
 
-function stampNewGame(edit) {
+export function stampNewGame(edit) {
   const syncColumns = edit.stampNewRow(SYNCED_FIELDS.game);
   return { ...syncColumns, updatedAt: edit.time, isPgnEdited: true };
 }
@@ -38,23 +37,27 @@ export function toContentColumns({ pgn, description }, review) {
   return { ...description, pgn, review, sizeBytes: countUtf8Bytes(pgn) + countUtf8Bytes(review) };
 }
 
-/** Appends `contents` to a file and returns their ids. Each may bring an `id` and a `review`. */
-export async function insertGames(edit, fileId, contents) {
-  const lastSortKey = await openFileForGames(edit, fileId);
-  const indexEntries = await indexGames(createPositionStore(edit), contents);
-  const syncColumns = stampNewGame(edit);
+/** Indexes `contents` and stores them, with `columns`, at the end of the file `columns.fileId`. */
+export async function appendGameRows(transaction, contents, columns) {
+  const lastSortKey = await readLastSortKey(transaction, columns.fileId);
+  const indexEntries = await indexGames(createPositionStore(transaction), contents);
   // A shared prefix keeps the ids together in the primary key's index.
   const idPrefix = nanoid();
   const rows = contents.map((content, index) => ({
     id: content.id ?? `${idPrefix}-${index}`,
-    fileId,
     sortKey: lastSortKey + index + 1,
     indexEntry: indexEntries[index],
-    ...syncColumns,
+    ...columns,
     ...toContentColumns(content, content.review ?? null),
   }));
-  await upsertRows(edit, 'games', rows);
+  await upsertRows(transaction, 'games', rows);
   return rows.map((row) => row.id);
+}
+
+/** Appends `contents` to a file and returns their ids. Each may bring an `id` and a `review`. */
+export async function insertGames(edit, fileId, contents) {
+  await openFileForGames(edit, fileId);
+  return appendGameRows(edit, contents, { fileId, ...stampNewGame(edit) });
 }
 
 function serializeReview(review) {
@@ -108,7 +111,8 @@ export async function saveReview(edit, id, review) {
 
 /** Moves games to the end of a file, in the order of `gameIds`. */
 export async function moveGames(edit, gameIds, fileId) {
-  const sortKey = (await openFileForGames(edit, fileId)) + 1;
+  await openFileForGames(edit, fileId);
+  const sortKey = (await readLastSortKey(edit, fileId)) + 1;
   const idList = JSON.stringify(gameIds);
   await edit.updateFields('games', { fileId, sortKey }, `id ${IN_JSON_LIST}`, [idList]);
   await edit.execute(

@@ -69,4 +69,15 @@ export const LIBRARY_MIGRATIONS = [
         bucket INTEGER, segment INTEGER, postings BLOB NOT NULL, PRIMARY KEY (bucket, segment))`,
     ],
   },
+  {
+    id: 'stagedEdits',
+    statements: [
+      // Imports that are being written. Their games are not listed, counted or sent yet.
+      'CREATE TABLE stagedEdits (sequence INTEGER PRIMARY KEY)',
+      'DROP TRIGGER countInsertedGame',
+      `CREATE TRIGGER countInsertedGame AFTER INSERT ON games
+        WHEN NOT EXISTS (SELECT 1 FROM stagedEdits WHERE sequence = new.editSequence)
+        BEGIN ${addToFileTotals('new', '+')} END`,
+    ],
+  },
 ];

@@ -2,9 +2,11 @@
 import { SLOT_BITS } from '@rookscout/core/library/positionIndex.js';
 import { IS_LISTED_GAME, SUMMARY_COLUMNS } from './gameRows.js';
 import { IN_JSON_LIST, readState, selectRows, upsertRows, writeState } from './rows.js';
+import { createWorkSlicer } from './workSlicer.js';
 
 export function createPositionStore(connection) {
   return {
+    yieldIfBusy: createWorkSlicer(),
     readNextEntry: async () => (await readState(connection)).nextIndexEntry,
     writeNextEntry: (nextIndexEntry) => writeState(connection, { nextIndexEntry }),
     takeOpenEntries: () => selectRows(connection, 'DELETE FROM positionEntries RETURNING *'),

@@ -5,6 +5,9 @@ export const TABLES = { folder: 'folders', file: 'files', game: 'games' };
 /** Follows a column, and takes one parameter: a JSON array. So a list of any length is one value. */
 export const IN_JSON_LIST = 'IN (SELECT value FROM json_each(?))';
 
+/** False for the rows of an import that is still being written. */
+export const IS_PUBLISHED = 'IFNULL(editSequence, 0) NOT IN stagedEdits';
+
 // Each call to the database is a thread hop, so rows are written many at a time.
 const ROWS_PER_STATEMENT = 100;
 

@@ -4,6 +4,7 @@ import { listFiles, listFolders } from './containers.js';
 import { IS_LISTED_GAME } from './gameRows.js';
 import { purgeUnusedIndexRows } from './positionStore.js';
 import { IN_JSON_LIST, selectRows } from './rows.js';
+import { discardAllStages } from './stagedGames.js';
 
 const EXPORT_PAGE_SIZE = 100;
 
@@ -44,9 +45,10 @@ export async function undoDeletion(edit, deletion) {
   await edit.updateContent({ deleted: false }, 'deleted AND deletionId = ?', [deletion.id]);
 }
 
-/** Deleted games stay in the database for undo. This drops those that sync no longer needs. */
+/** Drops half-written imports, and the deleted games, kept for undo, that sync no longer needs. */
 export function purgeDeletedGames(database, { isSynced }) {
   return database.transaction(async (transaction) => {
+    await discardAllStages(transaction);
     const condition = isSynced ? 'deleted AND editSequence IS NULL' : 'deleted';
     const { rowsAffected } = await transaction.execute(`DELETE FROM games WHERE ${condition}`);
     if (rowsAffected > 0) await purgeUnusedIndexRows(transaction);

@@ -1,4 +1,5 @@
-const WORK_SLICE_MS = 40;
+// Under half of a frame at 60 Hz, which leaves the rest to a drag on the board.
+const WORK_SLICE_MS = 6;
 
 /**
  * Returns a function to await between the steps of a long computation. Once in each slice of work it

@@ -10,6 +10,7 @@ import { createPositionStore } from '../library/positionStore.js';
 import {
   formatAssignments,
   IN_JSON_LIST,
+  IS_PUBLISHED,
   readState,
   selectRows,
   TABLES,
@@ -131,7 +132,8 @@ async function requeueAllRows(transaction) {
   for (const [type, table] of Object.entries(TABLES)) {
     const fieldTimes = SYNCED_FIELDS[type].map((name) => `'${name}', fieldsUpdatedAt`);
     await transaction.execute(
-      `UPDATE ${table} SET editSequence = ?, changedAt = json_object(${fieldTimes.join()})`,
+      `UPDATE ${table} SET editSequence = ?, changedAt = json_object(${fieldTimes.join()})
+       WHERE ${IS_PUBLISHED}`,
       [editSequence],
     );
   }

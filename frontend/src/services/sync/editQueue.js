@@ -1,11 +1,12 @@
 // The ordered queue of unsent edits. AsyncStorage holds the ids at its head; the edits themselves are
 // rows of the library, each with the sequence number of the transaction that made it. The queue is
 // rebuilt from those whenever it is empty or older than the last edit, as it is after a crash.
-import { MAX_SYNC_RECORD_COUNT } from '@rookscout/core/contracts/library.js';
-import { IN_JSON_LIST, readState, selectRows, TABLES } from '../library/rows.js';
+import { IN_JSON_LIST, IS_PUBLISHED, readState, selectRows, TABLES } from '../library/rows.js';
 
+// Few enough that a page is loaded and serialised within one frame.
+const MAX_PAGE_EDIT_COUNT = 200;
 const EDIT_OVERHEAD_BYTES = 300;
-const IS_QUEUED = 'editSequence IS NOT NULL AND refusal IS NULL';
+const IS_QUEUED = `editSequence IS NOT NULL AND refusal IS NULL AND ${IS_PUBLISHED}`;
 
 // Containers are created before their contents are sent, and deleted after.
 const QUEUE_HEAD_SQL = `
@@ -15,8 +16,8 @@ const QUEUE_HEAD_SQL = `
     UNION ALL SELECT 'file', id, 0, IIF(deleted, 3, 1), editSequence FROM files WHERE ${IS_QUEUED}
     UNION ALL SELECT * FROM (
       SELECT 'game', id, IIF(deleted, 0, sizeBytes), 2, editSequence FROM games WHERE ${IS_QUEUED}
-      ORDER BY editSequence LIMIT ${MAX_SYNC_RECORD_COUNT}))
-  ORDER BY phase, editSequence LIMIT ${MAX_SYNC_RECORD_COUNT}`;
+      ORDER BY editSequence LIMIT ${MAX_PAGE_EDIT_COUNT}))
+  ORDER BY phase, editSequence LIMIT ${MAX_PAGE_EDIT_COUNT}`;
 
 function toGameFields(row) {
   const isLive = !row.deleted;

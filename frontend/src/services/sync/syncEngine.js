@@ -1,7 +1,7 @@
 // One account's sync: sends the queued edits, then fetches what other devices changed. Every step is
 // one transaction and safe to repeat, so a round may be cut off anywhere.
 import { Mutex } from 'async-mutex';
-import { readState, selectRow, TABLES, writeState } from '../library/rows.js';
+import { IS_PUBLISHED, readState, selectRow, TABLES, writeState } from '../library/rows.js';
 import { applyOutcomes, applyPage, parseGameRecords } from './applyRecords.js';
 
 function buildCountSql(condition) {
@@ -13,7 +13,7 @@ function buildCountSql(condition) {
 }
 
 const SUMMARY_SQL = `
-  SELECT ${buildCountSql('refusal IS NULL')} AS pendingCount,
+  SELECT ${buildCountSql(`refusal IS NULL AND ${IS_PUBLISHED}`)} AS pendingCount,
     ${buildCountSql('refusal IS NOT NULL')} AS refusedCount,
     (SELECT COUNT(*) FROM games WHERE conflictOf IS NOT NULL AND NOT deleted) AS conflictCount,
     lastSyncedAt
