@@ -1,6 +1,10 @@
 import { createEmptyDossier } from '@rookscout/core/masters/preparation/dossier.js';
 import { toPlayer } from '@rookscout/core/players/player.js';
 import { createDossiers } from '../../../frontend/src/services/preparation/dossiers.js';
+import {
+  createOpponents,
+  toOpponentGameId,
+} from '../../../frontend/src/services/preparation/opponents.js';
 import { createPreparationStores } from '../../../frontend/src/services/preparation/preparationStore.js';
 import { createSessionStore } from '../../../frontend/src/services/sessionStore.js';
 import { createMemoryStorage } from '../../support/memoryStorage.js';
@@ -68,6 +72,19 @@ test("another account on the device does not see the first one's opponents", asy
   await device.readDossier('1');
   await device.signIn('bob');
   expect(await device.listSavedIds()).toEqual([]);
+});
+
+test("another account cannot open an opponent's game from the first one's files", async () => {
+  const device = await createDevice();
+  const libraries = { getLibrary: () => ({ listPlayerNames: async () => [] }) };
+  const opponents = createOpponents({ ...device, dossiers: device, libraries });
+  const { dossier } = await device.readDossier('club:Ned');
+  const [game] = opponents.openOpponent(dossier, '[White "Ned"] [Result "1-0"] 1. e4 1-0').games;
+  await device.sessionStore.clearSession();
+  await device.signIn('bob');
+  await expect(opponents.loadGame(toOpponentGameId('club:Ned', game))).rejects.toMatchObject({
+    code: 'not_found',
+  });
 });
 
 test('deleting the account erases its dossiers', async () => {

@@ -28,7 +28,7 @@ export async function exportOpponentGames(library, dossier) {
 /** Identifies a game for the analysis board's `opponent` source. */
 export const toOpponentGameId = (playerId, game) => `${game.id}:${playerId}`;
 
-export function createOpponents({ dossiers, libraries }) {
+export function createOpponents({ dossiers, libraries, sessionStore }) {
   let lastOpponent = null;
 
   /** Returns `{ player, links, games, masterBook }`. */
@@ -52,6 +52,13 @@ export function createOpponents({ dossiers, libraries }) {
     if (!game) throw new AppError('not_found', `Player ${playerId} has no game with id ${gameId}`);
     return unpackGame(game, game.labels);
   }
+
+  // An opponent includes games from the user's files, which the next account must not open.
+  sessionStore.subscribe(({ user }) => {
+    if (user) return;
+    lastOpponent = null;
+    openOpponent.clearCache();
+  });
 
   return { openOpponent, loadGame, loadOpeningIndex: lruMemoize(buildOpeningIndex) };
 }
