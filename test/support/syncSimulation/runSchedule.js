@@ -3,9 +3,9 @@
 import assert from 'node:assert/strict';
 import { START_FEN } from '@rookscout/core/chess/fen.js';
 import { writePgn } from '@rookscout/core/chess/pgnWriter.js';
-import { hashText } from '@rookscout/core/library/positionKeys.js';
 import { DAY_MS, MINUTE_MS } from '@rookscout/core/time.js';
 import { isUnreachableError } from '../../../frontend/src/services/apiError.js';
+import { createSeededRandom } from '../seededRandom.js';
 import { importText } from '../testLibrary.js';
 import { createFaultyDevice, KilledError } from './faultyDevice.js';
 import { editRandomly, listNotes, readLibrary } from './userEdits.js';
@@ -15,9 +15,8 @@ const STEP_COUNT = 26;
 const MAX_STEPS_UNTIL_KILL = 25;
 
 function createSchedule(server, user, seed) {
-  let drawCount = 0;
   let nameCount = 100;
-  const nextRandom = () => (hashText(`${drawCount++}:${seed}:schedule`) >>> 0) / 2 ** 32;
+  const { nextRandom, pickItem } = createSeededRandom(seed);
   const schedule = {
     server,
     user,
@@ -26,7 +25,7 @@ function createSchedule(server, user, seed) {
     delayedRequests: [],
     nextRandom,
     nextName: () => String(nameCount++),
-    pickItem: (items) => items[Math.floor(nextRandom() * items.length)],
+    pickItem,
     editRandomly: (device) => editRandomly(schedule, device),
   };
   return schedule;
