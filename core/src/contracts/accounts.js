@@ -1,5 +1,6 @@
 // Requests and replies of sign-in and the account. The app's forms use the same field rules.
 import { z } from 'zod';
+import { toLatinDigits } from '../numbers.js';
 import { SUBSCRIPTION_STATUSES, TIER_LIMITS } from './tiers.js';
 
 export const LOCALES = ['en', 'de', 'es', 'fr', 'ru', 'zh', 'ar'];
@@ -11,13 +12,8 @@ const MAX_EMAIL_LENGTH = 254;
 const MAX_PASSWORD_LENGTH = 256;
 const MAX_TOKEN_LENGTH = 16_384;
 
-// ASCII, Arabic-Indic, Persian and full-width digits. Each range starts at a multiple of 16.
-const DIGIT_PATTERN = /[0-9\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
-
-/** A pasted code can carry spaces, and a localised keypad types its own digits. */
-function extractDigits(text) {
-  return (text.match(DIGIT_PATTERN) ?? []).map((digit) => digit.charCodeAt(0) % 16).join('');
-}
+// A pasted code can carry spaces.
+const extractDigits = (text) => toLatinDigits(text).replace(/\D/g, '');
 
 const LocaleSchema = z.enum(LOCALES);
 const PasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);

@@ -1,5 +1,6 @@
 // The PGN headers that a user can edit, and the rules for each.
 import { z } from 'zod';
+import { toLatinDigits } from '../numbers.js';
 
 const MAX_HEADER_LENGTH = 255;
 const DATE_PATTERN = /^(\d{4}|\?{4})\.(0[1-9]|1[0-2]|\?\?)\.(0[1-9]|[12]\d|3[01]|\?\?)$/;
@@ -7,7 +8,7 @@ const DATE_PATTERN = /^(\d{4}|\?{4})\.(0[1-9]|1[0-2]|\?\?)\.(0[1-9]|[12]\d|3[01]
 /** Completes "2026-3" to PGN's "2026.03.??". */
 function normalizeDate(text) {
   if (text === '') return text;
-  const [year, month = '??', day = '??', ...extraParts] = text.split(/[./-]/);
+  const [year, month = '??', day = '??', ...extraParts] = toLatinDigits(text).split(/[./-]/);
   return [year, month.padStart(2, '0'), day.padStart(2, '0'), ...extraParts].join('.');
 }
 
@@ -15,6 +16,7 @@ const TextSchema = z.string().trim().max(MAX_HEADER_LENGTH);
 const RatingSchema = z
   .string()
   .trim()
+  .overwrite(toLatinDigits)
   .regex(/^\d{0,4}$/);
 const DateSchema = TextSchema.transform(normalizeDate).refine(
   (date) => date === '' || DATE_PATTERN.test(date),

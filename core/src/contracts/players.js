@@ -1,5 +1,6 @@
 // Player search, dossiers, linked accounts and following.
 import { z } from 'zod';
+import { toLatinDigits } from '../numbers.js';
 import { FEDERATIONS } from '../players/federations.js';
 import { NO_TITLE, TITLES } from '../players/player.js';
 import { optionalParameter } from './common.js';
@@ -86,7 +87,7 @@ function parseLinkInput({ site, handle }) {
   const urlSite = LINK_SITES.find((name) => PROFILE_URL_PATTERNS[name].test(handle));
   return urlSite
     ? { site: urlSite, handle: PROFILE_URL_PATTERNS[urlSite].exec(handle)[1] }
-    : { site, handle: handle.replace(/^@/, '') };
+    : { site, handle: toLatinDigits(handle).replace(/^@/, '') };
 }
 
 /** `handle` may also be `@handle`, or the address of a profile page, which then decides `site`. */

@@ -3,6 +3,7 @@ import {
   GameSearchQuerySchema,
   MAX_SEARCH_TEXT_LENGTH,
 } from '@rookscout/core/contracts/gameSearch.js';
+import { toLatinDigits } from '@rookscout/core/numbers.js';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +13,6 @@ import FormField from '../../components/FormField.js';
 import ScrollContent from '../../components/ScrollContent.js';
 import SegmentPicker from '../../components/SegmentPicker.js';
 import { SPACING } from '../../theme/metrics.js';
-import { toLatinDigits } from '../../utils/createIntegerInputSchema.js';
 import OpeningSuggestions from './OpeningSuggestions.js';
 import PositionSummary from './PositionSummary.js';
 import SearchFilters from './SearchFilters.js';
