@@ -20,7 +20,7 @@ export const cloudSessions = pgTable(
     workerId: uuid().references(() => engineWorkers.id),
     state: text().notNull(),
     startedAt: timestamptz().notNull(),
-    // The end of billing, which for a lost app or worker is its last sign of life.
+    // The end of billing, which for a lost app or worker is its last heartbeat.
     stoppedAt: timestamptz(),
     stopReason: text(),
     billedMinutes: integer().notNull().default(0),

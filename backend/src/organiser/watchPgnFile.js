@@ -20,7 +20,7 @@ export function describePush({ gameCount, delaySeconds, problems }) {
   return [`Games pushed: ${gameCount}${delayNote}`, ...problemLines].join('\n');
 }
 
-/** Runs until `signal` aborts, and rejects on a refusal that a retry cannot mend. */
+/** Runs until `signal` aborts, and rejects on a permanent error. */
 export async function watchPgnFile({ filePath, pushPgn, log, signal }) {
   let lastPush = null;
   let lastFailure = null;

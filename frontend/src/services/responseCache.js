@@ -1,4 +1,5 @@
 // Server replies kept for offline use and to spare the daily quota. The oldest are evicted first.
+import { computeSum } from '@rookscout/core/numbers.js';
 
 const INDEX_KEY = 'responseCacheIndex';
 const ENTRY_KEY_PREFIX = 'responseCache:';
@@ -13,7 +14,7 @@ export function createResponseCache({ storage, maxEntryCount = 1000, maxTotalLen
   }
 
   function evictOldestKeys(index) {
-    let totalLength = [...index.values()].reduce((sum, length) => sum + length, 0);
+    let totalLength = computeSum([...index.values()]);
     const evictedKeys = [];
     for (const [key, length] of index) {
       if (index.size <= maxEntryCount && totalLength <= maxTotalLength) break;

@@ -192,7 +192,7 @@ describe('automatic stops', () => {
     expect(await readSession()).toMatchObject({ stopReason: 'app_closed', billedMinutes: 1 });
   });
 
-  test("a lost worker, billed up to the worker's last sign of life", async () => {
+  test("a lost worker, billed up to the worker's last heartbeat", async () => {
     await startSession();
     await advanceSeconds(50);
     await advanceSeconds(200, { hasWorker: false });
@@ -203,7 +203,7 @@ describe('automatic stops', () => {
     });
   });
 
-  test('a stop just after the worker was lost is corrected to its last sign of life', async () => {
+  test('a stop just after the worker was lost is corrected to its last heartbeat', async () => {
     await startSession();
     await advanceSeconds(50);
     await advanceSeconds(20, { hasWorker: false });

@@ -28,7 +28,7 @@ export function createSignInCodes({ db, clock, jobs, mailer, settings, attemptLi
     });
   }
 
-  /** The worker makes the code, so that it never lies in the job queue. */
+  /** The worker generates the code, so that it is never stored in the job queue. */
   async function sendCode({ email, purpose, locale }) {
     const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
     const expiresAt = addMilliseconds(clock.now(), CODE_LIFETIME_MS);

@@ -1,4 +1,5 @@
 // A side's accuracy in a game, from 0 to 100, by Lichess's published formula.
+import { clampNumber, computeMean, computeSum } from '../../numbers.js';
 import { computeWinPercent } from '../score.js';
 
 const CURVE = { scale: 103.1668, decay: 0.043544, offset: 2.1669 };
@@ -6,17 +7,13 @@ const MAX_WIN_PERCENT = computeWinPercent({ scoreCp: 1000, mate: null });
 const WINDOW_SIZE_RANGE = [2, 8];
 const WEIGHT_RANGE = [0.5, 12];
 
-const clamp = (value, [minimum, maximum]) => Math.min(Math.max(value, minimum), maximum);
-const computeSum = (values) => values.reduce((sum, value) => sum + value, 0);
-const computeMean = (values) => computeSum(values) / values.length;
-
 function computeStandardDeviation(values) {
   const mean = computeMean(values);
   return Math.sqrt(computeMean(values.map((value) => (value - mean) ** 2)));
 }
 
 function computeMoveAccuracy(drop) {
-  return clamp(CURVE.scale * Math.exp(-CURVE.decay * drop) - CURVE.offset, [0, 100]);
+  return clampNumber(CURVE.scale * Math.exp(-CURVE.decay * drop) - CURVE.offset, 0, 100);
 }
 
 /**
@@ -26,7 +23,7 @@ function computeMoveAccuracy(drop) {
 export function computeAccuracy({ scores, plies, color }) {
   if (plies.length === 0) return null;
   const winPercents = scores.map((score) =>
-    clamp(computeWinPercent(score), [100 - MAX_WIN_PERCENT, MAX_WIN_PERCENT]),
+    clampNumber(computeWinPercent(score), 100 - MAX_WIN_PERCENT, MAX_WIN_PERCENT),
   );
   const sign = color === 'white' ? 1 : -1;
   const accuracies = plies.map((ply) =>
@@ -34,11 +31,11 @@ export function computeAccuracy({ scores, plies, color }) {
   );
 
   // Moves in a volatile phase of the game weigh more.
-  const windowSize = clamp(Math.floor((scores.length - 1) / 10), WINDOW_SIZE_RANGE);
+  const windowSize = clampNumber(Math.floor((scores.length - 1) / 10), ...WINDOW_SIZE_RANGE);
   const weights = plies.map((ply) => {
     const windowStart = Math.max(0, ply + 1 - windowSize);
     const window = winPercents.slice(windowStart, windowStart + windowSize);
-    return clamp(computeStandardDeviation(window), WEIGHT_RANGE);
+    return clampNumber(computeStandardDeviation(window), ...WEIGHT_RANGE);
   });
   const weightedMean =
     computeSum(accuracies.map((accuracy, index) => accuracy * weights[index])) /

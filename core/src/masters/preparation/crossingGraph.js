@@ -5,6 +5,7 @@
 // `preference` is below 1 for a move of the user's that has fewer lines than its alternative.
 import { formatFenKey } from '../../board/boardFen.js';
 import { parseSan } from '../../board/san.js';
+import { computeSum } from '../../numbers.js';
 import { getColorAtPly, playMove, START_POSITION } from './positions.js';
 import { predictMoves } from './prediction.js';
 import { listRepertoireMoves } from './repertoire.js';
@@ -95,7 +96,7 @@ function sumMoveOrders(root, target, getEdgeWeight) {
     // A repetition that returns to this node adds nothing.
     probabilities.set(node, 0);
     const values = node.edges.map((edge) => getEdgeWeight(edge) * computeFrom(edge.child));
-    const total = values.reduce((sum, value) => sum + value, 0);
+    const total = computeSum(values);
     probabilities.set(node, node.isOpponentTurn ? total : Math.max(...values));
     return probabilities.get(node);
   }

@@ -1,4 +1,4 @@
-// The conditions of a game search. Each has `accepts(bytes)`, which decides, and may have lists in
+// The conditions of a game search. Each has `matchesGame(bytes)`, which decides, and may have lists in
 // the index that narrow the candidates first:
 //   listKeys(segment, window) → keys of id lists whose union holds every match, or null
 import { BAND_COUNT, createFacetFilter, makeFacet, SPEEDS } from '../facets.js';
@@ -12,26 +12,26 @@ const MAX_LIST_TERMS = 2000;
 const listRange = (first, last) =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
-function createTermCondition(kind, terms, accepts) {
+function createTermCondition(kind, terms, matchesGame) {
   const listKeys = (segment, window) =>
     terms.length > MAX_LIST_TERMS
       ? null
       : terms.map((term) => makeListKey(segment.id, term, kind, window));
-  return { listKeys, accepts };
+  return { listKeys, matchesGame };
 }
 
 function createRangeCondition(kind, [first, last], readValue) {
-  const accepts = (bytes) => readValue(bytes) >= first && readValue(bytes) <= last;
-  return createTermCondition(kind, listRange(first, last), accepts);
+  const matchesGame = (bytes) => readValue(bytes) >= first && readValue(bytes) <= last;
+  return createTermCondition(kind, listRange(first, last), matchesGame);
 }
 
 /** Without `color`, the name may have either side. */
 export function createNameCondition(nameIds, color) {
   const hasName = (bytes, field) => nameIds.includes(readField(bytes, field));
-  const accepts = (bytes) =>
+  const matchesGame = (bytes) =>
     (color !== 'black' && hasName(bytes, FIELDS.whiteNameId)) ||
     (color !== 'white' && hasName(bytes, FIELDS.blackNameId));
-  return createTermCondition(ROW_KINDS.nameGames, nameIds, accepts);
+  return createTermCondition(ROW_KINDS.nameGames, nameIds, matchesGame);
 }
 
 export function createEventCondition(eventIds) {
@@ -59,9 +59,9 @@ export function createCategoryCondition({ result, ...filters }) {
         resultIndexes.map((index) => makeCategoryTerm(band, speedIndex, index)),
       ),
   );
-  const accepts = (bytes) =>
+  const matchesGame = (bytes) =>
     acceptsFacet(readFacet(bytes)) && resultIndexes.includes(readField(bytes, FIELDS.result));
-  return createTermCondition(ROW_KINDS.categoryGames, terms, accepts);
+  return createTermCondition(ROW_KINDS.categoryGames, terms, matchesGame);
 }
 
 /** Matches the games that reach any of `positions`. Its `candidateIds` add to its lists. */
@@ -73,7 +73,7 @@ export function createPositionCondition(positions, lookups) {
       lookups
         .filter((lookup) => isHotIn(segment, lookup))
         .map(({ exactKey }) => makeRowKey(segment.id, exactKey, ROW_KINDS.hotGames, window)),
-    accepts: (bytes) =>
+    matchesGame: (bytes) =>
       positions.some((position) => findOccurrences([{ bytes }], position).length > 0),
   };
 }

@@ -83,7 +83,9 @@ export async function findGames(store, { segments, readRows }, { conditions, bef
     while (offsets.length > 0) {
       const ids = offsets.map((offset) => window.firstId + offset);
       const batch = (await store.readGames(ids)).sort((left, right) => right.id - left.id);
-      games.push(...batch.filter(({ bytes }) => conditions.every(({ accepts }) => accepts(bytes))));
+      games.push(
+        ...batch.filter(({ bytes }) => conditions.every(({ matchesGame }) => matchesGame(bytes))),
+      );
       if (games.length > pageSize) {
         return { games: games.slice(0, pageSize), nextBeforeId: games[pageSize - 1].id };
       }

@@ -1,7 +1,5 @@
 // Ranks competitors by points and then by tie-breaks, each of which splits the ties left so far.
 
-export const sum = (values) => values.reduce((total, value) => total + value, 0);
-
 /** Splits `entries` into groups of equal `getValue(entry)`, highest first. */
 export function groupByValue(entries, getValue) {
   const groups = new Map();
@@ -13,7 +11,7 @@ export function groupByValue(entries, getValue) {
   return [...groups].sort(([left], [right]) => right - left).map(([, group]) => group);
 }
 
-/** Makes a tie-break of a figure that is computed for one entry, where more is better. */
+/** Makes a tie-break of a value that is computed for one entry, where more is better. */
 export function breakTiesBy(computeValue) {
   return (tiedEntries) => {
     for (const entry of tiedEntries) entry.tieBreakValues.push(computeValue(entry));

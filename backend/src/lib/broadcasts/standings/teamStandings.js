@@ -1,5 +1,6 @@
 import { parseResult } from '@rookscout/core/chess/result.js';
-import { breakTiesBy, rankEntries, sum } from './ranking.js';
+import { computeSum } from '@rookscout/core/numbers.js';
+import { breakTiesBy, rankEntries } from './ranking.js';
 
 export const TEAM_TIE_BREAKS_BY_FORMAT = {
   swiss: ['sonneborn_berger_cut_1', 'game_points'],
@@ -16,12 +17,12 @@ function computeSonnebornBergerCut1(team) {
     (left, right) =>
       left.opponent.points - right.opponent.points || left.gamePoints - right.gamePoints,
   );
-  return sum(matches.slice(1).map(weighMatch));
+  return computeSum(matches.slice(1).map(weighMatch));
 }
 
-const FIGURES = {
+const VALUE_FUNCTIONS = {
   game_points: (team) => team.gamePoints,
-  sonneborn_berger: (team) => sum(team.matches.map(weighMatch)),
+  sonneborn_berger: (team) => computeSum(team.matches.map(weighMatch)),
   sonneborn_berger_cut_1: computeSonnebornBergerCut1,
 };
 
@@ -87,7 +88,9 @@ export function computeTeamStandings(games, format) {
   const matches = collectMatches(games);
   const singleBoardCount = matches.filter((match) => match.boardCount === 1).length;
   if (singleBoardCount > matches.length / 2) return [];
-  const tieBreaks = TEAM_TIE_BREAKS_BY_FORMAT[format].map((name) => breakTiesBy(FIGURES[name]));
+  const tieBreaks = TEAM_TIE_BREAKS_BY_FORMAT[format].map((name) =>
+    breakTiesBy(VALUE_FUNCTIONS[name]),
+  );
   return rankEntries(collectTeams(matches), tieBreaks).map((team) => ({
     rank: team.rank,
     name: team.name,

@@ -1,6 +1,7 @@
 // Individual tie-breaks. An entry is `{ points, games }`, and each of its finished games is
 // `{ opponent, color, points, isPlayed }`; a bye has no opponent. docs/broadcasts.md has the rules.
-import { breakTiesBy, groupByValue, sum } from './ranking.js';
+import { computeSum } from '@rookscout/core/numbers.js';
+import { breakTiesBy, groupByValue } from './ranking.js';
 
 const WIN_POINTS = 1;
 
@@ -11,7 +12,7 @@ function getOpponentPoints(entry, game, format) {
 }
 
 function computeBuchholz(entry, format) {
-  return sum(entry.games.map((game) => getOpponentPoints(entry, game, format)));
+  return computeSum(entry.games.map((game) => getOpponentPoints(entry, game, format)));
 }
 
 /** A forfeit loss is cut in preference, so that not showing up earns nothing. */
@@ -26,7 +27,9 @@ function computeBuchholzCut1(entry, format) {
 }
 
 function computeSonnebornBerger(entry, format) {
-  return sum(entry.games.map((game) => game.points * getOpponentPoints(entry, game, format)));
+  return computeSum(
+    entry.games.map((game) => game.points * getOpponentPoints(entry, game, format)),
+  );
 }
 
 function computeOpponentRatingCut1(entry) {
@@ -34,12 +37,14 @@ function computeOpponentRatingCut1(entry) {
     .flatMap((game) => (game.isPlayed && game.opponent.player.rating) || [])
     .sort((left, right) => left - right)
     .slice(1);
-  return ratings.length === 0 ? 0 : Math.round(sum(ratings) / ratings.length);
+  return ratings.length === 0 ? 0 : Math.round(computeSum(ratings) / ratings.length);
 }
 
 function computeKoya(entry) {
   const hasHalfScore = (opponent) => opponent && opponent.points >= opponent.games.length / 2;
-  return sum(entry.games.filter((game) => hasHalfScore(game.opponent)).map((game) => game.points));
+  return computeSum(
+    entry.games.filter((game) => hasHalfScore(game.opponent)).map((game) => game.points),
+  );
 }
 
 const listWins = (entry) => entry.games.filter((game) => game.points === WIN_POINTS);
@@ -54,9 +59,9 @@ function computeScoreAgainst(entry, rivals, format) {
     const games = entry.games.filter(
       (game) => game.opponent === rival && (game.isPlayed || format !== 'swiss'),
     );
-    return sum(games.map((game) => game.points)) / games.length;
+    return computeSum(games.map((game) => game.points)) / games.length;
   });
-  return sum(scores);
+  return computeSum(scores);
 }
 
 /** Applies the mutual games again to each smaller group that they leave tied. */
@@ -72,7 +77,7 @@ function splitByDirectEncounter(tiedEntries, format) {
   return groups.flatMap((group) => splitByDirectEncounter(group, format));
 }
 
-/** The value is the place within the tie, or 0 where the mutual games decide nothing. */
+/** The value is the rank within the tie, or 0 where the mutual games decide nothing. */
 function breakTiesByDirectEncounter(tiedEntries, format) {
   const groups = splitByDirectEncounter(tiedEntries, format);
   groups.forEach((group, index) => {
@@ -81,7 +86,7 @@ function breakTiesByDirectEncounter(tiedEntries, format) {
   return groups;
 }
 
-const FIGURES = {
+const VALUE_FUNCTIONS = {
   sonneborn_berger: computeSonnebornBerger,
   wins: (entry) => listWins(entry).length,
   black_wins: countBlackWins,
@@ -93,5 +98,5 @@ const FIGURES = {
 
 export function createTieBreak(name, format) {
   if (name === 'direct_encounter') return (entries) => breakTiesByDirectEncounter(entries, format);
-  return breakTiesBy((entry) => FIGURES[name](entry, format));
+  return breakTiesBy((entry) => VALUE_FUNCTIONS[name](entry, format));
 }

@@ -1,5 +1,6 @@
 // Builds the index of one segment on worker threads, in three steps: count keys, spill records to
 // a temporary file by partition, and reduce each partition to rows.
+import { clampNumber } from '@rookscout/core/numbers.js';
 import { createSharedArray } from '../GameTable.js';
 import { PAIR_WORDS, withSpillFile } from './spillFiles.js';
 
@@ -17,8 +18,7 @@ const MAX_GAMES_PER_TASK = 32_768;
 const GAMES_PER_PARTITION = 16_384;
 const POSTINGS_PER_BUCKET = 300;
 
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
-const countBits = (value, min, max) => clamp(Math.ceil(Math.log2(value)), min, max);
+const countBits = (value, min, max) => clampNumber(Math.ceil(Math.log2(value)), min, max);
 
 function splitIntoRanges(length, threadCount) {
   const rangeLength = Math.min(MAX_GAMES_PER_TASK, Math.ceil(length / threadCount));

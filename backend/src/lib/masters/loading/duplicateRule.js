@@ -49,7 +49,7 @@ function splitIntoWords(name) {
   return plainName.toLowerCase().match(/\p{L}+|\d+/gu) ?? [];
 }
 
-const abbreviates = (initials, word) =>
+const isAbbreviationOf = (initials, word) =>
   initials.length <= MAX_INITIALS_LENGTH && /\D/.test(initials) && word.startsWith(initials);
 
 /** Compares two `{ name, fideId }` labels, such as "Carlsen,M" and "Magnus Carlsen". */
@@ -60,6 +60,8 @@ export function mayBeSamePlayer(left, right) {
     (first, second) => first.length - second.length,
   );
   const hasCounterpart = (word) =>
-    longer.some((other) => word === other || abbreviates(word, other) || abbreviates(other, word));
+    longer.some(
+      (other) => word === other || isAbbreviationOf(word, other) || isAbbreviationOf(other, word),
+    );
   return shorter.some((word) => longer.includes(word)) && shorter.every(hasCounterpart);
 }
