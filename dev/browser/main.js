@@ -18,7 +18,14 @@ if (fontScale) emulateFontScale(Number(fontScale));
 enableScreens();
 
 AppRegistry.registerComponent('Rookscout', () => App);
-AppRegistry.runApplication('Rookscout', {
+const launchOptions = {
   rootTag: document.getElementById('root'),
   initialProps: { platform: createBrowserPlatform({ apiUrl }) },
-});
+};
+let application = AppRegistry.runApplication('Rookscout', launchOptions);
+
+// What Android does when the text size changes: App mounts again in the same JavaScript runtime.
+window.recreateActivity = () => {
+  application.unmount();
+  application = AppRegistry.runApplication('Rookscout', launchOptions);
+};

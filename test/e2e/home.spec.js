@@ -27,3 +27,20 @@ test('Arabic puts the first tab on the right', async ({ app }) => {
   const lastTab = await app.page.getByRole('tab').last().boundingBox();
   expect(firstTab.x).toBeGreaterThan(lastTab.x);
 });
+
+test('a recreated Android activity keeps the services of the first', async ({ app, server }) => {
+  const { page } = app;
+  const refreshUrls = [];
+  page.on('request', (request) => {
+    const isRefresh = request.method() === 'POST' && request.url().endsWith('/auth/refresh');
+    if (isRefresh) refreshUrls.push(request.url());
+  });
+  await app.open({ user: await server.createUser() });
+  await expect(page.getByTestId('quota-search')).toContainText('50');
+
+  const quotaReply = page.waitForResponse('**/quota');
+  await page.evaluate(() => window.recreateActivity());
+  await quotaReply;
+
+  expect(refreshUrls).toHaveLength(1);
+});
