@@ -8,6 +8,7 @@ import {
   HEADER_BYTES,
   readField,
 } from '@rookscout/core/masters/gameHeader.js';
+import { splitNameWords } from '@rookscout/core/players/names.js';
 
 // Two players may repeat a short draw in a later round of the same day, but not a long game.
 const MIN_LONG_GAME_BYTES = HEADER_BYTES + 60;
@@ -44,11 +45,6 @@ export function hasSameMovesAndDate(left, right) {
   );
 }
 
-function splitIntoWords(name) {
-  const plainName = name.normalize('NFD').replace(/\p{M}|\(.*?\)/gu, '');
-  return plainName.toLowerCase().match(/\p{L}+|\d+/gu) ?? [];
-}
-
 const isAbbreviationOf = (initials, word) =>
   initials.length <= MAX_INITIALS_LENGTH && /\D/.test(initials) && word.startsWith(initials);
 
@@ -56,7 +52,7 @@ const isAbbreviationOf = (initials, word) =>
 export function mayBeSamePlayer(left, right) {
   if (left.fideId && right.fideId) return left.fideId === right.fideId;
   if (left.name === right.name) return true;
-  const [shorter, longer] = [splitIntoWords(left.name), splitIntoWords(right.name)].sort(
+  const [shorter, longer] = [splitNameWords(left.name), splitNameWords(right.name)].sort(
     (first, second) => first.length - second.length,
   );
   const hasCounterpart = (word) =>
