@@ -7,6 +7,10 @@ export const COLORS = ['white', 'black'];
 export const MAX_FEN_LENGTH = 200;
 
 const BOARD_SIZE = 8;
+// In FEN order. Building a name for each look-up would take most of a FEN's time.
+const SQUARE_ROWS = Array.from('87654321', (rank) =>
+  Array.from(FILE_LETTERS, (file) => file + rank),
+);
 // Below the pattern's six digits, so that the positions that follow a FEN can be parsed too.
 const MAX_MOVE_COUNTER = 99_999;
 
@@ -57,7 +61,7 @@ function parsePlacement(placement) {
   rows.forEach((row, rowIndex) => {
     for (let fileIndex = 0; fileIndex < BOARD_SIZE; fileIndex++) {
       if (row[fileIndex] === '.') continue;
-      pieces[FILE_LETTERS[fileIndex] + (BOARD_SIZE - rowIndex)] = row[fileIndex];
+      pieces[SQUARE_ROWS[rowIndex][fileIndex]] = row[fileIndex];
     }
   });
   return pieces;
@@ -85,12 +89,19 @@ export function parseFen(text) {
   };
 }
 
-export function formatFen({ pieces, turn, castling, enPassant, halfmoveClock, fullmoveNumber }) {
-  const rows = [];
-  for (let rank = BOARD_SIZE; rank >= 1; rank--) {
-    rows.push(Array.from(FILE_LETTERS, (file) => pieces[file + rank] ?? '.').join(''));
+function formatRow(pieces, squares) {
+  let row = '';
+  let emptyCount = 0;
+  for (const square of squares) {
+    const letter = pieces[square];
+    if (letter) row += `${emptyCount || ''}${letter}`;
+    emptyCount = letter ? 0 : emptyCount + 1;
   }
-  const placement = rows.join('/').replace(/\.+/g, (emptySquares) => emptySquares.length);
+  return `${row}${emptyCount || ''}`;
+}
+
+export function formatFen({ pieces, turn, castling, enPassant, halfmoveClock, fullmoveNumber }) {
+  const placement = SQUARE_ROWS.map((squares) => formatRow(pieces, squares)).join('/');
   const fields = [placement, turn[0], castling || '-', enPassant ?? '-'];
   return [...fields, halfmoveClock, fullmoveNumber].join(' ');
 }

@@ -25,8 +25,8 @@ const NO_TOKEN = -1;
 const MAX_PLAIN_MOVE_LENGTH = 40;
 const MAX_SEARCHED_TAG_LENGTH = 2000;
 
-const [SPACE, DOT, ZERO, ONE, NINE, UPPER_A, UPPER_Z, LOWER_A, LOWER_Z] = Array.from(
-  ' .019AZaz',
+const [SPACE, PLUS, DOT, ZERO, ONE, NINE, UPPER_A, UPPER_Z, LOWER_A, LOWER_Z] = Array.from(
+  ' +.019AZaz',
   (character) => character.charCodeAt(0),
 );
 
@@ -136,6 +136,8 @@ export class PgnTokenizer {
     while (++offset < limit) {
       const code = text.charCodeAt(offset);
       if (code <= SPACE) break;
+      const isFinalCheckMark = code === PLUS && text.charCodeAt(offset + 1) <= SPACE;
+      if (isFinalCheckMark) continue;
       endsWithDigit = code >= ZERO && code <= NINE;
       if (!endsWithDigit && (code < LOWER_A || code > LOWER_Z)) break;
     }

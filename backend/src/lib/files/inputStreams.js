@@ -6,8 +6,8 @@ import path from 'node:path';
 import { pipeline, Readable } from 'node:stream';
 import { crc32, createGunzip } from 'node:zlib';
 import { AppError } from '@rookscout/core/contracts/errors.js';
-import { Decompress } from 'fzstd';
 import yauzl from 'yauzl';
+import { decompressZstd } from './decompressZstd.js';
 
 const CHUNK_BYTES = 256 * 1024;
 
@@ -16,17 +16,6 @@ async function* readChunks(filePath, onBytesRead) {
     onBytesRead(chunk.length);
     yield chunk;
   }
-}
-
-async function* decompressZstd(chunks) {
-  const output = [];
-  const decompressor = new Decompress((bytes) => output.push(bytes));
-  for await (const chunk of chunks) {
-    decompressor.push(chunk);
-    yield* output.splice(0);
-  }
-  decompressor.push(new Uint8Array(0), true);
-  yield* output;
 }
 
 function decompressFile(filePath, extension, onBytesRead) {

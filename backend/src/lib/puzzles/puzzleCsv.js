@@ -2,7 +2,9 @@
 import { pipeline } from 'node:stream';
 import { parseBoard } from '@rookscout/core/board/boardFen.js';
 import { generateLegalMoves } from '@rookscout/core/board/legalMoves.js';
-import { formatUci } from '@rookscout/core/board/moves.js';
+import { formatUci, getOrigin } from '@rookscout/core/board/moves.js';
+import { getFile } from '@rookscout/core/board/squares.js';
+import { FILE_LETTERS } from '@rookscout/core/chess/fen.js';
 import { validateFen } from '@rookscout/core/chess/fenValidation.js';
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { PuzzleIdSchema } from '@rookscout/core/contracts/puzzles.js';
@@ -38,13 +40,17 @@ const RowSchema = z.object({
   themes: WordListSchema.default([]),
 });
 
+function isSpelledAs(move, uci) {
+  // Comparing the first letter spares most moves their formatting.
+  if (FILE_LETTERS[getFile(getOrigin(move))] !== uci[0]) return false;
+  return formatUci(move, false) === uci || formatUci(move, true) === uci;
+}
+
 /** Returns `ucis` with castling written as the king's move, or null if a move is illegal. */
 function normalizeMoves(board, ucis) {
   const normalizedUcis = [];
   for (const uci of ucis) {
-    const move = generateLegalMoves(board).find(
-      (candidate) => formatUci(candidate, false) === uci || formatUci(candidate, true) === uci,
-    );
+    const move = generateLegalMoves(board).find((candidate) => isSpelledAs(candidate, uci));
     if (move === undefined) return null;
     normalizedUcis.push(formatUci(move, false));
     board.play(move);
