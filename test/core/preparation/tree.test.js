@@ -4,6 +4,7 @@ import { addImportedGames } from '@rookscout/core/masters/preparation/importedGa
 import { listLikelyLines } from '@rookscout/core/masters/preparation/likelyLines.js';
 import { filterGames } from '@rookscout/core/masters/preparation/playerGames.js';
 import { describePosition } from '@rookscout/core/masters/preparation/positionReport.js';
+import { predictMoves } from '@rookscout/core/masters/preparation/prediction.js';
 import { buildRatingHistory } from '@rookscout/core/masters/preparation/ratingHistory.js';
 import { findRecentChanges } from '@rookscout/core/masters/preparation/recentChanges.js';
 import { findWeakSpots } from '@rookscout/core/masters/preparation/weakSpots.js';
@@ -64,6 +65,18 @@ describe('their tree', () => {
       formatGame('1. e4 c6'),
     );
     expect(listLikelyLines(opponent)[0].ucis).toEqual(['e2e4', 'c7c6']);
+  });
+
+  test('a game dated only by the newest year weighs no more than the newest game', () => {
+    const opponent = createOpponent(
+      formatGame('1. e4 e5', { Date: '2025.02.10' }),
+      formatGame('1. e4 c5', { Date: '2025.??.??' }),
+    );
+    const predictions = predictMoves(opponent, opponent.tree.root.edges[0].child.id);
+    expect(predictions.map(({ probability }) => probability)).toEqual([
+      expect.closeTo(5 / 12),
+      expect.closeTo(5 / 12),
+    ]);
   });
 });
 

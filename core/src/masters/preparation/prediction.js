@@ -13,7 +13,11 @@ export function sumRecencyWeights(
   newestDay,
   halfWeightDays = PREDICTION_MODEL.halfWeightDays,
 ) {
-  return games.reduce((sum, { day }) => sum + 1 / (1 + (newestDay - day) / halfWeightDays), 0);
+  return games.reduce((sum, { day }) => {
+    // A date with only a year counts as mid-year, which can be later than `newestDay`.
+    const ageDays = Math.max(0, newestDay - day);
+    return sum + 1 / (1 + ageDays / halfWeightDays);
+  }, 0);
 }
 
 /** The player's own moves and "any other move" are equally likely, and unplayed moves divide the latter. */
