@@ -77,6 +77,17 @@ describe('"Open with Rookscout"', () => {
     expect(file).toMatchObject({ name: 'Партии.pgn', sizeBytes: 6 });
   });
 
+  test('delivers the file that launched a second activity, and not the first one again', async () => {
+    const firstUrl = writeSourceFile('Shared/First.pgn');
+    const getInitialURL = jest.fn().mockResolvedValue(firstUrl);
+    const incomingFiles = createIncomingFiles(getInitialURL);
+    await waitForFile(incomingFiles);
+    const repeatedFile = waitForFile(incomingFiles);
+    getInitialURL.mockResolvedValue(writeSourceFile('Shared/Second.pgn'));
+    const file = await Promise.race([repeatedFile, waitForFile(incomingFiles)]);
+    expect(file.name).toBe('Second.pgn');
+  });
+
   test('removes the copy that iOS left in the inbox', async () => {
     const url = writeSourceFile('Documents/Inbox/Games.pgn');
     await waitForFile(createIncomingFiles(async () => url));

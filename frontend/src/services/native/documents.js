@@ -49,7 +49,7 @@ export function createNativeDocumentPicker({ picker, ...fileServices }) {
 export function createNativeIncomingFiles({ linking, isIos, ...fileServices }) {
   // On Android any app can send a file URL, and it would be read with this app's permissions.
   const documentUrlPrefix = isIos ? FILE_URL_PREFIX : CONTENT_URL_PREFIX;
-  let isInitialUrlHandled = false;
+  let handledInitialUrl = null;
 
   async function receiveDocument(url) {
     const copy = await copyDocument(fileServices, url);
@@ -64,8 +64,13 @@ export function createNativeIncomingFiles({ linking, isIos, ...fileServices }) {
         if (url?.startsWith(documentUrlPrefix)) receiveDocument(url).then(onFile, onError);
       }
 
-      if (!isInitialUrlHandled) linking.getInitialURL().then(handleUrl, onError);
-      isInitialUrlHandled = true;
+      // Android can start a new activity, with another initial URL, in a running JavaScript runtime.
+      function handleInitialUrl(url) {
+        if (url !== handledInitialUrl) handleUrl(url);
+        handledInitialUrl = url;
+      }
+
+      linking.getInitialURL().then(handleInitialUrl, onError);
       const subscription = linking.addEventListener('url', ({ url }) => handleUrl(url));
       return () => subscription.remove();
     },
