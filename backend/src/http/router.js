@@ -34,7 +34,7 @@ function createRequestHandler(route, services) {
   const rateLimiter = route.rateLimit && createRateLimiter(services, { name, ...route.rateLimit });
 
   return async (request, response) => {
-    // Authorisation comes first, so that a stranger cannot make the server buffer a large body.
+    // Authorisation comes first, so that the server buffers no large body for an unauthorised caller.
     const user = await authorizeRequest(request, route.access, services.sessions);
     await rateLimiter?.consume(user?.id ?? request.ip);
     const params = route.params && parseInput(route.params, request.params, 'params');
