@@ -7,10 +7,10 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import Deferred from '../components/Deferred.js';
 import { selectHasSessionExpired, selectUserId } from '../store/sessionSlice.js';
 import { useAppearance } from '../theme/AppearanceContext.js';
 import { HasTabBarContext, useWindowLayout } from '../theme/layout.js';
-import DeferredScreen from './DeferredScreen.js';
 import { ACCOUNT_SCOPED_SCREEN_NAMES, FULL_SCREENS, TAB_STACK_SCREENS, TABS } from './routes.js';
 import ScreenErrorBoundary from './ScreenErrorBoundary.js';
 import TabBar from './TabBar.js';
@@ -30,7 +30,7 @@ const Tab = createBottomTabNavigator();
 function renderScreenLayout({ navigation, children }) {
   return (
     <ScreenErrorBoundary navigation={navigation}>
-      <DeferredScreen>{children}</DeferredScreen>
+      <Deferred>{children}</Deferred>
     </ScreenErrorBoundary>
   );
 }
@@ -68,7 +68,11 @@ function MainTabs({ navigation }) {
       >
         {TABS.map((tab) => (
           <Tab.Screen key={tab.id} name={`${tab.name}Tab`}>
-            {() => <TabStack tab={tab} />}
+            {() => (
+              <Deferred>
+                <TabStack tab={tab} />
+              </Deferred>
+            )}
           </Tab.Screen>
         ))}
       </Tab.Navigator>
