@@ -19,6 +19,12 @@ body,
   clip-path: inset(50%);
 }
 
+/* As on a phone, text in a row shrinks only if its style says so. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  max-width: 100%;
+}
+
 /* As on a phone, a placeholder takes its direction from its own first letter. */
 input:placeholder-shown,
 ::placeholder {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { MAX_FORM_WIDTH, SPACING } from '../theme/metrics.js';
+import { useTextScale } from '../theme/TextScaleContext.js';
 import Button from './Button.js';
 import Card from './Card.js';
 import IconTile from './IconTile.js';
@@ -16,11 +17,12 @@ export default function AccessCard({
   action,
   isInline = false,
 }) {
+  const { hasLargeText } = useTextScale();
   return (
     <View style={!isInline && styles.standalone}>
-      <Card>
+      <Card style={styles.card}>
         <View style={styles.summary}>
-          <IconTile icon={icon} />
+          {!hasLargeText && <IconTile icon={icon} />}
           <View style={styles.texts}>
             <Typography role="heading" variant="row">
               {title}
@@ -28,7 +30,7 @@ export default function AccessCard({
             <Typography color="secondary">{message}</Typography>
           </View>
         </View>
-        {action && <Button isCompact {...action} />}
+        {action && <Button isCompact style={styles.action} {...action} />}
       </Card>
     </View>
   );
@@ -41,6 +43,15 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     padding: SPACING.gutter,
   },
-  summary: { flexDirection: 'row', gap: SPACING.gap },
+  // In a wide card the button follows the text, and in a narrow one it wraps to a line of its own.
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  summary: {
+    flexBasis: MAX_FORM_WIDTH,
+    flexGrow: 4,
+    flexShrink: 1,
+    flexDirection: 'row',
+    gap: SPACING.gap,
+  },
+  action: { flexGrow: 1 },
   texts: { flex: 1, gap: 2 },
 });

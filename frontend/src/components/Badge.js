@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../theme/AppearanceContext.js';
+import { MAX_DENSE_FONT_SCALE } from '../theme/TextScaleContext.js';
 import Typography from './Typography.js';
 
 const TONES = {
@@ -19,6 +20,7 @@ export default function Badge({ label, tone = 'accent', style }) {
         color={TONES[tone].text}
         align="center"
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
       >
         {label}
       </Typography>

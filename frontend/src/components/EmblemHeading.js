@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/metrics.js';
+import { useTextScale } from '../theme/TextScaleContext.js';
 import Typography from './Typography.js';
 
 /** An `emblem` element beside a title and one sentence. `isMessageLtr` is for notation. */
 export default function EmblemHeading({ emblem, title, message, isMessageLtr, ...viewProps }) {
+  const { hasLargeText } = useTextScale();
   return (
     <View {...viewProps} style={styles.heading}>
-      {emblem}
+      {!hasLargeText && emblem}
       <View style={styles.texts}>
         <Typography role="heading" variant="heading">
           {title}

@@ -1,7 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
 import { RADII, SPACING } from '../theme/metrics.js';
+import { MAX_DENSE_FONT_SCALE } from '../theme/TextScaleContext.js';
 import Typography from './Typography.js';
+
+const COMPACT_TEXT_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: MAX_DENSE_FONT_SCALE,
+};
 
 /** A large figure over its label, taking an equal share of a row. Children go beneath. */
 export default function FigureTile({
@@ -14,15 +21,16 @@ export default function FigureTile({
   ...viewProps
 }) {
   const styles = useStyles(createStyles);
+  const textProps = isCompact ? COMPACT_TEXT_PROPS : null;
   return (
     <View accessible {...viewProps} style={[styles.tile, isCompact && styles.compact]}>
       <View style={styles.figure}>
-        <Typography variant={isCompact ? 'heading' : 'figure'} color={color}>
+        <Typography variant={isCompact ? 'heading' : 'figure'} color={color} {...textProps}>
           {value}
         </Typography>
         {suffix}
       </View>
-      <Typography variant="detail" color="secondary" style={styles.label}>
+      <Typography variant="detail" color="secondary" style={styles.label} {...textProps}>
         {label}
       </Typography>
       {children && <View style={styles.footer}>{children}</View>}
@@ -33,7 +41,11 @@ export default function FigureTile({
 const createStyles = (colors) =>
   StyleSheet.create({
     tile: { flex: 1, padding: SPACING.gap, borderRadius: RADII.card, backgroundColor: colors.fill },
-    compact: { alignItems: 'center', paddingHorizontal: 0, paddingVertical: SPACING.small },
+    compact: {
+      alignItems: 'center',
+      paddingHorizontal: SPACING.tight,
+      paddingVertical: SPACING.small,
+    },
     figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 2 },
     label: { flexGrow: 1 },
     footer: { marginTop: SPACING.small },

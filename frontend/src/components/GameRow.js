@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
 import { SPACING } from '../theme/metrics.js';
+import { MAX_DENSE_FONT_SCALE } from '../theme/TextScaleContext.js';
 import { formatResult } from '../utils/formatResult.js';
 import ColorDisc from './ColorDisc.js';
 import Typography from './Typography.js';
@@ -15,7 +16,7 @@ const PlayerLine = memo(function PlayerLine({ color, player }) {
         {player.name}
       </Typography>
       {Boolean(player.rating) && (
-        <Typography variant="detail" color="muted">
+        <Typography variant="detail" color="muted" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
           {player.rating}
         </Typography>
       )}
@@ -59,11 +60,11 @@ export default function GameRow({
       </View>
       {trailing}
       <View style={styles.outcome}>
-        <Typography weight={700} isLtr>
+        <Typography weight={700} isLtr maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
           {formatResult(result)}
         </Typography>
         {Boolean(year) && (
-          <Typography variant="detail" color="muted">
+          <Typography variant="detail" color="muted" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
             {year}
           </Typography>
         )}

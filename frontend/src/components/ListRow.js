@@ -1,12 +1,14 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
 import { SPACING } from '../theme/metrics.js';
+import { useTextScale } from '../theme/TextScaleContext.js';
 import Icon from './Icon.js';
 import Typography from './Typography.js';
 
 /**
  * A 56-high row: an `icon` or a `leading` element, a label over a detail, then a `value` and
  * a `trailing` element. `action` is a control of its own, outside the pressable area.
+ * With large text, the value goes under the label.
  */
 export default function ListRow({
   icon,
@@ -22,21 +24,28 @@ export default function ListRow({
   ...pressableProps
 }) {
   const styles = useStyles(createStyles);
+  const { hasLargeText } = useTextScale();
+  const hasValue = value !== undefined;
   const content = (
     <>
       {leading}
       {icon && <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'accent'} />}
       <View style={styles.texts}>
-        <Typography variant="row" color={isDestructive ? 'danger' : 'text'} numberOfLines={2}>
+        <Typography
+          variant="row"
+          color={isDestructive ? 'danger' : 'text'}
+          numberOfLines={hasLargeText ? undefined : 2}
+        >
           {label}
         </Typography>
         {Boolean(detail) && (
-          <Typography variant="detail" color="muted" numberOfLines={3}>
+          <Typography variant="detail" color="muted" numberOfLines={hasLargeText ? undefined : 3}>
             {detail}
           </Typography>
         )}
+        {hasValue && hasLargeText && <Typography color="muted">{value}</Typography>}
       </View>
-      {value !== undefined && (
+      {hasValue && !hasLargeText && (
         <Typography color="muted" align="end" numberOfLines={2} style={styles.value}>
           {value}
         </Typography>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../theme/AppearanceContext.js';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics.js';
+import { useTextScale } from '../theme/TextScaleContext.js';
 import Button from './Button.js';
 import Icon from './Icon.js';
 import { useAnnouncement } from './ScreenReaderContext.js';
@@ -21,6 +22,7 @@ export default function Notice({
   style,
 }) {
   const { colors } = useAppearance();
+  const { hasLargeText } = useTextScale();
   useAnnouncement(message);
   return (
     <View
@@ -28,8 +30,16 @@ export default function Notice({
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, style]}
     >
       <Icon name={icon} size={20} color={tone} />
-      <Typography style={styles.message}>{message}</Typography>
-      {action && <Button variant="text" style={styles.action} {...action} />}
+      <View style={[styles.content, hasLargeText && styles.stacked]}>
+        <Typography style={[styles.message, !hasLargeText && styles.fill]}>{message}</Typography>
+        {action && (
+          <Button
+            variant="text"
+            style={hasLargeText ? styles.stackedAction : styles.action}
+            {...action}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -43,6 +53,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gap,
     borderRadius: RADII.input,
   },
-  message: { flex: 1, paddingVertical: SPACING.small },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: SPACING.small },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  fill: { flex: 1 },
+  message: { paddingVertical: SPACING.small },
   action: { maxWidth: '45%' },
+  stackedAction: { alignSelf: 'flex-end', marginTop: -SPACING.small },
 });

@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics.js';
+import { useTextScale } from '../theme/TextScaleContext.js';
 import Touchable from './Touchable.js';
 import Typography from './Typography.js';
 
 /** Picks one of a few `options`, each `{ value, label }`. `label` names the group. */
 export default function SegmentPicker({ label, options, value, onChange, style }) {
   const styles = useStyles(createStyles);
+  const { hasLargeText } = useTextScale();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -17,7 +19,11 @@ export default function SegmentPicker({ label, options, value, onChange, style }
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              !hasLargeText && styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <Typography weight={600} color={isSelected ? 'onAccent' : 'secondary'} align="center">
               {option.label}
@@ -31,13 +37,19 @@ export default function SegmentPicker({ label, options, value, onChange, style }
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    track: { flexDirection: 'row', borderRadius: RADII.input, backgroundColor: colors.fill },
+    track: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      borderRadius: RADII.input,
+      backgroundColor: colors.fill,
+    },
     segment: {
-      flex: 1,
+      flexGrow: 1,
       minHeight: MIN_TOUCH_SIZE,
       justifyContent: 'center',
-      paddingHorizontal: SPACING.tight,
+      paddingHorizontal: SPACING.small,
       borderRadius: RADII.input,
     },
+    equalWidth: { flexBasis: 0, paddingHorizontal: SPACING.tight },
     selected: { backgroundColor: colors.accent },
   });

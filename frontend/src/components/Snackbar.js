@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance, useStyles } from '../theme/AppearanceContext.js';
 import { MAX_FORM_WIDTH, SPACING } from '../theme/metrics.js';
+import { TextScaleProvider } from '../theme/TextScaleContext.js';
 import { joinDetails } from '../utils/joinDetails.js';
 import Button from './Button.js';
 import { useScreenReader } from './ScreenReaderContext.js';
@@ -63,7 +64,11 @@ export function SnackbarProvider({ children }) {
   return (
     <SnackbarContext value={setSnackbar}>
       {children}
-      {snackbar && <Snackbar snackbar={snackbar} onChange={setSnackbar} />}
+      {snackbar && (
+        <TextScaleProvider isDense>
+          <Snackbar snackbar={snackbar} onChange={setSnackbar} />
+        </TextScaleProvider>
+      )}
     </SnackbarContext>
   );
 }

@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/metrics.js';
+import { useTextScale } from '../theme/TextScaleContext.js';
 import Button from './Button.js';
 import Icon from './Icon.js';
 import Typography from './Typography.js';
 
+const MAX_MESSAGE_WIDTH = 320;
+
 /** An empty or failed state: icon, heading, one sentence, and an `action` given as Button props. */
 export default function StatusMessage({ icon, title, message, action, isCompact = false }) {
+  const { fontScale } = useTextScale();
   return (
     <View style={[styles.container, isCompact && styles.compact]}>
       <Icon name={icon} size={isCompact ? 32 : 48} color="muted" />
@@ -13,7 +17,11 @@ export default function StatusMessage({ icon, title, message, action, isCompact 
         {title}
       </Typography>
       {Boolean(message) && (
-        <Typography color="secondary" align="center" style={styles.message}>
+        <Typography
+          color="secondary"
+          align="center"
+          style={{ maxWidth: MAX_MESSAGE_WIDTH * fontScale }}
+        >
           {message}
         </Typography>
       )}
@@ -28,9 +36,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.small,
-    padding: 32,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: 32,
   },
-  compact: { gap: SPACING.tight, padding: SPACING.gutter },
-  message: { maxWidth: 320 },
+  compact: { gap: SPACING.tight, paddingVertical: SPACING.gutter },
   action: { marginTop: SPACING.small },
 });

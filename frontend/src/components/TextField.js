@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useAppearance, useStyles } from '../theme/AppearanceContext.js';
 import { RADII, SPACING } from '../theme/metrics.js';
+import { useTextScale } from '../theme/TextScaleContext.js';
 import { getFontStyle } from '../theme/typography.js';
 import Icon from './Icon.js';
 import { useAnnouncement } from './ScreenReaderContext.js';
@@ -22,6 +23,7 @@ export default function TextField({
   ...inputProps
 }) {
   const { colors, direction, isDark } = useAppearance();
+  const { maxFontScale } = useTextScale();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(error && `${label}: ${error}`);
@@ -51,6 +53,7 @@ export default function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
+          maxFontSizeMultiplier={maxFontScale}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}

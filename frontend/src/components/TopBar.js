@@ -2,8 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
 import { SPACING } from '../theme/metrics.js';
+import { TextScaleProvider } from '../theme/TextScaleContext.js';
 import IconButton from './IconButton.js';
 import Typography from './Typography.js';
+
+const MIN_TITLE_SCALE = 0.75;
 
 function getTitleVariant({ hasSubtitle, hasBackButton }) {
   if (hasSubtitle) return 'row';
@@ -17,32 +20,36 @@ export default function TopBar({ title, subtitle, leading, onBack, children }) {
   const hasSubtitle = Boolean(subtitle);
   const hasBackButton = Boolean(onBack);
   return (
-    <View style={[styles.bar, !hasBackButton && styles.rootBar]}>
-      {hasBackButton && (
-        <IconButton
-          icon="arrow-left"
-          isDirectional
-          label={t('common.back')}
-          onPress={() => onBack()}
-        />
-      )}
-      {leading}
-      <View style={styles.titles}>
-        <Typography
-          role="heading"
-          variant={getTitleVariant({ hasSubtitle, hasBackButton })}
-          numberOfLines={1}
-        >
-          {title}
-        </Typography>
-        {hasSubtitle && (
-          <Typography variant="detail" color="muted" numberOfLines={1}>
-            {subtitle}
-          </Typography>
+    <TextScaleProvider isDense>
+      <View style={[styles.bar, !hasBackButton && styles.rootBar]}>
+        {hasBackButton && (
+          <IconButton
+            icon="arrow-left"
+            isDirectional
+            label={t('common.back')}
+            onPress={() => onBack()}
+          />
         )}
+        {leading}
+        <View style={styles.titles}>
+          <Typography
+            role="heading"
+            variant={getTitleVariant({ hasSubtitle, hasBackButton })}
+            numberOfLines={1}
+            adjustsFontSizeToFit={!hasSubtitle}
+            minimumFontScale={MIN_TITLE_SCALE}
+          >
+            {title}
+          </Typography>
+          {hasSubtitle && (
+            <Typography variant="detail" color="muted" numberOfLines={1}>
+              {subtitle}
+            </Typography>
+          )}
+        </View>
+        <View style={styles.actions}>{children}</View>
       </View>
-      <View style={styles.actions}>{children}</View>
-    </View>
+    </TextScaleProvider>
   );
 }
 

@@ -1,11 +1,11 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useContentInsets } from '../theme/layout.js';
-import { MIN_TWO_COLUMN_WIDTH, SPACING } from '../theme/metrics.js';
+import { useHasRoomForColumns } from '../theme/layout.js';
+import { SPACING } from '../theme/metrics.js';
 
 /** Puts the children from `splitIndex` on in a second column, where there is room for one. */
 export default function TwoColumns({ splitIndex, children }) {
-  const isSideBySide = useContentInsets().contentWidth >= MIN_TWO_COLUMN_WIDTH;
+  const isSideBySide = useHasRoomForColumns();
   const sections = Children.toArray(children);
   const columnStyle = [styles.column, isSideBySide && styles.half];
   return (

@@ -3,6 +3,7 @@
 import { memo } from 'react';
 import { Platform, StyleSheet, Text } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
+import { useTextScale } from '../theme/TextScaleContext.js';
 import {
   FONT_WEIGHTS,
   getFontStyle,
@@ -12,8 +13,6 @@ import {
 } from '../theme/typography.js';
 import { useScreenReader } from './ScreenReaderContext.js';
 
-// WCAG's 200%. The largest iOS setting is over 350%, where no row has room for its words.
-const MAX_FONT_SCALE = 2;
 // Android ignores writingDirection, and in Arabic would draw -0.45 as 0.45-.
 const LEFT_TO_RIGHT_MARK = Platform.select({ android: '\u200e' });
 
@@ -34,11 +33,15 @@ export default memo(function Typography({
   ...textProps
 }) {
   const { variantStyles, colorStyles, fontStyles } = useStyles(createTextStyles);
+  const { maxFontScale } = useTextScale();
   const screenReader = useScreenReader();
   return (
     <Text
       aria-label={getSpokenLabel(children, screenReader)}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(
+        maxFontScale,
+        TEXT_VARIANTS[variant].maxFontScale ?? Infinity,
+      )}
       {...textProps}
       style={[
         variantStyles[variant],

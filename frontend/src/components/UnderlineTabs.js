@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics.js';
+import { MAX_DENSE_FONT_SCALE } from '../theme/TextScaleContext.js';
 import Touchable from './Touchable.js';
 import Typography from './Typography.js';
 
@@ -22,6 +23,8 @@ export default function UnderlineTabs({ tabs, value, onChange }) {
             color={tab.value === value ? 'accent' : 'muted'}
             align="center"
             numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
           >
             {tab.label}
           </Typography>

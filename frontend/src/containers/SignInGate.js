@@ -2,21 +2,37 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import AccessCard from '../components/AccessCard.js';
+import ScrollContent from '../components/ScrollContent.js';
+import StatusMessage from '../components/StatusMessage.js';
 import { selectIsSignedIn } from '../store/sessionSlice.js';
 
-/** Shows its children to a signed-in user, and `message` with a sign-in button to a guest. */
-export default function SignInGate({ icon = 'account-outline', message, isInline, children }) {
+/**
+ * Shows its children to a signed-in user, and `message` with a sign-in button to a guest: as a
+ * card if `isInline`, and otherwise in the whole screen, or the whole panel if `isCompact`.
+ */
+export default function SignInGate({
+  icon = 'account-outline',
+  message,
+  isInline,
+  isCompact,
+  ScrollComponent = ScrollContent,
+  children,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSignedIn = useSelector(selectIsSignedIn);
   if (isSignedIn) return children;
+
+  const action = {
+    label: t('common.signIn'),
+    variant: 'solid',
+    onPress: () => navigation.navigate('SignIn'),
+  };
+  const promptProps = { icon, title: t('access.guestTitle'), message, action };
+  if (isInline) return <AccessCard isInline {...promptProps} />;
   return (
-    <AccessCard
-      icon={icon}
-      isInline={isInline}
-      title={t('access.guestTitle')}
-      message={message}
-      action={{ label: t('common.signIn'), onPress: () => navigation.navigate('SignIn') }}
-    />
+    <ScrollComponent>
+      <StatusMessage isCompact={isCompact} {...promptProps} />
+    </ScrollComponent>
   );
 }

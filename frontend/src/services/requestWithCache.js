@@ -1,9 +1,9 @@
 import { allowsOfflineAnswer } from './apiError.js';
 
 /**
- * Answers from the cache while the entry is younger than `maxAgeMs`, and otherwise from the server.
- * If the server cannot answer, an older entry is returned with its `cachedAt` time. An entry that
- * fails `isReusable(data)` is kept for that case only.
+ * Answers from the cache, with a `receivedAt` time, while the entry is younger than `maxAgeMs`, and
+ * otherwise from the server. If the server cannot answer, an older entry is returned with its
+ * `cachedAt` time. An entry that fails `isReusable(data)` is kept for that case only.
  */
 export async function requestWithCache(
   { apiClient, responseCache, sessionStore },
@@ -19,7 +19,7 @@ export async function requestWithCache(
   // An entry written by an earlier app version may no longer fit the schema.
   const cachedData = entry && config.schema.safeParse(entry.data).data;
   if (cachedData && isReusable(cachedData) && Math.abs(Date.now() - entry.cachedAt) < maxAgeMs) {
-    return { data: cachedData, isFromServer: false };
+    return { data: { ...cachedData, receivedAt: entry.cachedAt }, isFromServer: false };
   }
 
   try {

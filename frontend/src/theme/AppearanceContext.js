@@ -4,6 +4,7 @@
 import { createContext, useContext, useMemo } from 'react';
 import { getLayoutDirection } from '../i18n/locales.js';
 import { PALETTES } from './palettes.js';
+import { TextScaleProvider } from './TextScaleContext.js';
 
 const AppearanceContext = createContext(null);
 
@@ -18,7 +19,11 @@ export function AppearanceProvider({ colorScheme, locale, children }) {
     }),
     [colorScheme, locale],
   );
-  return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
+  return (
+    <AppearanceContext value={appearance}>
+      <TextScaleProvider>{children}</TextScaleProvider>
+    </AppearanceContext>
+  );
 }
 
 export function useAppearance() {

@@ -2,9 +2,10 @@
 import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MIN_TWO_COLUMN_WIDTH } from './metrics.js';
+import { useTextScale } from './TextScaleContext.js';
 
 const MIN_TABLET_SIDE = 600;
-const MIN_LARGE_FONT_SCALE = 1.15;
 
 export const TAB_BAR = { height: 62, margin: 8, railWidth: 72 };
 
@@ -12,11 +13,10 @@ export const TAB_BAR = { height: 62, margin: 8, railWidth: 72 };
 export const HasTabBarContext = createContext(false);
 
 export function useWindowLayout() {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
   const isLandscape = width > height;
-  const hasLargeText = fontScale >= MIN_LARGE_FONT_SCALE;
-  return { width, height, isTablet, isLandscape, isWide: isTablet || isLandscape, hasLargeText };
+  return { width, height, isTablet, isLandscape, isWide: isTablet || isLandscape };
 }
 
 /** Returns the padding that keeps content visible, and the width left between the side insets. */
@@ -35,4 +35,9 @@ export function useContentInsets() {
     end: side,
     contentWidth: width - 2 * side - (hasRail ? TAB_BAR.railWidth : 0),
   };
+}
+
+/** Whether the content is wide enough for columns that need `minWidth` at the normal text size. */
+export function useHasRoomForColumns(minWidth = MIN_TWO_COLUMN_WIDTH) {
+  return useContentInsets().contentWidth >= minWidth * useTextScale().fontScale;
 }

@@ -1,10 +1,11 @@
 // The type scale and the font for each interface language.
 import { Platform } from 'react-native';
 
+// As in both systems' own scales, text that is already large grows less.
 export const TEXT_VARIANTS = {
-  title: { fontSize: 24, weight: 700 },
-  figure: { fontSize: 22, weight: 700 },
-  heading: { fontSize: 18, weight: 700 },
+  title: { fontSize: 24, weight: 700, maxFontScale: 1.5 },
+  figure: { fontSize: 22, weight: 700, maxFontScale: 1.5 },
+  heading: { fontSize: 18, weight: 700, maxFontScale: 1.75 },
   row: { fontSize: 15, weight: 600 },
   body: { fontSize: 14, weight: 400 },
   detail: { fontSize: 12, weight: 400 },

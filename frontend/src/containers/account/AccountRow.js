@@ -9,6 +9,8 @@ import { useStyles } from '../../theme/AppearanceContext.js';
 import { RADII, SPACING } from '../../theme/metrics.js';
 
 const AVATAR_SIZE = 48;
+// Lets a long address wrap before its domain.
+const ZERO_WIDTH_SPACE = '\u200b';
 
 /** The signed-in user's initial, address and tier. */
 export default function AccountRow(listRowProps) {
@@ -24,7 +26,7 @@ export default function AccountRow(listRowProps) {
           </Typography>
         </View>
       }
-      label={email}
+      label={email.replace('@', `${ZERO_WIDTH_SPACE}@`)}
       trailing={tier === 'subscriber' && <Badge label={t('subscription.pro')} />}
       {...listRowProps}
     />

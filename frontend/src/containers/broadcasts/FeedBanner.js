@@ -10,7 +10,12 @@ export default function FeedBanner({ round, connection, cachedAt }) {
   const { formatTime } = useFormatters();
   const isDisconnected = connection.disconnectedAt !== null;
   if (isDisconnected || cachedAt || !round?.staleSince) {
-    return <OfflineBanner cachedAt={cachedAt} isDisconnected={isDisconnected} />;
+    return (
+      <OfflineBanner
+        cachedAt={cachedAt ?? connection.disconnectedAt}
+        isDisconnected={isDisconnected}
+      />
+    );
   }
   return (
     <Notice

@@ -71,6 +71,7 @@ function EngineReadout({ engine }) {
         variant="figure"
         align="center"
         color={bestLine ? 'text' : 'muted'}
+        maxFontSizeMultiplier={1}
         style={styles.score}
       >
         {bestLine ? formatScore(bestLine) : '–'}
@@ -92,7 +93,13 @@ export default function EngineStrip({ engine, onOpenReview }) {
         {isOn ? (
           <EngineReadout engine={engine} />
         ) : (
-          <Typography variant="row" color="secondary">
+          <Typography
+            variant="row"
+            color="secondary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.status}
+          >
             {t('engine.title')}
           </Typography>
         )}

@@ -14,7 +14,7 @@ export default function ExplorerPanel({
   variant = 'standard',
   onPlayMove,
   onRequestEngine,
-  ScrollComponent = ScrollView,
+  ScrollComponent,
   ...panelProps
 }) {
   const { t } = useTranslation();
@@ -30,7 +30,12 @@ export default function ExplorerPanel({
   const Panel = isEnding ? TablebasePanel : MasterStatistics;
   const guestMessage = isEnding ? t('tablebase.guestMessage') : t('explorer.guestMessage');
   return (
-    <SignInGate icon="database-outline" message={guestMessage}>
+    <SignInGate
+      icon="database-outline"
+      message={guestMessage}
+      isCompact
+      ScrollComponent={ScrollComponent}
+    >
       {variant === 'chess960' && !isEnding ? (
         <StatusMessage
           isCompact
@@ -44,7 +49,7 @@ export default function ExplorerPanel({
           fen={shownFen}
           onPlayMove={playMove}
           engineAction={engineAction}
-          ScrollComponent={ScrollComponent}
+          ScrollComponent={ScrollComponent ?? ScrollView}
         />
       )}
     </SignInGate>

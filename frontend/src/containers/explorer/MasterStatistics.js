@@ -112,7 +112,7 @@ export default function MasterStatistics({
 
   return (
     <View style={styles.panel}>
-      <OfflineBanner usesPack cachedAt={currentData?.cachedAt} />
+      <OfflineBanner usesPack query={query} />
       <ExplorerFilters />
       {position?.games > 0 && <MoveTableHeader />}
       <ScrollComponent ref={scrollRef} contentContainerStyle={{ paddingBottom: bottomInset }}>

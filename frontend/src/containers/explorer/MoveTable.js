@@ -47,6 +47,7 @@ export function MoveTableHeading({ columns }) {
           variant="caption"
           color="secondary"
           numberOfLines={1}
+          adjustsFontSizeToFit
           {...textProps}
         >
           {label}

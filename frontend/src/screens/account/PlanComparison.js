@@ -7,6 +7,7 @@ import Typography from '../../components/Typography.js';
 import { useFormatters } from '../../i18n/formatters.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics.js';
+import { TextScaleProvider } from '../../theme/TextScaleContext.js';
 
 const VALUE_COLUMN_WIDTH = 84;
 
@@ -19,7 +20,13 @@ function PlanCell({ value, isPro = false }) {
       {typeof value === 'boolean' ? (
         <Icon name={value ? 'check' : 'minus'} size={20} color={color} />
       ) : (
-        <Typography align="center" color={color} weight={isPro ? 700 : 400}>
+        <Typography
+          align="center"
+          color={color}
+          weight={isPro ? 700 : 400}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {value}
         </Typography>
       )}
@@ -62,18 +69,20 @@ export default function PlanComparison() {
   });
 
   return (
-    <Card isFlush>
-      <View aria-hidden style={styles.row}>
-        <PlanCell value={t('subscription.statuses.none')} />
-        <PlanCell value={t('subscription.pro')} isPro />
-      </View>
-      <FeatureRow feature="proBoard" free={false} pro />
-      <FeatureRow feature="offlineDatabase" free={false} pro />
-      <FeatureRow feature="dbQuery" {...formatLimits('dbQuery', formatNumber)} />
-      <FeatureRow feature="prep" {...formatLimits('prep', formatNumber)} />
-      <FeatureRow feature="search" {...formatLimits('search', formatNumber)} />
-      <FeatureRow feature="storage" {...formatLimits('storageBytes', formatBytes)} />
-    </Card>
+    <TextScaleProvider isDense>
+      <Card isFlush>
+        <View aria-hidden style={styles.row}>
+          <PlanCell value={t('subscription.statuses.none')} />
+          <PlanCell value={t('subscription.pro')} isPro />
+        </View>
+        <FeatureRow feature="proBoard" free={false} pro />
+        <FeatureRow feature="offlineDatabase" free={false} pro />
+        <FeatureRow feature="dbQuery" {...formatLimits('dbQuery', formatNumber)} />
+        <FeatureRow feature="prep" {...formatLimits('prep', formatNumber)} />
+        <FeatureRow feature="search" {...formatLimits('search', formatNumber)} />
+        <FeatureRow feature="storage" {...formatLimits('storageBytes', formatBytes)} />
+      </Card>
+    </TextScaleProvider>
   );
 }
 
@@ -82,6 +91,11 @@ const createStyles = (colors) =>
     row: { flexDirection: 'row', justifyContent: 'flex-end', minHeight: MIN_TOUCH_SIZE },
     featureRow: { borderTopWidth: 1, borderTopColor: colors.border },
     name: { flex: 1, alignSelf: 'center', padding: SPACING.small, paddingStart: SPACING.gutter },
-    valueCell: { width: VALUE_COLUMN_WIDTH, alignItems: 'center', justifyContent: 'center' },
+    valueCell: {
+      width: VALUE_COLUMN_WIDTH,
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: SPACING.tight,
+    },
     proCell: { backgroundColor: colors.accentTint },
   });

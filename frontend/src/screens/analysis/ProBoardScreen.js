@@ -2,8 +2,9 @@ import { createGame } from '@rookscout/core/chess/game.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import AccessCard from '../../components/AccessCard.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
+import ScrollContent from '../../components/ScrollContent.js';
+import StatusMessage from '../../components/StatusMessage.js';
 import TopBar from '../../components/TopBar.js';
 import { useShowError } from '../../hooks/useErrorMessage.js';
 import { useRequiredAnalysis } from '../../hooks/useRequiredAnalysis.js';
@@ -45,11 +46,18 @@ export default function ProBoardScreen({ navigation, route }) {
   return (
     <ScreenFrame>
       <TopBar title={t('proBoard.title')} onBack={navigation.goBack} />
-      <AccessCard
-        title={t('proBoard.lockedTitle')}
-        message={t('proBoard.lockedMessage')}
-        action={{ label: t('quota.seePlans'), onPress: () => navigation.navigate('Subscription') }}
-      />
+      <ScrollContent>
+        <StatusMessage
+          icon="fullscreen"
+          title={t('proBoard.lockedTitle')}
+          message={t('proBoard.lockedMessage')}
+          action={{
+            label: t('quota.seePlans'),
+            variant: 'solid',
+            onPress: () => navigation.navigate('Subscription'),
+          }}
+        />
+      </ScrollContent>
     </ScreenFrame>
   );
 }

@@ -98,7 +98,7 @@ export default function BroadcastPlayerScreen({ navigation, route }) {
         {fideId && <FollowButton playerId={fideId} />}
       </TopBar>
       <SignInGate icon="trophy-outline" message={t('broadcasts.signIn')}>
-        <OfflineBanner cachedAt={playerQuery.currentData?.cachedAt} />
+        <OfflineBanner query={playerQuery} />
         <QueryBoundary hasBanner={false} query={playerQuery}>
           {renderPlayer}
         </QueryBoundary>

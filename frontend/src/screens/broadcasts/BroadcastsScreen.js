@@ -12,7 +12,7 @@ import QueryBoundary from '../../containers/QueryBoundary.js';
 import SignInGate from '../../containers/SignInGate.js';
 import { useBroadcastList } from '../../hooks/useLiveBroadcast.js';
 import { useWindowLayout } from '../../theme/layout.js';
-import { SPACING } from '../../theme/metrics.js';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/metrics.js';
 import EventCard from './EventCard.js';
 import { getEventStatus } from './rounds.js';
 
@@ -49,11 +49,11 @@ function EventList() {
   const query = useBroadcastList();
   return (
     <>
-      <OfflineBanner cachedAt={query.currentData?.cachedAt} />
+      <OfflineBanner query={query} />
       <QueryBoundary
         hasBanner={false}
         query={query}
-        skeleton={<SkeletonRows isBlock rowCount={3} rowHeight={116} />}
+        skeleton={<SkeletonRows isBlock rowCount={3} rowHeight={116} style={styles.skeleton} />}
       >
         {({ broadcasts }) => (
           <ScrollContent>
@@ -96,6 +96,7 @@ export default function BroadcastsScreen() {
 }
 
 const styles = StyleSheet.create({
+  skeleton: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
   fullWidth: { width: '100%' },
   halfWidth: { flexBasis: '40%', flexGrow: 1 },

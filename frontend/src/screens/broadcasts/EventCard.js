@@ -6,6 +6,7 @@ import Typography from '../../components/Typography.js';
 import { useFormatters } from '../../i18n/formatters.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { RADII, SPACING } from '../../theme/metrics.js';
+import { TextScaleProvider } from '../../theme/TextScaleContext.js';
 import { joinDetails } from '../../utils/joinDetails.js';
 import EventEmblem from './EventEmblem.js';
 import { findCurrentRound, findNextRound, getEventStatus } from './rounds.js';
@@ -37,33 +38,33 @@ export default function EventCard({ broadcast, hasPreview, onPress, style }) {
       <View style={styles.row}>
         <EventEmblem speed={speed} isLive={status === 'live'} />
         <View style={styles.fill}>
-          <Typography variant="row" numberOfLines={2}>
-            {name}
-          </Typography>
-          <Typography variant="detail" color="muted" numberOfLines={2}>
+          <Typography variant="row">{name}</Typography>
+          <Typography variant="detail" color="muted">
             {joinDetails(t(`speeds.${speed}`), t(`broadcasts.formats.${format}`), location)}
           </Typography>
         </View>
       </View>
-      {hasPreview && <TopBoards roundId={findCurrentRound(broadcast).id} />}
-      <View style={styles.schedule}>
-        <View style={styles.row}>
-          {status === 'live' && <LiveBadge />}
-          <Typography variant="detail" weight={600} color="secondary" style={styles.fill}>
-            {scheduleText}
-          </Typography>
-          {rounds.length > 0 && (
-            <Typography variant="detail" color="muted">
-              {t('broadcasts.roundCount', { count: rounds.length })}
+      <TextScaleProvider isDense>
+        {hasPreview && <TopBoards roundId={findCurrentRound(broadcast).id} />}
+        <View style={styles.schedule}>
+          <View style={styles.row}>
+            {status === 'live' && <LiveBadge />}
+            <Typography variant="detail" weight={600} color="secondary" style={styles.fill}>
+              {scheduleText}
             </Typography>
-          )}
+            {rounds.length > 0 && (
+              <Typography variant="detail" color="muted">
+                {t('broadcasts.roundCount', { count: rounds.length })}
+              </Typography>
+            )}
+          </View>
+          <View style={styles.progress}>
+            {rounds.map((round) => (
+              <View key={round.id} style={[styles.segment, styles[round.status]]} />
+            ))}
+          </View>
         </View>
-        <View style={styles.progress}>
-          {rounds.map((round) => (
-            <View key={round.id} style={[styles.segment, styles[round.status]]} />
-          ))}
-        </View>
-      </View>
+      </TextScaleProvider>
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import FeedBanner from '../../containers/broadcasts/FeedBanner.js';
 import { useClockTiming, useLiveBoards } from '../../hooks/useLiveBroadcast.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { useContentInsets, useWindowLayout } from '../../theme/layout.js';
+import { TextScaleProvider } from '../../theme/TextScaleContext.js';
 import BoardGrid from './BoardGrid.js';
 import RoundChips from './RoundChips.js';
 import { findCurrentRound } from './rounds.js';
@@ -51,7 +52,7 @@ export default function EventContent({ broadcast, connection, searchText }) {
   );
 
   return (
-    <>
+    <TextScaleProvider isDense>
       <View style={isWide && styles.controlRow}>
         <View style={isWide && styles.chips}>
           <RoundChips rounds={broadcast.rounds} selectedId={round.id} onSelect={showRound} />
@@ -92,7 +93,7 @@ export default function EventContent({ broadcast, connection, searchText }) {
           <View style={styles.sideColumn}>{renderStandings(SIDE_COLUMN_WIDTH)}</View>
         )}
       </View>
-    </>
+    </TextScaleProvider>
   );
 }
 

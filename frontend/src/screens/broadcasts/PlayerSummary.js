@@ -33,7 +33,7 @@ export default function PlayerSummary({ player, standing }) {
             {player.name}
           </Typography>
           <View style={styles.details}>
-            {player.title && <Badge label={player.title} />}
+            {player.title && <Badge label={player.title} tone="warning" />}
             {player.team && <Typography color="secondary">{player.team}</Typography>}
           </View>
         </View>

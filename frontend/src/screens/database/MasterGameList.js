@@ -102,7 +102,7 @@ export default function MasterGameList({ criteria, orientation, hasPosition = tr
 
   return (
     <>
-      <OfflineBanner usesPack cachedAt={pages[0]?.cachedAt} />
+      <OfflineBanner usesPack query={query} cachedAt={pages[0]?.cachedAt} />
       <PageList
         key={JSON.stringify(criteria)}
         data={games}

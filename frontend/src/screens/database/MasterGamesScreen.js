@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import ChipRow from '../../components/ChipRow.js';
 import IconButton from '../../components/IconButton.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import TopBar from '../../components/TopBar.js';
 import SignInGate from '../../containers/SignInGate.js';
+import { MAX_CONTENT_WIDTH } from '../../theme/metrics.js';
 import MasterGameList from './MasterGameList.js';
 import SearchFilters from './SearchFilters.js';
 
@@ -25,11 +27,17 @@ export default function MasterGamesScreen({ navigation, route }) {
         )}
       </TopBar>
       <SignInGate icon="database-search-outline" message={t('gameSearch.hint')}>
-        <ChipRow>
-          <SearchFilters criteria={criteria} onChange={changeCriteria} />
-        </ChipRow>
+        <View style={styles.filters}>
+          <ChipRow>
+            <SearchFilters criteria={criteria} onChange={changeCriteria} />
+          </ChipRow>
+        </View>
         <MasterGameList criteria={criteria} orientation={orientation} />
       </SignInGate>
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+});

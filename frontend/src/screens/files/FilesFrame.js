@@ -3,6 +3,7 @@ import ScreenFrame from '../../components/ScreenFrame.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { useContentInsets, useWindowLayout } from '../../theme/layout.js';
 import { SPACING } from '../../theme/metrics.js';
+import { TextScaleProvider } from '../../theme/TextScaleContext.js';
 import FolderTree from './FolderTree.js';
 import StorageCard from './StorageCard.js';
 
@@ -25,12 +26,14 @@ export default function FilesFrame({ header, folders = [], folderId, onSelectFol
                 { paddingBottom: bottom + SPACING.small },
               ]}
             >
-              <FolderTree
-                folders={folders}
-                currentFolderId={folderId}
-                onSelectFolder={onSelectFolder}
-              />
-              <StorageCard />
+              <TextScaleProvider isDense>
+                <FolderTree
+                  folders={folders}
+                  currentFolderId={folderId}
+                  onSelectFolder={onSelectFolder}
+                />
+                <StorageCard />
+              </TextScaleProvider>
             </ScrollView>
           </View>
         )}

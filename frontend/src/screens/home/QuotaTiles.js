@@ -10,6 +10,7 @@ import { countRemaining, useQuota } from '../../hooks/useQuota.js';
 import { useFormatters } from '../../i18n/formatters.js';
 import { useWindowLayout } from '../../theme/layout.js';
 import { SPACING } from '../../theme/metrics.js';
+import { useTextScale } from '../../theme/TextScaleContext.js';
 
 const QUOTA_KINDS = ['search', 'prep', 'dbQuery'];
 const LOW_FRACTION = 0.1;
@@ -38,7 +39,8 @@ export default memo(function QuotaTiles() {
   const { formatTime } = useFormatters();
   const getErrorMessage = useErrorMessage();
   const { data, error, refetch } = useQuota();
-  const { isTablet, hasLargeText } = useWindowLayout();
+  const { isTablet } = useWindowLayout();
+  const { hasLargeText } = useTextScale();
   const quota = data?.quota;
   return (
     <Section

@@ -14,17 +14,20 @@ import { useAnalysisPreview } from '../../hooks/useAnalysisPreview.js';
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
 import { useWindowLayout } from '../../theme/layout.js';
 import { SPACING } from '../../theme/metrics.js';
+import { useTextScale } from '../../theme/TextScaleContext.js';
 
+const SMALL_BOARD_SIZE = 56;
 const PHONE_BOARD_SIZE = 96;
 const TABLET_BOARD_SIZE = 272;
 
 function PhoneCard({ preview, actions }) {
   const { boardProps, ...rowProps } = preview ?? {};
+  const boardSize = useTextScale().hasLargeText ? SMALL_BOARD_SIZE : PHONE_BOARD_SIZE;
   return (
     <Card isFlush>
       {preview ? (
         <ListRow
-          leading={<MiniBoard {...boardProps} size={PHONE_BOARD_SIZE} />}
+          leading={<MiniBoard {...boardProps} size={boardSize} />}
           hasChevron
           {...rowProps}
         />
@@ -80,7 +83,9 @@ export default memo(function ResumeCard({ summaries }) {
   const openAnalysis = useOpenAnalysis();
   const preview = useLatestPreview(summaries);
   const [isPasting, setIsPasting] = useState(false);
-  const CardLayout = useWindowLayout().isTablet ? TabletCard : PhoneCard;
+  const { isTablet } = useWindowLayout();
+  const { hasLargeText } = useTextScale();
+  const CardLayout = isTablet && !hasLargeText ? TabletCard : PhoneCard;
   const actions = (
     <>
       <Button

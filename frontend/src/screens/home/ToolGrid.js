@@ -6,20 +6,24 @@ import Typography from '../../components/Typography.js';
 import { useTools } from '../../hooks/useTools.js';
 import { useWindowLayout } from '../../theme/layout.js';
 import { SPACING } from '../../theme/metrics.js';
+import { useTextScale } from '../../theme/TextScaleContext.js';
+
+const MIN_TILE_WIDTH = 138;
 
 export default memo(function ToolGrid() {
   const tools = useTools();
-  const { isWide, hasLargeText } = useWindowLayout();
+  const { isWide } = useWindowLayout();
+  const minWidth = MIN_TILE_WIDTH * useTextScale().fontScale;
   return (
     <View style={styles.grid}>
       {tools.map(({ icon, label, onPress }) => (
         <Card
           key={icon}
           onPress={onPress}
-          style={[styles.tile, isWide && styles.thirdWidth, hasLargeText && styles.stacked]}
+          style={[styles.tile, isWide && styles.thirdWidth, { minWidth }]}
         >
           <IconTile icon={icon} />
-          <Typography variant="row" style={!hasLargeText && styles.label}>
+          <Typography variant="row" style={styles.label}>
             {label}
           </Typography>
         </Card>
@@ -40,6 +44,5 @@ const styles = StyleSheet.create({
     padding: SPACING.gap,
   },
   thirdWidth: { flexBasis: '30%' },
-  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   label: { flex: 1 },
 });

@@ -30,9 +30,7 @@ export default function BoardThemePicker() {
             <View style={[styles.swatch, { backgroundColor: light, borderColor: dark }]}>
               <View style={[styles.swatchHalf, { backgroundColor: dark }]} />
             </View>
-            <Typography weight={600} style={styles.name}>
-              {t(`settings.boardThemes.${name}`)}
-            </Typography>
+            <Typography weight={600}>{t(`settings.boardThemes.${name}`)}</Typography>
           </Touchable>
         ))}
       </View>
@@ -44,11 +42,13 @@ const createStyles = (colors) =>
   StyleSheet.create({
     picker: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
+      justifyContent: 'center',
       gap: SPACING.small,
       padding: SPACING.gap,
     },
-    choices: { flex: 1 },
+    choices: { flexGrow: 1 },
     choice: {
       minHeight: MIN_TOUCH_SIZE,
       flexDirection: 'row',
@@ -62,5 +62,4 @@ const createStyles = (colors) =>
     selectedChoice: { borderColor: colors.accent, backgroundColor: colors.accentTint },
     swatch: { width: 22, height: 22, overflow: 'hidden', borderRadius: RADII.pill, borderWidth: 1 },
     swatchHalf: { flex: 1, width: '50%' },
-    name: { flex: 1 },
   });

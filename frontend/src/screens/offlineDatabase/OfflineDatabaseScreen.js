@@ -10,6 +10,7 @@ import ScrollContent from '../../components/ScrollContent.js';
 import Section from '../../components/Section.js';
 import ToggleRow from '../../components/ToggleRow.js';
 import TopBar from '../../components/TopBar.js';
+import TwoColumns from '../../components/TwoColumns.js';
 import Typography from '../../components/Typography.js';
 import OfflineBanner from '../../containers/OfflineBanner.js';
 import SignInGate from '../../containers/SignInGate.js';
@@ -96,9 +97,11 @@ export default function OfflineDatabaseScreen({ navigation }) {
       <OfflineBanner />
       <SignInGate icon="database-arrow-down-outline" message={t('offlineDatabase.pitch')}>
         <ScrollContent>
-          <PackStatus />
-          <PackOptions />
-          <OfflineFeatures />
+          <TwoColumns splitIndex={1}>
+            <PackStatus />
+            <PackOptions />
+            <OfflineFeatures />
+          </TwoColumns>
         </ScrollContent>
       </SignInGate>
     </ScreenFrame>

@@ -6,6 +6,7 @@ import PlayerAvatar from '../../components/PlayerAvatar.js';
 import Typography from '../../components/Typography.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { SPACING } from '../../theme/metrics.js';
+import { MAX_DENSE_FONT_SCALE, useTextScale } from '../../theme/TextScaleContext.js';
 import { joinDetails } from '../../utils/joinDetails.js';
 import { usePlayerSummary } from './usePlayerSummary.js';
 
@@ -13,6 +14,7 @@ import { usePlayerSummary } from './usePlayerSummary.js';
 export default function PlayerRow({ player, detail, leading, badge, action, ...pressableProps }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { hasLargeText } = useTextScale();
   const summarizePlayer = usePlayerSummary();
   const { name, title, gameCount } = player;
   const rating = getMainRating(player);
@@ -28,7 +30,7 @@ export default function PlayerRow({ player, detail, leading, badge, action, ...p
           pressed && styles.pressed,
         ]}
       >
-        {leading ?? <PlayerAvatar name={name} />}
+        {leading ?? (!hasLargeText && <PlayerAvatar name={name} />)}
         <View style={styles.texts}>
           <View style={styles.line}>
             {title !== NO_TITLE && <Badge label={title} tone="warning" />}
@@ -38,7 +40,12 @@ export default function PlayerRow({ player, detail, leading, badge, action, ...p
           </View>
           <View style={styles.line}>
             {badge}
-            <Typography variant="detail" color="muted" numberOfLines={2} style={styles.text}>
+            <Typography
+              variant="detail"
+              color="muted"
+              numberOfLines={hasLargeText ? undefined : 2}
+              style={styles.text}
+            >
               {detail ??
                 joinDetails(
                   summarizePlayer(player),
@@ -48,7 +55,7 @@ export default function PlayerRow({ player, detail, leading, badge, action, ...p
           </View>
         </View>
         {rating !== null && (
-          <Typography weight={600} color="secondary">
+          <Typography weight={600} color="secondary" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
             {rating}
           </Typography>
         )}

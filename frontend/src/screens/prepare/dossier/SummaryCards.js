@@ -7,8 +7,9 @@ import Card from '../../../components/Card.js';
 import Icon from '../../../components/Icon.js';
 import SkeletonRows from '../../../components/SkeletonRows.js';
 import Typography from '../../../components/Typography.js';
-import { useContentInsets, useWindowLayout } from '../../../theme/layout.js';
+import { useHasRoomForColumns, useWindowLayout } from '../../../theme/layout.js';
 import { RADII, SPACING } from '../../../theme/metrics.js';
+import { useTextScale } from '../../../theme/TextScaleContext.js';
 import FindingLine from './FindingLine.js';
 
 const BOARD_SIZE = 96;
@@ -36,6 +37,7 @@ function SummaryCard({
   testID,
   ...titleProps
 }) {
+  const isStacked = useTextScale().hasLargeText || isColumn;
   const cardStyle = [styles.card, isColumn && styles.fill];
   if (!finding) {
     return (
@@ -48,12 +50,12 @@ function SummaryCard({
   const { fen, uci } = finding.moves.at(-1);
   return (
     <Card testID={testID} style={cardStyle} onPress={() => onOpen(finding.ucis)}>
-      <View style={isColumn ? styles.column : styles.row}>
-        <View style={[styles.board, isColumn && styles.centered]}>
+      <CardTitle {...titleProps} />
+      <View style={isStacked ? styles.column : styles.row}>
+        <View style={[styles.board, isStacked && styles.centered]}>
           <MiniBoard fen={fen} lastMove={uci} orientation={userColor} size={boardSize} />
         </View>
-        <View style={[styles.texts, !isColumn && styles.fill]}>
-          <CardTitle {...titleProps} />
+        <View style={[styles.texts, !isStacked && styles.fill]}>
           <Typography variant="row">{finding.sentence}</Typography>
           <Typography variant="detail" color="muted">
             {finding.evidence}
@@ -87,7 +89,7 @@ function RepertoireFallback({ repertoire, userColor, onChooseRepertoire }) {
 export default function SummaryCards({ findings, userColor, onOpen, onChooseRepertoire }) {
   const { t } = useTranslation();
   const { isTablet } = useWindowLayout();
-  const isColumn = useContentInsets().contentWidth >= MIN_COLUMNS_WIDTH;
+  const isColumn = useHasRoomForColumns(MIN_COLUMNS_WIDTH);
   const boardSize = isColumn && isTablet ? TABLET_BOARD_SIZE : BOARD_SIZE;
   const { descriptions, gameCount, repertoire } = findings;
   const cardProps = { isColumn, boardSize, userColor, onOpen };

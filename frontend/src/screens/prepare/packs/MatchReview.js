@@ -9,8 +9,9 @@ import IconButton from '../../../components/IconButton.js';
 import Notice from '../../../components/Notice.js';
 import Typography from '../../../components/Typography.js';
 import { useStyles } from '../../../theme/AppearanceContext.js';
-import { useContentInsets } from '../../../theme/layout.js';
-import { MAX_FORM_WIDTH, SPACING } from '../../../theme/metrics.js';
+import { useContentInsets, useWindowLayout } from '../../../theme/layout.js';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../../theme/metrics.js';
+import { TextScaleProvider } from '../../../theme/TextScaleContext.js';
 import { joinDetails } from '../../../utils/joinDetails.js';
 import PageList from '../../../components/PageList.js';
 import PlayerRow from '../PlayerRow.js';
@@ -83,6 +84,7 @@ export default function MatchReview({ matches, isSaving, onSave }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { bottom } = useContentInsets();
+  const { isWide } = useWindowLayout();
   const [choices, setChoices] = useState(() => createChoices(matches));
   const [openChoice, setOpenChoice] = useState(null);
   const selectedChoices = choices.filter(({ isSelected }) => isSelected);
@@ -136,16 +138,20 @@ export default function MatchReview({ matches, isSaving, onSave }) {
         )}
       />
       <View style={[styles.footer, { paddingBottom: bottom + SPACING.gap }]}>
-        <View style={styles.footerContent}>
-          <QuotaCost players={players} />
-          <Button
-            icon="download"
-            label={t('packs.review.save')}
-            disabled={players.length === 0}
-            isBusy={isSaving}
-            onPress={() => onSave(players)}
-          />
-        </View>
+        <TextScaleProvider isDense>
+          <View style={[styles.footerContent, isWide && styles.footerRow]}>
+            <View style={isWide && styles.fill}>
+              <QuotaCost players={players} />
+            </View>
+            <Button
+              icon="download"
+              label={t('packs.review.save')}
+              disabled={players.length === 0}
+              isBusy={isSaving}
+              onPress={() => onSave(players)}
+            />
+          </View>
+        </TextScaleProvider>
       </View>
       {openChoice && (
         <CandidateDialog
@@ -161,16 +167,23 @@ export default function MatchReview({ matches, isSaving, onSave }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     header: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap },
-    selection: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+    selection: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+    },
     footer: {
       paddingHorizontal: SPACING.gutter,
       paddingTop: SPACING.gap,
       borderTopWidth: 1,
       borderTopColor: colors.border,
     },
+    footerRow: { flexDirection: 'row', alignItems: 'center' },
+    fill: { flex: 1 },
     footerContent: {
       width: '100%',
-      maxWidth: MAX_FORM_WIDTH,
+      maxWidth: MAX_CONTENT_WIDTH,
       alignSelf: 'center',
       gap: SPACING.small,
     },

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button.js';
@@ -14,7 +13,6 @@ import {
 } from '../../../store/playersApi.js';
 import { SPACING } from '../../../theme/metrics.js';
 import { joinDetails } from '../../../utils/joinDetails.js';
-import AddLinkDialog from './AddLinkDialog.js';
 import { LINK_SITE_DETAILS } from './linkSites.js';
 
 function LinkRow({ link, onRemove }) {
@@ -42,13 +40,12 @@ function LinkRow({ link, onRemove }) {
   );
 }
 
-export default function LinkedAccounts({ player, links }) {
+export default function LinkedAccounts({ player, links, onAddLink }) {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const showError = useShowError();
   const [addLink] = useAddPlayerLinkMutation();
   const [removeLink] = useRemovePlayerLinkMutation();
-  const [isAdding, setIsAdding] = useState(false);
 
   async function removeWithUndo({ playerId, site, handle }) {
     await removeLink({ playerId, site, handle }).unwrap();
@@ -74,14 +71,13 @@ export default function LinkedAccounts({ player, links }) {
           variant="outline"
           icon="plus"
           label={t('links.add')}
-          onPress={() => setIsAdding(true)}
+          onPress={onAddLink}
           style={styles.addButton}
         />
         <Typography variant="detail" color="muted">
           {t('links.hint')}
         </Typography>
       </View>
-      {isAdding && <AddLinkDialog playerId={player.id} onClose={() => setIsAdding(false)} />}
     </View>
   );
 }

@@ -11,6 +11,7 @@ import PlayerAvatar from '../../../components/PlayerAvatar.js';
 import Typography from '../../../components/Typography.js';
 import { useWindowLayout } from '../../../theme/layout.js';
 import { SPACING } from '../../../theme/metrics.js';
+import { useTextScale } from '../../../theme/TextScaleContext.js';
 import { joinDetails } from '../../../utils/joinDetails.js';
 import { usePlayerSummary } from '../usePlayerSummary.js';
 import RatingGraph from './RatingGraph.js';
@@ -19,12 +20,13 @@ export default function PlayerIdentity({ opponent: { player, games } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isWide } = useWindowLayout();
+  const { hasLargeText } = useTextScale();
   const summarizePlayer = usePlayerSummary();
   const ratingHistory = useMemo(() => buildRatingHistory(games), [games]);
   return (
     <View style={styles.container}>
       <View style={styles.header}>
-        <PlayerAvatar name={player.name} size={isWide ? 56 : 72} />
+        {!hasLargeText && <PlayerAvatar name={player.name} size={isWide ? 56 : 72} />}
         <View style={styles.names}>
           <Typography variant={isWide ? 'heading' : 'title'}>{player.name}</Typography>
           <View style={styles.details}>

@@ -11,8 +11,10 @@ import { useStyles } from '../../../theme/AppearanceContext.js';
 import { useContentInsets, useWindowLayout } from '../../../theme/layout.js';
 import { SPACING } from '../../../theme/metrics.js';
 import FollowButton from '../../../containers/FollowButton.js';
+import { TextScaleProvider } from '../../../theme/TextScaleContext.js';
 import NoGamesMessage from '../NoGamesMessage.js';
 import { useOpponent } from '../useOpponent.js';
+import AddLinkDialog from './AddLinkDialog.js';
 import GameHistory from './GameHistory.js';
 import LinkedAccounts from './LinkedAccounts.js';
 import PlayerIdentity from './PlayerIdentity.js';
@@ -29,6 +31,7 @@ const ProfileContent = memo(function ProfileContent({ opponent, initialTab = 'op
   const { bottom } = useContentInsets();
   const [selectedTab, setSelectedTab] = useState(initialTab);
   const [filter, setFilter] = useState({});
+  const [isAddingLink, setIsAddingLink] = useState(false);
   const games = useClassifiedGames(opponent.games);
   const scrollRef = useRef(null);
   const heightsRef = useRef({ identity: 0, openings: 0 });
@@ -74,14 +77,22 @@ const ProfileContent = memo(function ProfileContent({ opponent, initialTab = 'op
   }
 
   const identity = <PlayerIdentity opponent={opponent} />;
-  const accounts = <LinkedAccounts player={opponent.player} links={opponent.links} />;
+  const accounts = (
+    <LinkedAccounts
+      player={opponent.player}
+      links={opponent.links}
+      onAddLink={() => setIsAddingLink(true)}
+    />
+  );
   return (
     <View style={styles.columns}>
       {isWide && (
         <View style={[styles.sideColumn, isTablet && styles.tabletSideColumn]}>
           <ScrollView contentContainerStyle={scrollStyle} keyboardShouldPersistTaps="handled">
-            {identity}
-            {isTablet && accounts}
+            <TextScaleProvider isDense>
+              {identity}
+              {isTablet && accounts}
+            </TextScaleProvider>
           </ScrollView>
         </View>
       )}
@@ -104,6 +115,9 @@ const ProfileContent = memo(function ProfileContent({ opponent, initialTab = 'op
         </View>
         {tab === 'accounts' ? accounts : renderGamePanels()}
       </ScrollView>
+      {isAddingLink && (
+        <AddLinkDialog playerId={opponent.player.id} onClose={() => setIsAddingLink(false)} />
+      )}
     </View>
   );
 });
