@@ -12,14 +12,16 @@ export default function Card({ isFlush = false, style, ...props }) {
   );
 }
 
+export const createCardStyle = (colors) => ({
+  borderWidth: 1,
+  borderColor: colors.border,
+  borderRadius: RADII.card,
+  backgroundColor: colors.card,
+});
+
 const createStyles = (colors) =>
   StyleSheet.create({
-    card: {
-      borderWidth: 1,
-      borderColor: colors.border,
-      borderRadius: RADII.card,
-      backgroundColor: colors.card,
-    },
+    card: createCardStyle(colors),
     padded: { padding: SPACING.gutter, gap: SPACING.gap },
     flush: { overflow: 'hidden' },
   });

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance, useStyles } from '../theme/AppearanceContext.js';
 import { useWindowLayout } from '../theme/layout.js';
 import { MAX_FORM_WIDTH, RADII, SPACING } from '../theme/metrics.js';
+import { MAX_DENSE_FONT_SCALE, TextScaleProvider } from '../theme/TextScaleContext.js';
 import DirectionView from './DirectionView.js';
 import DiscardQuestion from './DiscardQuestion.js';
 import IconButton from './IconButton.js';
@@ -16,6 +17,7 @@ import Typography from './Typography.js';
 const SUPPORTED_ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 // Above the keyboard of a phone on its side, a fixed header and footer would hide the fields.
 const MIN_FIXED_LAYOUT_HEIGHT = 260;
+const MAX_CARD_HEIGHT = 760;
 
 /** `isFlush` drops the body's padding, for rows. `hasUnsavedInput` asks before closing. */
 export default function Dialog({
@@ -47,7 +49,13 @@ export default function Dialog({
 
   const header = (
     <View style={styles.header}>
-      <Typography role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+      <Typography
+        role="heading"
+        variant="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Typography>
       <IconButton icon="close" color="secondary" label={t('common.close')} onPress={requestClose} />
@@ -90,13 +98,15 @@ export default function Dialog({
               onAccessibilityEscape={requestClose}
               style={[styles.panel, isWide && styles.card, insetStyle]}
             >
-              {!isShort && header}
-              <ScrollView keyboardShouldPersistTaps="handled">
-                {isShort && header}
-                <View style={isFlush ? styles.flushBody : styles.body}>{children}</View>
-                {!hasFixedActions && actionBar}
-              </ScrollView>
-              {hasFixedActions && actionBar}
+              <TextScaleProvider>
+                {!isShort && header}
+                <ScrollView keyboardShouldPersistTaps="handled">
+                  {isShort && header}
+                  <View style={isFlush ? styles.flushBody : styles.body}>{children}</View>
+                  {!hasFixedActions && actionBar}
+                </ScrollView>
+                {hasFixedActions && actionBar}
+              </TextScaleProvider>
             </SlideIn>
           </View>
         </KeyboardAvoidingView>
@@ -124,7 +134,12 @@ const createStyles = (colors) =>
       borderTopRightRadius: RADII.sheet,
       backgroundColor: colors.card,
     },
-    card: { maxWidth: MAX_FORM_WIDTH, marginBottom: SPACING.small, borderRadius: RADII.sheet },
+    card: {
+      maxWidth: MAX_FORM_WIDTH,
+      maxHeight: MAX_CARD_HEIGHT,
+      marginBottom: SPACING.small,
+      borderRadius: RADII.sheet,
+    },
     header: {
       flexDirection: 'row',
       alignItems: 'center',

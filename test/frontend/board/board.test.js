@@ -87,6 +87,7 @@ describe('computeBoardSize', () => {
   const slots = {
     hasEvaluationBar: true,
     hasToolbar: true,
+    hasSecondary: true,
     playerRowCount: 0,
     boardFooterHeight: 0,
     maxBoardHeightRatio: 1,

@@ -10,7 +10,7 @@ const EVALUATION_BAR_THICKNESS = 8;
 const MIN_SIDE_PANEL_WIDTH = 300;
 const MIN_BOARD_SIZE = 192;
 const TABLET_WIDE_WIDTH_RATIO = 0.58;
-const TABLET_UPRIGHT_HEIGHT_RATIO = 0.55;
+const TABLET_UPRIGHT_HEIGHT_RATIOS = { onePanel: 0.66, twoPanels: 0.55 };
 
 /** `width` and `height` are those inside the safe areas. */
 export function computeBoardSize({
@@ -19,6 +19,7 @@ export function computeBoardSize({
   height,
   hasEvaluationBar,
   hasToolbar,
+  hasSecondary,
   playerRowCount,
   boardFooterHeight,
   maxBoardHeightRatio,
@@ -29,6 +30,8 @@ export function computeBoardSize({
   const toolbarHeight = hasToolbar ? TOOLBAR_HEIGHT : 0;
   const freeHeight = height - HEADER_HEIGHT - playerRowsHeight - boardFooterHeight;
   const widthBesidePanel = width - barThickness - MIN_SIDE_PANEL_WIDTH;
+  const uprightHeightRatio = TABLET_UPRIGHT_HEIGHT_RATIOS[hasSecondary ? 'twoPanels' : 'onePanel'];
+
   const limitsByMode = {
     portrait: [
       width,
@@ -43,7 +46,7 @@ export function computeBoardSize({
     ],
     tabletUpright: [
       width - barThickness - 2 * SPACING.gutter,
-      height * Math.min(maxBoardHeightRatio, TABLET_UPRIGHT_HEIGHT_RATIO),
+      height * Math.min(maxBoardHeightRatio, uprightHeightRatio),
       freeHeight - 3 * SPACING.gutter - toolbarHeight - minPanelHeight,
     ],
   };

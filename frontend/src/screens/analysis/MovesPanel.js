@@ -6,23 +6,27 @@ import MoveTree from '../../components/moveTree/MoveTree.js';
 import Typography from '../../components/Typography.js';
 import { useNextFrameValue } from '../../hooks/useNextFrameValue.js';
 import { SPACING } from '../../theme/metrics.js';
+import { TextScaleProvider } from '../../theme/TextScaleContext.js';
 import PositionStrip from './PositionStrip.js';
 
 const MoveList = memo(function MoveList({ game, node, onSelectNode, onLongPressNode }) {
   const { t } = useTranslation();
   return (
     <>
-      <MoveTree
-        game={game}
-        currentNodeId={node.id}
-        onSelectNode={onSelectNode}
-        onLongPressNode={onLongPressNode}
-        emptyState={
-          <Typography color="muted" align="center" style={styles.hint}>
-            {t('analysis.emptyHint')}
-          </Typography>
-        }
-      />
+      {/* Moves and comments scroll, so they are exempt from the board layout's text size limit. */}
+      <TextScaleProvider>
+        <MoveTree
+          game={game}
+          currentNodeId={node.id}
+          onSelectNode={onSelectNode}
+          onLongPressNode={onLongPressNode}
+          emptyState={
+            <Typography color="muted" align="center" style={styles.hint}>
+              {t('analysis.emptyHint')}
+            </Typography>
+          }
+        />
+      </TextScaleProvider>
       <PositionStrip game={game} node={node} onSelectNode={onSelectNode} />
     </>
   );
