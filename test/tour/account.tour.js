@@ -9,7 +9,7 @@ test('guest and sign-in', async ({ tour }) => {
   }
   await tour.pressButton('common.signIn');
   await tour.captureStop('sign-in');
-  await tour.fillField('account.email', 'anna.adler@example.test');
+  await tour.fillField('account.email', 'anna@example.test');
   await tour.fillField('account.password', 'wrong-password');
   await tour.pressButton('common.signIn');
   await tour.captureStop('sign-in-error', tour.getText('errors.invalid_credentials'));

@@ -7,7 +7,7 @@ test.beforeEach(async ({ tour, server }) =>
 );
 
 test('analysis board', async ({ tour, app: { page } }) => {
-  await tour.captureStop('home-new', tour.getElement('quota-search'));
+  await tour.captureStop('home-new', tour.getText('analysis.home.boardTitle'));
   await tour.pressButton('analysis.paste.title');
   await tour.captureDialog('analysis-paste');
   await tour.pressButton('analysis.home.newAnalysis');
@@ -72,7 +72,7 @@ test('recent analyses and repair', async ({ tour }) => {
 test('game review', async ({ tour }) => {
   await tour.pasteAnalysis(ANNOTATED_GAME);
   await tour.pressButton('review.shortTitle');
-  await tour.captureStop('review-running');
+  await tour.captureStop('review-running', tour.getText('review.stop'));
   await tour.getText('review.retryMistakes').waitFor({ timeout: 120_000 });
   await tour.captureStop('review');
   await tour.getElement('review-mistake').click();

@@ -15,9 +15,10 @@ test('import and files', async ({ tour, server }) => {
   await tour.fillField('files.name', 'Nordhavn Open');
   await tour.captureStop('files-name');
   await tour.pressButton('common.save');
+  await tour.getElement('entry-row').waitFor();
 
   await tour.pressButton('import.title');
-  await tour.captureStop('import');
+  await tour.captureStop('import', tour.getText('import.chooseFile'));
   const games = [GAME_WITH_ILLEGAL_MOVE, UNSUPPORTED_GAME, ...SAMPLE_GAMES];
   await tour.fillField('import.textLabel', games.join('\n\n'));
   await tour.captureStop('import-preview', tour.getText('import.firstGames'));

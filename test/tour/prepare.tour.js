@@ -31,7 +31,7 @@ test('dossier', async ({ tour, app: { page } }) => {
   await tour.captureStop('dossier', tour.getElement('likely-card'));
   await tour.pressButton('repertoire.choose.white');
   await page.getByRole('dialog').getByRole('checkbox').click();
-  await tour.getText('files.repertoires.white').waitFor();
+  await page.getByRole('dialog').getByRole('checkbox', { checked: true }).waitFor();
   await tour.captureDialog('dossier-repertoire');
   await tour.getText('dossier.sections.likelyLines').scrollIntoViewIfNeeded();
   await tour.captureStop('dossier-findings');

@@ -17,12 +17,12 @@ export default function AccessCard({
   action,
   isInline = false,
 }) {
-  const { hasLargeText } = useTextScale();
+  const { hasVeryLargeText } = useTextScale();
   return (
     <View style={!isInline && styles.standalone}>
       <Card style={styles.card}>
         <View style={styles.summary}>
-          {!hasLargeText && <IconTile icon={icon} />}
+          {!hasVeryLargeText && <IconTile icon={icon} />}
           <View style={styles.texts}>
             <Typography role="heading" variant="row">
               {title}

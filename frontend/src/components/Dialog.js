@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance, useStyles } from '../theme/AppearanceContext.js';
 import { useWindowLayout } from '../theme/layout.js';
 import { MAX_FORM_WIDTH, RADII, SPACING } from '../theme/metrics.js';
-import { MAX_DENSE_FONT_SCALE, TextScaleProvider } from '../theme/TextScaleContext.js';
+import { TextScaleProvider } from '../theme/TextScaleContext.js';
 import DirectionView from './DirectionView.js';
 import DiscardQuestion from './DiscardQuestion.js';
 import IconButton from './IconButton.js';
@@ -49,13 +49,7 @@ export default function Dialog({
 
   const header = (
     <View style={styles.header}>
-      <Typography
-        role="heading"
-        variant="heading"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
-        style={styles.title}
-      >
+      <Typography role="heading" variant="heading" numberOfLines={3} style={styles.title}>
         {title}
       </Typography>
       <IconButton icon="close" color="secondary" label={t('common.close')} onPress={requestClose} />

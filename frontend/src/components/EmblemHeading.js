@@ -5,10 +5,10 @@ import Typography from './Typography.js';
 
 /** An `emblem` element beside a title and one sentence. `isMessageLtr` is for notation. */
 export default function EmblemHeading({ emblem, title, message, isMessageLtr, ...viewProps }) {
-  const { hasLargeText } = useTextScale();
+  const { hasVeryLargeText } = useTextScale();
   return (
     <View {...viewProps} style={styles.heading}>
-      {!hasLargeText && emblem}
+      {!hasVeryLargeText && emblem}
       <View style={styles.texts}>
         <Typography role="heading" variant="heading">
           {title}

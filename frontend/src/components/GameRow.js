@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
 import { SPACING } from '../theme/metrics.js';
-import { MAX_DENSE_FONT_SCALE } from '../theme/TextScaleContext.js';
+import { MAX_DENSE_FONT_SCALE, useTextScale } from '../theme/TextScaleContext.js';
 import { formatResult } from '../utils/formatResult.js';
 import ColorDisc from './ColorDisc.js';
 import Typography from './Typography.js';
@@ -37,6 +37,7 @@ export default function GameRow({
   ...pressableProps
 }) {
   const styles = useStyles(createStyles);
+  const { hasLargeText } = useTextScale();
   return (
     <Pressable
       role="button"
@@ -53,7 +54,7 @@ export default function GameRow({
         <PlayerLine color="white" player={white} />
         <PlayerLine color="black" player={black} />
         {Boolean(detail) && (
-          <Typography variant="detail" color="muted" numberOfLines={1}>
+          <Typography variant="detail" color="muted" numberOfLines={hasLargeText ? 2 : 1}>
             {detail}
           </Typography>
         )}

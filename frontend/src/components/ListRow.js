@@ -8,7 +8,7 @@ import Typography from './Typography.js';
 /**
  * A 56-high row: an `icon` or a `leading` element, a label over a detail, then a `value` and
  * a `trailing` element. `action` is a control of its own, outside the pressable area.
- * With large text, the value goes under the label.
+ * With large text, the value goes under the label; very large text takes the icon's room too.
  */
 export default function ListRow({
   icon,
@@ -24,12 +24,14 @@ export default function ListRow({
   ...pressableProps
 }) {
   const styles = useStyles(createStyles);
-  const { hasLargeText } = useTextScale();
+  const { hasLargeText, hasVeryLargeText } = useTextScale();
   const hasValue = value !== undefined;
   const content = (
     <>
       {leading}
-      {icon && <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'accent'} />}
+      {icon && !hasVeryLargeText && (
+        <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'accent'} />
+      )}
       <View style={styles.texts}>
         <Typography
           variant="row"

@@ -22,7 +22,7 @@ export default function Notice({
   style,
 }) {
   const { colors } = useAppearance();
-  const { hasLargeText } = useTextScale();
+  const { hasVeryLargeText } = useTextScale();
   useAnnouncement(message);
   return (
     <View
@@ -30,12 +30,14 @@ export default function Notice({
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, style]}
     >
       <Icon name={icon} size={20} color={tone} />
-      <View style={[styles.content, hasLargeText && styles.stacked]}>
-        <Typography style={[styles.message, !hasLargeText && styles.fill]}>{message}</Typography>
+      <View style={[styles.content, hasVeryLargeText && styles.stacked]}>
+        <Typography style={[styles.message, !hasVeryLargeText && styles.fill]}>
+          {message}
+        </Typography>
         {action && (
           <Button
             variant="text"
-            style={hasLargeText ? styles.stackedAction : styles.action}
+            style={hasVeryLargeText ? styles.stackedAction : styles.action}
             {...action}
           />
         )}
@@ -57,6 +59,6 @@ const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
   fill: { flex: 1 },
   message: { paddingVertical: SPACING.small },
-  action: { maxWidth: '45%' },
+  action: { maxWidth: '60%' },
   stackedAction: { alignSelf: 'flex-end', marginTop: -SPACING.small },
 });

@@ -2,11 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
 import { SPACING } from '../theme/metrics.js';
-import { TextScaleProvider } from '../theme/TextScaleContext.js';
+import { TextScaleProvider, useTextScale } from '../theme/TextScaleContext.js';
 import IconButton from './IconButton.js';
 import Typography from './Typography.js';
-
-const MIN_TITLE_SCALE = 0.75;
 
 function getTitleVariant({ hasSubtitle, hasBackButton }) {
   if (hasSubtitle) return 'row';
@@ -17,6 +15,7 @@ function getTitleVariant({ hasSubtitle, hasBackButton }) {
 export default function TopBar({ title, subtitle, leading, onBack, children }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { hasLargeText } = useTextScale();
   const hasSubtitle = Boolean(subtitle);
   const hasBackButton = Boolean(onBack);
   return (
@@ -35,9 +34,7 @@ export default function TopBar({ title, subtitle, leading, onBack, children }) {
           <Typography
             role="heading"
             variant={getTitleVariant({ hasSubtitle, hasBackButton })}
-            numberOfLines={1}
-            adjustsFontSizeToFit={!hasSubtitle}
-            minimumFontScale={MIN_TITLE_SCALE}
+            numberOfLines={hasLargeText && !hasSubtitle ? 2 : 1}
           >
             {title}
           </Typography>

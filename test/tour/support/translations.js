@@ -33,7 +33,7 @@ export function loadTranslations(locale) {
   const sources = [...localTexts]
     .filter((template) => /\p{L}/u.test(template.split(PLACEHOLDER_PATTERN).join('')))
     .map(convertToPatternSource);
-  const interfaceTextPattern = new RegExp(`(^| · )(${sources.join('|')})($| · )`);
+  const interfaceTextPattern = new RegExp(`^(${sources.join('|')})$`);
 
   return {
     /** Matches a text that contains the translation of `key`, or with `isExact` equals it. */

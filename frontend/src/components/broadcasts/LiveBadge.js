@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { RADII, SPACING } from '../../theme/metrics.js';
+import { MAX_DENSE_FONT_SCALE } from '../../theme/TextScaleContext.js';
 import Pulse from '../Pulse.js';
 import Typography from '../Typography.js';
 
@@ -13,7 +14,7 @@ export default function LiveBadge() {
   return (
     <View style={styles.badge}>
       <Pulse durationMs={PULSE_DURATION_MS} style={styles.dot} />
-      <Typography variant="label" color="danger">
+      <Typography variant="label" color="danger" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
         {t('broadcasts.live')}
       </Typography>
     </View>

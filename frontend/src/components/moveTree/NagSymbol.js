@@ -2,6 +2,7 @@ import { findNagDefinition, getNagSymbol } from '@rookscout/core/chess/nags.js';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useAppearance } from '../../theme/AppearanceContext.js';
+import { useTextScale } from '../../theme/TextScaleContext.js';
 import { TEXT_VARIANTS } from '../../theme/typography.js';
 import Typography from '../Typography.js';
 
@@ -29,6 +30,7 @@ const PATHS_BY_NAME = {
 /** An annotation symbol, sized as text of the type scale's `variant`. */
 export default function NagSymbol({ nag, variant, color }) {
   const { colors } = useAppearance();
+  const { fontScale } = useTextScale();
   const pathData = PATHS_BY_NAME[findNagDefinition(nag)?.name];
   if (pathData === undefined) {
     return (
@@ -37,7 +39,7 @@ export default function NagSymbol({ nag, variant, color }) {
       </Typography>
     );
   }
-  const size = TEXT_VARIANTS[variant].fontSize;
+  const size = TEXT_VARIANTS[variant].fontSize * fontScale;
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 16 16" style={styles.symbol}>
       <Path

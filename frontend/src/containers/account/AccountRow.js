@@ -7,6 +7,7 @@ import Typography from '../../components/Typography.js';
 import { selectUser } from '../../store/sessionSlice.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { RADII, SPACING } from '../../theme/metrics.js';
+import { TextScaleProvider } from '../../theme/TextScaleContext.js';
 
 const AVATAR_SIZE = 48;
 // Lets a long address wrap before its domain.
@@ -18,18 +19,20 @@ export default function AccountRow(listRowProps) {
   const styles = useStyles(createStyles);
   const { email, tier } = useSelector(selectUser);
   return (
-    <ListRow
-      leading={
-        <View aria-hidden style={styles.avatar}>
-          <Typography variant="heading" color="onAccent">
-            {email[0].toUpperCase()}
-          </Typography>
-        </View>
-      }
-      label={email.replace('@', `${ZERO_WIDTH_SPACE}@`)}
-      trailing={tier === 'subscriber' && <Badge label={t('subscription.pro')} />}
-      {...listRowProps}
-    />
+    <TextScaleProvider isDense>
+      <ListRow
+        leading={
+          <View aria-hidden style={styles.avatar}>
+            <Typography variant="heading" color="onAccent">
+              {email[0].toUpperCase()}
+            </Typography>
+          </View>
+        }
+        label={email.replace('@', `${ZERO_WIDTH_SPACE}@`)}
+        trailing={tier === 'subscriber' && <Badge label={t('subscription.pro')} />}
+        {...listRowProps}
+      />
+    </TextScaleProvider>
   );
 }
 

@@ -14,8 +14,10 @@ import { useSingleFlight } from '../../hooks/useSingleFlight.js';
 import { useFormatters } from '../../i18n/formatters.js';
 import { useStartCloudSessionMutation } from '../../store/cloudApi.js';
 import { SPACING } from '../../theme/metrics.js';
+import { useTextScale } from '../../theme/TextScaleContext.js';
 
 const CAP_MINUTES = [10, 30, 60];
+const MIN_FIGURES_WIDTH = 120;
 
 function StartForm({ status, onStarted }) {
   const { t } = useTranslation();
@@ -96,6 +98,7 @@ export default function CloudControls({ status, onStarted }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { cloudEngine } = useServices();
+  const { fontScale } = useTextScale();
   const meter = useCloudMeter();
   const { ratePerMinuteCents, currency } = meter?.isBilled ? meter.session : status;
   return (
@@ -106,7 +109,7 @@ export default function CloudControls({ status, onStarted }) {
           billedMinutes={meter?.billedMinutes}
           isRunning={meter?.isBilled}
         />
-        <View style={styles.figures}>
+        <View style={[styles.figures, { minWidth: MIN_FIGURES_WIDTH * fontScale }]}>
           {meter ? <SessionFigures meter={meter} /> : <EngineOffer engine={status.engine} />}
           <Typography variant="row">
             {t('cloud.rate', { rate: formatMoney(ratePerMinuteCents, currency) })}
@@ -132,6 +135,6 @@ export default function CloudControls({ status, onStarted }) {
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.gutter },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gutter },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.gutter },
   figures: { flex: 1, gap: 2 },
 });

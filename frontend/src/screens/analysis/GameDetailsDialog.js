@@ -11,6 +11,7 @@ import DirectionView from '../../components/DirectionView.js';
 import FormField from '../../components/FormField.js';
 import SegmentPicker from '../../components/SegmentPicker.js';
 import { SPACING } from '../../theme/metrics.js';
+import { useTextScale } from '../../theme/TextScaleContext.js';
 import { formatResult } from '../../utils/formatResult.js';
 
 const RESULT_OPTIONS = ['1-0', '1/2-1/2', '0-1', '*'].map((result) => ({
@@ -26,6 +27,7 @@ function mergeHeaders(game, details) {
 /** Edits the game's headers. Closing it saves too; only input that was refused can be discarded. */
 export default function GameDetailsDialog({ game, controls, onClose }) {
   const { t } = useTranslation();
+  const fieldStyles = useTextScale().hasLargeText ? stackedStyles : sideBySideStyles;
   const [initialDetails] = useState(() => getGameDetails(game.headers));
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createGameDetailsSchema(initialDetails)),
@@ -47,11 +49,11 @@ export default function GameDetailsDialog({ game, controls, onClose }) {
       label={t(`analysis.details.headers.${name}`)}
       errorText={t('analysis.details.textTooLong')}
       autoCorrect={false}
-      style={styles.wideField}
+      style={fieldStyles.wideField}
       {...fieldProps}
     />
   );
-  const narrowProps = { isLtr: true, style: styles.narrowField };
+  const narrowProps = { isLtr: true, style: fieldStyles.narrowField };
   const ratingProps = {
     ...narrowProps,
     inputMode: 'numeric',
@@ -70,11 +72,11 @@ export default function GameDetailsDialog({ game, controls, onClose }) {
       hasUnsavedInput={hasErrors}
       onClose={hasErrors ? onClose : submitForm}
     >
-      <View style={styles.row}>
+      <View style={fieldStyles.row}>
         {renderField('White', { autoCapitalize: 'words' })}
         {renderField('WhiteElo', ratingProps)}
       </View>
-      <View style={styles.row}>
+      <View style={fieldStyles.row}>
         {renderField('Black', { autoCapitalize: 'words' })}
         {renderField('BlackElo', ratingProps)}
       </View>
@@ -86,11 +88,11 @@ export default function GameDetailsDialog({ game, controls, onClose }) {
           onChange={resultField.onChange}
         />
       </DirectionView>
-      <View style={styles.row}>
+      <View style={fieldStyles.row}>
         {renderField('Event')}
         {renderField('Round', narrowProps)}
       </View>
-      <View style={styles.row}>
+      <View style={fieldStyles.row}>
         {renderField('Site')}
         {renderField('Date', dateProps)}
       </View>
@@ -98,8 +100,12 @@ export default function GameDetailsDialog({ game, controls, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({
+const sideBySideStyles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.small },
   wideField: { flex: 1 },
   narrowField: { width: 124 },
+});
+
+const stackedStyles = StyleSheet.create({
+  row: { gap: SPACING.gap },
 });

@@ -6,7 +6,7 @@ import MoveTree from '../../components/moveTree/MoveTree.js';
 import Typography from '../../components/Typography.js';
 import { useNextFrameValue } from '../../hooks/useNextFrameValue.js';
 import { SPACING } from '../../theme/metrics.js';
-import { TextScaleProvider } from '../../theme/TextScaleContext.js';
+import { MAX_DENSE_FONT_SCALE, TextScaleProvider } from '../../theme/TextScaleContext.js';
 import PositionStrip from './PositionStrip.js';
 
 const MoveList = memo(function MoveList({ game, node, onSelectNode, onLongPressNode }) {
@@ -21,7 +21,12 @@ const MoveList = memo(function MoveList({ game, node, onSelectNode, onLongPressN
           onSelectNode={onSelectNode}
           onLongPressNode={onLongPressNode}
           emptyState={
-            <Typography color="muted" align="center" style={styles.hint}>
+            <Typography
+              color="muted"
+              align="center"
+              maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+              style={styles.hint}
+            >
               {t('analysis.emptyHint')}
             </Typography>
           }

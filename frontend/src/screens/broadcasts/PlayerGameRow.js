@@ -4,11 +4,13 @@ import LiveBadge from '../../components/broadcasts/LiveBadge.js';
 import ColorDisc from '../../components/ColorDisc.js';
 import ListRow from '../../components/ListRow.js';
 import Typography from '../../components/Typography.js';
+import { useTextScale } from '../../theme/TextScaleContext.js';
 import { joinDetails } from '../../utils/joinDetails.js';
 import { useRoundName } from './useRoundName.js';
 
 export default function PlayerGameRow({ game, isRoundLive, onPress }) {
   const { t } = useTranslation();
+  const { hasVeryLargeText } = useTextScale();
   const formatRoundName = useRoundName();
   const { color, opponent, roundName, result } = game;
   const outcome = describeOutcome(result, color);
@@ -31,7 +33,7 @@ export default function PlayerGameRow({ game, isRoundLive, onPress }) {
         opponent.team,
       )}
       trailing={trailing}
-      hasChevron
+      hasChevron={!hasVeryLargeText}
       onPress={onPress}
     />
   );

@@ -12,6 +12,7 @@ import { useAnnouncement } from '../../components/ScreenReaderContext.js';
 import Typography from '../../components/Typography.js';
 import { useAppearance } from '../../theme/AppearanceContext.js';
 import { RADII, SPACING } from '../../theme/metrics.js';
+import { MAX_DENSE_FONT_SCALE } from '../../theme/TextScaleContext.js';
 import { formatClockTime } from '../../utils/formatClockTime.js';
 import { getActivationProps } from '../../utils/getActivationProps.js';
 
@@ -67,6 +68,11 @@ export default function ClockFace({ clock, color, status, nowMs, isUpsideDown, o
 
   // It switches on touch-down, and unlike a Pressable also while the other half is still touched.
   const pressGesture = Gesture.Tap().runOnJS(true).onBegin(onPress);
+  const labelProps = {
+    variant: 'row',
+    color: foreground,
+    maxFontSizeMultiplier: MAX_DENSE_FONT_SCALE,
+  };
   const statusText = getStatusText();
   useAnnouncement(isTurn && status === 'flagged' && `${t(`colors.${color}`)}: ${statusText}`);
   return (
@@ -85,7 +91,7 @@ export default function ClockFace({ clock, color, status, nowMs, isUpsideDown, o
       >
         <View style={styles.line}>
           <ColorDisc color={color} />
-          <Typography variant="row" color={foreground}>
+          <Typography {...labelProps}>
             {t(`colors.${color}`)} · {t('clock.moveCount', { moveCount: clock.moveCounts[color] })}
           </Typography>
         </View>
@@ -101,7 +107,7 @@ export default function ClockFace({ clock, color, status, nowMs, isUpsideDown, o
           </Typography>
         )}
         <View style={styles.line}>
-          <Typography variant="row" color={foreground} align="center">
+          <Typography {...labelProps} align="center">
             {statusText}
           </Typography>
         </View>

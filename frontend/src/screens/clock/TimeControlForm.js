@@ -9,6 +9,7 @@ import FormField from '../../components/FormField.js';
 import Section from '../../components/Section.js';
 import ToggleRow from '../../components/ToggleRow.js';
 import { SPACING } from '../../theme/metrics.js';
+import { useTextScale } from '../../theme/TextScaleContext.js';
 import {
   FIELD_RANGES,
   PERIOD_FIELDS,
@@ -19,6 +20,7 @@ import {
 
 function FieldGroup({ control, title, groupName, fieldNames }) {
   const { t } = useTranslation();
+  const { hasVeryLargeText } = useTextScale();
   const groupErrors = useFormState({ control }).errors[groupName];
   return (
     <Section title={title}>
@@ -37,7 +39,7 @@ function FieldGroup({ control, title, groupName, fieldNames }) {
             inputMode="numeric"
             maxLength={3}
             selectTextOnFocus
-            style={styles.field}
+            style={[styles.field, hasVeryLargeText && styles.fullWidth]}
           />
         ))}
       </View>
@@ -107,4 +109,5 @@ export default function TimeControlForm({ initialControl, onSubmit, onDirtyChang
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
   field: { flexBasis: '40%', flexGrow: 1 },
+  fullWidth: { flexBasis: '100%' },
 });

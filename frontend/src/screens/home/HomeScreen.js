@@ -12,8 +12,8 @@ import BackgroundImports from '../../containers/files/BackgroundImports.js';
 import OfflineBanner from '../../containers/OfflineBanner.js';
 import SignInGate from '../../containers/SignInGate.js';
 import { useRecentAnalyses } from '../../hooks/useRecentAnalyses.js';
-import { useContentInsets, useWindowLayout } from '../../theme/layout.js';
-import { MIN_TWO_COLUMN_WIDTH, SPACING } from '../../theme/metrics.js';
+import { useHasRoomForColumns, useWindowLayout } from '../../theme/layout.js';
+import { SPACING } from '../../theme/metrics.js';
 import EarlierAnalyses from './EarlierAnalyses.js';
 import QuotaTiles from './QuotaTiles.js';
 import ResumeCard from './ResumeCard.js';
@@ -23,8 +23,7 @@ export default function HomeScreen() {
   const { t } = useTranslation();
   const recentAnalyses = useRecentAnalyses();
   const { isTablet } = useWindowLayout();
-  const { contentWidth } = useContentInsets();
-  const isSideBySide = !isTablet && contentWidth >= MIN_TWO_COLUMN_WIDTH;
+  const isSideBySide = useHasRoomForColumns() && !isTablet;
   const columnStyle = isSideBySide && styles.half;
   return (
     <ScreenFrame>

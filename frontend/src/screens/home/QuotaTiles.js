@@ -8,12 +8,12 @@ import Section from '../../components/Section.js';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { countRemaining, useQuota } from '../../hooks/useQuota.js';
 import { useFormatters } from '../../i18n/formatters.js';
-import { useWindowLayout } from '../../theme/layout.js';
+import { useHasRoomForColumns } from '../../theme/layout.js';
 import { SPACING } from '../../theme/metrics.js';
-import { useTextScale } from '../../theme/TextScaleContext.js';
 
 const QUOTA_KINDS = ['search', 'prep', 'dbQuery'];
 const LOW_FRACTION = 0.1;
+const MIN_ROW_WIDTH = 320;
 
 function QuotaTile({ quota, kind }) {
   const { t } = useTranslation();
@@ -39,8 +39,7 @@ export default memo(function QuotaTiles() {
   const { formatTime } = useFormatters();
   const getErrorMessage = useErrorMessage();
   const { data, error, refetch } = useQuota();
-  const { isTablet } = useWindowLayout();
-  const { hasLargeText } = useTextScale();
+  const isSideBySide = useHasRoomForColumns(MIN_ROW_WIDTH);
   const quota = data?.quota;
   return (
     <Section
@@ -56,7 +55,7 @@ export default memo(function QuotaTiles() {
       ) : (
         <View style={styles.tiles}>
           {QUOTA_KINDS.map((kind) => (
-            <View key={kind} style={[styles.cell, hasLargeText && !isTablet && styles.fullWidth]}>
+            <View key={kind} style={[styles.cell, !isSideBySide && styles.fullWidth]}>
               <QuotaTile quota={quota} kind={kind} />
             </View>
           ))}

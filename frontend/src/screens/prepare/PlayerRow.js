@@ -34,7 +34,7 @@ export default function PlayerRow({ player, detail, leading, badge, action, ...p
         <View style={styles.texts}>
           <View style={styles.line}>
             {title !== NO_TITLE && <Badge label={title} tone="warning" />}
-            <Typography variant="row" numberOfLines={1} style={styles.text}>
+            <Typography variant="row" numberOfLines={hasLargeText ? 2 : 1} style={styles.text}>
               {name}
             </Typography>
           </View>

@@ -20,12 +20,18 @@ export default function PuzzleStatistics({ puzzle, progress, initialRating, isFi
     <>
       <View style={styles.row}>
         <FigureTile
+          isCompact
           value={Math.round(progress.rating)}
           suffix={changeLabel}
           label={t('puzzles.yourRating')}
         />
-        <FigureTile value={isFinished ? puzzle.rating : '?'} label={t('puzzles.puzzleRating')} />
         <FigureTile
+          isCompact
+          value={isFinished ? puzzle.rating : '?'}
+          label={t('puzzles.puzzleRating')}
+        />
+        <FigureTile
+          isCompact
           value={progress.solvedCount}
           label={t('puzzles.solvedOf', { total: progress.attemptCount })}
         />

@@ -5,16 +5,18 @@ import Meter from '../../components/Meter.js';
 import Typography from '../../components/Typography.js';
 import { useFormatters } from '../../i18n/formatters.js';
 import { SPACING } from '../../theme/metrics.js';
+import { useTextScale } from '../../theme/TextScaleContext.js';
 
 /** A progress bar with Stop while `isRunning`, and Resume otherwise. */
 export default function ReviewProgress({ label, fraction, isRunning, onStop, onResume }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
+  const { hasVeryLargeText } = useTextScale();
   return (
-    <View style={styles.row}>
-      <View style={styles.progress}>
+    <View style={hasVeryLargeText ? styles.column : styles.row}>
+      <View style={[styles.progress, !hasVeryLargeText && styles.fill]}>
         <View style={styles.labels}>
-          <Typography variant="detail" weight={600} color="secondary" style={styles.label}>
+          <Typography variant="detail" weight={600} color="secondary" style={styles.fill}>
             {label}
           </Typography>
           <Typography variant="detail" color="muted">
@@ -34,7 +36,8 @@ export default function ReviewProgress({ label, fraction, isRunning, onStop, onR
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  progress: { flex: 1, gap: SPACING.tight },
+  column: { gap: SPACING.gap },
+  progress: { gap: SPACING.tight },
   labels: { flexDirection: 'row', gap: SPACING.small },
-  label: { flex: 1 },
+  fill: { flex: 1 },
 });

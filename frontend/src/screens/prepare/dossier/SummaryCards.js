@@ -9,11 +9,11 @@ import SkeletonRows from '../../../components/SkeletonRows.js';
 import Typography from '../../../components/Typography.js';
 import { useHasRoomForColumns, useWindowLayout } from '../../../theme/layout.js';
 import { RADII, SPACING } from '../../../theme/metrics.js';
-import { useTextScale } from '../../../theme/TextScaleContext.js';
 import FindingLine from './FindingLine.js';
 
 const BOARD_SIZE = 96;
 const TABLET_BOARD_SIZE = 176;
+const MIN_ROW_WIDTH = 260;
 const MIN_COLUMNS_WIDTH = 660;
 
 function CardTitle({ icon, color, title }) {
@@ -37,7 +37,7 @@ function SummaryCard({
   testID,
   ...titleProps
 }) {
-  const isStacked = useTextScale().hasLargeText || isColumn;
+  const isStacked = !useHasRoomForColumns(MIN_ROW_WIDTH) || isColumn;
   const cardStyle = [styles.card, isColumn && styles.fill];
   if (!finding) {
     return (

@@ -20,13 +20,13 @@ export default function PlayerIdentity({ opponent: { player, games } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isWide } = useWindowLayout();
-  const { hasLargeText } = useTextScale();
+  const { hasVeryLargeText } = useTextScale();
   const summarizePlayer = usePlayerSummary();
   const ratingHistory = useMemo(() => buildRatingHistory(games), [games]);
   return (
     <View style={styles.container}>
       <View style={styles.header}>
-        {!hasLargeText && <PlayerAvatar name={player.name} size={isWide ? 56 : 72} />}
+        {!hasVeryLargeText && <PlayerAvatar name={player.name} size={isWide ? 56 : 72} />}
         <View style={styles.names}>
           <Typography variant={isWide ? 'heading' : 'title'}>{player.name}</Typography>
           <View style={styles.details}>
