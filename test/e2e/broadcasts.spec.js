@@ -104,7 +104,7 @@ test('offline, the boards stay and the clocks stop; online again, the round catc
   await openEvent(app, await server.createUser());
 
   await app.goOffline();
-  await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: 'Offline · Saved' })).toBeVisible();
   await expect(page.getByTestId('running-clock')).toHaveCount(0);
   await expect(getCards(page)).toHaveCount(2);
 

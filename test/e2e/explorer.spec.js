@@ -98,3 +98,9 @@ test('a position that no game reached offers the engine', async ({ app, server }
   await playMoves(app.page, ['h2h4', 'a7a5', 'h1h3']);
   await expect(app.page.getByRole('button', { name: 'Ask the engine' })).toBeVisible();
 });
+
+test('statistics that are open when the connection drops get a date', async ({ app, server }) => {
+  await openDatabase(app, server);
+  await app.goOffline();
+  await expect(app.page.getByText(/^Offline · Saved \d+ \w+ \d{4}/)).toBeVisible();
+});

@@ -14,11 +14,30 @@ test('guest and sign-in', async ({ tour }) => {
   await tour.pressButton('common.signIn');
   await tour.captureStop('sign-in-error', tour.getText('errors.invalid_credentials'));
   await tour.pressButton('account.flows.register.title');
+  await tour.pressButton('account.sendCode');
   await tour.captureStop('register');
   await tour.goBack();
   await tour.pressButton('account.flows.signIn.title');
   await tour.pressButton('account.sendCode');
   await tour.captureStop('email-code', tour.getText('account.codeHeading'));
+});
+
+test('guest files after sign-in', async ({ tour, server }) => {
+  const password = 'tour-bishop-c4';
+  const { email } = await server.createUser({ password });
+  await tour.openApp();
+  await tour.pasteAnalysis('1. e4 *');
+  await tour.pressButton('files.saveToFile');
+  await tour.pressButton('files.newFile');
+  await tour.fillField('files.name', 'Nordhavn Open');
+  await tour.pressButton('common.save');
+  await tour.goBack();
+  await tour.pressButton('common.signIn');
+  await tour.fillField('account.email', email);
+  await tour.fillField('account.password', password);
+  await tour.pressButton('common.signIn');
+  await tour.getText('files.adoption.title').scrollIntoViewIfNeeded();
+  await tour.captureStop('home-guest-files');
 });
 
 test('account and settings', async ({ tour, server }) => {
@@ -45,9 +64,11 @@ test('account and settings', async ({ tour, server }) => {
   await tour.captureStop('settings-engine');
   await tour.pressButton('about.title');
   await tour.captureStop('about');
+  await tour.pressRow('about.roles.pieces');
+  await tour.captureDialog('about-license');
 });
 
-test('subscription and offline database', async ({ tour, server }) => {
+test('subscription and offline database', async ({ tour, app, server }) => {
   await tour.openApp(await server.createUser());
   await tour.openTab('tabs.names.more');
   await tour.pressRow('proBoard.title');
@@ -61,6 +82,12 @@ test('subscription and offline database', async ({ tour, server }) => {
   await tour.captureStop('subscription-active', tour.getText('subscription.headings.active'));
   await tour.goBack();
   await tour.captureStop('offline-database', tour.getControl('button', 'offlineDatabase.download'));
+  await app.goOffline();
   await tour.pressButton('offlineDatabase.download');
+  await tour.captureStop(
+    'offline-database-waiting',
+    tour.getText('offlineDatabase.waiting.connection'),
+  );
+  await app.goOnline();
   await tour.captureStop('offline-database-ready', tour.getText('offlineDatabase.upToDate'));
 });

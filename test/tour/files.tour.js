@@ -27,6 +27,8 @@ test('import and files', async ({ tour, server }) => {
   await tour.pressButton('import.openFile');
 
   await tour.captureStop('file', tour.getElement('game-row'));
+  await tour.pressRow('files.sort');
+  await tour.captureDialog('file-sort');
   await tour.pressButton('common.moreActions');
   await tour.captureStop('file-menu');
   await tour.pressButton('files.move');

@@ -51,6 +51,8 @@ test('tournament pack', async ({ tour }) => {
   await tour.captureStop('pack-form');
   await tour.pressButton('packs.form.submit');
   await tour.captureStop('pack-review', tour.getText('packs.cost'));
+  await tour.pressButton('packs.review.change');
+  await tour.captureDialog('pack-candidates');
   await tour.pressButton('packs.review.save');
   await tour.captureStop('pack', tour.getText('packs.savedOffline'));
   await tour.getElement('player-row').click();

@@ -9,10 +9,10 @@ const MAX_MESSAGE_WIDTH = 320;
 
 /** An empty or failed state: icon, heading, one sentence, and an `action` given as Button props. */
 export default function StatusMessage({ icon, title, message, action, isCompact = false }) {
-  const { fontScale } = useTextScale();
+  const { fontScale, hasVeryLargeText } = useTextScale();
   return (
-    <View style={[styles.container, isCompact && styles.compact]}>
-      <Icon name={icon} size={isCompact ? 32 : 48} color="muted" />
+    <View style={[styles.container, (isCompact || hasVeryLargeText) && styles.compact]}>
+      {!hasVeryLargeText && <Icon name={icon} size={isCompact ? 32 : 48} color="muted" />}
       <Typography role="heading" variant={isCompact ? 'row' : 'heading'} align="center">
         {title}
       </Typography>

@@ -3,19 +3,24 @@ import path from 'node:path';
 import { expect } from '@playwright/test';
 import { inspectTextLayout } from '../../e2e/support/textLayout.js';
 
-// Ends with the size that the tour navigates in.
+// `insets` are the system bars and the notch. The last size is the one that the tour navigates in.
 const VIEWPORTS = [
-  { width: 360, height: 640 },
-  { width: 844, height: 390 },
-  { width: 1180, height: 820 },
-  { width: 820, height: 1180 },
-  { width: 390, height: 844 },
+  { width: 360, height: 640, insets: { top: 24 } },
+  { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } },
+  { width: 1180, height: 820, insets: { top: 24, bottom: 20 } },
+  { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
+  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
 ];
 const QUIET_FRAME_COUNT = 4;
 const MAX_FRAME_COUNT = 20;
 
 // Runs in the page. A running clock or engine never stops changing it, hence `maxFrameCount`.
 async function waitForLayout({ quietFrameCount, maxFrameCount }) {
+  // The safe area library learns of new insets through a CSS transition.
+  const transitions = document
+    .getAnimations()
+    .filter((animation) => animation instanceof CSSTransition);
+  await Promise.allSettled(transitions.map(({ finished }) => finished));
   let remainingCount = quietFrameCount;
   const observer = new MutationObserver(() => (remainingCount = quietFrameCount));
   observer.observe(document.body, { subtree: true, childList: true, attributes: true });
@@ -28,7 +33,7 @@ async function waitForLayout({ quietFrameCount, maxFrameCount }) {
 // Runs in the page. Returns what a user would miss after turning the device.
 function readScreenState() {
   const selector =
-    'input, textarea, [role="dialog"], [aria-checked="true"], [aria-selected="true"], [data-testid="current-move"]';
+    'input, textarea, [role="dialog"], [aria-checked="true"], [aria-selected="true"], [data-testid="current-move"], [data-testid="promotion-q"]';
   return [...document.querySelectorAll(selector)]
     .filter((element) => element.checkVisibility())
     .map((element) => element.value || element.ariaLabel || element.textContent);
@@ -67,8 +72,10 @@ export async function captureScreen(page, { name, translations, outputDirectory 
   await settleLayout();
   const initialState = await page.evaluate(readScreenState);
   const faults = [];
-  for (const viewport of VIEWPORTS) {
+  const cdpSession = await page.context().newCDPSession(page);
+  for (const { insets, ...viewport } of VIEWPORTS) {
     const size = `${viewport.width}x${viewport.height}`;
+    await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
     await settleLayout();
     await page.screenshot({

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button.js';
 import Dialog from '../../../components/Dialog.js';
+import Icon from '../../../components/Icon.js';
 import ListRow from '../../../components/ListRow.js';
 import SkeletonRows from '../../../components/SkeletonRows.js';
 import StatusMessage from '../../../components/StatusMessage.js';
@@ -32,7 +33,9 @@ export default function RepertoireDialog({ color, onClose }) {
         key={id}
         role="checkbox"
         aria-checked={isChecked}
-        icon={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        leading={
+          <Icon name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'} color="accent" />
+        }
         label={name}
         detail={joinDetails(
           t('common.gameCount', { count: gameCount }),
