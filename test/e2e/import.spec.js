@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import { leaveFreeBytes } from '../support/serverLibrary.js';
 import { copyMovetext, expectCurrentMove, writeClipboard } from './support/analysis.js';
 import { playMoves } from './support/board.js';
 import { fillField, getButton, pressButton } from './support/controls.js';
@@ -135,5 +136,62 @@ test.describe('an import whose screen is left', () => {
     await page.getByTestId('background-import').getByRole('button', { name: 'Cancel' }).click();
 
     await expect(page.getByTestId('background-import')).toBeHidden();
+  });
+});
+
+test.describe('with storage for one import', () => {
+  const FREE_BYTES = 600;
+  let user;
+
+  async function previewGames(app) {
+    await fillField(await openImport(app, user), 'PGN text', THREE_GAMES);
+    await app.page.getByTestId('import-saved').waitFor();
+    return app.page;
+  }
+
+  test.beforeEach(async ({ server }) => {
+    user = await server.createUser();
+    await leaveFreeBytes(server, user, FREE_BYTES);
+  });
+
+  test('of two racing devices, one is refused and offered the subscription', async ({
+    app,
+    createApp,
+  }) => {
+    const pages = await Promise.all([app, await createApp()].map(previewGames));
+    await Promise.all(pages.map(submitImport));
+    const outcomes = await Promise.all(
+      pages.map((page) => page.getByText(/^(Import finished|See Rookscout Pro)$/).textContent()),
+    );
+
+    expect(outcomes.sort()).toEqual(['Import finished', 'See Rookscout Pro']);
+    await expect
+      .poll(async () => (await user.get('/sync')).body.files)
+      .toMatchObject([{ gameCount: 3 }]);
+  });
+
+  test('an offline import that no longer fits is shown as one refusal', async ({ app, server }) => {
+    const page = await previewGames(app);
+    await app.goOffline();
+    await submitImport(page);
+    await pressButton(page, 'Open file');
+    await expect(getGameRows(page)).toHaveCount(3);
+    await leaveFreeBytes(server, user, FREE_BYTES / 2);
+    await app.goOnline();
+    await app.openTab('Files');
+    await pressButton(page, 'Review');
+
+    await expect(page.getByText('Import into “Imported games”: 3 games')).toBeVisible();
+    expect((await user.get('/sync')).body).toMatchObject({ files: [], games: [] });
+  });
+
+  test('an import that the server never answers ends in the background', async ({ app }) => {
+    const page = await previewGames(app);
+    await page.route('**/reservation', () => {});
+    await submitImport(page);
+    await pressButton(page, 'Back');
+    await page.getByTestId('background-import').getByText('Import finished').click();
+
+    await expect(page.getByTestId('import-saved')).toHaveText('3Saved');
   });
 });

@@ -38,10 +38,27 @@ const syncedIndexes = (table, tableName) => [
 export const libraries = pgTable('libraries', {
   userId: referenceUser().primaryKey(),
   changeNumber: bigNumber().notNull().default(0),
+  // The time of the last commit. Each is later than the one before.
+  committedAt: bigNumber().notNull().default(0),
   // The newest purged tombstone. A device whose cursor is older has missed a deletion.
   purgedChangeNumber: bigNumber().notNull().default(0),
   nextIndexEntry: integer().notNull().default(0),
 });
+
+// The history against which checkpoints are verified: see backend/src/lib/library/checkpoints.js.
+export const libraryCommits = pgTable(
+  'library_commits',
+  {
+    userId: referenceUser(),
+    firstChangeNumber: bigNumber().notNull(),
+    committedAt: bigNumber().notNull(),
+    expiresAt: bigNumber(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.firstChangeNumber] }),
+    index('library_commits_expiry').on(table.expiresAt).where(isNotNull(table.expiresAt)),
+  ],
+);
 
 export const libraryFolders = pgTable(
   'library_folders',
@@ -113,6 +130,19 @@ export const libraryImports = pgTable(
     id: text().notNull(),
     reply: json().notNull(),
     createdAt: bigNumber().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+);
+
+// Storage held for imports that devices upload in parts: see core/src/library/importRules.js.
+export const importReservations = pgTable(
+  'import_reservations',
+  {
+    userId: referenceUser(),
+    id: text().notNull(),
+    sizeBytes: bigNumber().notNull(),
+    isStarted: boolean().notNull(),
+    expiresAt: bigNumber().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.id] })],
 );

@@ -3,6 +3,7 @@ import {
   IdParamsSchema,
   ImportQuerySchema,
   ImportReplySchema,
+  ImportReservationSchema,
   MAX_IMPORT_BYTES,
   PGN_MIME_TYPE,
   PositionSearchReplySchema,
@@ -10,7 +11,10 @@ import {
 } from '@rookscout/core/contracts/library.js';
 import { exportFile } from '../lib/library/exportFile.js';
 import { importGames } from '../lib/library/importGames.js';
+import { releaseImport, reserveImport } from '../lib/library/reserveImport.js';
 import { searchPosition } from '../lib/library/searchPosition.js';
+
+const IMPORT_RATE_LIMIT = { points: 1000, durationSeconds: 3600 };
 
 export function createFileRoutes(services) {
   return [
@@ -22,9 +26,29 @@ export function createFileRoutes(services) {
       query: ImportQuerySchema,
       bodyType: PGN_MIME_TYPE,
       maxBodyBytes: MAX_IMPORT_BYTES,
-      rateLimit: { points: 1000, durationSeconds: 3600 },
+      rateLimit: IMPORT_RATE_LIMIT,
       reply: ImportReplySchema,
       handler: ({ user, query, body }) => importGames(services, user, { ...query, bytes: body }),
+    },
+    {
+      method: 'put',
+      path: '/imports/:id/reservation',
+      summary: 'Reserve storage for an import that will be sent in parts',
+      access: 'user',
+      params: IdParamsSchema,
+      body: ImportReservationSchema,
+      rateLimit: IMPORT_RATE_LIMIT,
+      reply: ImportReservationSchema,
+      handler: ({ user, params, body }) => reserveImport(services, user, { ...params, ...body }),
+    },
+    {
+      method: 'delete',
+      path: '/imports/:id/reservation',
+      summary: 'Release the storage of a cancelled import',
+      access: 'user',
+      params: IdParamsSchema,
+      reply: ImportReservationSchema,
+      handler: ({ user, params }) => releaseImport(services, user, params),
     },
     {
       method: 'get',

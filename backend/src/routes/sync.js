@@ -33,7 +33,7 @@ export function createSyncRoutes(services) {
       body: SyncPushSchema,
       maxBodyBytes: MAX_EDITS_BYTES,
       reply: SyncPushReplySchema,
-      handler: async ({ user, body }) => ({ results: await applyEdits(services, user, body) }),
+      handler: ({ user, body }) => applyEdits(services, user, body),
     },
     {
       method: 'put',

@@ -34,6 +34,12 @@ const CountSchema = z
 const RepertoireColorSchema = ColorSchema.nullable();
 const ReviewSchema = z.record(z.string(), z.unknown()).nullable();
 
+/**
+ * A point in the history of a library, or '' for none. A device sends the last one that it received,
+ * by which the server notices that a restore from a backup has lost that point.
+ */
+const CheckpointSchema = z.string().regex(/^(\d{1,15}-\d{1,15})?$/);
+
 export const LibraryNameSchema = z
   .string()
   .trim()
@@ -78,6 +84,9 @@ const EditSchema = z.object({
   changedAt: z.record(z.string(), CountSchema).optional(),
 });
 
+/** Marks an edit as part of an import: see core/src/library/importRules.js. */
+const importShape = { importId: IdSchema.optional(), importBytes: CountSchema.default(0) };
+
 const ContainerEditSchema = EditSchema.extend({
   id: IdSchema,
   name: LibraryNameSchema,
@@ -103,11 +112,11 @@ const GameFieldsSchema = GameVersionSchema.extend({
   conflictOf: IdSchema.nullish(),
 });
 
-const writerShape = { writerId: IdSchema.optional() };
+const writerShape = { writerId: IdSchema.optional(), checkpoint: CheckpointSchema.optional() };
 
 export const GamePutSchema = GameFieldsSchema.extend(writerShape);
 export const GameDeleteSchema = GameVersionSchema.extend(writerShape).partial({ updatedAt: true });
-export const GameReplySchema = z.object({ game: GameSchema });
+export const GameReplySchema = z.object({ game: GameSchema, checkpoint: CheckpointSchema });
 
 // Each result may carry the whole game, so repeats would multiply the reply's size.
 function hasDistinctGames(edits) {
@@ -128,11 +137,13 @@ export const SyncPushSchema = z.object({
           type: z.literal('file'),
           folderId: IdSchema.nullable().default(null),
           repertoireColor: RepertoireColorSchema.default(null),
+          ...importShape,
         }),
         GameFieldsSchema.extend({
           type: z.literal('game'),
           id: IdSchema,
           deleted: z.boolean().default(false),
+          ...importShape,
         }),
       ]),
     )
@@ -150,6 +161,7 @@ export const SyncPushReplySchema = z.object({
       z.object({ error: z.string(), message: z.string() }),
     ]),
   ),
+  checkpoint: CheckpointSchema,
 });
 
 export const SyncQuerySchema = z.object({
@@ -168,6 +180,7 @@ export const SyncReplySchema = z.object({
   files: z.array(FileSchema),
   games: z.array(GameSchema),
   cursor: z.string(),
+  checkpoint: CheckpointSchema,
   hasMore: z.boolean(),
   isReset: z.boolean(),
   /** The server has lost changes that it had acknowledged, and needs all records again. */
@@ -186,6 +199,8 @@ export const ImportQuerySchema = z
   })
   .refine(({ name, fileId }) => name || fileId, 'Either name or fileId is required');
 
+export const ImportReservationSchema = z.object({ sizeBytes: CountSchema });
+
 const ImportProblemsSchema = z.array(
   z.object({ game: CountSchema, reason: z.string(), text: z.string() }),
 );
@@ -201,6 +216,8 @@ export const ImportReplySchema = z.object({
 export const PositionSearchSchema = z.object({
   fen: FenTextSchema,
   cursor: z.int().min(0).max(MAX_INDEX_ENTRY).nullish(),
+  /** Adds `records` to the reply, for a device that has not received these games yet. */
+  includesRecords: z.boolean().optional(),
 });
 
 /** `path` holds the child index of each move that leads to the position. */
@@ -216,4 +233,8 @@ export const PositionSearchReplySchema = z.object({
     }),
   ),
   nextCursor: CountSchema.nullable(),
+  /** The hits' games and files, as of `changeNumber` or later. */
+  records: z
+    .object({ files: z.array(FileSchema), games: z.array(GameSchema), changeNumber: CountSchema })
+    .optional(),
 });

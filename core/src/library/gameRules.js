@@ -111,9 +111,9 @@ export function applyGameEdit(snapshot, edit) {
   const conflictCopy = createConflictCopy(snapshot, game, loser);
 
   const addedBytes = game.sizeBytes - stored.sizeBytes + (conflictCopy?.sizeBytes ?? 0);
-  snapshot.requireFreeBytes(addedBytes);
+  snapshot.storage.requireFreeBytes(addedBytes, edit.importId);
   if (isListedInFile(game)) ensureFile(snapshot, game.fileId, edit.fileName ?? game.fileId);
-  snapshot.addedBytes += addedBytes;
+  snapshot.storage.addBytes(addedBytes, edit.importId);
   snapshot.putRecord('game', game);
   if (conflictCopy) snapshot.putRecord('game', conflictCopy);
   addToFileTotals(snapshot, stored, -1);

@@ -2,7 +2,7 @@
 // change it. The server loads it and writes back what changed, in one transaction.
 import { AppError } from '../contracts/errors.js';
 import { MAX_CONTAINER_COUNT } from '../contracts/library.js';
-import { requireStorage } from '../contracts/tiers.js';
+import { StorageLedger } from './storageLedger.js';
 
 // A device's corrected clock may still be a little ahead of the server's.
 const CLOCK_TOLERANCE_MS = 60_000;
@@ -10,12 +10,13 @@ const CLOCK_TOLERANCE_MS = 60_000;
 const indexById = (records) => new Map(records.map((record) => [record.id, record]));
 
 export class LibrarySnapshot {
-  constructor({ folders, files, games, changeNumber, storage, containerCount, now }) {
+  constructor({ folders, files, games, library, storage, containerCount, now }) {
     this.records = { folder: indexById(folders), file: indexById(files), game: indexById(games) };
-    this.initialChangeNumber = changeNumber;
-    this.changeNumber = changeNumber;
-    this.storage = storage;
-    this.addedBytes = 0;
+    // The library's own row, as it was loaded.
+    this.library = library;
+    this.changeNumber = library.changeNumber;
+    this.storage = new StorageLedger(storage);
+    this.requestedImportBytes = new Map();
     this.comparedLength = 0;
     this.containerCount = containerCount;
     this.now = now;
@@ -31,7 +32,7 @@ export class LibrarySnapshot {
 
   listChangedRecords(type) {
     return this.listRecords(type).filter(
-      (record) => record.changeNumber > this.initialChangeNumber,
+      (record) => record.changeNumber > this.library.changeNumber,
     );
   }
 
@@ -39,11 +40,6 @@ export class LibrarySnapshot {
   putRecord(type, record) {
     const deletedAt = record.deleted ? (record.deletedAt ?? this.now) : null;
     this.records[type].set(record.id, { ...record, deletedAt, changeNumber: ++this.changeNumber });
-  }
-
-  requireFreeBytes(byteCount) {
-    const { usedBytes, limitBytes } = this.storage;
-    if (byteCount > 0) requireStorage(usedBytes + this.addedBytes + byteCount, limitBytes);
   }
 
   reserveContainer() {

@@ -7,6 +7,7 @@ const INITIAL_SYNC_STATE = {
   pendingCount: 0,
   refusedCount: 0,
   conflictCount: 0,
+  hasUnfetchedChanges: false,
   lastSyncedAt: null,
 };
 

@@ -66,8 +66,10 @@ function listLibraryCalls({ folderId, fileId, gameId, importId }) {
     'PUT /games/:id': { params: { id: gameId }, body: { ...gameEdit, fileName: 'Other' } },
     'DELETE /games/:id': { params: { id: gameId }, body: { updatedAt: FAR_FUTURE_MS } },
     'POST /import': { query: { fileId, importId }, pgn: OTHER_PGN, refusal: 'not_found' },
+    'PUT /imports/:id/reservation': { params: { id: importId }, body: { sizeBytes: 1 } },
+    'DELETE /imports/:id/reservation': { params: { id: importId } },
     'GET /files/:id/export': { params: { id: fileId }, refusal: 'not_found' },
-    'POST /positions/search': { body: { fen: START_FEN, cursor: null } },
+    'POST /positions/search': { body: { fen: START_FEN, cursor: null, includesRecords: true } },
   };
 }
 

@@ -61,6 +61,7 @@ async function createLibrary(owner) {
   });
   const query = { name: SECRET, folderId, importId: randomUUID() };
   await owner.post('/import', buildPgn(SECRET), { query, headers: PGN_HEADERS });
+  await owner.put(`/imports/${query.importId}/reservation`, { sizeBytes: 1000 });
   const [game] = (await owner.get('/sync')).body.games;
   return { folderId, importId: query.importId, fileId: game.fileId, gameId: game.id };
 }

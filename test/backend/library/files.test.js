@@ -1,6 +1,4 @@
-import { TIER_LIMITS } from '@rookscout/core/contracts/tiers.js';
-import { eq } from 'drizzle-orm';
-import { users } from '../../../backend/db/schema/accounts.js';
+import { leaveFreeBytes } from '../../support/serverLibrary.js';
 import { useTestServer } from '../../support/testServer.js';
 
 const server = useTestServer();
@@ -22,11 +20,6 @@ function postImport(body, query = { name: 'Games' }) {
 
 async function importAndExport(body, query) {
   return user.get(`/files/${(await postImport(body, query)).body.file.id}/export`);
-}
-
-function leaveFreeBytes(freeBytes) {
-  const storageUsedBytes = TIER_LIMITS.free.storageBytes - freeBytes;
-  return server.db.update(users).set({ storageUsedBytes }).where(eq(users.id, user.id));
 }
 
 const listFiles = async () => (await user.get('/sync')).body.files;
@@ -70,7 +63,7 @@ describe('POST /import', () => {
   });
 
   test('of two racing imports with room for one, one is refused whole', async () => {
-    await leaveFreeBytes(500);
+    await leaveFreeBytes(server, user, 500);
     const replies = await Promise.all([postImport(THREE_GAMES), postImport(THREE_GAMES)]);
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 413]);
     expect(await listFiles()).toMatchObject([{ gameCount: 3 }]);

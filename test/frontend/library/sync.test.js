@@ -1,11 +1,9 @@
+import { START_FEN } from '@rookscout/core/chess/fen.js';
 import { countMoves } from '@rookscout/core/chess/game.js';
-import { TIER_LIMITS } from '@rookscout/core/contracts/tiers.js';
 import { DAY_MS, MINUTE_MS } from '@rookscout/core/time.js';
-import { eq } from 'drizzle-orm';
-import { users } from '../../../backend/db/schema/accounts.js';
-import { libraries, libraryFiles, libraryGames } from '../../../backend/db/schema/library.js';
 import { ApiError } from '../../../frontend/src/services/apiError.js';
 import { generateRepertoire } from '../../support/generateRepertoire.js';
+import { backUpLibrary, leaveFreeBytes } from '../../support/serverLibrary.js';
 import {
   createTestDevice,
   importText,
@@ -26,10 +24,6 @@ let interceptRequest;
 
 async function syncInTurn(...devices) {
   for (const device of devices) await device.syncEngine.synchronize();
-}
-
-function setStorageUsed(storageUsedBytes) {
-  return server.db.update(users).set({ storageUsedBytes }).where(eq(users.id, user.id));
 }
 
 async function syncWithLostReply() {
@@ -186,23 +180,13 @@ describe('after the server is restored from an older backup', () => {
   let restoreBackup;
 
   beforeEach(async () => {
-    const tables = [libraries, libraryFiles, libraryGames];
-    const isOwnRow = (table) => eq(table.userId, user.id);
-    const backup = await Promise.all(
-      tables.map((table) => server.db.select().from(table).where(isOwnRow(table))),
-    );
-    restoreBackup = async () => {
-      for (const [index, table] of tables.entries()) {
-        await server.db.delete(table).where(isOwnRow(table));
-        await server.db.insert(table).values(backup[index]);
-      }
-    };
+    restoreBackup = await backUpLibrary(server, user);
   });
 
   async function syncAcrossRestore() {
     await syncInTurn(phone);
     await restoreBackup();
-    await syncInTurn(phone, phone, tablet);
+    await syncInTurn(phone, tablet);
   }
 
   test("a device's newer version of a game replaces the backup's", async () => {
@@ -224,6 +208,54 @@ describe('after the server is restored from an older backup', () => {
     await phone.library.updateFile(fileId, { name: 'Renamed' });
     await syncAcrossRestore();
     expect(await tablet.library.listFiles()).toMatchObject([{ name: 'Renamed' }]);
+  });
+
+  describe('and another device has since made more changes than were lost', () => {
+    beforeEach(async () => {
+      await saveMovetext(phone.library, gameId, '1. d4 *');
+      await syncInTurn(phone);
+      await restoreBackup();
+      await saveMovetext(tablet.library, gameId, '1. c4 *');
+      await syncInTurn(tablet);
+      await importText(tablet.library, '1. b3 * 1. g3 *', { name: 'Later' });
+      await syncInTurn(tablet);
+    });
+
+    async function listVersions({ library }) {
+      const ids = [gameId, ...(await library.listConflicts()).map(({ id }) => id)];
+      return Promise.all(ids.map((id) => readMovetext(library, id)));
+    }
+
+    test('both devices end with both versions', async () => {
+      await syncInTurn(phone, tablet);
+      expect(await listVersions(phone)).toEqual(['1. c4 *', '1. d4 *']);
+      expect(await listVersions(tablet)).toEqual(['1. c4 *', '1. d4 *']);
+    });
+
+    test('an edit of a lost revision does not replace the change that reused its number', async () => {
+      server.clock.advance(MINUTE_MS);
+      await saveMovetext(phone.library, gameId, '1. d4 d5 *');
+      await syncInTurn(phone, tablet);
+      expect(await listVersions(tablet)).toEqual(['1. d4 d5 *', '1. c4 *']);
+    });
+
+    test('a device notices after more than 30 days too', async () => {
+      await expireTombstones();
+      await syncInTurn(phone, tablet);
+      expect(await listVersions(tablet)).toEqual(['1. c4 *', '1. d4 *']);
+    });
+  });
+
+  test('a device notices although its last round ended before it fetched', async () => {
+    await saveMovetext(phone.library, gameId, '1. d4 *');
+    interceptRequest = ({ method }) => {
+      if (!method) throw new ApiError('offline', 'The request was lost.');
+    };
+    await expect(syncInTurn(phone)).rejects.toMatchObject({ code: 'offline' });
+    interceptRequest = null;
+    await restoreBackup();
+    await syncInTurn(phone, tablet);
+    expect(await readMovetext(tablet.library, gameId)).toBe('1. d4 *');
   });
 });
 
@@ -290,7 +322,7 @@ describe('a bad connection', () => {
 
 describe('an edit over the storage limit', () => {
   beforeEach(async () => {
-    await setStorageUsed(TIER_LIMITS.free.storageBytes);
+    await leaveFreeBytes(server, user, 0);
     await saveMovetext(phone.library, gameId, '1. e4 e5 2. Nf3 Nc6 *');
     await phone.library.createFolder({ name: 'Later' });
     await syncInTurn(phone, tablet);
@@ -308,9 +340,40 @@ describe('an edit over the storage limit', () => {
   });
 
   test('goes through on a retry once there is room', async () => {
-    await setStorageUsed(0);
+    await leaveFreeBytes(server, user, 1000);
     await phone.syncEngine.synchronize({ retriesRefusedEdits: true });
     await syncInTurn(tablet);
     expect(await readMovetext(tablet.library, gameId)).toBe('1. e4 e5 2. Nf3 Nc6 *');
+  });
+});
+
+describe('a device that has not received the library yet', () => {
+  test('knows so until a round has ended', async () => {
+    const { syncEngine } = createTestDevice({ server, user });
+    expect((await syncEngine.getSummary()).hasUnfetchedChanges).toBeTruthy();
+    await syncEngine.synchronize();
+    expect((await syncEngine.getSummary()).hasUnfetchedChanges).toBeFalsy();
+  });
+
+  test("finds the games that it fetched through the server's search", async () => {
+    const { syncEngine, library } = createTestDevice({ server, user });
+    await syncEngine.fetchPositionGames(START_FEN);
+    expect((await library.searchPosition(START_FEN)).hits).toMatchObject([
+      { gameId, fileName: 'Games' },
+    ]);
+  });
+
+  test('does not store a found game whose deletion sync has passed meanwhile', async () => {
+    const { gameIds } = await importText(tablet.library, '1. d4 *', { fileId });
+    await syncInTurn(tablet);
+    interceptRequest = async (config, sendRequest) => {
+      interceptRequest = null;
+      const reply = await sendRequest(config);
+      await tablet.library.deleteItems({ gameIds: gameIds.slice(1) });
+      await syncInTurn(tablet, phone);
+      return reply;
+    };
+    await phone.syncEngine.fetchPositionGames(START_FEN);
+    expect(await phone.library.listGameIds({})).toEqual([gameId]);
   });
 });

@@ -25,18 +25,34 @@ function injectKills({ openDatabase, storage }, device) {
   };
 }
 
+/** Sends only the first edits of a batch, as a slow line's small pages do. */
+function truncateBatch(config) {
+  const edits = config.data?.edits?.slice(0, 2);
+  return edits ? { ...config, data: { ...config.data, edits } } : config;
+}
+
+function ignoreRefusal(error) {
+  if (!['conflict', 'storage_exceeded'].includes(error.code)) throw error;
+}
+
 function injectNetworkFaults(apiClient, device, schedule) {
-  async function request(config) {
+  async function request(fullConfig) {
+    const isReservation = fullConfig.url.endsWith('/reservation');
+    // Only a killed import releases its reservation here, and a killed process sends nothing.
+    if (isReservation && fullConfig.method === 'delete') throw new KilledError();
     const hasFault = (probability) => schedule.hasFaults && schedule.nextRandom() < probability;
+    const config = hasFault(0.3) ? truncateBatch(fullConfig) : fullConfig;
     const isPush = config.method !== undefined;
-    if (isPush && hasFault(0.15)) schedule.delayedRequests.push(() => apiClient.request(config));
+    if (isPush && hasFault(0.15)) {
+      schedule.delayedRequests.push(() => apiClient.request(config).catch(ignoreRefusal));
+    }
     if (hasFault(0.1)) {
       throw new ApiError(schedule.pickItem(['offline', 'timeout']), 'Request lost');
     }
 
     const pageLimit = !isPush && hasFault(0.3) && { params: { ...config.params, maxBytes: 600 } };
     const reply = await apiClient.request({ ...config, ...pageLimit });
-    if (hasFault(0.15)) await schedule.editRandomly(device);
+    if (!isReservation && hasFault(0.15)) await schedule.editRandomly(device);
     if (hasFault(0.15)) throw new ApiError('offline', 'Reply lost');
     return reply;
   }

@@ -6,13 +6,16 @@ import { writePgn } from '@rookscout/core/chess/pgnWriter.js';
 import { DAY_MS, MINUTE_MS } from '@rookscout/core/time.js';
 import { isUnreachableError } from '../../../frontend/src/services/apiError.js';
 import { createSeededRandom } from '../seededRandom.js';
+import { backUpLibrary } from '../serverLibrary.js';
 import { importText } from '../testLibrary.js';
 import { createFaultyDevice, KilledError } from './faultyDevice.js';
+import { importFile, limitStorage, verifyImports } from './racingImports.js';
 import { editRandomly, listNotes, readLibrary } from './userEdits.js';
 
 const DEVICE_COUNT = 3;
 const STEP_COUNT = 26;
 const MAX_STEPS_UNTIL_KILL = 25;
+const IMPORT_RACE_SEED_INTERVAL = 8;
 
 function createSchedule(server, user, seed) {
   let nameCount = 100;
@@ -21,8 +24,12 @@ function createSchedule(server, user, seed) {
     server,
     user,
     hasFaults: false,
+    hasSkippedMonth: false,
     expectedNotes: new Set(),
+    importedNames: [],
     delayedRequests: [],
+    restoreBackup: null,
+    restoreCount: 0,
     nextRandom,
     nextName: () => String(nameCount++),
     pickItem,
@@ -31,8 +38,8 @@ function createSchedule(server, user, seed) {
   return schedule;
 }
 
-async function syncInTurn(devices) {
-  for (const device of devices) await device.syncEngine.synchronize();
+async function syncInTurn(devices, options) {
+  for (const device of devices) await device.syncEngine.synchronize(options);
 }
 
 async function seedLibrary(devices) {
@@ -41,6 +48,22 @@ async function seedLibrary(devices) {
   await library.createFolder({ name: 'B' });
   await importText(library, '1. d4 * 1. c4 *', { name: 'Games', folderId: folder.id });
   await syncInTurn(devices);
+}
+
+/** Takes a backup, or restores the last. Only the notes that no device has may be lost by that. */
+async function backUpOrRestore(schedule, devices) {
+  if (!schedule.restoreBackup) {
+    schedule.restoreBackup = await backUpLibrary(schedule.server, schedule.user);
+    return;
+  }
+  await schedule.restoreBackup();
+  schedule.restoreBackup = null;
+  schedule.restoreCount++;
+  const libraries = await Promise.all(devices.map(({ library }) => readLibrary(library)));
+  const deviceNotes = libraries
+    .flatMap(({ games, conflicts }) => [...games, ...conflicts])
+    .flatMap(({ game }) => listNotes(game));
+  schedule.expectedNotes = new Set(deviceNotes.filter((note) => schedule.expectedNotes.has(note)));
 }
 
 async function runAction(schedule, device) {
@@ -54,6 +77,7 @@ async function runAction(schedule, device) {
   }
   // No request is on its way for a month.
   delayedRequests.length = 0;
+  schedule.hasSkippedMonth = true;
   server.clock.advance(31 * DAY_MS);
   return server.runJob('purgeTombstones');
 }
@@ -123,26 +147,47 @@ async function verifyDevice({ library }, serverDescription, expectedNotes) {
   return conflicts.length;
 }
 
-/** Rejects if the schedule of `seed` diverges or loses a note. Returns what it left to verify. */
+async function runSteps(schedule, devices, { backupProbability }) {
+  schedule.hasFaults = true;
+  for (let step = 0; step < STEP_COUNT; step++) {
+    if (schedule.nextRandom() < backupProbability) await backUpOrRestore(schedule, devices);
+    await runStep(schedule, schedule.pickItem(devices));
+  }
+  schedule.hasFaults = false;
+  await syncInTurn(devices);
+  for (const sendRequest of schedule.delayedRequests) await sendRequest();
+}
+
+async function runRandomEdits(schedule, devices) {
+  await seedLibrary(devices);
+  await runSteps(schedule, devices, { backupProbability: 0.05 });
+  await syncInTurn(devices);
+  const { user, expectedNotes, restoreCount } = schedule;
+  const serverDescription = await describeServer(user);
+  const [conflictCount] = await Promise.all(
+    devices.map((device) => verifyDevice(device, serverDescription, expectedNotes)),
+  );
+  return { noteCount: expectedNotes.size, conflictCount, restoreCount };
+}
+
+async function runImportRace(schedule, devices) {
+  schedule.editRandomly = (device) => importFile(schedule, device);
+  await limitStorage(schedule);
+  await runSteps(schedule, devices, { backupProbability: 0 });
+  // The reservations of killed imports expire, and whatever fits then goes through.
+  schedule.server.clock.advance(DAY_MS);
+  await syncInTurn(devices, { retriesRefusedEdits: true });
+  await syncInTurn(devices);
+  return verifyImports(schedule, devices);
+}
+
+/** Rejects if the schedule of `seed` diverges or loses an edit. Returns counts of what it verified. */
 export async function runSchedule(server, seed) {
   const schedule = createSchedule(server, await server.createUser(), seed);
   const devices = Array.from({ length: DEVICE_COUNT }, () => createFaultyDevice(schedule));
+  const runVariant = seed % IMPORT_RACE_SEED_INTERVAL === 0 ? runImportRace : runRandomEdits;
   try {
-    await seedLibrary(devices);
-    schedule.hasFaults = true;
-    for (let step = 0; step < STEP_COUNT; step++) {
-      await runStep(schedule, schedule.pickItem(devices));
-    }
-    schedule.hasFaults = false;
-
-    await syncInTurn(devices);
-    for (const sendRequest of schedule.delayedRequests) await sendRequest();
-    await syncInTurn(devices);
-    const serverDescription = await describeServer(schedule.user);
-    const [conflictCount] = await Promise.all(
-      devices.map((device) => verifyDevice(device, serverDescription, schedule.expectedNotes)),
-    );
-    return { noteCount: schedule.expectedNotes.size, conflictCount };
+    return await runVariant(schedule, devices);
   } catch (cause) {
     throw new Error(`Schedule ${seed} failed: ${cause.message}`, { cause });
   } finally {

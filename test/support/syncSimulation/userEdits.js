@@ -51,11 +51,20 @@ async function deleteSelection({ schedule, library, device, games }, selection) 
   );
 }
 
+async function importNotes({ schedule, library }, target) {
+  const notes = [1, 2, 3].map(() => `note${schedule.nextName()};`);
+  const preview = await library.previewImport(notes.map((note) => `1. e4 {${note}} *`).join('\n'));
+  await library.importGames(preview, target);
+  for (const note of notes) schedule.expectedNotes.add(note);
+}
+
 const pickFolderId = ({ schedule, folders }) => schedule.pickItem([...folders, null])?.id ?? null;
 
 // Each entry is a weight, the list from which the edit takes its item, and the edit.
 const EDITS = [
   [8, 'games', addNote],
+  [1, 'files', (context, { id }) => importNotes(context, { fileId: id })],
+  [1, null, (context) => importNotes(context, { name: context.schedule.nextName() })],
   [
     3,
     'files',

@@ -2,6 +2,8 @@
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { applyContainerEdit, repairContainers } from '@rookscout/core/library/containerRules.js';
 import { applyGameEdit } from '@rookscout/core/library/gameRules.js';
+import { applyImportEdit } from '@rookscout/core/library/importRules.js';
+import { isCheckpointLost } from './checkpoints.js';
 import { formatFile, formatFolder, formatGame } from './records.js';
 import { loadSnapshot, saveSnapshot } from './snapshotStore.js';
 
@@ -29,15 +31,17 @@ function listTouchedIds(edits) {
       ...edits.flatMap(({ fileId }) => fileId ?? []),
     ],
     deletedFolderIds: listIds(({ type, deleted }) => type === 'folder' && deleted),
+    importIds: [...new Set(edits.flatMap(({ importId }) => importId ?? []))],
   };
 }
 
 /** Returns the AppError that refuses `edit`, if any. */
 function tryEdit(snapshot, edit) {
   if (edit.error) return edit.error;
+  const applyEdit = edit.type === 'game' ? applyGameEdit : applyContainerEdit;
   try {
-    if (edit.type === 'game') applyGameEdit(snapshot, edit);
-    else applyContainerEdit(snapshot, edit);
+    if (edit.importId) applyImportEdit(snapshot, edit, applyEdit);
+    else applyEdit(snapshot, edit);
     return null;
   } catch (error) {
     if (error instanceof AppError) return error;
@@ -54,23 +58,30 @@ function formatResult(snapshot, edit) {
   return { game: formatGame(record, { isPgnKnown }) };
 }
 
-/** Returns, for each edit, its record as it now stands or an AppError. A refusal blocks no other edit. */
-export async function applyEdits({ db, clock, pgnParser }, user, { writerId, edits }) {
+/** `results` has each edit's record as it now stands, or an AppError. A refusal blocks no other edit. */
+export async function applyEdits({ db, clock, pgnParser }, user, { writerId, checkpoint, edits }) {
   const preparedEdits = await prepareEdits(pgnParser, edits, writerId);
 
   return db.transaction(async (transaction) => {
     const now = clock.now().getTime();
     const snapshot = await loadSnapshot(transaction, user, { now, ...listTouchedIds(edits) });
+    // The edits' base revisions would be mistaken for those of other changes.
+    if (await isCheckpointLost(transaction, snapshot.library, checkpoint)) {
+      throw new AppError('conflict', `Checkpoint ${checkpoint} is lost; call GET /sync first`);
+    }
     const errors = preparedEdits.map((edit) => tryEdit(snapshot, edit));
     repairContainers(snapshot);
-    await saveSnapshot(transaction, user, snapshot);
-    return edits.map((edit, index) => errors[index] ?? formatResult(snapshot, edit));
+    return {
+      checkpoint: await saveSnapshot(transaction, user, snapshot),
+      results: edits.map((edit, index) => errors[index] ?? formatResult(snapshot, edit)),
+    };
   });
 }
 
-export async function applySingleGameEdit(services, user, { writerId, ...edit }) {
+export async function applySingleGameEdit(services, user, { writerId, checkpoint, ...edit }) {
   const edits = [{ updatedAt: services.clock.now().getTime(), ...edit, type: 'game' }];
-  const [result] = await applyEdits(services, user, { writerId, edits });
+  const reply = await applyEdits(services, user, { writerId, checkpoint, edits });
+  const [result] = reply.results;
   if (result instanceof AppError) throw result;
-  return result;
+  return { ...result, checkpoint: reply.checkpoint };
 }

@@ -70,7 +70,7 @@ export async function importGames(
 
     if (target.fileId) requireLiveRecord(snapshot, 'file', target.fileId);
     if (target.folderId) requireLiveRecord(snapshot, 'folder', target.folderId);
-    snapshot.requireFreeBytes(sizeBytes);
+    snapshot.storage.requireFreeBytes(sizeBytes);
     const file =
       games.length > 0 ? await storeGames(transaction, user, { snapshot, target, games }) : null;
     const reply = { file, ...report };

@@ -10,17 +10,18 @@ import {
   libraryFolders,
   libraryGames,
 } from '../../../db/schema/library.js';
+import { formatCheckpoint, isCheckpointLost } from './checkpoints.js';
 import { formatFile, formatFolder, formatGame } from './records.js';
 
 const RECORD_OVERHEAD_BYTES = 250;
-const EMPTY_LIBRARY = { changeNumber: 0, purgedChangeNumber: 0 };
+const EMPTY_LIBRARY = { changeNumber: 0, committedAt: 0, purgedChangeNumber: 0 };
 
-function resolveCursor(since, library) {
+function resolveCursor(since, library, hasLostCheckpoint) {
   const [position, listingStart = 0] = since.split('.').map(Number);
   const isReset = Math.max(position, listingStart) < library.purgedChangeNumber;
-  // A cursor from the future means that the server was restored from a backup. The device gets
-  // everything again, but no reset, which would delete the games that only it still has.
-  const isRestored = position > library.changeNumber;
+  // After a restore from a backup the device gets everything again, but no reset, which would
+  // delete the games that only it still has.
+  const isRestored = hasLostCheckpoint || position > library.changeNumber;
   if (isReset || isRestored || position === 0) {
     return { position: 0, listingStart: library.changeNumber, isReset, isRestored };
   }
@@ -48,12 +49,14 @@ async function findPageEnd(transaction, userId, position, maxBytes) {
   return null;
 }
 
-async function readPage(transaction, userId, { since, maxBytes, writerId }) {
+async function readPage(transaction, userId, { since, maxBytes, writerId, checkpoint }) {
   const [library = EMPTY_LIBRARY] = await transaction
     .select()
     .from(libraries)
     .where(eq(libraries.userId, userId));
-  const { position, listingStart, ...flags } = resolveCursor(since, library);
+  const hasLostCheckpoint = await isCheckpointLost(transaction, library, checkpoint);
+  const { position, listingStart, ...flags } = resolveCursor(since, library, hasLostCheckpoint);
+  const status = { ...flags, checkpoint: formatCheckpoint(library) };
   if (position === library.changeNumber) {
     return {
       folders: [],
@@ -61,7 +64,7 @@ async function readPage(transaction, userId, { since, maxBytes, writerId }) {
       games: [],
       cursor: String(position),
       hasMore: false,
-      ...flags,
+      ...status,
     };
   }
 
@@ -87,7 +90,7 @@ async function readPage(transaction, userId, { since, maxBytes, writerId }) {
     ),
     cursor: pageEnd < listingStart ? `${pageEnd}.${listingStart}` : String(pageEnd),
     hasMore: pageEnd < library.changeNumber,
-    ...flags,
+    ...status,
   };
 }
 

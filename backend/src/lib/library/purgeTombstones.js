@@ -4,6 +4,7 @@ import { and, eq, lte, notExists, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import {
   libraries,
+  libraryCommits,
   libraryFiles,
   libraryFolders,
   libraryGames,
@@ -11,6 +12,7 @@ import {
   positionBuckets,
   positionEntries,
 } from '../../../db/schema/library.js';
+import { purgeReservations } from './reservationStore.js';
 
 const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
 const SYNCED_TABLES = [libraryFolders, libraryFiles, libraryGames];
@@ -56,9 +58,10 @@ async function purgeLibrary(transaction, userId, expiryTime) {
   await purgeUnusedIndexRows(transaction, userId);
 }
 
-/** Removes tombstones and import replies after 30 days, and the index rows that no game uses. */
+/** Removes expired tombstones, import replies, reservations and commits, and unused index rows. */
 export async function purgeTombstones({ db, clock }) {
-  const expiryTime = clock.now().getTime() - TOMBSTONE_LIFETIME_MS;
+  const now = clock.now().getTime();
+  const expiryTime = now - TOMBSTONE_LIFETIME_MS;
   const owners = await union(
     ...SYNCED_TABLES.map((table) =>
       db.select({ userId: table.userId }).from(table).where(lte(table.deletedAt, expiryTime)),
@@ -68,4 +71,6 @@ export async function purgeTombstones({ db, clock }) {
     await db.transaction((transaction) => purgeLibrary(transaction, userId, expiryTime));
   }
   await db.delete(libraryImports).where(lte(libraryImports.createdAt, expiryTime));
+  await db.delete(libraryCommits).where(lte(libraryCommits.expiresAt, now));
+  await purgeReservations(db, now);
 }

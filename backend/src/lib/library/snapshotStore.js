@@ -12,10 +12,12 @@ import {
 } from '../../../db/schema/library.js';
 import { upsertRows } from '../../../db/upsertRows.js';
 import { changeStorageUsage } from '../quotas/storage.js';
+import { recordCommit } from './checkpoints.js';
 import { createPositionStore } from './positionStore.js';
+import { loadReservations, saveReservations } from './reservationStore.js';
 
 async function lockLibrary(transaction, userId) {
-  const [{ changeNumber }] = await transaction
+  const [library] = await transaction
     .insert(libraries)
     .values({ userId })
     .onConflictDoUpdate({ target: libraries.userId, set: { userId } })
@@ -28,14 +30,14 @@ async function lockLibrary(transaction, userId) {
     })
     .from(users)
     .where(eq(users.id, userId));
-  return { changeNumber, ...usage };
+  return { library, ...usage };
 }
 
 /** Locks the user's library until `transaction` ends. Folders are few, so all of them are loaded. */
 export async function loadSnapshot(
   transaction,
   user,
-  { now, gameIds = [], fileIds, deletedFolderIds = [] },
+  { now, gameIds = [], fileIds = [], deletedFolderIds = [], importIds = [] },
 ) {
   const selectOwnRows = (table, ...alternatives) =>
     transaction
@@ -43,7 +45,7 @@ export async function loadSnapshot(
       .from(table)
       .where(and(eq(table.userId, user.id), or(...alternatives)));
 
-  const { changeNumber, usedBytes, fileCount } = await lockLibrary(transaction, user.id);
+  const { library, usedBytes, fileCount } = await lockLibrary(transaction, user.id);
   const folders = await selectOwnRows(libraryFolders);
   const games = await selectOwnRows(libraryGames, inArray(libraryGames.id, gameIds)).unionAll(
     selectOwnRows(libraryGames, inArray(libraryGames.conflictOf, gameIds)),
@@ -53,9 +55,10 @@ export async function loadSnapshot(
     inArray(libraryFiles.id, [...new Set([...fileIds, ...games.map((game) => game.fileId)])]),
     inArray(libraryFiles.folderId, deletedFolderIds),
   );
-  const storage = { usedBytes, limitBytes: TIER_LIMITS[user.tier].storageBytes };
+  const reservations = await loadReservations(transaction, user, { importIds, now });
+  const storage = { usedBytes, limitBytes: TIER_LIMITS[user.tier].storageBytes, reservations };
   const containerCount = folders.length + fileCount;
-  return new LibrarySnapshot({ folders, files, games, changeNumber, storage, containerCount, now });
+  return new LibrarySnapshot({ folders, files, games, library, storage, containerCount, now });
 }
 
 async function assignIndexEntries(transaction, userId, games) {
@@ -67,6 +70,7 @@ async function assignIndexEntries(transaction, userId, games) {
   for (const game of games) if (game.deleted) game.indexEntry = null;
 }
 
+/** Returns the library's new checkpoint. */
 export async function saveSnapshot(transaction, user, snapshot) {
   const tables = { folder: libraryFolders, file: libraryFiles, game: libraryGames };
   await assignIndexEntries(transaction, user.id, snapshot.listChangedRecords('game'));
@@ -76,9 +80,8 @@ export async function saveSnapshot(transaction, user, snapshot) {
       .map((record) => ({ ...record, userId: user.id }));
     await upsertRows(transaction, table, { rows, target: [table.userId, table.id] });
   }
-  await transaction
-    .update(libraries)
-    .set({ changeNumber: snapshot.changeNumber })
-    .where(eq(libraries.userId, user.id));
-  if (snapshot.addedBytes !== 0) await changeStorageUsage(transaction, user, snapshot.addedBytes);
+  await saveReservations(transaction, user, snapshot);
+  const { addedBytes, redeemedBytes } = snapshot.storage;
+  if (addedBytes !== 0) await changeStorageUsage(transaction, user, addedBytes, redeemedBytes);
+  return recordCommit(transaction, snapshot.library, snapshot);
 }

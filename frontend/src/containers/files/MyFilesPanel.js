@@ -17,7 +17,9 @@ import { useStyles } from '../../theme/AppearanceContext.js';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics.js';
 import QueryError from '../QueryError.js';
 import PositionHitRow from './PositionHitRow.js';
+import ServerSearchNotice from './ServerSearchNotice.js';
 import { useOpenPositionHit } from './useOpenPositionHit.js';
+import { useServerSearch } from './useServerSearch.js';
 
 const SETTLE_DELAY_MS = 200;
 const MAX_LISTED_COUNT = 8;
@@ -59,19 +61,22 @@ function GroupHeading({ title }) {
   );
 }
 
-function PositionSummary({ summary, variant, orientation, onPlayMove }) {
+function PositionSummary({ summary, serverSearch, variant, orientation, onPlayMove }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fen, moves, notes, hits, isPartial } = summary;
+  const { fen, moves, notes, hits } = summary;
+  const isPartial = summary.isPartial || serverSearch.hasMore;
   const openHit = useOpenPositionHit({ hits, fen, orientation });
   if (hits.length === 0) {
     return (
-      <StatusMessage
-        isCompact
-        icon="folder-search-outline"
-        title={t('positionSearch.emptyTitle')}
-        message={t('myFiles.emptyMessage')}
-      />
+      serverSearch.isConclusive && (
+        <StatusMessage
+          isCompact
+          icon="folder-search-outline"
+          title={t('positionSearch.emptyTitle')}
+          message={t('myFiles.emptyMessage')}
+        />
+      )
     );
   }
   return (
@@ -129,14 +134,17 @@ export default function MyFilesPanel({
       [settledFen],
     ),
   );
+  const serverSearch = useServerSearch(settledFen);
   const isCurrent = summary?.fen === fen;
   return (
     <ScrollComponent testID="my-files-panel">
       {error && <QueryError error={error} isCompact onRetry={reload} />}
       {!error && !isCurrent && <SkeletonRows isBlock rowCount={3} rowHeight={32} />}
+      {isCurrent && <ServerSearchNotice search={serverSearch} />}
       {isCurrent && (
         <PositionSummary
           summary={summary}
+          serverSearch={serverSearch}
           variant={variant}
           orientation={orientation}
           onPlayMove={onPlayMove}

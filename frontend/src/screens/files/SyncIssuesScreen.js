@@ -83,6 +83,11 @@ export default function SyncIssuesScreen({ navigation }) {
   const query = useLibraryQuery(loadIssues);
   const [conflictIdToDiscard, setConflictIdToDiscard] = useState(null);
 
+  function formatRefusedEdit({ type, name, gameCount }) {
+    if (type !== 'import') return name || t('analysis.title');
+    return t('sync.refusedImport', { name, games: t('common.gameCount', { count: gameCount }) });
+  }
+
   function renderIssue({ item: { conflict, refusedEdit } }) {
     if (conflict) {
       return (
@@ -92,7 +97,7 @@ export default function SyncIssuesScreen({ navigation }) {
     return (
       <ListRow
         leading={<IconTile icon="cloud-alert-outline" tone="danger" />}
-        label={refusedEdit.name || t('analysis.title')}
+        label={formatRefusedEdit(refusedEdit)}
         detail={getErrorMessage({ code: refusedEdit.reason })}
       />
     );

@@ -35,7 +35,8 @@ function useImportTarget({ fileId: initialFileId, folderId = null }, sourceName)
   };
 }
 
-function Preview({ preview, targetProps, onImport }) {
+/** `refusal` holds the figures of a storage_exceeded error, which count other devices' imports. */
+function Preview({ preview, refusal, targetProps, onImport }) {
   const { t } = useTranslation();
   const { usedBytes, limitBytes } = useStorageUsage();
   const { games, saved, sizeBytes } = preview;
@@ -48,6 +49,13 @@ function Preview({ preview, targetProps, onImport }) {
       {saved === 0 && <Notice tone="danger" message={t('import.noGames')} />}
       {saved > 0 && isOverLimit && (
         <StorageLimitCard sizeBytes={sizeBytes} usedBytes={usedBytes} limitBytes={limitBytes} />
+      )}
+      {refusal && !isOverLimit && (
+        <StorageLimitCard
+          sizeBytes={sizeBytes}
+          usedBytes={refusal.requiredBytes - sizeBytes}
+          limitBytes={refusal.limitBytes}
+        />
       )}
       {canImport && (
         <>
@@ -72,13 +80,14 @@ export default function ImportForm({ job }) {
   const getErrorMessage = useErrorMessage();
   const { phase, source, progress, preview, error } = useObservable(job);
   const { targetProps, submitTarget } = useImportTarget(job.initialTarget, source.name);
+  const refusal = error?.code === 'storage_exceeded' && error.details;
   const progressProps = { progress, hint: t('import.backgroundHint'), onCancel: job.cancelPhase };
 
   if (phase === 'saving') return <ProgressCard label={t('import.saving')} {...progressProps} />;
   return (
     <>
       <SourcePicker job={job} source={source} />
-      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      {error && !refusal && <Notice tone="danger" message={getErrorMessage(error)} />}
       {phase === 'reading' && (
         <ProgressCard
           label={t('import.reading')}
@@ -88,6 +97,7 @@ export default function ImportForm({ job }) {
       {preview && (
         <Preview
           preview={preview}
+          refusal={refusal}
           targetProps={targetProps}
           onImport={() => submitTarget(job.savePreview)}
         />

@@ -51,12 +51,18 @@ export async function mergeConflict(edit, id) {
   return { gameId: gameRow.id };
 }
 
+/** An import is one entry, with its file's name and its `gameCount`. */
 export function listRefusedEdits(database) {
   const isRefused = 'editSequence IS NOT NULL AND refusal IS NOT NULL';
+  const isRefusedAlone = `${isRefused} AND importId IS NULL`;
   return selectRows(
     database,
-    `SELECT 'folder' AS type, id, name, refusal AS reason FROM folders WHERE ${isRefused}
-     UNION ALL SELECT 'file', id, name, refusal FROM files WHERE ${isRefused}
-     UNION ALL SELECT 'game', id, trim(white || ' – ' || black, ' –'), refusal FROM games WHERE ${isRefused}`,
+    `SELECT 'import' AS type, importId AS id, (SELECT name FROM files WHERE files.id = fileId) AS name,
+       refusal AS reason, COUNT(*) AS gameCount
+     FROM games WHERE ${isRefused} AND importId IS NOT NULL GROUP BY importId
+     UNION ALL SELECT 'folder', id, name, refusal, NULL FROM folders WHERE ${isRefusedAlone}
+     UNION ALL SELECT 'file', id, name, refusal, NULL FROM files WHERE ${isRefusedAlone}
+     UNION ALL SELECT 'game', id, trim(white || ' – ' || black, ' –'), refusal, NULL
+       FROM games WHERE ${isRefusedAlone}`,
   );
 }

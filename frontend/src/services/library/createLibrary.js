@@ -19,10 +19,10 @@ import {
 } from './gameQueries.js';
 import { createGame, moveGames, saveGame, saveReview } from './gameWrites.js';
 import { importGames, previewImport } from './imports.js';
-import { searchPosition, summarizePosition } from './positionQueries.js';
+import { searchPosition, searchPositionInGames, summarizePosition } from './positionQueries.js';
 import { deleteItems, exportPgn, undoDeletion } from './selections.js';
 
-export function createLibrary(store, getLimitBytes) {
+export function createLibrary({ store, apiClient, getLimitBytes }) {
   const bindQuery =
     (query) =>
     (...args) =>
@@ -54,11 +54,12 @@ export function createLibrary(store, getLimitBytes) {
 
     previewImport,
     importGames: (preview, options) =>
-      importGames(store, preview, { ...options, limitBytes: getLimitBytes() }),
+      importGames({ store, apiClient, limitBytes: getLimitBytes() }, preview, options),
     exportPgn: bindQuery(exportPgn),
     getUsedBytes: bindQuery(getUsedBytes),
 
     searchPosition: bindQuery(searchPosition),
+    searchPositionInGames: bindQuery(searchPositionInGames),
     summarizePosition: bindQuery(summarizePosition),
 
     listConflicts: bindQuery(listConflicts),

@@ -3,6 +3,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { requireStorage } from '@rookscout/core/contracts/tiers.js';
 import { prepareImport } from '@rookscout/core/library/prepareImport.js';
+import { createImportReservation } from '../sync/importReservation.js';
 import { insertFile } from './containers.js';
 import { getUsedBytes } from './gameQueries.js';
 import { loadGameDescriber } from './gameRows.js';
@@ -35,35 +36,60 @@ function createReport({ contents, saved, flagged, skipped }, fileId, gameIds) {
   return { file: { id: fileId }, saved, flagged: flaggedGames, skipped };
 }
 
-/** Stores a preview in the file `fileId`, or in a new file. `limitBytes` is null for a guest. */
-export async function importGames(store, preview, { limitBytes, signal, onProgress, ...target }) {
-  const { contents, sizeBytes } = preview;
-  if (contents.length === 0) throw new AppError('no_games', 'The preview holds no game');
-  const requireFreeBytes = async (connection) =>
-    requireStorage((await getUsedBytes(connection)) + sizeBytes, limitBytes ?? Infinity);
-  await requireFreeBytes(store.database);
+async function requireFreeBytes(connection, sizeBytes, limitBytes) {
+  requireStorage((await getUsedBytes(connection)) + sizeBytes, limitBytes ?? Infinity);
+}
 
+// The file is part of the import, so that a refused one leaves no empty file on the server.
+async function insertImportFile(edit, { fileId, importId }, fields) {
+  await insertFile(edit, { ...fields, id: fileId });
+  await edit.execute('UPDATE files SET importId = ? WHERE id = ?', [importId, fileId]);
+}
+
+async function storePreview(
+  store,
+  preview,
+  { importId, limitBytes, signal, onProgress, ...target },
+) {
   function reportProgress(fraction) {
     onProgress?.(fraction);
     throwIfCanceled(signal);
   }
 
+  throwIfCanceled(signal);
+  const { contents, sizeBytes } = preview;
   const fileId = target.fileId ?? nanoid();
-  const stage = await store.runEdit((edit) => openStage(edit, fileId));
+  const stage = await store.runEdit((edit) => openStage(edit, { fileId, importId }));
   try {
     const gameIds = await stageGames(store.database, stage, {
       contents,
       onProgress: reportProgress,
     });
     await store.runEdit(async (edit) => {
-      await requireFreeBytes(edit);
-      if (!target.fileId) await insertFile(edit, { ...target, id: fileId });
+      await requireFreeBytes(edit, sizeBytes, limitBytes);
+      if (!target.fileId) await insertImportFile(edit, stage, target);
       await publishStage(edit, stage, { gameCount: contents.length, sizeBytes });
       throwIfCanceled(signal);
     });
     return createReport(preview, fileId, gameIds);
   } catch (error) {
     await store.database.transaction((transaction) => discardStage(transaction, stage));
+    throw error;
+  }
+}
+
+/** Stores a preview in the file `options.fileId`, or in a new file. A guest has no `apiClient`. */
+export async function importGames({ store, apiClient, limitBytes }, preview, options) {
+  if (preview.contents.length === 0) throw new AppError('no_games', 'The preview holds no game');
+  await requireFreeBytes(store.database, preview.sizeBytes, limitBytes);
+
+  const importId = nanoid();
+  const reservation = apiClient && createImportReservation(apiClient, importId);
+  await reservation?.reserveBytes(preview.sizeBytes);
+  try {
+    return await storePreview(store, preview, { ...options, importId, limitBytes });
+  } catch (error) {
+    reservation?.releaseBytes();
     throw error;
   }
 }

@@ -1,6 +1,7 @@
 // The libraries on this device: one database for the guest and one for each account. An account's
 // stays when it signs out, so its unsent edits go out when it signs in again.
 import { TIER_LIMITS } from '@rookscout/core/contracts/tiers.js';
+import { ApiError } from '../apiError.js';
 import { createEmitter } from '../createEmitter.js';
 import { withMigrations } from '../migrateDatabase.js';
 import { createEditQueue } from '../sync/editQueue.js';
@@ -26,19 +27,27 @@ export function createLibraries({
   const getUser = () => sessionStore.getSession()?.user;
   const getLimitBytes = () => TIER_LIMITS[getUser()?.tier]?.storageBytes ?? null;
 
+  // The client signs with the current session, which must not carry another account's edits.
+  function createOwnerClient(ownerId) {
+    return {
+      request: (config) =>
+        getUser()?.id === ownerId
+          ? apiClient.request(config)
+          : Promise.reject(new ApiError('unauthenticated', 'The library owner has signed out.')),
+    };
+  }
+
   function openOwner(ownerId) {
     const database = withMigrations(openDatabase(`library-${ownerId}.sqlite`), LIBRARY_MIGRATIONS);
     const store = createLibraryStore({ database, getTime, notifyListeners });
-    const library = createLibrary(store, getLimitBytes);
+    const ownerClient = ownerId === GUEST_ID ? null : createOwnerClient(ownerId);
+    const library = createLibrary({ store, apiClient: ownerClient, getLimitBytes });
     // A database that cannot be opened is reported by the first query that a screen makes.
     purgeDeletedGames(database, { isSynced: ownerId !== GUEST_ID }).catch(() => {});
     if (ownerId === GUEST_ID) return { store, library, syncEngine: null };
 
     const editQueue = createEditQueue({ database, storage, userId: ownerId });
-    const transport = createSyncTransport({
-      apiClient,
-      isSignedIn: () => getUser()?.id === ownerId,
-    });
+    const transport = createSyncTransport(ownerClient);
     return {
       store,
       library,

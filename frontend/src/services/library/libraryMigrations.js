@@ -80,4 +80,17 @@ export const LIBRARY_MIGRATIONS = [
         BEGIN ${addToFileTotals('new', '+')} END`,
     ],
   },
+  {
+    id: 'importsAndCheckpoints',
+    statements: [
+      // The import that added a row, until the server has stored that row.
+      'ALTER TABLE folders ADD COLUMN importId TEXT',
+      'ALTER TABLE files ADD COLUMN importId TEXT',
+      'ALTER TABLE games ADD COLUMN importId TEXT',
+      'CREATE INDEX importedGames ON games (importId, deleted, sizeBytes) WHERE importId IS NOT NULL',
+      "ALTER TABLE state ADD COLUMN checkpoint TEXT NOT NULL DEFAULT ''",
+      'ALTER TABLE state ADD COLUMN hasUnfetchedChanges INTEGER NOT NULL DEFAULT 0',
+      'UPDATE state SET hasUnfetchedChanges = lastSyncedAt IS NULL',
+    ],
+  },
 ];

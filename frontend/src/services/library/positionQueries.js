@@ -8,7 +8,7 @@ import {
 } from '@rookscout/core/library/positionSearch.js';
 import { IS_LISTED_GAME, toGameSummary } from './gameRows.js';
 import { createPositionStore } from './positionStore.js';
-import { selectRows } from './rows.js';
+import { IN_JSON_LIST, selectRows } from './rows.js';
 
 const identifyGame = ({ row }) => ({ gameId: row.id, fileName: row.fileName ?? '' });
 
@@ -33,16 +33,27 @@ export async function searchPosition(database, fen, { cursor } = {}) {
   return { hits: matches.map(toHit), nextCursor };
 }
 
+async function findMatchesAmong(database, rows, { fen, cursor }) {
+  if (rows.length === 0) return [];
+  const entries = new Set(rows.map((row) => row.indexEntry));
+  const options = { cursor, isEntryIncluded: (entry) => entries.has(entry) };
+  return (await findPositionMatches(createPositionStore(database), fen, options)).matches;
+}
+
+/** Returns the hits among `gameIds`, which are at most a page. */
+export async function searchPositionInGames(database, fen, gameIds) {
+  const sql = `SELECT indexEntry FROM games WHERE id ${IN_JSON_LIST}`;
+  const rows = await selectRows(database, sql, [JSON.stringify(gameIds)]);
+  return (await findMatchesAmong(database, rows, { fen })).map(toHit);
+}
+
 async function findRepertoireMatches(database, fen, cursor) {
   const rows = await selectRows(
     database,
     `SELECT indexEntry FROM games
      WHERE fileId IN (SELECT id FROM files WHERE repertoireColor IS NOT NULL) AND ${IS_LISTED_GAME}`,
   );
-  if (rows.length === 0) return [];
-  const entries = new Set(rows.map((row) => row.indexEntry));
-  const options = { cursor, isEntryIncluded: (entry) => entries.has(entry) };
-  return (await findPositionMatches(createPositionStore(database), fen, options)).matches;
+  return findMatchesAmong(database, rows, { fen, cursor });
 }
 
 /**

@@ -7,9 +7,9 @@ import { selectRows } from './rows.js';
 const GAMES_PER_WRITE = 250;
 
 /** Returns the stage: the columns that all of its games share. The file need not exist yet. */
-export async function openStage(edit, fileId) {
+export async function openStage(edit, { fileId, importId }) {
   await edit.execute('INSERT INTO stagedEdits VALUES (?)', [edit.sequence]);
-  return { fileId, ...stampNewGame(edit) };
+  return { fileId, importId, ...stampNewGame(edit) };
 }
 
 /** Returns the games' ids. `onProgress(fraction)` may throw to stop. */

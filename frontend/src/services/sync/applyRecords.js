@@ -42,8 +42,12 @@ async function pairWithRows(transaction, type, records) {
   return records.map((record) => ({ record, row: rowsById.get(record.id) }));
 }
 
+// A deleted row stays part of its import, so that an undo does not send that import piecemeal.
+const getAcknowledgement = (deleted) =>
+  deleted ? ACKNOWLEDGED : { ...ACKNOWLEDGED, importId: null };
+
 function toContainerRow({ updatedAt, gameCount, sizeBytes, ...fields }) {
-  return { ...fields, fieldsUpdatedAt: updatedAt, ...ACKNOWLEDGED };
+  return { ...fields, fieldsUpdatedAt: updatedAt, ...getAcknowledgement(fields.deleted) };
 }
 
 function toGameColumns({ deleted, revision, updatedAt, fieldsUpdatedAt, ...record }) {
@@ -53,7 +57,7 @@ function toGameColumns({ deleted, revision, updatedAt, fieldsUpdatedAt, ...recor
     updatedAt,
     fieldsUpdatedAt,
     isPgnEdited: false,
-    ...ACKNOWLEDGED,
+    ...getAcknowledgement(deleted),
   };
   // A tombstone leaves the rest of the row as it is, for undo.
   if (deleted) return columns;
@@ -159,9 +163,26 @@ export async function applyPage(transaction, page, { isListingAll }) {
   }
   await writeState(transaction, {
     syncCursor: page.cursor,
+    checkpoint: page.checkpoint,
+    hasUnfetchedChanges: page.hasMore,
     isListingAll: isFullListing && page.hasMore,
   });
   return isChanged || isFullListing || page.isRestored;
+}
+
+/** Stores those of a search's `records` that the device lacks. Returns whether there were any. */
+export async function addMissingRecords(transaction, records) {
+  // Sync has overtaken the search, and may have passed the deletion of one of them.
+  const { syncCursor } = await readState(transaction);
+  if (Number.parseInt(syncCursor, 10) >= records.changeNumber) return false;
+  let isChanged = false;
+  for (const type of ['file', 'game']) {
+    const pairs = await pairWithRows(transaction, type, records[TABLES[type]]);
+    // Oldest first, since the device's search lists the games that it stored last first.
+    const missingPairs = pairs.filter(({ row }) => !row).reverse();
+    if (await storeRecords(transaction, type, missingPairs)) isChanged = true;
+  }
+  return isChanged;
 }
 
 /** Applies the server's `{ edit, error }` or `{ edit, record }` for each sent edit. */

@@ -2,6 +2,7 @@
 // rows of the library, each with the sequence number of the transaction that made it. The queue is
 // rebuilt from those whenever it is empty or older than the last edit, as it is after a crash.
 import { IN_JSON_LIST, IS_PUBLISHED, readState, selectRows, TABLES } from '../library/rows.js';
+import { addImportFields } from './importEdits.js';
 
 // Few enough that a page is loaded and serialised within one frame.
 const MAX_PAGE_EDIT_COUNT = 200;
@@ -54,7 +55,7 @@ function toEdit(type, row) {
 const getEntryKey = ({ type, id }) => `${type}:${id}`;
 
 async function loadEdits(connection, entries) {
-  const editsByKey = new Map();
+  const pairsByKey = new Map();
   for (const type of new Set(entries.map((entry) => entry.type))) {
     const fileName = type === 'game' ? '(SELECT name FROM files WHERE files.id = fileId)' : 'NULL';
     const rows = await selectRows(
@@ -63,10 +64,12 @@ async function loadEdits(connection, entries) {
       [JSON.stringify(entries.map((entry) => entry.id))],
     );
     for (const row of rows.filter(({ editSequence, refusal }) => editSequence && !refusal)) {
-      editsByKey.set(getEntryKey({ type, id: row.id }), toEdit(type, row));
+      pairsByKey.set(getEntryKey({ type, id: row.id }), { edit: toEdit(type, row), row });
     }
   }
-  return entries.flatMap((entry) => editsByKey.get(getEntryKey(entry)) ?? []);
+  const pairs = entries.flatMap((entry) => pairsByKey.get(getEntryKey(entry)) ?? []);
+  await addImportFields(connection, pairs);
+  return pairs.map(({ edit }) => edit);
 }
 
 function takeWithinBudget(entries, maxBytes) {

@@ -3,10 +3,10 @@ import { nanoid } from '@reduxjs/toolkit';
 import {
   GameReplySchema,
   MAX_SYNC_PAGE_BYTES,
+  PositionSearchReplySchema,
   SyncPushReplySchema,
   SyncReplySchema,
 } from '@rookscout/core/contracts/library.js';
-import { ApiError } from '../apiError.js';
 
 const INITIAL_PAGE_BYTES = 128 * 1024;
 const MIN_PAGE_BYTES = 8 * 1024;
@@ -16,7 +16,7 @@ const FAST_REPLY_MS = 3000;
 const SMALLEST_PAGE_TIMEOUT_MS = 180_000;
 const REFUSAL_STATUSES = [400, 413];
 
-export function createSyncTransport({ apiClient, isSignedIn }) {
+export function createSyncTransport(apiClient) {
   // New at each launch, since a stored id would be shared by a phone restored from a backup.
   const writerId = nanoid();
   // By HTTP direction: uploads are often far slower than downloads.
@@ -24,8 +24,6 @@ export function createSyncTransport({ apiClient, isSignedIn }) {
 
   /** Returns null if the call timed out and should be repeated with a smaller page. */
   async function requestPage(direction, config) {
-    // The client signs with the current session, which must not carry another account's edits.
-    if (!isSignedIn()) throw new ApiError('unauthenticated', 'The library owner has signed out.');
     const isSmallestPage = pageBytes[direction] <= MIN_PAGE_BYTES;
     const startTime = Date.now();
     try {
@@ -42,37 +40,47 @@ export function createSyncTransport({ apiClient, isSignedIn }) {
     }
   }
 
-  function pullPage(since) {
-    const params = { since, writerId, maxBytes: pageBytes.pull };
+  function pullPage(since, checkpoint) {
+    const params = { since, checkpoint, writerId, maxBytes: pageBytes.pull };
     return requestPage('pull', { url: '/sync', params, schema: SyncReplySchema });
   }
 
-  async function sendEdits(edits) {
-    if (edits.length > 1 || edits[0].type !== 'game') {
-      const config = { method: 'post', url: '/sync', data: { writerId, edits } };
-      return (await requestPage('push', { ...config, schema: SyncPushReplySchema }))?.results ?? [];
-    }
+  async function sendEdits(edits, checkpoint) {
     const [edit] = edits;
-    const result = await requestPage('push', {
+    if (edits.length > 1 || edit.type !== 'game' || edit.importId) {
+      const config = { method: 'post', url: '/sync', data: { writerId, checkpoint, edits } };
+      return requestPage('push', { ...config, schema: SyncPushReplySchema });
+    }
+    const reply = await requestPage('push', {
       method: edit.deleted ? 'delete' : 'put',
       url: `/games/${edit.id}`,
-      data: { ...edit, writerId },
+      data: { ...edit, writerId, checkpoint },
       schema: GameReplySchema,
     });
-    return result ? [result] : [];
+    return reply && { results: [{ game: reply.game }], checkpoint: reply.checkpoint };
   }
 
-  /** Returns the results of the leading edits that the server answered, which may be none. */
-  async function pushEdits(edits) {
+  /** `results` are those of the leading edits that the server answered, which may be none. */
+  async function pushEdits(edits, checkpoint) {
     try {
-      return await sendEdits(edits);
+      return (await sendEdits(edits, checkpoint)) ?? { results: [], checkpoint };
     } catch (error) {
+      if (error.code === 'conflict') return { isCheckpointLost: true };
       if (!REFUSAL_STATUSES.includes(error.status)) throw error;
-      if (edits.length === 1) return [{ error: error.code }];
+      if (edits.length === 1) return { results: [{ error: error.code }], checkpoint };
       // A batch that is refused as a whole is halved until the offending edit stands alone.
-      return pushEdits(edits.slice(0, edits.length >> 1));
+      return pushEdits(edits.slice(0, edits.length >> 1), checkpoint);
     }
   }
 
-  return { pullPage, pushEdits, getPushPageBytes: () => pageBytes.push };
+  function searchPosition(fen, cursor) {
+    return apiClient.request({
+      method: 'post',
+      url: '/positions/search',
+      data: { fen, cursor, includesRecords: true },
+      schema: PositionSearchReplySchema,
+    });
+  }
+
+  return { pullPage, pushEdits, searchPosition, getPushPageBytes: () => pageBytes.push };
 }

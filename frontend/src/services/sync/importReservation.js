@@ -1,0 +1,30 @@
+// Asks the server for an import's storage before the device writes it. Without an answer the import
+// goes ahead, and the server decides when sync sends its first part.
+import { ImportReservationSchema } from '@rookscout/core/contracts/library.js';
+
+// On bad wifi, the user should not wait long for what the device can do alone.
+const MAX_WAIT_MS = 3000;
+
+export function createImportReservation(apiClient, importId) {
+  const config = { url: `/imports/${importId}/reservation`, schema: ImportReservationSchema };
+  let reservationRequest;
+
+  /** Rejects only with the server's storage_exceeded. */
+  function reserveBytes(sizeBytes) {
+    return new Promise((resolve, reject) => {
+      const timer = setTimeout(resolve, MAX_WAIT_MS);
+      reservationRequest = apiClient
+        .request({ ...config, method: 'put', data: { sizeBytes } })
+        .then(resolve, (error) => (error.code === 'storage_exceeded' ? reject(error) : resolve()))
+        .finally(() => clearTimeout(timer));
+    });
+  }
+
+  /** Never rejects: a reservation that is not released expires. */
+  async function releaseBytes() {
+    await reservationRequest;
+    await apiClient.request({ ...config, method: 'delete' }).catch(() => {});
+  }
+
+  return { reserveBytes, releaseBytes };
+}
