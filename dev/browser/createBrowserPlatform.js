@@ -1,5 +1,6 @@
 /** The browser's stand-ins for everything that createNativePlatform gives the app on a phone. */
 import { createNavigationContainerRef } from '@react-navigation/native';
+import { createTonePlayer } from '../../frontend/src/services/tonePlayer.js';
 import { createLocalBilling } from '../billing/localBilling.js';
 import { createBrowserBackButton } from './adapters/backButton.js';
 import { createBrowserClipboard } from './adapters/clipboard.js';
@@ -31,6 +32,7 @@ export function createBrowserPlatform({ apiUrl }) {
     startEngineProcess: createBrowserEngineTransport(),
     clipboard: createBrowserClipboard(),
     haptics: createBrowserHaptics(),
+    tonePlayer: createTonePlayer(() => new AudioContext()),
     keepAwake: createBrowserKeepAwake(),
     documentPicker: createBrowserDocumentPicker(),
     incomingFiles: createBrowserIncomingFiles(),

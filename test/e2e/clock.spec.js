@@ -70,3 +70,46 @@ test('cancelling a reset keeps the times', async ({ app: { page } }) => {
   await page.getByRole('button', { name: 'Cancel' }).click();
   await expect(getFace(page, 'White')).toHaveAccessibleName('White, 4:50, Paused');
 });
+
+test.describe('sound', () => {
+  const countTones = (page) => page.evaluate(() => window.toneCount);
+
+  async function runUntil(page, seconds, expectedName) {
+    await setElapsedSeconds(page, seconds);
+    await expect(getFace(page, 'White')).toHaveAccessibleName(expectedName);
+  }
+
+  test.beforeEach(async ({ app: { page } }) => {
+    await page.evaluate(() => {
+      const { start } = OscillatorNode.prototype;
+      window.toneCount = 0;
+      OscillatorNode.prototype.start = function startCountedTone(time) {
+        window.toneCount++;
+        start.call(this, time);
+      };
+    });
+    await saveCustomControl(page, { Minutes: '1', 'Increment (s)': '3' });
+    await getFace(page, 'Black').click();
+  });
+
+  test('low time sounds once, however often it returns, and then the flag', async ({
+    app: { page },
+  }) => {
+    await runUntil(page, 55, 'White, 5.0');
+    await expect.poll(() => countTones(page)).toBe(2);
+    await getFace(page, 'White').click();
+    await getFace(page, 'Black').click();
+    await runUntil(page, 59, 'White, 4.0');
+    await runUntil(page, 63, 'White, 0.0, Out of time');
+
+    await expect.poll(() => countTones(page)).toBe(5);
+  });
+
+  test('a muted clock stays silent', async ({ app: { page } }) => {
+    await page.getByRole('button', { name: 'Turn sound off' }).click();
+    await runUntil(page, 55, 'White, 5.0');
+    await runUntil(page, 60, 'White, 0.0, Out of time');
+
+    expect(await countTones(page)).toBe(0);
+  });
+});

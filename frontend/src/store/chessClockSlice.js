@@ -13,7 +13,12 @@ function omitControl(controls, omittedControl) {
 
 export const chessClockSlice = createSlice({
   name: 'chessClock',
-  initialState: { clock: createClock(DEFAULT_CONTROL), nearColor: 'white', customControls: [] },
+  initialState: {
+    clock: createClock(DEFAULT_CONTROL),
+    nearColor: 'white',
+    customControls: [],
+    isMuted: false,
+  },
   reducers: {
     restoreState: (state, action) => ({ ...state, ...action.payload }),
     setClock(state, action) {
@@ -21,6 +26,9 @@ export const chessClockSlice = createSlice({
     },
     swapSides(state) {
       state.nearColor = getOppositeColor(state.nearColor);
+    },
+    toggleMute(state) {
+      state.isMuted = !state.isMuted;
     },
     saveCustomControl(state, { payload: control }) {
       state.customControls = [control, ...omitControl(state.customControls, control)];
@@ -31,7 +39,7 @@ export const chessClockSlice = createSlice({
   },
 });
 
-export const { setClock, swapSides, saveCustomControl, removeCustomControl } =
+export const { setClock, swapSides, toggleMute, saveCustomControl, removeCustomControl } =
   chessClockSlice.actions;
 export const selectChessClock = chessClockSlice.selectSlice;
 

@@ -17,11 +17,12 @@ import ScreenFrame from '../../components/ScreenFrame.js';
 import LeaveGuard from '../../containers/LeaveGuard.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 import { useKeepAwake } from '../../hooks/useKeepAwake.js';
-import { selectChessClock, setClock, swapSides } from '../../store/chessClockSlice.js';
+import { selectChessClock, setClock, swapSides, toggleMute } from '../../store/chessClockSlice.js';
 import { useWindowLayout } from '../../theme/layout.js';
 import { SPACING } from '../../theme/metrics.js';
 import ClockFace from './ClockFace.js';
 import TimeControlDialog from './TimeControlDialog.js';
+import { useClockSignals } from './useClockSignals.js';
 import { useRunningClock } from './useRunningClock.js';
 
 export default function ClockScreen({ navigation }) {
@@ -29,11 +30,12 @@ export default function ClockScreen({ navigation }) {
   const dispatch = useDispatch();
   const triggerHaptic = useHaptics();
   const { isLandscape } = useWindowLayout();
-  const { clock, nearColor } = useSelector(selectChessClock);
+  const { clock, nearColor, isMuted } = useSelector(selectChessClock);
   const { nowMs, status } = useRunningClock(clock);
   const [openDialog, setOpenDialog] = useState(null);
   const isRunning = status === 'running';
   useKeepAwake();
+  useClockSignals(clock, { nowMs, status });
 
   function pressFace(color) {
     const pressedClock = pressClock(clock, color, Date.now());
@@ -105,6 +107,11 @@ export default function ClockScreen({ navigation }) {
             disabled={status === 'ready'}
             onPress={() => showDialog('reset')}
           />
+          <IconButton
+            icon={isMuted ? 'volume-off' : 'volume-high'}
+            label={isMuted ? t('clock.unmute') : t('clock.mute')}
+            onPress={() => dispatch(toggleMute())}
+          />
         </View>
         {renderFace(nearColor, false)}
       </View>
@@ -142,5 +149,5 @@ const styles = StyleSheet.create({
   clock: { flex: 1, gap: SPACING.small, padding: SPACING.small },
   row: { flexDirection: 'row' },
   controls: { alignItems: 'center', justifyContent: 'space-around' },
-  controlButton: { flexShrink: 1 },
+  controlButton: { flexShrink: 1, paddingHorizontal: SPACING.small },
 });

@@ -11,6 +11,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { AccessibilityInfo, BackHandler, Linking, Platform } from 'react-native';
 import { authorize } from 'react-native-app-auth';
+import { AudioContext, AudioManager } from 'react-native-audio-api';
 import fs from 'react-native-fs';
 import HapticFeedback from 'react-native-haptic-feedback';
 import { getLocales } from 'react-native-localize';
@@ -29,6 +30,7 @@ import { createNativeNetwork } from './network.js';
 import { createNativeScreenReader } from './screenReader.js';
 import { createNativeShare } from './share.js';
 import { createTemporaryFiles } from './temporaryFiles.js';
+import { createNativeTonePlayer } from './tonePlayer.js';
 import { createNativeUncaughtErrors } from './uncaughtErrors.js';
 
 export function createNativePlatform({ apiUrl }) {
@@ -45,6 +47,8 @@ export function createNativePlatform({ apiUrl }) {
     device: NativeStockfish.getDevice(),
     clipboard: createNativeClipboard(Clipboard),
     haptics: createNativeHaptics(HapticFeedback),
+    // A function, so that Metro's inline requires load the library at the first tone.
+    tonePlayer: createNativeTonePlayer(() => ({ AudioContext, AudioManager })),
     keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
     documentPicker: createNativeDocumentPicker({ picker, fs, temporaryFiles }),
     incomingFiles: createNativeIncomingFiles({
