@@ -1,6 +1,6 @@
 // Finds a position in a user's games, through sidelines and transpositions.
 import { toFenKey } from '../chess/fen.js';
-import { requireValidFen } from '../chess/fenValidation.js';
+import { requireValidFen, validateFen } from '../chess/fenValidation.js';
 import { getNode, getNodePath, listNodes } from '../chess/game.js';
 import { splitFlaggedComment } from '../chess/pgnComment.js';
 import { MAX_INDEX_ENTRY } from '../contracts/library.js';
@@ -22,17 +22,11 @@ export function findMatchesInRows(rows, fen) {
     .filter(({ nodes }) => nodes.length > 0);
 }
 
-/**
- * Returns a page of what `matchRows` returns for the games that have the position `fenText`.
- * `isEntryIncluded(indexEntry)` limits the search to some games.
- */
-export async function findPositionMatches(
+async function findPage(
   store,
-  fenText,
-  { cursor, matchRows = findMatchesInRows, isEntryIncluded = () => true } = {},
+  fen,
+  { cursor, matchRows = findMatchesInRows, isEntryIncluded = () => true },
 ) {
-  const fen = requireValidFen(fenText);
-
   const matches = [];
   const key = computePositionKey(fen);
   for await (const batch of findCandidateEntries(store, key, cursor ?? MAX_INDEX_ENTRY)) {
@@ -46,6 +40,18 @@ export async function findPositionMatches(
   }
   const nextCursor = matches.length > PAGE_SIZE ? matches[PAGE_SIZE - 1].row.indexEntry : null;
   return { matches: matches.slice(0, PAGE_SIZE), nextCursor };
+}
+
+/**
+ * Returns a page of what `options.matchRows` returns for the games that have the position `fenText`.
+ * `options.isEntryIncluded(indexEntry)` limits the search to some games.
+ */
+export async function findPositionMatches(store, fenText, options = {}) {
+  const fen = requireValidFen(fenText);
+  // Castling rights that standard chess rules out belong to a Chess960 game, or else are stale.
+  const chess960Fen = validateFen(fenText, 'chess960').fen;
+  const chess960Page = chess960Fen === fen ? null : await findPage(store, chess960Fen, options);
+  return chess960Page?.matches.length > 0 ? chess960Page : findPage(store, fen, options);
 }
 
 /** Locates a match's first node, which is on the main line if any is. */
