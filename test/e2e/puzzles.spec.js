@@ -77,3 +77,13 @@ test('attempts made offline survive a restart and are sent on reconnect', async 
     { puzzleId: 'second', solved: false },
   ]);
 });
+
+test('without stored puzzles, the first one appears on reconnecting', async ({ app, server }) => {
+  await server.db.insert(puzzles).values(PUZZLE_ROWS).onConflictDoNothing();
+  await app.open({ user: await server.createUser() });
+  await app.goOffline();
+  await app.page.getByRole('button', { name: 'Puzzles' }).click();
+  await expect(app.page.getByRole('heading', { name: 'No connection' })).toBeVisible();
+  await app.goOnline();
+  await expectPiece(app.page, 'h8', 'bk');
+});

@@ -117,3 +117,26 @@ test('Play it out flags a move that loses the win, and takes it back', async ({ 
 
   await expect(page.getByText(/^Best is .?e4/)).toBeVisible();
 });
+
+test('Play it out waits offline, and replies on reconnecting', async ({ app, server }) => {
+  const page = await playOutEnding({ app, server }, MATE_IN_TWO_FEN);
+  await app.goOffline();
+  await playMoves(page, ['c6b6']);
+  await expect(getFeedback(page)).toContainText('Waiting for a connection');
+  await app.goOnline();
+
+  await expectPiece(page, 'b8', 'bk');
+});
+
+test('Play it out replies when the server returns without a network event', async ({
+  app,
+  server,
+}) => {
+  const page = await playOutEnding({ app, server }, MATE_IN_TWO_FEN);
+  await page.route('**/tablebase?*', (route) => route.abort());
+  await playMoves(page, ['c6b6']);
+  await expect(getFeedback(page)).toContainText('Waiting for a connection');
+  await page.unrouteAll();
+
+  await expectPiece(page, 'b8', 'bk');
+});

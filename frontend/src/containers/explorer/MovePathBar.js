@@ -28,9 +28,9 @@ export default function MovePathBar({ line, currentNode, onSelectNode }) {
   const scrollRef = useRef(null);
   const offsetsByNodeId = useRef(new Map());
 
-  function scrollToNode(nodeId) {
+  function scrollToNode(nodeId, { animated = false } = {}) {
     const offset = offsetsByNodeId.current.get(nodeId) ?? 0;
-    scrollRef.current.scrollTo({ x: Math.max(0, offset - LEADING_CONTEXT_WIDTH) });
+    scrollRef.current?.scrollTo({ x: Math.max(0, offset - LEADING_CONTEXT_WIDTH), animated });
   }
 
   function recordOffset(nodeId, { nativeEvent }) {
@@ -39,7 +39,7 @@ export default function MovePathBar({ line, currentNode, onSelectNode }) {
   }
 
   useEffect(() => {
-    scrollToNode(currentNode.id);
+    scrollToNode(currentNode.id, { animated: true });
   }, [currentNode.id]);
 
   return (
@@ -49,6 +49,7 @@ export default function MovePathBar({ line, currentNode, onSelectNode }) {
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.moves}
+        onLayout={() => scrollToNode(currentNode.id)}
       >
         {line.length === 0 && (
           <Typography color="muted" style={styles.hint}>

@@ -42,7 +42,7 @@ function TablebaseAnswer({ fen, answer, isStale, onOpenGames, onPlayMove }) {
         />
       </TablebaseVerdict>
       {answer.isPreparing && (
-        <Notice icon="timer-sand" message={t('tablebase.preparingMates')} style={styles.notice} />
+        <Notice icon="timer-sand" message={t('tablebase.preparingDetails')} style={styles.notice} />
       )}
       <TablebaseMoves
         moves={answer.moves}
@@ -66,7 +66,7 @@ export default function TablebasePanel({
   const openGames = useOpenPositionGames(fen, orientation);
   const query = useTablebaseQuery(fen);
   const { currentData, error, refetch } = query;
-  const hasFailed = hasQueryFailed(query);
+  const hasFailed = query.isUnreachable || hasQueryFailed(query);
   // The previous position stays in view, dimmed and disabled, so that the list does not flicker.
   const [shown, setShown] = useState(null);
   if (currentData && currentData !== shown?.answer) setShown({ fen, answer: currentData });

@@ -1,4 +1,5 @@
 import { getOppositeColor } from '@rookscout/core/chess/fen.js';
+import { isTablebasePosition } from '@rookscout/core/contracts/tablebase.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -28,6 +29,8 @@ export default function DatabaseScreen({ navigation }) {
   const opening = useOpeningName(game, node.id);
   const [orientation, setOrientation] = useState('white');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  // The tablebase panel spends no database query, so it loads an ending's games only on request.
+  const hasGamesPanel = isSignedIn && !isTablebasePosition(node.fen);
 
   const analysePosition = () =>
     openAnalysis({ game, nodeId: node.id, orientation, startsEngine: true });
@@ -79,7 +82,7 @@ export default function DatabaseScreen({ navigation }) {
         )}
         boardFooter={<MovePathBar line={line} currentNode={node} onSelectNode={selectNode} />}
         boardFooterHeight={MOVE_PATH_HEIGHT}
-        secondary={isSignedIn && <PositionGamesPanel fen={node.fen} orientation={orientation} />}
+        secondary={hasGamesPanel && <PositionGamesPanel fen={node.fen} orientation={orientation} />}
       >
         <ExplorerPanel
           fen={node.fen}

@@ -6,6 +6,7 @@ import FeedbackHeading from '../../components/FeedbackHeading.js';
 import IconTile from '../../components/IconTile.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { RADII } from '../../theme/metrics.js';
+import { formatMoves } from '../../utils/formatMoves.js';
 
 const FEEDBACK_ICONS = {
   correct: { icon: 'check' },
@@ -26,7 +27,7 @@ export default function PuzzleFeedback({ play, solverColor }) {
   const styles = useStyles(createStyles);
   const formatNotation = useNotationFormatter();
   const name = getFeedbackName(play, solverColor);
-  const solutionSans = play.fullLine.slice(1).map((move) => move.san);
+  const solutionText = formatMoves(play.fullLine.slice(1));
   const isRevealed = name === 'revealed';
   const kingTile = (
     <View style={styles.kingTile}>
@@ -38,7 +39,7 @@ export default function PuzzleFeedback({ play, solverColor }) {
       role="status"
       emblem={name === solverColor ? kingTile : <IconTile {...FEEDBACK_ICONS[name]} />}
       title={t(`puzzles.titles.${name}`)}
-      message={isRevealed ? formatNotation(solutionSans.join('  ')) : t(`puzzles.hints.${name}`)}
+      message={isRevealed ? formatNotation(solutionText) : t(`puzzles.hints.${name}`)}
       isMessageLtr={isRevealed}
     />
   );

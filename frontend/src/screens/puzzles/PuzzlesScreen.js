@@ -1,8 +1,9 @@
 import { PUZZLE_THEMES } from '@rookscout/core/puzzles/themes.js';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import MenuChip from '../../components/MenuChip.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import SkeletonRows from '../../components/SkeletonRows.js';
@@ -10,6 +11,7 @@ import StatusMessage from '../../components/StatusMessage.js';
 import TopBar from '../../components/TopBar.js';
 import QueryBoundary from '../../containers/QueryBoundary.js';
 import SignInGate from '../../containers/SignInGate.js';
+import { selectIsOnline } from '../../store/deviceSlice.js';
 import { useGetNextPuzzleQuery } from '../../store/puzzleApi.js';
 import { selectIsSignedIn } from '../../store/sessionSlice.js';
 import { SPACING } from '../../theme/metrics.js';
@@ -18,10 +20,16 @@ import PuzzleBoard from './PuzzleBoard.js';
 export default function PuzzlesScreen({ navigation }) {
   const { t } = useTranslation();
   const isSignedIn = useSelector(selectIsSignedIn);
+  const isOnline = useSelector(selectIsOnline);
   const [request, setRequest] = useState({ theme: undefined, counter: 0 });
   // A refetch on reconnect would replace the puzzle that is being played.
   const query = useGetNextPuzzleQuery(request, { skip: !isSignedIn, refetchOnReconnect: false });
   const { puzzle, progress } = query.currentData ?? {};
+
+  const retryIfFailed = useLatestCallback(() => query.isError && query.refetch());
+  useEffect(() => {
+    if (isOnline) retryIfFailed();
+  }, [isOnline, retryIfFailed]);
 
   const requestPuzzle = (theme) => setRequest({ theme, counter: request.counter + 1 });
   const themeOptions = PUZZLE_THEMES.filter((theme) =>

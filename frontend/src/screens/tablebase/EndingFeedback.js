@@ -22,6 +22,14 @@ function describeEnd(t, { status, isUserTurn }, goal) {
 }
 
 function describeProgress(t, { prospect, isUserTurn, query }, goal) {
+  if (query.isUnreachable && !isUserTurn) {
+    return {
+      icon: 'cloud-off-outline',
+      tone: 'warning',
+      title: t('tablebase.waitingTitle'),
+      detail: t('tablebase.waitingMessage'),
+    };
+  }
   if (prospect && POINTS[prospect] < POINTS[goal]) {
     return {
       icon: 'close',
@@ -46,12 +54,12 @@ function describeProgress(t, { prospect, isUserTurn, query }, goal) {
 /** `goal` is the user's result with best play from the start: 'win', 'draw' or 'loss'. */
 export default function EndingFeedback({ play, goal }) {
   const { t } = useTranslation();
-  const { currentData, error, refetch } = play.query;
+  const { currentData, error, isUnreachable, refetch } = play.query;
   const isOngoing = play.status === 'ongoing';
-  if (isOngoing && hasQueryFailed(play.query)) {
+  if (isOngoing && hasQueryFailed(play.query) && !isUnreachable) {
     return <QueryError isCompact error={error} onRetry={refetch} />;
   }
-  if (isOngoing && currentData?.category === null) {
+  if (isOngoing && (currentData?.category === null || play.isPreparing)) {
     return <TablebaseUnavailable isPreparing={currentData.isPreparing} />;
   }
 

@@ -7,6 +7,8 @@ import { useTablebaseQuery } from '../../hooks/useTablebaseQuery.js';
 // Lets the user's piece finish sliding before the reply starts.
 const REPLY_DELAY_MS = 300;
 
+const hasDistance = ({ dtm, dtz }) => dtm !== null || dtz !== null;
+
 /** A game from `startFen` in which the opponent always plays the tablebase's best move. */
 export function useEndingPlay(startFen, userColor) {
   const [moves, setMoves] = useState([]);
@@ -19,7 +21,9 @@ export function useEndingPlay(startFen, userColor) {
 
   const isOngoing = status === 'ongoing';
   const isUserTurn = getTurn(fen) === userColor;
-  const bestMove = isOngoing && answer?.category ? answer.moves[0] : null;
+  // Until every move has a distance, the first one need not be the best.
+  const isPreparing = Boolean(answer?.isPreparing) && !answer.moves.every(hasDistance);
+  const bestMove = isOngoing && answer?.category && !isPreparing ? answer.moves[0] : null;
   const replyUci = isUserTurn ? null : bestMove?.uci;
   const lastUserMoveIndex = previousFens.map(getTurn).lastIndexOf(userColor);
 
@@ -35,6 +39,7 @@ export function useEndingPlay(startFen, userColor) {
     moves,
     status,
     query,
+    isPreparing,
     isUserTurn,
     prospect: answer ? getProspect(fen, answer.category, userColor) : null,
     hintMove: isUserTurn ? bestMove : null,
