@@ -1,5 +1,5 @@
 // An HTTP client for server tests. It holds every JSON reply to the contract of its route.
-import { ErrorReplySchema } from '@rookscout/core/contracts/errors.js';
+import { ErrorReplySchema } from '@rookscout/core/contracts/common.js';
 import { z } from 'zod';
 
 function findRoute(routes, method, pathname) {

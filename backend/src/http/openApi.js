@@ -1,5 +1,6 @@
 // Builds the OpenAPI document from the route declarations and their zod contracts.
-import { ERROR_STATUSES, ErrorReplySchema } from '@rookscout/core/contracts/errors.js';
+import { ErrorReplySchema } from '@rookscout/core/contracts/common.js';
+import { ERROR_STATUSES } from '@rookscout/core/contracts/errors.js';
 import { IdempotencyHeadersSchema } from '@rookscout/core/contracts/quota.js';
 import { z } from 'zod';
 import { getMaxBodyBytes, JSON_TYPE } from './requestBody.js';

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { COLORS, MAX_FEN_LENGTH } from '../chess/fen.js';
 
 export const EmptyReplySchema = z.object({});
+export const ErrorReplySchema = z.looseObject({ error: z.string(), message: z.string() });
 
 export const ColorSchema = z.enum(COLORS);
 export const VariantSchema = z.enum(['standard', 'chess960']);

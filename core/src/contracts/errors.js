@@ -1,6 +1,6 @@
 // Every failure that the server reports, and its HTTP status. The app words each code at
 // `errors.<code>`. Usage: throw new AppError('not_found', `No file has id ${fileId}`).
-import { z } from 'zod';
+// Worker threads import this file, so it stays free of zod, which is slow to load.
 
 export const ERROR_STATUSES = {
   invalid_request: 400,
@@ -48,8 +48,6 @@ export const ERROR_STATUSES = {
   cloud_session_ended: 409,
   cloud_unavailable: 503,
 };
-
-export const ErrorReplySchema = z.looseObject({ error: z.string(), message: z.string() });
 
 /** An expected failure. `message` and `details` are sent to the caller. */
 export class AppError extends Error {

@@ -1,4 +1,4 @@
-import { ErrorReplySchema } from '@rookscout/core/contracts/errors.js';
+import { ErrorReplySchema } from '@rookscout/core/contracts/common.js';
 import axios, { AxiosError } from 'axios';
 
 const UNREACHABLE_CODES = ['offline', 'timeout', 'service_unavailable', 'invalid_reply'];

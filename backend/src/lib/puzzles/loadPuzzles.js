@@ -12,12 +12,17 @@ async function loadInput(transaction, input) {
   const report = { name: input.name, loadedCount: 0, skippedCount: 0, problems: [] };
   // Keyed by id, because one statement cannot update a row twice.
   const pendingPuzzles = new Map();
+  let pendingWrite = null;
 
+  // PostgreSQL stores one batch while the next is read.
   async function flushPuzzles() {
-    await upsertRows(transaction, puzzles, {
+    await pendingWrite;
+    pendingWrite = upsertRows(transaction, puzzles, {
       rows: [...pendingPuzzles.values()],
       target: puzzles.id,
     });
+    // A rejection surfaces at the next await, not as an unhandled one before that.
+    pendingWrite.catch(() => {});
     report.loadedCount += pendingPuzzles.size;
     pendingPuzzles.clear();
   }
@@ -34,6 +39,7 @@ async function loadInput(transaction, input) {
     }
   }
   await flushPuzzles();
+  await pendingWrite;
 
   if (report.loadedCount === 0) {
     throw new AppError(

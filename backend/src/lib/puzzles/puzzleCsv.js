@@ -1,9 +1,10 @@
 // Reads Lichess's puzzle CSV. Without a header row, the columns are in the published order.
 import { pipeline } from 'node:stream';
 import { parseBoard } from '@rookscout/core/board/boardFen.js';
-import { generateLegalMoves } from '@rookscout/core/board/legalMoves.js';
-import { formatUci, getOrigin } from '@rookscout/core/board/moves.js';
-import { getFile } from '@rookscout/core/board/squares.js';
+import { formatUci, NO_MOVE } from '@rookscout/core/board/moves.js';
+import { getPieceType, PIECE_LETTERS } from '@rookscout/core/board/pieces.js';
+import { parseSan } from '@rookscout/core/board/san.js';
+import { makeSquare } from '@rookscout/core/board/squares.js';
 import { FILE_LETTERS } from '@rookscout/core/chess/fen.js';
 import { validateFen } from '@rookscout/core/chess/fenValidation.js';
 import { AppError } from '@rookscout/core/contracts/errors.js';
@@ -40,17 +41,20 @@ const RowSchema = z.object({
   themes: WordListSchema.default([]),
 });
 
-function isSpelledAs(move, uci) {
-  // Comparing the first letter spares most moves their formatting.
-  if (FILE_LETTERS[getFile(getOrigin(move))] !== uci[0]) return false;
-  return formatUci(move, false) === uci || formatUci(move, true) === uci;
+/** Returns the legal move that `uci` spells, with castling in either form, or undefined. */
+function findMove(board, uci) {
+  const origin = makeSquare(FILE_LETTERS.indexOf(uci[0]), Number(uci[1]) - 1);
+  const pieceLetter = PIECE_LETTERS[getPieceType(board.squares[origin])];
+  return [pieceLetter + uci, 'O-O', 'O-O-O']
+    .map((text) => parseSan(board, text))
+    .find((move) => move !== NO_MOVE && [formatUci(move), formatUci(move, true)].includes(uci));
 }
 
 /** Returns `ucis` with castling written as the king's move, or null if a move is illegal. */
 function normalizeMoves(board, ucis) {
   const normalizedUcis = [];
   for (const uci of ucis) {
-    const move = generateLegalMoves(board).find((candidate) => isSpelledAs(candidate, uci));
+    const move = findMove(board, uci);
     if (move === undefined) return null;
     normalizedUcis.push(formatUci(move, false));
     board.play(move);
