@@ -1,8 +1,9 @@
 // Builds the index of one segment on worker threads, in three steps: count keys, spill records to
 // a temporary file by partition, and reduce each partition to rows.
 import { clampNumber } from '@rookscout/core/numbers.js';
+import { withSpillFile } from '../../spillFile.js';
 import { createSharedArray } from '../GameTable.js';
-import { PAIR_WORDS, withSpillFile } from './spillFiles.js';
+import { PAIR_WORDS } from './spillFiles.js';
 
 // A query replays at most this many games per key. Smaller segments get their share of the limit,
 // so that the cost of a query hardly depends on the number of segments.

@@ -1,43 +1,11 @@
 // Fixed-width records, partitioned by the top bits of their hash and kept in a temporary file.
 // Every record starts with a value and a hash; the rest of its words depend on its type.
-import { randomUUID } from 'node:crypto';
-import { readSync, writeSync } from 'node:fs';
-import { open, unlink } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { createSharedArray } from '../GameTable.js';
+import { appendArray, readArray } from '../../spillFile.js';
 
 export const PAIR_WORDS = 2;
 export const HOT_RECORD_WORDS = 4;
 
 const INITIAL_WORD_CAPACITY = 2 ** 16;
-
-/**
- * Runs `operation(spillFile)` with a file that all threads append to. It is unlinked at once, so
- * that even a killed process leaves nothing on disk.
- */
-export async function withSpillFile(operation) {
-  const filePath = path.join(tmpdir(), `rookscout-index-${randomUUID()}`);
-  const handle = await open(filePath, 'wx+');
-  try {
-    await unlink(filePath);
-    return await operation({
-      descriptor: handle.fd,
-      byteCount: createSharedArray(BigInt64Array, 1),
-    });
-  } finally {
-    await handle.close();
-  }
-}
-
-/** Returns the file position of `words`. */
-function appendWords({ descriptor, byteCount }, words) {
-  const position = Number(Atomics.add(byteCount, 0, BigInt(words.byteLength)));
-  for (let offset = 0; offset < words.byteLength;) {
-    offset += writeSync(descriptor, words, offset, words.byteLength - offset, position + offset);
-  }
-  return position;
-}
 
 export class RecordBuffer {
   constructor(wordsPerRecord) {
@@ -79,7 +47,7 @@ export class RecordBuffer {
     this.length = 0;
     return {
       descriptor: spillFile.descriptor,
-      position: appendWords(spillFile, partitioned),
+      position: appendArray(spillFile, partitioned),
       offsets,
     };
   }
@@ -92,15 +60,12 @@ export function readPartition(spills, partition) {
   const words = new Int32Array(
     spills.reduce((sum, spill) => sum + countWords(spill, partition), 0),
   );
-  let byteOffset = 0;
+  let start = 0;
   for (const spill of spills) {
-    const byteCount = countWords(spill, partition) * words.BYTES_PER_ELEMENT;
+    const end = start + countWords(spill, partition);
     const position = spill.position + spill.offsets[partition] * words.BYTES_PER_ELEMENT;
-    const readCount = readSync(spill.descriptor, words, byteOffset, byteCount, position);
-    if (readCount !== byteCount) {
-      throw new Error(`Read ${readCount} of ${byteCount} bytes at spill position ${position}`);
-    }
-    byteOffset += byteCount;
+    readArray(spill, position, words.subarray(start, end));
+    start = end;
   }
   return words;
 }

@@ -18,31 +18,19 @@ export async function insertTable(transaction, name, blocks) {
   }
 }
 
-/** Returns `[blockIndex, data]` pairs in shared memory, which a worker thread reads uncopied. */
-function copyToSharedMemory(rows) {
-  const memory = new SharedArrayBuffer(rows.reduce((sum, { data }) => sum + data.length, 0));
-  let offset = 0;
-  return rows.map(({ blockIndex, data }) => {
-    const sharedData = new Uint8Array(memory, offset, data.length);
-    sharedData.set(data);
-    offset += data.length;
-    return [blockIndex, sharedData];
-  });
-}
-
-/** Returns a Map of all the table's compressed blocks by index. */
-export async function readTable(db, name) {
-  const blocks = [];
+/** Yields the rows of all the table's blocks, in order. */
+export async function* readTableInBatches(db, name) {
+  let lastIndex = -1;
   for (;;) {
-    const lastIndex = blocks.at(-1)?.[0] ?? -1;
     const rows = await db
       .select()
       .from(dtmBlocks)
       .where(and(eq(dtmBlocks.tableName, name), gt(dtmBlocks.blockIndex, lastIndex)))
       .orderBy(dtmBlocks.blockIndex)
       .limit(BLOCKS_PER_STATEMENT);
-    blocks.push(...copyToSharedMemory(rows));
-    if (rows.length < BLOCKS_PER_STATEMENT) return new Map(blocks);
+    yield rows;
+    if (rows.length < BLOCKS_PER_STATEMENT) return;
+    lastIndex = rows.at(-1).blockIndex;
   }
 }
 

@@ -4,6 +4,7 @@ import { getRank, PAWN_STEPS } from '@rookscout/core/board/squares.js';
 import { TRIANGLE_SQUARES } from '../symmetry.js';
 import { compressBlock, decompressBlock } from './blockCodec.js';
 import { SliceSolver } from './SliceSolver.js';
+import { readSpilledBlock } from './spilledTables.js';
 import { BLOCK_SIZE, TableLayout } from './TableLayout.js';
 import { TableReader } from './TableReader.js';
 
@@ -25,14 +26,18 @@ function listSlices(layout) {
 }
 
 /**
- * Returns a Map of compressed blocks by index. `dependencies` holds such a Map for each name in
- * listDependencies(name). `progressPort` receives `{ completed, total }` messages.
+ * Returns a Map of compressed blocks by index. `dependencies` holds a spilled table for each name
+ * in listDependencies(name). `progressPort` receives `{ completed, total }` messages.
  */
 export function generateTable({ name, dependencies, progressPort }) {
   const layout = new TableLayout(name);
   const blocks = new Map();
-  const tables = { ...dependencies, [name]: blocks };
-  const readBlock = (tableName, blockIndex) => decompressBlock(tables[tableName].get(blockIndex));
+  const readBlock = (tableName, blockIndex) =>
+    decompressBlock(
+      tableName === name
+        ? blocks.get(blockIndex)
+        : readSpilledBlock(dependencies[tableName], blockIndex),
+    );
 
   const slices = listSlices(layout);
   let reportedPercent = -1;

@@ -2,9 +2,11 @@
 // interrupted build resumes at the table that it was working on.
 import { MessageChannel } from 'node:worker_threads';
 import { sql } from 'drizzle-orm';
+import { withSpillFile } from '../../spillFile.js';
 import { createThreadPool } from '../../threadPool.js';
 import { countTablePieces, listDependencies } from '../material.js';
-import { insertTable, listBuiltNames, readTable } from './blockStore.js';
+import { insertTable, listBuiltNames } from './blockStore.js';
+import { spillTable } from './spilledTables.js';
 
 /** Lists `names` and all that they depend on, each table after its dependencies. */
 function listBuildOrder(names) {
@@ -42,11 +44,14 @@ export function createTableBuilder({ db }) {
     return db.transaction(async (transaction) => {
       await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext(${`dtm ${name}`}))`);
       if ((await listBuiltNames(transaction)).has(name)) return;
-      const dependencies = {};
-      for (const dependency of listDependencies(name)) {
-        dependencies[dependency] = await readTable(transaction, dependency);
-      }
-      await insertTable(transaction, name, await generateBlocks({ name, dependencies }, options));
+      const blocks = await withSpillFile(async (spillFile) => {
+        const dependencies = {};
+        for (const dependency of listDependencies(name)) {
+          dependencies[dependency] = await spillTable(transaction, dependency, spillFile);
+        }
+        return generateBlocks({ name, dependencies }, options);
+      });
+      await insertTable(transaction, name, blocks);
     });
   }
 
