@@ -1,4 +1,4 @@
-# The image of the API, the worker and the admin commands. UNTESTED: it has never been built.
+# The image of the API, the worker and the admin commands. UNTESTED: Docker has never built it.
 # From the repository root: docker build -f backend/Dockerfile -t rookscout .
 FROM node:20-bookworm-slim
 

@@ -10,6 +10,13 @@ x-server: &server
   environment:
     DATABASE_URL: postgresql://rookscout@database/rookscout
     PGPASSWORD: ${POSTGRES_PASSWORD:?set POSTGRES_PASSWORD in .env}
+    # The port mapping and the health check below rely on these, whatever .env says.
+    HOST: ''
+    PORT: 4000
+    SYZYGY_PATH: ${SYZYGY_PATH:+/syzygy}
+  volumes:
+    # One directory of the host, or an empty volume if SYZYGY_PATH is unset.
+    - ${SYZYGY_PATH:-syzygy}:/syzygy:ro
   depends_on:
     database:
       condition: service_healthy
@@ -50,3 +57,4 @@ services:
 
 volumes:
   database:
+  syzygy:

@@ -1,10 +1,10 @@
 // The organiser's commands: `npm run broadcast -- --help`. They use the HTTP API only, so they run
 // on a computer at the venue.
-import { readFile } from 'node:fs/promises';
 import { BROADCAST_FORMATS, TIE_BREAKS } from '@rookscout/core/contracts/broadcasts.js';
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { SPEEDS } from '@rookscout/core/masters/facets.js';
 import { Command, Option } from 'commander';
+import { readSmallFile } from '../lib/files/readSmallFile.js';
 import { createOrganiserClient } from './organiserClient.js';
 import { describePush, watchPgnFile } from './watchPgnFile.js';
 
@@ -42,7 +42,7 @@ async function createRound(client, broadcastId, name, startsAt) {
 }
 
 async function pushFile(client, roundId, filePath) {
-  console.log(describePush(await client.pushPgn(roundId, await readFile(filePath))));
+  console.log(describePush(await client.pushPgn(roundId, await readSmallFile(filePath))));
 }
 
 function watchFile(client, roundId, filePath) {

@@ -1,7 +1,7 @@
 // Pushes a PGN file whenever it changes. It polls, because DGT LiveChess replaces the file and
 // often writes to a network share, and file system events miss both.
-import { readFile } from 'node:fs/promises';
 import { setTimeout as delay } from 'node:timers/promises';
+import { readSmallFile } from '../lib/files/readSmallFile.js';
 
 const POLL_INTERVAL_MS = 500;
 // Tells the server that the feed works while every player is thinking.
@@ -26,7 +26,7 @@ export async function watchPgnFile({ filePath, pushPgn, log, signal }) {
   let lastFailure = null;
 
   async function pushIfDue() {
-    const bytes = await readFile(filePath);
+    const bytes = await readSmallFile(filePath);
     const isRecent = lastPush && performance.now() - lastPush.time < KEEPALIVE_INTERVAL_MS;
     if (isRecent && bytes.equals(lastPush.bytes)) return;
     log(describePush(await pushPgn(bytes)));

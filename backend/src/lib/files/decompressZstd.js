@@ -1,32 +1,19 @@
 import { on } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
-const READ_AHEAD_CHUNK_COUNT = 8;
+const WORKER_URL = new URL('./zstdWorker.js', import.meta.url);
 
 /** Decompresses on a thread of its own, which works ahead while the caller handles the output. */
-export async function* decompressZstd(chunks) {
-  const worker = new Worker(new URL('./zstdWorker.js', import.meta.url));
-  const replies = on(worker, 'message');
-  let pendingCount = 0;
-
-  function sendChunk(message) {
-    worker.postMessage(message);
-    pendingCount++;
-  }
-
-  async function receiveOutput() {
-    const [output] = (await replies.next()).value;
-    pendingCount--;
-    return output;
-  }
-
+export async function* decompressZstd(filePath, onBytesRead) {
+  const unreadBlockCount = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));
+  const worker = new Worker(WORKER_URL, { workerData: { filePath, unreadBlockCount } });
   try {
-    for await (const chunk of chunks) {
-      sendChunk({ chunk, isLast: false });
-      if (pendingCount > READ_AHEAD_CHUNK_COUNT) yield* await receiveOutput();
+    for await (const [{ bytes, readByteCount }] of on(worker, 'message', { close: ['exit'] })) {
+      Atomics.sub(unreadBlockCount, 0, 1);
+      Atomics.notify(unreadBlockCount, 0);
+      onBytesRead(readByteCount);
+      yield bytes;
     }
-    sendChunk({ chunk: new Uint8Array(0), isLast: true });
-    for (let count = pendingCount; count > 0; count--) yield* await receiveOutput();
   } finally {
     await worker.terminate();
   }

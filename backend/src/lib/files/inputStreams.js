@@ -19,8 +19,8 @@ async function* readChunks(filePath, onBytesRead) {
 }
 
 function decompressFile(filePath, extension, onBytesRead) {
+  if (extension === '.zst') return decompressZstd(filePath, onBytesRead);
   const chunks = readChunks(filePath, onBytesRead);
-  if (extension === '.zst') return decompressZstd(chunks);
   // The callback is empty because pipeline also raises any error on the stream that it returns.
   if (extension === '.gz') {
     return pipeline(chunks, createGunzip({ chunkSize: CHUNK_BYTES }), () => {});

@@ -9,28 +9,28 @@ import { lockPlayers, saveListedPlayers } from './playerWrites.js';
 import { inferRatingType, isHeaderLine, parseHeader, parseRow } from './ratingListFormat.js';
 
 const BATCH_BYTES = 4 * 1024 * 1024;
-const LINE_FEED = 0x0a;
 const MAX_UNREADABLE_LINES = 100;
 
-async function* readLineBatches(stream) {
+const createListError = (listName, problem) =>
+  new AppError('invalid_request', `${listName}: ${problem}`);
+
+async function* readLineBatches({ name, stream }) {
   let chunks = [];
   let byteCount = 0;
   const splitLines = (bytes) => ensureString(bytes).split(/\r\n?|\n/);
   for await (const chunk of stream) {
     chunks.push(chunk);
     byteCount += chunk.length;
-    if (byteCount < BATCH_BYTES || !chunk.includes(LINE_FEED)) continue;
+    if (byteCount < BATCH_BYTES) continue;
     const bytes = Buffer.concat(chunks);
-    const end = bytes.lastIndexOf(LINE_FEED) + 1;
+    const end = bytes.lastIndexOf(bytes.includes('\n') ? '\n' : '\r') + 1;
+    if (end === 0) throw createListError(name, `a line is longer than ${BATCH_BYTES} bytes`);
     yield splitLines(bytes.subarray(0, end)).slice(0, -1);
     chunks = [bytes.subarray(end)];
     byteCount = 0;
   }
   yield splitLines(Buffer.concat(chunks));
 }
-
-const createListError = (listName, problem) =>
-  new AppError('invalid_request', `${listName}: ${problem}`);
 
 function readLayout(headerLine, { name, ratingType }) {
   if (!headerLine) {
@@ -72,7 +72,7 @@ function readRecords(lines, layout, report) {
 async function loadList(db, { name, stream, ratingType }) {
   const report = { name, lineCount: 0, playerCount: 0, changedCount: 0, unreadableLines: [] };
   let layout = null;
-  for await (const lines of readLineBatches(stream)) {
+  for await (const lines of readLineBatches({ name, stream })) {
     layout ??= readLayout(lines.find(isHeaderLine), { name, ratingType });
     const records = readRecords(lines, layout, report);
     const changedKeys = await saveListedPlayers(db, records, Object.keys(layout.ratingLabels));

@@ -1,5 +1,4 @@
 // A player's accounts. A link that a user adds is private; the operator's links are public.
-import { readFile } from 'node:fs/promises';
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { MAX_LINKS_PER_PLAYER, PlayerLinkInputSchema } from '@rookscout/core/contracts/players.js';
 import { isFideId } from '@rookscout/core/players/player.js';
@@ -7,6 +6,7 @@ import { parse as parseCsv } from 'csv-parse/sync';
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import { ensureString } from 'ensure-string';
 import { playerLinks } from '../../../db/schema/players.js';
+import { readSmallFile } from '../files/readSmallFile.js';
 import { parseInput } from '../validation.js';
 
 const MAX_LINKS_PER_USER = 5000;
@@ -74,9 +74,18 @@ function parseLinkRow({ record: [fideId, site = '', handle = '', ...extraCells],
   return { playerId: fideId, ...parseInput(PlayerLinkInputSchema, input, `line ${info.lines}`) };
 }
 
+async function readCsvRows(filePath) {
+  const text = ensureString(await readSmallFile(filePath));
+  try {
+    return parseCsv(text, CSV_OPTIONS);
+  } catch (error) {
+    throw new AppError('invalid_request', `${filePath}: ${error.message}`);
+  }
+}
+
 /** Replaces all public links with the rows `FIDE id,site,handle` of a CSV file; returns their count. */
 export async function replacePublicLinks(db, filePath) {
-  const rows = parseCsv(ensureString(await readFile(filePath)), CSV_OPTIONS);
+  const rows = await readCsvRows(filePath);
   // A title or a header may precede the first row.
   const firstIndex = rows.findIndex(({ record }) => /^\d/.test(record[0]));
   if (firstIndex < 0) {

@@ -1,8 +1,8 @@
 // The checksum lists that mirrors publish beside Syzygy files.
 import { createHash } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { ensureString } from 'ensure-string';
+import { readSmallFile } from '../../files/readSmallFile.js';
 import { FILE_NAME_PATTERN } from './tableDirectory.js';
 
 const ALGORITHMS_BY_DIGEST_LENGTH = { 32: 'md5', 40: 'sha1', 64: 'sha256', 128: 'sha512' };
@@ -11,7 +11,7 @@ const DIGEST_PATTERN = /\b[0-9a-f]{32,128}\b/i;
 /** Reads the output of md5sum, sha1sum, sha256sum or sha512sum into a Map of digests by file name. */
 export async function readChecksumList(listPath) {
   const digests = new Map();
-  for (const line of ensureString(await readFile(listPath)).split(/[\r\n]+/)) {
+  for (const line of ensureString(await readSmallFile(listPath)).split(/[\r\n]+/)) {
     const [fileName] = line.match(FILE_NAME_PATTERN) ?? [];
     if (!fileName) continue;
     // These are as long as MD5 digests, and every intact file would fail against them.
