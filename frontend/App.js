@@ -11,7 +11,9 @@ import ScreenReaderProvider from './src/containers/ScreenReaderProvider.js';
 import UncaughtErrorReporter from './src/containers/UncaughtErrorReporter.js';
 import { ServicesContext } from './src/hooks/useServices.js';
 import { createI18n } from './src/i18n/createI18n.js';
+import { findSupportedLocale } from './src/i18n/locales.js';
 import RootNavigator from './src/navigation/RootNavigator.js';
+import StartupFailure from './src/navigation/StartupFailure.js';
 import { createServices } from './src/services/createServices.js';
 import { createStore } from './src/store/createStore.js';
 import { selectSettings } from './src/store/settingsSlice.js';
@@ -23,6 +25,12 @@ async function createRuntime(platform) {
   return { services, store, i18n };
 }
 
+async function createFailedRuntime({ localization }, error) {
+  console.error(error);
+  const i18n = await createI18n(findSupportedLocale(localization.getPreferredLanguages()));
+  return { hasFailed: true, i18n };
+}
+
 // Android mounts App again in the same JavaScript runtime when it recreates the activity. A second
 // set of services would sync twice and reuse the refresh token, which revokes the session.
 const getRuntime = weakMapMemoize(createRuntime);
@@ -31,9 +39,12 @@ const getRuntime = weakMapMemoize(createRuntime);
 export default function App({ platform }) {
   const [runtime, setRuntime] = useState(null);
   useEffect(() => {
-    getRuntime(platform).then(setRuntime);
+    getRuntime(platform)
+      .catch((error) => createFailedRuntime(platform, error))
+      .then(setRuntime);
   }, [platform]);
   if (runtime === null) return null;
+  if (runtime.hasFailed) return <StartupFailure i18n={runtime.i18n} />;
 
   return (
     <GestureHandlerRootView>

@@ -82,3 +82,23 @@ test('a crash in one tab leaves the others usable', async ({ app: { page, openTa
   await openTab('Analyse');
   await expect(getButton(page, 'New analysis')).toBeVisible();
 });
+
+test('unreadable storage at start-up gives a message', async ({ app: { page } }) => {
+  await page.evaluate(() => localStorage.setItem('settings', '{'));
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Rookscout could not start' })).toBeVisible();
+});
+
+test('Retry restores the text typed into Import, which Back then asks about', async ({
+  app: { page },
+}) => {
+  await pressButton(page, 'Import');
+  await runWithFailingText(page, 'import.firstGames', async () => {
+    await fillField(page, 'PGN text', '1. e4 e5 *');
+    await expect(getCrashHeading(page)).toBeVisible();
+  });
+  await pressButton(page, 'Retry');
+  await expect(page.getByRole('textbox', { name: 'PGN text' })).toHaveValue('1. e4 e5 *');
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
+});

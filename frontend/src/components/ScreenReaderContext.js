@@ -2,12 +2,20 @@
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useEffect, useRef } from 'react';
 
+export const DISABLED_SCREEN_READER = {
+  isEnabled: false,
+  announce: () => {},
+  focus: () => {},
+  spellSan: (text) => text,
+  spellNotation: (text) => text,
+};
+
 /**
  * `{ isEnabled, announce(text), focus(element), spellSan(text), spellNotation(text) }`. While a
  * screen reader is on, `spellSan` puts the SAN in a label into words, and `spellNotation` does so
  * for text that formatNotation has converted.
  */
-export const ScreenReaderContext = createContext(null);
+export const ScreenReaderContext = createContext(DISABLED_SCREEN_READER);
 
 export function useScreenReader() {
   return useContext(ScreenReaderContext);

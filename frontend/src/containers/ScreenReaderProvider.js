@@ -1,19 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBoardPreferences } from '../components/board/BoardPreferencesContext.js';
-import { ScreenReaderContext } from '../components/ScreenReaderContext.js';
+import { DISABLED_SCREEN_READER, ScreenReaderContext } from '../components/ScreenReaderContext.js';
 import { useServices } from '../hooks/useServices.js';
 import { useAppearance } from '../theme/AppearanceContext.js';
 import { createMoveSpeller } from '../utils/createMoveSpeller.js';
 import { getPieceSymbols } from '../utils/formatNotation.js';
-
-const DISABLED_SCREEN_READER = {
-  isEnabled: false,
-  announce: () => {},
-  focus: () => {},
-  spellSan: (text) => text,
-  spellNotation: (text) => text,
-};
 
 export default function ScreenReaderProvider({ children }) {
   const { t } = useTranslation();

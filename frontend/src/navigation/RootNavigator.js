@@ -1,16 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import Deferred from '../components/Deferred.js';
+import { useServices } from '../hooks/useServices.js';
 import { selectHasSessionExpired, selectUserId } from '../store/sessionSlice.js';
 import { useAppearance } from '../theme/AppearanceContext.js';
 import { HasTabBarContext, useWindowLayout } from '../theme/layout.js';
+import { ignoreRepeatedActions } from './ignoreRepeatedActions.js';
 import { ACCOUNT_SCOPED_SCREEN_NAMES, FULL_SCREENS, TAB_STACK_SCREENS, TABS } from './routes.js';
 import ScreenErrorBoundary from './ScreenErrorBoundary.js';
 import TabBar from './TabBar.js';
@@ -35,6 +33,8 @@ function renderScreenLayout({ navigation, children }) {
   );
 }
 
+const STACK_PROPS = { screenLayout: renderScreenLayout, UNSTABLE_router: ignoreRepeatedActions };
+
 function renderScreens(screensByName, userId) {
   return Object.entries(screensByName).map(([name, getScreen]) => (
     <Stack.Screen
@@ -49,7 +49,7 @@ function renderScreens(screensByName, userId) {
 function TabStack({ tab }) {
   const userId = useSelector(selectUserId);
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
+    <Stack.Navigator {...STACK_PROPS} screenOptions={STACK_OPTIONS}>
       {renderScreens({ [tab.name]: tab.getScreen, ...TAB_STACK_SCREENS }, userId)}
     </Stack.Navigator>
   );
@@ -82,7 +82,7 @@ function MainTabs({ navigation }) {
 
 export default function RootNavigator() {
   const { colors, direction, isDark } = useAppearance();
-  const navigationRef = useNavigationContainerRef();
+  const { navigationRef } = useServices();
   const hasSessionExpired = useSelector(selectHasSessionExpired);
   const userId = useSelector(selectUserId);
   const theme = useMemo(
@@ -105,7 +105,7 @@ export default function RootNavigator() {
       direction={direction}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={FULL_SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
+      <Stack.Navigator {...STACK_PROPS} screenOptions={FULL_SCREEN_OPTIONS}>
         <Stack.Screen name="MainTabs" component={MainTabs} />
         {renderScreens({ ...FULL_SCREENS, ...TAB_STACK_SCREENS }, userId)}
       </Stack.Navigator>

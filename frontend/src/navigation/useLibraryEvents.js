@@ -11,7 +11,8 @@ import { useServices } from '../hooks/useServices.js';
 import { selectSyncState } from '../store/librarySlice.js';
 
 function openImportJob(navigation, job) {
-  navigation.dispatch(StackActions.push('Import', { jobId: job.id }));
+  // Without a source, a second file is not taken for a double tap.
+  navigation.dispatch({ ...StackActions.push('Import', { jobId: job.id }), source: undefined });
 }
 
 /** Opens Import for each file that another app opens with this one. */

@@ -17,6 +17,7 @@ function SheetBackground({ style }) {
 
 /** A sheet that rests under the board, drags to full height, and closes when dragged down. */
 export default function ReferenceSheet({ restingHeight, onClose, children }) {
+  const styles = useStyles(createStyles);
   const snapPoints = useMemo(() => [restingHeight, '100%'], [restingHeight]);
   return (
     <BottomSheet
@@ -33,7 +34,7 @@ export default function ReferenceSheet({ restingHeight, onClose, children }) {
       backgroundComponent={SheetBackground}
       onClose={onClose}
     >
-      {children}
+      <View style={styles.content}>{children}</View>
     </BottomSheet>
   );
 }
@@ -48,6 +49,7 @@ const createStyles = (colors) =>
       borderRadius: RADII.pill,
       backgroundColor: colors.border,
     },
+    content: { flex: 1, backgroundColor: colors.card },
     background: {
       borderTopLeftRadius: RADII.sheet,
       borderTopRightRadius: RADII.sheet,

@@ -17,7 +17,9 @@ export function createImportJobs(services) {
     return job;
   }
 
+  /** Also takes back a released job, when its screen is retried after a crash. */
   function moveToForeground(job) {
+    jobsById.set(job.id, job);
     const { entries } = background.getState();
     entries.find((entry) => entry.job === job)?.unsubscribe();
     background.updateState({ entries: entries.filter((entry) => entry.job !== job) });
@@ -45,7 +47,7 @@ export function createImportJobs(services) {
     const state = job.getState();
     const isTyping = state.phase === 'reading' && state.source.kind === 'typed';
     if (isImportRunning(state) && !isTyping) moveToBackground(job);
-    else dismissJob(job);
+    else jobsById.delete(job.id);
   }
 
   return {
