@@ -26,8 +26,11 @@ export default defineConfig({
   retries: 0,
   timeout: 600_000,
   use: { ...baseConfig.use, isMobile: true },
-  projects: APPEARANCES.map(([appLocale, colorScheme, fontScale]) => ({
-    name: `${appLocale}-${colorScheme}-${100 * fontScale}`,
-    use: { appLocale, colorScheme, fontScale },
-  })),
+  projects: [
+    ...APPEARANCES.map(([appLocale, colorScheme, fontScale]) => ({
+      name: `${appLocale}-${colorScheme}-${100 * fontScale}`,
+      use: { appLocale, colorScheme, fontScale },
+    })),
+    { name: 'axe', use: { isAudit: true } },
+  ],
 });

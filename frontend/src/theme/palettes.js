@@ -24,7 +24,8 @@ export const PALETTES = {
     accentTint: 'rgba(10, 82, 39, 0.12)',
     onAccent: '#ffffff',
     danger: '#c62828',
-    dangerTint: 'rgba(198, 40, 40, 0.09)',
+    // Opaque, so that a red badge keeps its contrast on a selected row.
+    dangerTint: '#faecec',
     onDanger: '#ffffff',
     warning: '#8a5a00',
     warningTint: 'rgba(232, 184, 74, 0.2)',
@@ -47,7 +48,7 @@ export const PALETTES = {
     accentTint: 'rgba(62, 207, 110, 0.12)',
     onAccent: '#06210f',
     danger: '#ff5b52',
-    dangerTint: 'rgba(255, 91, 82, 0.12)',
+    dangerTint: '#342425',
     onDanger: '#2b0503',
     warning: '#e8b84a',
     warningTint: 'rgba(232, 184, 74, 0.14)',

@@ -30,6 +30,13 @@ async function waitForLayout({ quietFrameCount, maxFrameCount }) {
   observer.disconnect();
 }
 
+export function settleLayout(page) {
+  return page.evaluate(waitForLayout, {
+    quietFrameCount: QUIET_FRAME_COUNT,
+    maxFrameCount: MAX_FRAME_COUNT,
+  });
+}
+
 // Runs in the page. Returns what a user would miss after turning the device.
 function readScreenState() {
   const selector =
@@ -64,12 +71,7 @@ async function listFaults(page, translations) {
 
 /** Its assertions are soft, so that one run reports every screen. */
 export async function captureScreen(page, { name, translations, outputDirectory }) {
-  const settleLayout = () =>
-    page.evaluate(waitForLayout, {
-      quietFrameCount: QUIET_FRAME_COUNT,
-      maxFrameCount: MAX_FRAME_COUNT,
-    });
-  await settleLayout();
+  await settleLayout(page);
   const initialState = await page.evaluate(readScreenState);
   const faults = [];
   const cdpSession = await page.context().newCDPSession(page);
@@ -77,7 +79,7 @@ export async function captureScreen(page, { name, translations, outputDirectory 
     const size = `${viewport.width}x${viewport.height}`;
     await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
-    await settleLayout();
+    await settleLayout(page);
     await page.screenshot({
       path: path.join(outputDirectory, size, `${name}.jpg`),
       caret: 'initial',

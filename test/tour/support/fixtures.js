@@ -2,12 +2,13 @@
 import path from 'node:path';
 import { SEED_STEPS } from '../../../dev/server/seedSteps.js';
 import { test as baseTest } from '../../e2e/support/fixtures.js';
+import { auditScreen } from './auditScreen.js';
 import { captureScreen } from './captureScreen.js';
 import { loadTranslations } from './translations.js';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../../build/tour');
 
-function createTourDriver(app, { locale, fontScale, outputDirectory }) {
+function createTourDriver(app, { locale, fontScale, outputDirectory, inspectScreen }) {
   const { page } = app;
   const translations = loadTranslations(locale);
 
@@ -27,7 +28,7 @@ function createTourDriver(app, { locale, fontScale, outputDirectory }) {
   /** Captures the open screen once `content`, a locator, is visible. */
   async function captureStop(name, content) {
     await content?.waitFor();
-    await captureScreen(page, { name, translations, outputDirectory });
+    await inspectScreen(page, { name, translations, outputDirectory });
   }
 
   return {
@@ -64,10 +65,14 @@ function createTourDriver(app, { locale, fontScale, outputDirectory }) {
 export const test = baseTest.extend({
   appLocale: ['en', { option: true }],
   fontScale: [1, { option: true }],
+  isAudit: [false, { option: true }],
   serverOptions: [{ seed: SEED_STEPS.map(({ name }) => name) }, { scope: 'worker' }],
 
-  tour: ({ app, appLocale, fontScale }, use, { project }) => {
+  tour: ({ app, appLocale, fontScale, isAudit }, use, { project }) => {
     const outputDirectory = path.join(OUTPUT_DIRECTORY, project.name);
-    return use(createTourDriver(app, { locale: appLocale, fontScale, outputDirectory }));
+    const inspectScreen = isAudit ? auditScreen : captureScreen;
+    return use(
+      createTourDriver(app, { locale: appLocale, fontScale, outputDirectory, inspectScreen }),
+    );
   },
 });
