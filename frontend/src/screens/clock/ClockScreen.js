@@ -25,6 +25,9 @@ import TimeControlDialog from './TimeControlDialog.js';
 import { useClockSignals } from './useClockSignals.js';
 import { useRunningClock } from './useRunningClock.js';
 
+// The longest preset's. A longer control would push the strip into the players' halves.
+const MAX_CONTROL_TEXT_LENGTH = 12;
+
 export default function ClockScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -64,6 +67,7 @@ export default function ClockScreen({ navigation }) {
       onPress={() => pressFace(color)}
     />
   );
+  const controlText = formatTimeControl(clock.control);
   const controlButtonProps = { icon: 'tune-variant', onPress: () => showDialog('timeControl') };
 
   return (
@@ -83,13 +87,13 @@ export default function ClockScreen({ navigation }) {
             disabled={isRunning}
             onPress={() => dispatch(swapSides())}
           />
-          {isLandscape ? (
+          {isLandscape || controlText.length > MAX_CONTROL_TEXT_LENGTH ? (
             <IconButton label={t('clock.timeControl')} {...controlButtonProps} />
           ) : (
             <Button
               variant="outline"
               isCompact
-              label={t('clock.controlText', { text: formatTimeControl(clock.control) })}
+              label={t('clock.controlText', { text: controlText })}
               aria-label={t('clock.timeControl')}
               style={styles.controlButton}
               {...controlButtonProps}
