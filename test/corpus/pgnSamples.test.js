@@ -3,18 +3,14 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { listNodes } from '@rookscout/core/chess/game.js';
 import { readPgnGame, readPgnGames } from '@rookscout/core/chess/pgnReader.js';
-import { writePgn } from '@rookscout/core/chess/pgnWriter.js';
+import { writePortablePgn } from '@rookscout/core/chess/pgnWriter.js';
 import { ensureString } from 'ensure-string';
 import { execa } from 'execa';
 import '../../backend/src/installTextDecoder.js';
 import { describeWithCorpus, resolveCorpusPath } from '../support/corpus.js';
 
 const PGN_EXTRACT_PATH = '/usr/games/pgn-extract';
-// About the samples' own results, such as "*" for a study that ends in mate, which an export keeps.
-const RESULT_WARNING_PATTERN = /Warning: Result of \S+ is inconsistent with .*\n.*\n.*\n?/g;
 const SCID_PATH = '/usr/games/tkscid';
-// Chess960, and the samples' own ratings of five digits and very long tag values.
-const UNSUPPORTED_BY_SCID_PATTERN = /"Chess960"|Elo "\d{5}|^\[\w+ ".{240}/m;
 const SCID_IMPORT_SCRIPT = `
   lassign [sc_base import [sc_base create SCID4 base] export.pgn] gameCount warnings
   puts "$gameCount $warnings"
@@ -56,7 +52,7 @@ describeWithCorpus('PGN samples', () => {
     entries = readSamples();
     games = entries
       .filter(({ game }) => game)
-      .map((entry) => ({ ...entry, pgn: writePgn(entry.game) }));
+      .map((entry) => ({ ...entry, pgn: writePortablePgn(entry.game) }));
     directory = mkdtempSync(path.join(tmpdir(), 'rookscout-export-'));
   });
 
@@ -96,11 +92,12 @@ describeWithCorpus('PGN samples', () => {
     writeExport(games);
     const options = ['-r', '-s', '--quiet', '--allownullmoves', 'export.pgn'];
     const { stderr } = await execa(PGN_EXTRACT_PATH, options, { cwd: directory });
-    expect(stderr.replace(RESULT_WARNING_PATTERN, '')).toBe('');
+    expect(stderr).toBe('');
   });
 
   testIfInstalled(SCID_PATH)('Scid reads the export without complaint', async () => {
-    const supportedGames = games.filter(({ pgn }) => !UNSUPPORTED_BY_SCID_PATTERN.test(pgn));
+    // Scid has no Chess960.
+    const supportedGames = games.filter(({ game }) => game.variant === 'standard');
     writeExport(supportedGames);
     writeFileSync(path.join(directory, 'import.tcl'), SCID_IMPORT_SCRIPT);
     const { stdout } = await execa(SCID_PATH, ['import.tcl'], { cwd: directory });

@@ -53,7 +53,7 @@ test('Show threat names the threat, which can be played after a pass', async ({ 
   await getEngineSwitch(page).click();
   await page.getByRole('checkbox', { name: 'Show threat' }).click();
   await page.getByTestId('engine-threat').filter({ hasText: '4.Qxf7#' }).click();
-  expect(await copyMovetext(page)).toBe('1. e4 e5 2. Bc4 Nc6 3. Qh5 -- 4. Qxf7# *');
+  expect(await copyMovetext(page)).toBe('1. e4 e5 2. Bc4 Nc6 3. Qh5 -- 4. Qxf7# 1-0');
 });
 
 test('impossible material opens on the board, and the engine says why it cannot run', async ({

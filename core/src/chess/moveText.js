@@ -12,6 +12,7 @@ const CYRILLIC_HOMOGLYPHS = { а: 'a', с: 'c', е: 'e', х: 'x', О: 'O', р: '
 
 const NULL_MOVE_PATTERN = /^(--|Z0|0000|@@@@)$/;
 const CASTLING_PATTERN = /^[Oo0]-?[Oo0](-?[Oo0])?$/;
+const SHORT_CAPTURE_PATTERN = /^([a-h])[x:]?(?!\1)([a-h])(=?[^a-h\d:=])?:?$/;
 const NORMAL_MOVE_PATTERN =
   /^([^a-hx\d:-]{1,2})?([a-h])?([1-8])?[x:-]?([a-h])([1-8])(?:[=/(]?([^\d:=)])\)?)?:?$/;
 
@@ -42,7 +43,7 @@ export const FOREIGN_ALPHABETS = [
 
 function normalizeMoveText(text) {
   return text
-    .replace(/[\ufe0e\ufe0f+#†‡!?]|\s?e\.?p\.?/g, '')
+    .replace(/[\ufe0e\ufe0f+#†‡!?]|\s?e\.?p\.?|(?:ch|check|mate)$/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[×X]/, 'x')
     .replace(/[асехОрКС]/g, (letter) => CYRILLIC_HOMOGLYPHS[letter]);
@@ -83,6 +84,15 @@ export function parseMoveText(text, alphabet = ENGLISH_ALPHABET) {
     toRank: Number(toRank) - 1,
     promotion: alphabet.get(promotionLetter) ?? null,
   };
+}
+
+/** Lists a pawn capture that names only its files, such as "dc", with each rank: dxc1 to dxc8. */
+export function expandPawnCapture(text) {
+  const [, fromFile, toFile, promotion = ''] =
+    SHORT_CAPTURE_PATTERN.exec(normalizeMoveText(text)) ?? [];
+  return fromFile
+    ? Array.from('12345678', (rank) => `${fromFile}x${toFile}${rank}${promotion}`)
+    : [];
 }
 
 /** Tells whether `text` has the shape of a move, whatever language its piece letter is in. */

@@ -1,5 +1,6 @@
 // Builds the nodes of one game from its movetext tokens. chess.js decides each move.
-import { isMoveLike } from './moveText.js';
+import { parseClosingRemark } from './closingRemark.js';
+import { expandPawnCapture, isMoveLike } from './moveText.js';
 import { createNode, createRootNode } from './moveTree.js';
 import { extractCommands, flagComment, joinComments } from './pgnComment.js';
 import {
@@ -94,7 +95,11 @@ class MovetextReader {
 
   classifyUnplayedMove(text) {
     const description = this.parseMove(text);
-    if (!description) return this.classifyUnreadableToken();
+    if (!description) {
+      return this.listPawnCaptures(text).length > 1
+        ? 'ambiguous_move'
+        : this.classifyUnreadableToken();
+    }
     return this.position.isAmbiguous(description) ? 'ambiguous_move' : 'illegal_move';
   }
 
@@ -107,9 +112,24 @@ class MovetextReader {
     return /^bx?[a-h]/.test(text) ? this.playMoveText(`B${text.slice(1)}`) : null;
   }
 
+  /** Lists the legal moves that `text` may stand for, if it names only two files, as "dc" does. */
+  listPawnCaptures(text) {
+    return expandPawnCapture(text).filter((fullText) => {
+      const move = this.playMoveText(fullText);
+      if (move) this.position.undoMove();
+      return move;
+    });
+  }
+
+  playAsPawnCapture(text) {
+    const captures = this.listPawnCaptures(text);
+    return captures.length === 1 ? this.playMoveText(captures[0]) : null;
+  }
+
   readMove() {
     const text = this.tokenizer.getTokenText();
-    const move = this.playMoveText(text) ?? this.playAsLowerCaseBishop(text);
+    const move =
+      this.playMoveText(text) ?? this.playAsLowerCaseBishop(text) ?? this.playAsPawnCapture(text);
     if (!move) return this.classifyUnplayedMove(text);
 
     const parent = this.node;
@@ -189,11 +209,11 @@ class MovetextReader {
     this.pendingNags = [];
   }
 
-  /** Keeps the rest of the current line as a flagged comment, and returns the token that ends it. */
+  /** Keeps the rest of the current line as a comment, and returns the token that ends it. */
   skipRestOfLine(problemCode) {
     const { tokenizer, previousTokenEnd } = this;
     const { text } = tokenizer;
-    this.problem ??= createProblem(problemCode, text.slice(previousTokenEnd, tokenizer.end));
+    const problem = createProblem(problemCode, text.slice(previousTokenEnd, tokenizer.end));
 
     const lineDepth = this.openVariations.length;
     const endsLine = (type) =>
@@ -203,10 +223,22 @@ class MovetextReader {
     let type = tokenizer.nextToken();
     while (!endsLine(type) && this.isWithinLimits()) type = tokenizer.nextToken();
 
-    const unreadMoves = text.slice(previousTokenEnd, tokenizer.start);
-    this.pendingComment = flagComment(this.pendingComment, unreadMoves);
-    this.flushPendingComment();
+    this.keepUnreadText(text.slice(previousTokenEnd, tokenizer.start), problem);
     return type;
+  }
+
+  keepUnreadText(unreadText, problem) {
+    const mayBeRemark = problem.code === 'unreadable_move' && this.nodes.length > 1;
+    const remark = mayBeRemark && parseClosingRemark(unreadText, this.node.fen);
+    if (remark) {
+      this.pendingComment = joinComments(this.pendingComment, remark.text);
+      if (this.openVariations.length === 0) this.resultText = remark.result;
+    } else {
+      this.problem ??= problem;
+      this.pendingComment = flagComment(this.pendingComment, unreadText);
+    }
+    // A remark alone in parentheses is left for closeVariation, which gives it to the last move.
+    if (!remark || this.hasMoveInLine()) this.flushPendingComment();
   }
 }
 

@@ -10,6 +10,8 @@ const CHECK_MARK = `(?:[#†‡]|\\+\\+?(?!${DASH}|/))?`;
 const HALF = '(?:1[/\\u2044]2|½|0[.,]5)';
 const SCORE_SEPARATOR = `${BLANK}?(?:${DASH}|:)${BLANK}?`;
 const QUOTE = '["“”„«»\']';
+// The line above a mail's signature, which would otherwise read as a null move.
+const SIGNATURE_MARK = '-- \\r?\\n(?=[A-Z][a-z]{2,}\\b)';
 const TAG_NAME = '\\[\\s*([A-Za-z0-9][\\w+#=:-]*)\\??';
 
 const NAG_SPELLINGS = [...NAGS_BY_SPELLING.keys()]
@@ -39,15 +41,17 @@ export const PATTERNS = {
   ),
   symbolicMove: createStickyPattern(
     `0(?:${DASH}0){1,2}${CHECK_MARK}`,
-    `(?:--(?!-)|0000|@@@@|000?(?![\\d.:]))${CHECK_MARK}`,
+    `(?!${SIGNATURE_MARK})(?:--(?!-)|0000|@@@@|000?(?![\\d.:]))${CHECK_MARK}`,
   ),
   result: createStickyPattern(
     `(?:1${SCORE_SEPARATOR}[0O]|0${SCORE_SEPARATOR}1|${HALF}(?:${SCORE_SEPARATOR}${HALF})?)(?![\\w-])`,
     '\\*',
   ),
   nag: createStickyPattern('\\$\\d{1,3}', ...NAG_SPELLINGS),
-  // En passant marks, and the "editorial remark" and "diagram" marks of chess publishers.
-  ignoredWord: createStickyPattern(`(?:e\\.?p\\.?|RR|D)(?![\\w:×-])${CHECK_MARK}`),
+  // En passant marks, checks and mates in words, and publishers' "editorial remark" and "diagram" marks.
+  ignoredWord: createStickyPattern(
+    `(?:e\\.?p\\.?|ch|check|(?:check)?mate|dis|dbl|RR|D)(?![\\w:×-])${CHECK_MARK}`,
+  ),
   ignoredText: createStickyPattern(
     '[\\s\\u0085\\u00ad\\u200b-\\u200f\\u202a-\\u202e\\u2060-\\u2069]+',
     '\\d+',
@@ -55,6 +59,7 @@ export const PATTERNS = {
     `${DASH}{3,}`,
     '\\[#\\]',
     '<br ?/?>',
+    SIGNATURE_MARK,
   ),
   unknownText: /[^][^\s(){}[]{0,40}/y,
 };

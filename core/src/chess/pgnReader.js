@@ -4,12 +4,14 @@
 import { START_FEN } from './fen.js';
 import { validateFen } from './fenValidation.js';
 import { deriveResultFields } from './game.js';
+import { removeMailQuoting } from './mailQuoting.js';
 import { ENGLISH_ALPHABET, FOREIGN_ALPHABETS, parseMoveText } from './moveText.js';
 import { createMoveTree } from './moveTree.js';
 import { MAX_GAME_LENGTH } from './pgnLimits.js';
 import { createProblem, readMovetext } from './pgnMovetext.js';
 import { isPlaceholderTag, normalizeTagName } from './pgnTags.js';
 import { PgnTokenizer, TOKEN } from './pgnTokenizer.js';
+import { decodePortableTags } from './portableTags.js';
 import { parseResult } from './result.js';
 import { parseVariantTag } from './variant.js';
 
@@ -75,6 +77,7 @@ function readGame(tokenizer, parseMove) {
 
   if (variant === 'chess960') delete headers.Variant;
   if (!parseResult(headers.Result).points) headers.Result = movetext.resultText;
+  decodePortableTags(headers);
   const moveTree = createMoveTree(movetext.nodes);
   const game = { ...deriveResultFields(headers), startFen, variant, moveTree };
   return { game, problem: movetext.problem };
@@ -98,7 +101,8 @@ function rereadInForeignAlphabets(gameText, englishReading) {
 }
 
 /** Yields `{ gameNumber, game, problem, endOffset }` for each game, reading it only when asked. */
-export function* readPgnGames(text) {
+export function* readPgnGames(sourceText) {
+  const text = removeMailQuoting(sourceText);
   const tokenizer = new PgnTokenizer(text);
   const parseMove = createMoveParser(ENGLISH_ALPHABET);
   for (let gameNumber = 1; tokenizer.nextGame(); gameNumber++) {

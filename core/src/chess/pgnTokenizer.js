@@ -5,6 +5,7 @@
 //   while (tokenizer.nextGame()) {
 //     while (tokenizer.nextToken() !== TOKEN.GAME_END) console.log(tokenizer.getTokenText());
 //   }
+import { statesResult } from './closingRemark.js';
 import { isMoveLike } from './moveText.js';
 import { NAGS_BY_SPELLING } from './nags.js';
 import { findGameStart, findLineEnd, skipWhitespace } from './pgnGameStart.js';
@@ -159,10 +160,12 @@ export class PgnTokenizer {
     let offset = start + 1;
     let code = text.charCodeAt(offset);
     while (code >= ZERO && code <= NINE) code = text.charCodeAt(++offset);
-    if (code !== DOT) return this.scanIrregularToken();
+    const isMoveNumber = code === DOT || (text[offset] === ')' && this.depth === 0);
+    if (!isMoveNumber) return this.scanIrregularToken();
 
     const isFirstMoveNumber = offset === start + 1 && text.charCodeAt(start) === ONE;
     if (isFirstMoveNumber && this.startsHeaderlessGame()) return this.endGame();
+    offset++;
     while (text.charCodeAt(offset) === DOT) offset++;
     this.end = offset;
     return NO_TOKEN;
@@ -179,9 +182,12 @@ export class PgnTokenizer {
     if (!this.hasMovetext || this.depth > 0 || !this.isAtLineStart()) return false;
     const precedingText = this.text.slice(Math.max(0, this.start - 4), this.start);
     const isParagraphStart = /\n\s*\n|\r\r/.test(precedingText);
-    return (
-      isParagraphStart && !isMoveLike(this.getTokenText()) && this.match(PATTERNS.title) !== null
-    );
+    if (!isParagraphStart || isMoveLike(this.getTokenText())) return false;
+    const title = this.match(PATTERNS.title);
+    // At the very end there is no game for "Black resigns" to be the title of.
+    const isLast =
+      title && skipWhitespace(this.text, this.start + title[0].length) === this.text.length;
+    return title !== null && !(isLast && statesResult(title[0]));
   }
 
   scanIrregularToken() {

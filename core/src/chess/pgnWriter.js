@@ -3,6 +3,7 @@ import { getFullmoveNumber, getTurn, START_FEN } from './fen.js';
 import { getNode, ROOT_NODE_ID } from './game.js';
 import { encodeTextLines, formatCommands } from './pgnComment.js';
 import { ROSTER_PLACEHOLDERS } from './pgnTags.js';
+import { encodePortableTags } from './portableTags.js';
 
 const MAX_LINE_LENGTH = 79;
 const TAG_NAME_PATTERN = /^[A-Za-z0-9][\w+#=:-]*$/;
@@ -141,4 +142,9 @@ export function writePgn(game) {
   writer.writeContinuation(root, true);
   writer.writeWord(game.result);
   return `${formatTags(game)}\n${writer.text}\n\n`;
+}
+
+/** Writes a user's game as it is stored, shared and exported. */
+export function writePortablePgn(game) {
+  return writePgn(encodePortableTags(game));
 }

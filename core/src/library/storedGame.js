@@ -1,7 +1,7 @@
 // A game as the device and the server store it: its PGN, and the keys of its positions.
 import { isWithinPgnLimits } from '../chess/pgnLimits.js';
 import { readPgnGame } from '../chess/pgnReader.js';
-import { writePgn } from '../chess/pgnWriter.js';
+import { writePortablePgn } from '../chess/pgnWriter.js';
 import { AppError } from '../contracts/errors.js';
 import { listPositionKeys } from './positionKeys.js';
 
@@ -14,7 +14,7 @@ export function countUtf8Bytes(text) {
 
 /** Returns `{ pgn, positionKeys }`, or null if the PGN would be too large to read back. */
 export function toStoredGame(game) {
-  const pgn = writePgn(game);
+  const pgn = writePortablePgn(game);
   return isWithinPgnLimits(game, pgn) ? { pgn, positionKeys: listPositionKeys(game) } : null;
 }
 

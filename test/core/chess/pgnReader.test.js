@@ -57,6 +57,7 @@ describe('text as people have it', () => {
   test.each([
     ['no spaces after numbers', CLEAN.replaceAll('. ', '.')],
     ['no numbers', CLEAN.replace(/\d\. /g, '')],
+    ['list numbers', CLEAN.replaceAll('.', ')')],
     ['numbers without dots', CLEAN.replaceAll('.', '')],
     ['typographic dashes', CLEAN.replace('O-O', '0–0').replace('1/2-1/2', '½–½')],
     ['no-break and zero-width spaces', `\ufeff${CLEAN.replaceAll(' ', '\u00a0\u200b')}`],
@@ -70,6 +71,8 @@ describe('text as people have it', () => {
       'e2-e4 e7-e5 Ng1-f3 Nb8-c6 Bf1-b5 Qd8-e7 Bb5xc6 b7xc6 O-O Ra8-b8 Kg1-h1 1/2',
     ],
     ['coordinates', 'e2e4 e7e5 g1f3 b8c6 f1b5 d8e7 b5c6 b7c6 e1g1 a8b8 g1h1 1/2-1/2'],
+    ['mail quoting', `Anna wrote:\n${CLEAN.replace(/\d\. /g, '\n> > $&')}\n\nNice game!`],
+    ['pawn captures without a rank', CLEAN.replace('bxc6', 'bc')],
     ['lower case', CLEAN.toLowerCase()],
     ['German', '1. e4 e5 2. Sf3 Sc6 3. Lb5 De7 4. Lxc6 bxc6 5. 0-0 Tb8 6. Kh1 ½:½'],
     ['French', '1. e4 e5 2. Cf3 Cc6 3. Fb5 De7 4. Fxc6 bxc6 5. O-O Tb8 6. Rh1 1/2-1/2'],
@@ -78,6 +81,30 @@ describe('text as people have it', () => {
     ['Russian', '1. е4 е5 2. Кf3 Кс6 3. Сb5 Фе7 4. С:с6 b:с6 5. 0—0 Лb8 6. Крh1 1/2-1/2'],
   ])('with %s reads like clean text', (_, text) => {
     expect(readMovetexts(text)).toEqual([CLEAN]);
+  });
+
+  test.each([
+    ['1. e4 e5 2. Nf3 Black resigns', '1. e4 e5 2. Nf3 {Black resigns} 1-0'],
+    ['1. e4\n\nBlack resigns', '1. e4 {Black resigns} 1-0'],
+    ['1. e4 d5 and White wins a pawn', '1. e4 d5 {and White wins a pawn} *'],
+    ['1. e4\n-- \nSent from my phone', '1. e4 {Sent from my phone} *'],
+    ['1. e4 e5 2. Resigns', '1. e4 e5 {Resigns} 0-1'],
+    ['1. e4 e5, and White won.', '1. e4 e5 {and White won.} 1-0'],
+    ['1. e4 e5\nDraw agreed', '1. e4 e5 {Draw agreed} 1/2-1/2'],
+    ['1. e4 e5 2. Sf3 Schwarz gibt auf', '1. e4 e5 2. Nf3 {Schwarz gibt auf} 1-0'],
+    ['1. e4 e5 Белые сдались', '1. e4 e5 {Белые сдались} 0-1'],
+    ['1. e4 e5 phone rang 0-1', '1. e4 e5 {phone rang} 0-1'],
+    ['1. e4 e5 (time) 0-1', '1. e4 e5 {time} 0-1'],
+    ['1. e4 (1. d4 and White wins) e5', '1. e4 (1. d4 {and White wins}) 1... e5 *'],
+    ['[Result "0-1"] 1. e4 Black resigns', '1. e4 {Black resigns} 0-1'],
+    ['1. d4 d5 2. c4 dc 3. d5 e5 4. dxe', '1. d4 d5 2. c4 dxc4 3. d5 e5 4. dxe6 *'],
+    ['[FEN "1r6/P7/8/8/8/8/8/k1K5 w - - 0 1"] ab=N', '1. axb8=N *'],
+    ['1. e4 d5 2. Bb5ch c6 3. Bxc6 ch.', '1. e4 d5 2. Bb5+ c6 3. Bxc6+ *'],
+    ['1. f3 e5 2. g4 Qh4 mate 0-1', '1. f3 e5 2. g4 Qh4# 0-1'],
+    ['> [White "A"]\n>\n> 1. e4 {best\n> by test} *', '1. e4 {best by test} *'],
+    ['1. e4 {She wrote:\n> 1. d4 is better} *', '1. e4 {She wrote: > 1. d4 is better} *'],
+  ])('reads %j without a fault', (text, expected) => {
+    expect([readPgnGame(text).problem, ...readMovetexts(text)]).toEqual([null, expected]);
   });
 
   test.each(['a8=N', 'a8N', 'a8(N)', 'a8/N', 'a7a8n', 'a8=S'])('reads the promotion %s', (move) => {
@@ -129,6 +156,9 @@ describe('faults', () => {
     ['1. d4 d5 2. Nf3 e6 3. Nd2', 'ambiguous_move', 4],
     ['1. e4 e5 2. Zf3', 'foreign_piece_letters', 2],
     ['1. e4 e5 2. Nf9', 'unreadable_move', 2],
+    ['1. e4 e5 2. Nf3 Nf6 3. Nxe', 'unreadable_move', 4],
+    ['1. e4 e5 draw offered 2. Nf3', 'unreadable_move', 2],
+    ['[FEN "k7/8/2p5/3P4/2p5/3P4/8/K7 w - - 0 1"] dc', 'ambiguous_move', 0],
     ['1. e4 (1. d4 d5', 'unbalanced_variation', 3],
     ['1. e4 ) e5', 'unbalanced_variation', 1],
     ['1. e4 {open e5', 'unterminated_comment', 1],
@@ -150,7 +180,7 @@ describe('faults', () => {
 
   test('whatever is read from a soup of tokens is stable under export and import', () => {
     const tokens =
-      '1. 2... e4 e5 d4 d5 Nf3 Nf6 exd5 Sc3 O-O -- ( ) ( ) { } {a} ; % [ ] " [%clk [Site $1 ! +- 1-0 * \n \n\n é \\'.split(
+      '1. 2... e4 e5 d4 d5 Nf3 Nf6 exd5 ed Sc3 O-O > ch Black resigns -- ( ) ( ) { } {a} ; % [ ] " [%clk [Site $1 ! +- 1-0 * \n \n\n é \\'.split(
         ' ',
       );
     const property = fc.property(

@@ -1,5 +1,5 @@
 import { getNode } from '@rookscout/core/chess/game.js';
-import { writePgn } from '@rookscout/core/chess/pgnWriter.js';
+import { writePortablePgn } from '@rookscout/core/chess/pgnWriter.js';
 import { useTranslation } from 'react-i18next';
 import ActionMenu from '../../components/ActionMenu.js';
 import { useCopyText } from '../../hooks/useCopyText.js';
@@ -15,9 +15,13 @@ export default function ShareMenu({ analysis, game, nodeId, onOpenDialog, onClos
       icon: 'share-variant-outline',
       label: t('analysis.sharePgn'),
       onPress: () =>
-        sharePgn(formatGameTitle(game.headers) || t('analysis.title'), [writePgn(game)]),
+        sharePgn(formatGameTitle(game.headers) || t('analysis.title'), [writePortablePgn(game)]),
     },
-    { icon: 'content-copy', label: t('analysis.copyPgn'), onPress: () => copyText(writePgn(game)) },
+    {
+      icon: 'content-copy',
+      label: t('analysis.copyPgn'),
+      onPress: () => copyText(writePortablePgn(game)),
+    },
     {
       icon: 'checkerboard',
       label: t('analysis.copyFen'),
