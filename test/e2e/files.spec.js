@@ -159,6 +159,20 @@ test('deletes selected games, and restores them with Undo', async ({ app }) => {
   await expect(getGameRows(page)).toHaveCount(3);
 });
 
+test('Undo restores a deleted line after its board was closed', async ({ app }) => {
+  const page = await openImportedFile(app);
+  await getGameRows(page).last().click();
+  await holdUntil(getButton(page, '1... e5'), () => page.getByRole('dialog').waitFor());
+  await pressButton(page, 'Delete from here');
+  // The snackbar covers the top bar, so this stands for Android's back button.
+  await getButton(page, 'Back').press('Enter');
+  await expect(page.getByTestId('move-tree')).toHaveCount(0);
+  await page.getByRole('status').getByRole('button', { name: 'Undo' }).click();
+  await getGameRows(page).last().click();
+
+  await expect(getButton(page, '1... e5')).toBeVisible();
+});
+
 test('exports a file through the share sheet', async ({ app }) => {
   const page = await openImportedFile(app);
   const downloadPromise = page.waitForEvent('download');
@@ -197,6 +211,34 @@ test('finds a transposition in a sideline, and opens that very move', async ({ a
   await getGameRows(page).click();
 
   await expectCurrentMove(page, '2. c4');
+});
+
+test.describe('a position search before the first sync has ended', () => {
+  async function searchBeforeSync(app, server) {
+    await app.page.route('**/sync?*', () => {});
+    await app.open({ user: await createUserWithFile(server, THREE_GAMES) });
+    await pasteAnalysis(app.page, '1. c4 e6 2. d4');
+    await pressButton(app.page, '2. d4');
+    await chooseMenuAction(app.page, 'Find position in my files');
+  }
+
+  test('finds and opens a game that only the server has', async ({ app, server }) => {
+    await searchBeforeSync(app, server);
+    await getGameRows(app.page).click();
+
+    await expectCurrentMove(app.page, '2. c4');
+  });
+
+  test('says that games may be missing if the server cannot be reached', async ({
+    app,
+    server,
+  }) => {
+    await app.page.route('**/positions/search', (route) => route.abort());
+    await searchBeforeSync(app, server);
+
+    await expect(app.page.getByText('Games may be missing')).toBeVisible();
+    await expect(app.page.getByText('Not in your files')).toBeHidden();
+  });
 });
 
 test('shows my own moves and notes beside the explorer', async ({ app }) => {

@@ -121,12 +121,3 @@ export function editAnalysis(analysisId, edit, { isAmendment = false } = {}) {
     else dispatch(analysisActions.commitEdit({ analysisId, game, nodeId, isAmendment }));
   };
 }
-
-/** Undoes edits until the analysis holds `game` again. They can all be redone. */
-export function undoEditsSince(analysisId, game) {
-  return (dispatch, getState) => {
-    const isInUndoStack = () =>
-      selectAnalysis(getState(), analysisId)?.undoStack.some((snapshot) => snapshot.game === game);
-    while (isInUndoStack()) dispatch(analysisActions.undoEdit({ analysisId }));
-  };
-}

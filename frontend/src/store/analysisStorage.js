@@ -144,7 +144,13 @@ export function saveAnalysis(analysisId) {
 /** Frees an analysis's memory, after saving it unless it was only loaded ahead. */
 export function releaseAnalysis(analysisId) {
   return async (dispatch, getState) => {
-    if (selectAnalysis(getState(), analysisId)?.isViewed) await dispatch(saveAnalysis(analysisId));
+    const getAnalysis = () => selectAnalysis(getState(), analysisId);
+    let savedGame = null;
+    // An undo from the snackbar can change the game while it is being saved.
+    while (getAnalysis()?.isViewed && getAnalysis().game !== savedGame) {
+      savedGame = getAnalysis().game;
+      await dispatch(saveAnalysis(analysisId));
+    }
     dispatch(analysisActions.removeAnalysis({ analysisId }));
   };
 }

@@ -8,13 +8,13 @@ import {
 import { playNullMove } from '@rookscout/core/chess/rules.js';
 import { useTranslation } from 'react-i18next';
 import ActionMenu from '../../components/ActionMenu.js';
-import { useSnackbar } from '../../components/Snackbar.js';
+import { useUndoSnackbar } from '../../hooks/useUndoSnackbar.js';
 import { useMoveTitle } from './useMoveTitle.js';
 
 /** What can be done with one move and the line that it is in. */
 export default function MoveMenu({ game, nodeId, controls, repair, onOpenDialog, onClose }) {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
+  const showUndoSnackbar = useUndoSnackbar(controls.analysisId);
   const node = getNode(game, nodeId);
   const title = useMoveTitle(node);
   const isMove = node.parentId !== null;
@@ -27,9 +27,9 @@ export default function MoveMenu({ game, nodeId, controls, repair, onOpenDialog,
       game: editedGame,
       nodeId: hasNode(editedGame, currentNodeId) ? currentNodeId : node.parentId,
     }));
-    showSnackbar({
-      message: t('analysis.lineDeleted', { move: title }),
-      action: { label: t('common.undo'), onPress: () => controls.undoEditsSince(game) },
+    showUndoSnackbar(t('analysis.lineDeleted', { move: title }), {
+      previousGame: game,
+      editedGame,
     });
   }
 

@@ -3,7 +3,7 @@ import { addLine } from '@rookscout/core/chess/gameEdits.js';
 import { playUciLine } from '@rookscout/core/chess/rules.js';
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
-import { analysisActions, editAnalysis, undoEditsSince } from '../../store/analysisSlice.js';
+import { analysisActions, editAnalysis } from '../../store/analysisSlice.js';
 
 /** Replays `moves` from `nodeId`, since a quick second tap may bring a move of the last position. */
 function addLegalMoves(game, nodeId, moves) {
@@ -19,13 +19,13 @@ export function useAnalysisControls(analysisId) {
     const applyEdit = (edit, options) => dispatch(editAnalysis(analysisId, edit, options));
     const playMoves = (moves) => applyEdit((game, nodeId) => addLegalMoves(game, nodeId, moves));
     return {
+      analysisId,
       goToNode: (nodeId) => dispatch(analysisActions.goToNode({ analysisId, nodeId })),
       stepForward: bindAction(analysisActions.stepForward),
       stepBack: bindAction(analysisActions.stepBack),
       flipBoard: bindAction(analysisActions.flipBoard),
       undoEdit: bindAction(analysisActions.undoEdit),
       redoEdit: bindAction(analysisActions.redoEdit),
-      undoEditsSince: (game) => dispatch(undoEditsSince(analysisId, game)),
       linkLibraryGame: (libraryGame) =>
         dispatch(analysisActions.linkLibraryGame({ analysisId, libraryGame })),
       applyEdit,

@@ -9,8 +9,8 @@ import { useDispatch } from 'react-redux';
 import ActionMenu from '../../components/ActionMenu.js';
 import Button from '../../components/Button.js';
 import ColorDisc from '../../components/ColorDisc.js';
-import { useSnackbar } from '../../components/Snackbar.js';
-import { editAnalysis, undoEditsSince } from '../../store/analysisSlice.js';
+import { useUndoSnackbar } from '../../hooks/useUndoSnackbar.js';
+import { editAnalysis } from '../../store/analysisSlice.js';
 import { SPACING } from '../../theme/metrics.js';
 import { getPlayerNames } from './getPlayerNames.js';
 
@@ -49,17 +49,13 @@ function RetryButton({ analysisId, game, review }) {
 function WriteButton({ analysisId, game, review }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const showSnackbar = useSnackbar();
+  const showUndoSnackbar = useUndoSnackbar(analysisId);
   const annotatedGame = useMemo(() => annotateGame(game, review), [game, review]);
   const isWritten = annotatedGame === game;
 
   function writeIntoGame() {
     dispatch(editAnalysis(analysisId, () => ({ game: annotatedGame })));
-    const undoAction = {
-      label: t('common.undo'),
-      onPress: () => dispatch(undoEditsSince(analysisId, game)),
-    };
-    showSnackbar({ message: t('review.writtenMessage'), action: undoAction });
+    showUndoSnackbar(t('review.writtenMessage'), { previousGame: game, editedGame: annotatedGame });
   }
 
   return (
