@@ -173,3 +173,13 @@ describe('an import whose first part has arrived', () => {
     expect(await canReserve(2 * importBytes - 1)).toBe(true);
   });
 });
+
+test("an adopted guest's file that does not fit is refused whole", async () => {
+  phone.user = null;
+  await importText(phone.library, GAMES);
+  phone.user = user;
+  await leaveFreeBytes(server, user, importBytes - 1);
+  await phone.libraries.adoptGuestLibrary();
+  await phone.syncEngine.synchronize();
+  expect(await phone.library.listRefusedEdits()).toMatchObject([{ gameCount: GAME_COUNT }]);
+});

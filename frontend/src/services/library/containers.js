@@ -47,10 +47,10 @@ function validateFields(fields) {
   return { ...givenFields, name };
 }
 
-async function insertContainer(edit, table, { id = nanoid(), ...fields }) {
+async function insertContainer(edit, table, { id = nanoid(), importId = null, ...fields }) {
   const syncedFields = { ...validateFields(fields), deleted: false };
   const syncColumns = edit.stampNewRow(Object.keys(syncedFields));
-  await upsertRows(edit, table, [{ id, ...syncedFields, ...syncColumns }]);
+  await upsertRows(edit, table, [{ id, importId, ...syncedFields, ...syncColumns }]);
   return { id };
 }
 
@@ -58,8 +58,9 @@ export function insertFolder(edit, { id, name, parentId = null }) {
   return insertContainer(edit, 'folders', { id, name, parentId });
 }
 
-export function insertFile(edit, { id, name, folderId = null, repertoireColor = null }) {
-  return insertContainer(edit, 'files', { id, name, folderId, repertoireColor });
+/** With an `importId`, the file reaches the server only if the games of that import do. */
+export function insertFile(edit, { id, importId, name, folderId = null, repertoireColor = null }) {
+  return insertContainer(edit, 'files', { id, importId, name, folderId, repertoireColor });
 }
 
 export async function updateFolder(edit, id, { name, parentId }) {

@@ -55,9 +55,9 @@ export async function appendGameRows(transaction, contents, columns) {
 }
 
 /** Appends `contents` to a file and returns their ids. Each may bring an `id` and a `review`. */
-export async function insertGames(edit, fileId, contents) {
+export async function insertGames(edit, fileId, contents, importId = null) {
   await openFileForGames(edit, fileId);
-  return appendGameRows(edit, contents, { fileId, ...stampNewGame(edit) });
+  return appendGameRows(edit, contents, { fileId, importId, ...stampNewGame(edit) });
 }
 
 function serializeReview(review) {

@@ -1,4 +1,5 @@
 // Moves the files that were made without an account into the library of the signed-in user.
+import { nanoid } from '@reduxjs/toolkit';
 import { requireStorage } from '@rookscout/core/contracts/tiers.js';
 import { readStoredGame } from '@rookscout/core/library/storedGame.js';
 import { insertFile, insertFolder, listFiles, listFolders } from './containers.js';
@@ -24,7 +25,7 @@ export async function declineAdoption(guestStore, accountStore) {
   accountStore.notifyListeners({ isEdit: false });
 }
 
-async function copyGames(edit, guestDatabase, fileId) {
+async function copyGames(edit, guestDatabase, { fileId, importId }) {
   const gameIds = await listGameIds(guestDatabase, { fileId });
   while (gameIds.length > 0) {
     const contents = [];
@@ -36,7 +37,7 @@ async function copyGames(edit, guestDatabase, fileId) {
       const content = await prepareGameContent(readStoredGame(pgn));
       contents.push({ ...content, review, id: earlierCopy ? undefined : id });
     }
-    await insertGames(edit, fileId, contents);
+    await insertGames(edit, fileId, contents, importId);
   }
 }
 
@@ -48,8 +49,10 @@ export async function adoptGuestLibrary(guestStore, accountStore, limitBytes) {
     requireStorage((await getUsedBytes(edit)) + guestBytes, limitBytes);
     for (const folder of folders) await insertFolder(edit, folder);
     for (const file of files) {
-      await insertFile(edit, file);
-      await copyGames(edit, guestStore.database, file.id);
+      // Each file syncs as an import: whole or not at all.
+      const importId = nanoid();
+      await insertFile(edit, { ...file, importId });
+      await copyGames(edit, guestStore.database, { fileId: file.id, importId });
     }
   });
   const [folderIds, fileIds] = [folders, files].map((items) => items.map((item) => item.id));

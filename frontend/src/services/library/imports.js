@@ -40,12 +40,6 @@ async function requireFreeBytes(connection, sizeBytes, limitBytes) {
   requireStorage((await getUsedBytes(connection)) + sizeBytes, limitBytes ?? Infinity);
 }
 
-// The file is part of the import, so that a refused one leaves no empty file on the server.
-async function insertImportFile(edit, { fileId, importId }, fields) {
-  await insertFile(edit, { ...fields, id: fileId });
-  await edit.execute('UPDATE files SET importId = ? WHERE id = ?', [importId, fileId]);
-}
-
 async function storePreview(
   store,
   preview,
@@ -67,7 +61,7 @@ async function storePreview(
     });
     await store.runEdit(async (edit) => {
       await requireFreeBytes(edit, sizeBytes, limitBytes);
-      if (!target.fileId) await insertImportFile(edit, stage, target);
+      if (!target.fileId) await insertFile(edit, { ...target, id: fileId, importId });
       await publishStage(edit, stage, { gameCount: contents.length, sizeBytes });
       throwIfCanceled(signal);
     });
@@ -85,7 +79,7 @@ export async function importGames({ store, apiClient, limitBytes }, preview, opt
 
   const importId = nanoid();
   const reservation = apiClient && createImportReservation(apiClient, importId);
-  await reservation?.reserveBytes(preview.sizeBytes);
+  await reservation?.reserveBytes(preview.sizeBytes, options.signal);
   try {
     return await storePreview(store, preview, { ...options, importId, limitBytes });
   } catch (error) {

@@ -5,6 +5,8 @@ import { purgeUnusedIndexRows } from './positionStore.js';
 import { selectRows } from './rows.js';
 
 const GAMES_PER_WRITE = 250;
+// Lets a screen's chain of queries through, each of which would otherwise wait for a write.
+const PAUSE_MS = 25;
 
 /** Returns the stage: the columns that all of its games share. The file need not exist yet. */
 export async function openStage(edit, { fileId, importId }) {
@@ -16,6 +18,7 @@ export async function openStage(edit, { fileId, importId }) {
 export async function stageGames(database, stage, { contents, onProgress }) {
   const gameIds = [];
   while (gameIds.length < contents.length) {
+    if (gameIds.length > 0) await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
     const chunk = contents.slice(gameIds.length, gameIds.length + GAMES_PER_WRITE);
     gameIds.push(
       ...(await database.transaction((transaction) => appendGameRows(transaction, chunk, stage))),

@@ -9,10 +9,11 @@ export function createImportReservation(apiClient, importId) {
   const config = { url: `/imports/${importId}/reservation`, schema: ImportReservationSchema };
   let reservationRequest;
 
-  /** Rejects only with the server's storage_exceeded. */
-  function reserveBytes(sizeBytes) {
+  /** Rejects only with the server's storage_exceeded. `signal` ends the wait, not the request. */
+  function reserveBytes(sizeBytes, signal) {
     return new Promise((resolve, reject) => {
       const timer = setTimeout(resolve, MAX_WAIT_MS);
+      signal?.addEventListener('abort', resolve);
       reservationRequest = apiClient
         .request({ ...config, method: 'put', data: { sizeBytes } })
         .then(resolve, (error) => (error.code === 'storage_exceeded' ? reject(error) : resolve()))
