@@ -8,6 +8,7 @@ import { useAppearance, useStyles } from '../theme/AppearanceContext.js';
 import { useWindowLayout } from '../theme/layout.js';
 import { MAX_FORM_WIDTH, RADII, SPACING } from '../theme/metrics.js';
 import { TextScaleProvider } from '../theme/TextScaleContext.js';
+import Deferred from './Deferred.js';
 import DirectionView from './DirectionView.js';
 import DiscardQuestion from './DiscardQuestion.js';
 import IconButton from './IconButton.js';
@@ -87,21 +88,23 @@ export default function Dialog({
             }
             style={[styles.container, isWide && styles.centered]}
           >
-            <SlideIn
-              offset={32}
-              onAccessibilityEscape={requestClose}
-              style={[styles.panel, isWide && styles.card, insetStyle]}
-            >
-              <TextScaleProvider>
-                {!isShort && header}
-                <ScrollView keyboardShouldPersistTaps="handled">
-                  {isShort && header}
-                  <View style={isFlush ? styles.flushBody : styles.body}>{children}</View>
-                  {!hasFixedActions && actionBar}
-                </ScrollView>
-                {hasFixedActions && actionBar}
-              </TextScaleProvider>
-            </SlideIn>
+            <Deferred>
+              <SlideIn
+                offset={32}
+                onAccessibilityEscape={requestClose}
+                style={[styles.panel, isWide && styles.card, insetStyle]}
+              >
+                <TextScaleProvider>
+                  {!isShort && header}
+                  <ScrollView keyboardShouldPersistTaps="handled">
+                    {isShort && header}
+                    <View style={isFlush ? styles.flushBody : styles.body}>{children}</View>
+                    {!hasFixedActions && actionBar}
+                  </ScrollView>
+                  {hasFixedActions && actionBar}
+                </TextScaleProvider>
+              </SlideIn>
+            </Deferred>
           </View>
         </KeyboardAvoidingView>
       </DirectionView>

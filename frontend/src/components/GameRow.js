@@ -7,17 +7,17 @@ import { formatResult } from '../utils/formatResult.js';
 import ColorDisc from './ColorDisc.js';
 import Typography from './Typography.js';
 
-const PlayerLine = memo(function PlayerLine({ color, player }) {
+const PlayerLine = memo(function PlayerLine({ color, name, rating }) {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.playerLine}>
       <ColorDisc color={color} />
       <Typography weight={600} numberOfLines={1} style={styles.name}>
-        {player.name}
+        {name}
       </Typography>
-      {Boolean(player.rating) && (
+      {Boolean(rating) && (
         <Typography variant="detail" color="muted" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
-          {player.rating}
+          {rating}
         </Typography>
       )}
     </View>
@@ -51,8 +51,8 @@ export default function GameRow({
     >
       {leading}
       <View style={styles.players}>
-        <PlayerLine color="white" player={white} />
-        <PlayerLine color="black" player={black} />
+        <PlayerLine color="white" name={white.name} rating={white.rating} />
+        <PlayerLine color="black" name={black.name} rating={black.rating} />
         {Boolean(detail) && (
           <Typography variant="detail" color="muted" numberOfLines={hasLargeText ? 2 : 1}>
             {detail}

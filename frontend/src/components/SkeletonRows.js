@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
@@ -5,7 +6,12 @@ import { RADII, SPACING } from '../theme/metrics.js';
 import Pulse from './Pulse.js';
 
 /** The loading state of a list: rows of a disc and two lines or, with `isBlock`, plain blocks. */
-export default function SkeletonRows({ rowCount = 5, rowHeight = 48, isBlock = false, style }) {
+export default memo(function SkeletonRows({
+  rowCount = 5,
+  rowHeight = 48,
+  isBlock = false,
+  style,
+}) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   return (
@@ -30,7 +36,7 @@ export default function SkeletonRows({ rowCount = 5, rowHeight = 48, isBlock = f
       ))}
     </Pulse>
   );
-}
+});
 
 const createStyles = (colors) =>
   StyleSheet.create({

@@ -4,27 +4,34 @@ import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { useSelector } from 'react-redux';
 import { BoardPreferencesContext } from '../components/board/BoardPreferencesContext.js';
 import DirectionView from '../components/DirectionView.js';
+import { useTransitionValue } from '../components/useTransitionValue.js';
 import { getLayoutDirection } from '../i18n/locales.js';
 import { selectSettings } from '../store/settingsSlice.js';
 import { AppearanceProvider } from '../theme/AppearanceContext.js';
 
 function BoardPreferencesProvider({ children }) {
   const { boardTheme, notation } = useSelector(selectSettings);
-  const boardPreferences = useMemo(() => ({ boardTheme, notation }), [boardTheme, notation]);
+  const boardPreferences = useTransitionValue(
+    useMemo(() => ({ boardTheme, notation }), [boardTheme, notation]),
+  );
   return <BoardPreferencesContext value={boardPreferences}>{children}</BoardPreferencesContext>;
 }
 
 /** Applies the language, layout direction and colour scheme from Settings, without a restart. */
 export default function AppearanceRoot({ children }) {
   const { i18n } = useTranslation();
-  const locale = useSelector((state) => selectSettings(state).locale);
-  const preferredScheme = useSelector((state) => selectSettings(state).colorScheme);
+  const locale = i18n.language;
+  // Either renders every open screen again, so the menu that changed it closes first.
+  const preferredLocale = useTransitionValue(useSelector((state) => selectSettings(state).locale));
+  const preferredScheme = useTransitionValue(
+    useSelector((state) => selectSettings(state).colorScheme),
+  );
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = preferredScheme === 'system' ? systemScheme : preferredScheme;
 
   useEffect(() => {
-    if (i18n.language !== locale) i18n.changeLanguage(locale);
-  }, [i18n, locale]);
+    if (locale !== preferredLocale) i18n.changeLanguage(preferredLocale);
+  }, [i18n, locale, preferredLocale]);
 
   return (
     <AppearanceProvider colorScheme={colorScheme} locale={locale}>

@@ -1,6 +1,7 @@
 // The loading, failed, offline and loaded states of an RTK Query result.
 //   <QueryBoundary query={playersQuery}>{({ players }) => …}</QueryBoundary>
 import SkeletonRows from '../components/SkeletonRows.js';
+import { useTransitionValue } from '../components/useTransitionValue.js';
 import { hasQueryFailed } from '../utils/hasQueryFailed.js';
 import OfflineBanner from './OfflineBanner.js';
 import QueryError from './QueryError.js';
@@ -13,7 +14,10 @@ export default function QueryBoundary({
   children,
 }) {
   const { currentData, error, refetch } = query;
-  if (currentData !== undefined) {
+  const hasData = currentData !== undefined;
+  // A store update cannot be interrupted, so the content mounts in a render of its own.
+  const canMountContent = useTransitionValue(hasData);
+  if (hasData && canMountContent) {
     return (
       <>
         {hasBanner && Boolean(currentData?.cachedAt) && (

@@ -2,7 +2,6 @@
 // engine's output re-render with it.
 //   const engine = useEngineAnalysis({ game, nodeId });
 //   <EnginePanel engine={engine} onPlayMoves={addMoves} />
-import { useIsFocused } from '@react-navigation/native';
 import { getNode } from '@rookscout/core/chess/game.js';
 import { getEnginePosition } from '@rookscout/core/engine/enginePosition.js';
 import { useEffect, useMemo, useState } from 'react';
@@ -10,6 +9,7 @@ import { useSelector } from 'react-redux';
 import { createLiveAnalysis, DEFAULT_DEPTH } from '../services/engine/liveAnalysis.js';
 import { selectSettings } from '../store/settingsSlice.js';
 import { toArrow } from '../utils/toArrow.js';
+import { useIsScreenFocused } from './useIsScreenFocused.js';
 import { useKeepAwake } from './useKeepAwake.js';
 import { useObservable } from './useObservable.js';
 import { useServices } from './useServices.js';
@@ -29,7 +29,7 @@ function useLiveAnalysis({ game, nodeId, fen, multiPv }) {
 
 export function useEngineAnalysis({ game, nodeId, isInitiallyOn = false }) {
   const { cloudEngine } = useServices();
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenFocused();
   const isCloud = useObservable(cloudEngine, (state) => state.isUsable);
   const multiPv = useSelector((state) => selectSettings(state).engineLineCount);
   const [isOn, setIsOn] = useState(isInitiallyOn);

@@ -1,7 +1,22 @@
-import { useEffect, useReducer, useRef, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useReducer, useRef, useState } from 'react';
+import { useStore } from 'react-redux';
 import { selectLibraryChangeCount } from '../store/librarySlice.js';
+import { watchSelector } from '../store/watchSelector.js';
 import { useLibrary } from './useLibrary.js';
+
+/** Stands still while the screen is covered, so that a sync or an import renders only one screen. */
+function useLibraryChangeCount() {
+  const store = useStore();
+  const [changeCount, setChangeCount] = useState(() => selectLibraryChangeCount(store.getState()));
+  useFocusEffect(
+    useCallback(() => {
+      setChangeCount(selectLibraryChangeCount(store.getState()));
+      return watchSelector(store, selectLibraryChangeCount, setChangeCount);
+    }, [store]),
+  );
+  return changeCount;
+}
 
 /**
  * Runs the memoised `loadData(library)`, and again after every change to the library. The previous
@@ -9,7 +24,7 @@ import { useLibrary } from './useLibrary.js';
  */
 export function useLibraryQuery(loadData) {
   const library = useLibrary();
-  const changeCount = useSelector(selectLibraryChangeCount);
+  const changeCount = useLibraryChangeCount();
   const [reloadCount, reload] = useReducer((count) => count + 1, 0);
   const [result, setResult] = useState({ sequence: 0 });
   const loadCountRef = useRef(0);

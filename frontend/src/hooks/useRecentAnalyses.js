@@ -1,23 +1,28 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useSelector, useStore } from 'react-redux';
 import { selectOpenAnalysisCount, selectRecentAnalyses } from '../store/analysisSlice.js';
 import { loadRecentAnalyses } from '../store/analysisStorage.js';
 import { selectUserId } from '../store/sessionSlice.js';
+import { watchSelector } from '../store/watchSelector.js';
 import { useShowError } from './useErrorMessage.js';
+
+// An analysis is saved for the last time when it closes, which is after this screen's focus.
+const selectReloadKey = (state) => `${selectUserId(state)}:${selectOpenAnalysisCount(state)}`;
 
 /** Returns the summaries of recent analyses, newest first, or null until they are loaded. */
 export function useRecentAnalyses() {
-  const dispatch = useDispatch();
+  const store = useStore();
   const showError = useShowError();
-  const isFocused = useIsFocused();
   const userId = useSelector(selectUserId);
-  // An analysis is saved for the last time when it closes, which is after this screen's focus.
-  const openAnalysisCount = useSelector(selectOpenAnalysisCount);
 
-  useEffect(() => {
-    if (isFocused) dispatch(loadRecentAnalyses()).catch(showError);
-  }, [dispatch, showError, isFocused, userId, openAnalysisCount]);
+  useFocusEffect(
+    useCallback(() => {
+      const loadSummaries = () => store.dispatch(loadRecentAnalyses()).catch(showError);
+      loadSummaries();
+      return watchSelector(store, selectReloadKey, loadSummaries);
+    }, [store, showError]),
+  );
 
   const recent = useSelector(selectRecentAnalyses);
   return recent?.userId === userId ? recent.summaries : null;

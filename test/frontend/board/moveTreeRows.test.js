@@ -17,8 +17,11 @@ import { generateRepertoire } from '../../support/generateRepertoire.js';
 import { parseGame } from '../../support/movetext.js';
 
 const NESTED_PGN = '1. e4 (1. d4 d5 (1... Nf6 2. c4 (2. Bg5 Ne4 {sharp} 3. Bf4) 2... e6) 2. c4)';
+const PHONE_LAYOUT = { listWidth: 390, fontScale: 1 };
+const LONG_PGN = '1. e4 e5 2. Nf3 Nc6 3. Bb5 a6 4. Ba4 Nf6 5. O-O Be7';
 
-const buildFreshRows = (game, foldOverrides = new Map()) => createRowBuilder()(game, foldOverrides);
+const buildFreshRows = (game, foldOverrides = new Map()) =>
+  createRowBuilder(PHONE_LAYOUT)(game, foldOverrides);
 
 function formatRows(rows) {
   return rows.map(({ depth, nodes, text, fold }) => {
@@ -65,15 +68,22 @@ test('unfolding the line to a hidden move gives it a row', () => {
   expect(formatRows(rows)[findRowIndex(rows, hiddenNode)]).toBe('3 Bf4');
 });
 
-test('a long line is split into rows of 40 plies', () => {
-  const rows = buildFreshRows(generateRepertoire(90, 90));
+test('a line continues in a new row where the list is full', () => {
+  expect(formatRows(buildFreshRows(parseGame(LONG_PGN)))).toEqual([
+    '0 e4 e5 Nf3 Nc6 Bb5 a6 Ba4 Nf6',
+    '0 O-O Be7',
+  ]);
+});
 
-  expect(rows.map(({ nodes }) => nodes.length)).toEqual([40, 40, 10]);
+test('larger text puts fewer moves in a row', () => {
+  const buildRows = createRowBuilder({ ...PHONE_LAYOUT, fontScale: 2 });
+
+  expect(formatRows(buildRows(parseGame(LONG_PGN), new Map()))[0]).toBe('0 e4 e5 Nf3 Nc6');
 });
 
 test('an edit keeps the row objects of the variations that it did not touch', () => {
   const game = parseGame('1. e4 (1. d4) 1... e5');
-  const buildRows = createRowBuilder();
+  const buildRows = createRowBuilder(PHONE_LAYOUT);
   const [, variationRow] = buildRows(game, new Map());
   const editedGame = annotateNode(game, getMainLine(game)[1].id, { comment: 'open' });
 
@@ -100,7 +110,7 @@ test('cached rows equal freshly built ones after any edits, undos and folds', ()
   });
 
   const property = fc.property(stepsArbitrary, (steps) => {
-    const buildRows = createRowBuilder();
+    const buildRows = createRowBuilder(PHONE_LAYOUT);
     let state = { game: initialGame, previousGame: initialGame, folds: new Map() };
     for (const [applyOperation, nodeChoice] of steps) {
       const nodes = listNodes(state.game);

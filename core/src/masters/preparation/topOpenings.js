@@ -11,15 +11,17 @@ import { createAssessor } from './weakSpots.js';
 
 /** Later positions mostly name sub-variations, which are not told apart here. */
 const MAX_NAMED_PLY = 24;
+const INDEX_BATCH_SIZE = 100;
 
-/** Resolves to a Map from position id to opening. */
-export async function buildOpeningIndex() {
-  return new Map(
-    (await listOpenings()).map(({ eco, name, fenKey }) => [
-      parsePosition(fenKey).id,
-      { eco, family: name.split(/[:,]/)[0], name: name.split(',')[0] },
-    ]),
-  );
+/** Resolves to a Map from position id to opening. `yieldIfBusy` is awaited between batches. */
+export async function buildOpeningIndex(yieldIfBusy) {
+  const openingIndex = new Map();
+  for (const { eco, name, fenKey } of await listOpenings()) {
+    const opening = { eco, family: name.split(/[:,]/)[0], name: name.split(',')[0] };
+    openingIndex.set(parsePosition(fenKey).id, opening);
+    if (openingIndex.size % INDEX_BATCH_SIZE === 0) await yieldIfBusy?.();
+  }
+  return openingIndex;
 }
 
 /** Returns copies of `games` with the `opening` of their last named position, or null. */

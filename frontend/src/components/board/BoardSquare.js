@@ -4,8 +4,6 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { BOARD_COLORS } from '../../theme/boardThemes.js';
 import { RADII } from '../../theme/metrics.js';
 import { getActivationProps } from '../../utils/getActivationProps.js';
-import Typography from '../Typography.js';
-import { getSquareCell, SQUARES_PER_SIDE } from './boardGeometry.js';
 
 const CAPTURE_RING_RATIO = 0.09;
 
@@ -24,35 +22,11 @@ function CheckGlow({ size }) {
   );
 }
 
-function Coordinate({ style, children }) {
-  return (
-    <Typography
-      aria-hidden
-      variant="caption"
-      allowFontScaling={false}
-      selectable={false}
-      style={[styles.coordinate, style]}
-    >
-      {children}
-    </Typography>
-  );
-}
-
 /**
  * One square's highlights, and its element for screen readers. `state` is 'selected', 'target',
  * 'lastMove' or undefined. `t` comes from the board, which saves 64 subscriptions.
  */
-export default memo(function BoardSquare({
-  square,
-  piece,
-  size,
-  orientation,
-  state,
-  isInCheck,
-  t,
-  onActivate,
-}) {
-  const { column, row } = getSquareCell(square, orientation);
+export default memo(function BoardSquare({ square, piece, size, state, isInCheck, t, onActivate }) {
   const labelParts = [
     square,
     piece && t(`board.pieces.${piece}`),
@@ -69,8 +43,6 @@ export default memo(function BoardSquare({
       style={[styles.square, styles[state], { width: size, height: size }]}
     >
       {isInCheck && <CheckGlow size={size} />}
-      {column === 0 && <Coordinate style={styles.rank}>{square[1]}</Coordinate>}
-      {row === SQUARES_PER_SIDE - 1 && <Coordinate style={styles.file}>{square[0]}</Coordinate>}
       {state === 'target' && !piece && <View style={styles.dot} />}
       {state === 'target' && piece && (
         <View style={[styles.ring, { borderWidth: size * CAPTURE_RING_RATIO }]} />
@@ -84,9 +56,6 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: BOARD_COLORS.selection },
   lastMove: { backgroundColor: BOARD_COLORS.lastMove },
   overlay: { position: 'absolute' },
-  coordinate: { position: 'absolute', lineHeight: 13, color: BOARD_COLORS.coordinate },
-  rank: { top: 0, left: 2 },
-  file: { bottom: 0, right: 2 },
   dot: {
     width: '28%',
     height: '28%',

@@ -5,12 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
+import Deferred from '../Deferred.js';
 import { useScreenReader } from '../ScreenReaderContext.js';
 import BoardCanvas from './BoardCanvas.js';
+import BoardCoordinates from './BoardCoordinates.js';
 import { listSquares, SQUARES_PER_SIDE } from './boardGeometry.js';
 import { mapPiecesBySquare } from './boardPieces.js';
 import BoardSquare from './BoardSquare.js';
 import CheckerPattern from './CheckerPattern.js';
+import DiagramPieces from './DiagramPieces.js';
 import PieceLayer from './PieceLayer.js';
 import PositionDescription from './PositionDescription.js';
 import { useBoardGesture } from './useBoardGesture.js';
@@ -23,11 +26,7 @@ const Background = memo(function Background({ size }) {
   );
 });
 
-/**
- * `input` is described in useBoardGesture.js, and `squareStates` in BoardSquare.js. Children are
- * drawn over the pieces. `isDropPending` keeps a dropped piece where it is.
- */
-export default function BoardView({
+function InteractiveLayers({
   fen,
   size,
   orientation,
@@ -36,14 +35,15 @@ export default function BoardView({
   checkSquare,
   isDropPending = false,
   onTouchChange,
-  children,
 }) {
   const { t } = useTranslation();
-  const screenReader = useScreenReader();
   const squareSize = size / SQUARES_PER_SIDE;
   const squares = useMemo(() => listSquares(orientation), [orientation]);
   const piecesBySquare = useMemo(() => mapPiecesBySquare(fen), [fen]);
   const [releaseCount, setReleaseCount] = useState(0);
+  // The squares stay buttons while a puzzle plays its reply.
+  const [isPlayable, setIsPlayable] = useState(input !== null);
+  if (input !== null && !isPlayable) setIsPlayable(true);
 
   function handleTouchChange(isTouching) {
     if (!isTouching) setReleaseCount((count) => count + 1);
@@ -63,32 +63,29 @@ export default function BoardView({
   }, [drag, releaseCount, isDropPending]);
 
   const activateSquare = useLatestCallback((square) => {
-    input.onPress(square);
-    input.onRelease(square, square);
+    input?.onPress(square);
+    input?.onRelease(square, square);
   });
 
-  const sizeStyle = { width: size, height: size };
   return (
-    <View testID="board" style={{ ...sizeStyle, direction: 'ltr' }}>
-      {screenReader.isEnabled && <PositionDescription fen={fen} />}
-      <Background size={size} />
+    <>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={[styles.squares, sizeStyle]}>
+        <View collapsable={false} style={[styles.squares, { width: size, height: size }]}>
           {squares.map((square) => (
             <BoardSquare
               key={square}
               square={square}
               piece={piecesBySquare.get(square)}
               size={squareSize}
-              orientation={orientation}
               state={squareStates[square]}
               isInCheck={square === checkSquare}
               t={t}
-              onActivate={input ? activateSquare : undefined}
+              onActivate={isPlayable ? activateSquare : undefined}
             />
           ))}
         </View>
       </GestureDetector>
+      <BoardCoordinates squareSize={squareSize} orientation={orientation} />
       <PieceLayer
         // A resized board lays its pieces out anew instead of sliding them.
         key={size}
@@ -97,6 +94,30 @@ export default function BoardView({
         orientation={orientation}
         drag={drag}
       />
+    </>
+  );
+}
+
+/**
+ * `input` is described in useBoardGesture.js, and `squareStates` in BoardSquare.js. Children are
+ * drawn over the pieces. `isDropPending` keeps a dropped piece where it is.
+ */
+export default function BoardView({ children, ...boardProps }) {
+  const { fen, size, orientation } = boardProps;
+  const screenReader = useScreenReader();
+  // A tenth of the views of the squares and movable pieces, so the position is seen sooner.
+  const diagram = (
+    <BoardCanvas size={size}>
+      <DiagramPieces fen={fen} orientation={orientation} />
+    </BoardCanvas>
+  );
+  return (
+    <View testID="board" style={{ width: size, height: size, direction: 'ltr' }}>
+      {screenReader.isEnabled && <PositionDescription fen={fen} />}
+      <Background size={size} />
+      <Deferred fallback={diagram}>
+        <InteractiveLayers {...boardProps} />
+      </Deferred>
       {children}
     </View>
   );

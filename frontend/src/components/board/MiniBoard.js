@@ -1,22 +1,18 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { G, Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 import { BOARD_COLORS } from '../../theme/boardThemes.js';
 import DirectionView from '../DirectionView.js';
 import BoardCanvas from './BoardCanvas.js';
 import { getSquareCell, listMoveSquares } from './boardGeometry.js';
-import { mapPiecesBySquare } from './boardPieces.js';
 import CheckerPattern from './CheckerPattern.js';
-import PiecePaths, { ARTWORK_SIZE } from './PiecePaths.js';
+import DiagramPieces from './DiagramPieces.js';
 
 /** A static diagram in one SVG, for cards and grids. Screen readers skip it: label its container. */
 export default memo(function MiniBoard({ fen, size, orientation = 'white', lastMove }) {
-  const getCell = (square) => getSquareCell(square, orientation);
-  const lastMoveCells = listMoveSquares(lastMove).map(getCell);
-  const placements = Array.from(mapPiecesBySquare(fen), ([square, piece]) => ({
-    piece,
-    ...getCell(square),
-  }));
+  const lastMoveCells = listMoveSquares(lastMove).map((square) =>
+    getSquareCell(square, orientation),
+  );
   return (
     <DirectionView testID="mini-board" style={[styles.board, { width: size, height: size }]}>
       <BoardCanvas size={size}>
@@ -24,9 +20,7 @@ export default memo(function MiniBoard({ fen, size, orientation = 'white', lastM
         {lastMoveCells.map(({ column, row }, index) => (
           <Rect key={index} x={column} y={row} width={1} height={1} fill={BOARD_COLORS.lastMove} />
         ))}
-        <G testID="diagram-pieces" transform={`scale(${1 / ARTWORK_SIZE})`}>
-          <PiecePaths placements={placements} />
-        </G>
+        <DiagramPieces fen={fen} orientation={orientation} />
       </BoardCanvas>
     </DirectionView>
   );

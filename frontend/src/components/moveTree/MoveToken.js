@@ -6,10 +6,9 @@ import { useStyles } from '../../theme/AppearanceContext.js';
 import { RADII } from '../../theme/metrics.js';
 import { useScreenReader } from '../ScreenReaderContext.js';
 import Typography from '../Typography.js';
+import { MOVE_HEIGHT, MOVE_NUMBER_FONT_SIZE, MOVE_PADDING } from './moveTreeMetrics.js';
 import { findMoveJudgement } from './nagStyles.js';
 import NagSymbol from './NagSymbol.js';
-
-export const MOVE_HEIGHT = 32;
 
 const THIN_SPACE = '\u2009';
 
@@ -75,10 +74,10 @@ const createStyles = (colors) =>
       minHeight: MOVE_HEIGHT,
       flexDirection: 'row',
       alignItems: 'center',
-      paddingHorizontal: 5,
+      paddingHorizontal: MOVE_PADDING,
       borderRadius: RADII.badge,
     },
     pressed: { backgroundColor: colors.recess },
     current: { backgroundColor: colors.accent },
-    number: { fontSize: 13 },
+    number: { fontSize: MOVE_NUMBER_FONT_SIZE },
   });

@@ -6,12 +6,13 @@ import { createContext, memo, useCallback, useContext, useMemo, useState } from 
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { SPACING } from '../../theme/metrics.js';
+import { useTextScale } from '../../theme/TextScaleContext.js';
 import MoveTreeRow from './MoveTreeRow.js';
 import { createRowBuilder, findRowIndex, unfoldLineTo } from './moveTreeRows.js';
 import { useCurrentMoveInView } from './useCurrentMoveInView.js';
 
 // Rows are short and dense, so the default distance would render several screens of hidden moves.
-const DRAW_DISTANCE = 80;
+const DRAW_DISTANCE = 40;
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 const getRowKey = (row) => row.key;
@@ -46,19 +47,17 @@ const RowList = memo(function RowList({
     [onSelectNode, onLongPressNode, onFoldChange],
   );
   return (
-    <View testID="move-tree" style={[styles.tree, { direction: 'ltr' }]}>
-      <FlashList
-        {...listProps}
-        data={rows}
-        drawDistance={DRAW_DISTANCE}
-        renderItem={renderRow}
-        keyExtractor={getRowKey}
-        getItemType={getRowType}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-        ListEmptyComponent={emptyState}
-        contentContainerStyle={styles.content}
-      />
-    </View>
+    <FlashList
+      {...listProps}
+      data={rows}
+      drawDistance={DRAW_DISTANCE}
+      renderItem={renderRow}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={styles.content}
+    />
   );
 });
 
@@ -75,19 +74,23 @@ function useFoldOverrides(game, currentNodeId) {
   return [folding.overrides, setFolded];
 }
 
-/** `emptyState` is shown for a game without moves. */
-export default function MoveTree({
+function MeasuredMoveTree({
+  listWidth,
   game,
   currentNodeId,
   onSelectNode,
   onLongPressNode,
   emptyState,
 }) {
-  const [buildRows] = useState(createRowBuilder);
+  const { fontScale } = useTextScale();
+  const buildRows = useMemo(
+    () => createRowBuilder({ listWidth, fontScale }),
+    [listWidth, fontScale],
+  );
   const [foldOverrides, setFolded] = useFoldOverrides(game, currentNodeId);
   const rows = useMemo(() => buildRows(game, foldOverrides), [buildRows, game, foldOverrides]);
   const rowIndex = findRowIndex(rows, getNode(game, currentNodeId));
-  const { listProps, rowRef, moveRef } = useCurrentMoveInView({
+  const { listProps, moveRef } = useCurrentMoveInView({
     game,
     nodeId: currentNodeId,
     rows,
@@ -97,8 +100,8 @@ export default function MoveTree({
   const longPressNode = useLatestCallback(onLongPressNode);
 
   const current = useMemo(
-    () => ({ nodeId: currentNodeId, rowIndex, rowRef, moveRef }),
-    [currentNodeId, rowIndex, rowRef, moveRef],
+    () => ({ nodeId: currentNodeId, rowIndex, moveRef }),
+    [currentNodeId, rowIndex, moveRef],
   );
 
   return (
@@ -112,6 +115,21 @@ export default function MoveTree({
         onFoldChange={setFolded}
       />
     </CurrentMoveContext>
+  );
+}
+
+/** `emptyState` is shown for a game without moves. */
+export default function MoveTree(treeProps) {
+  const [listWidth, setListWidth] = useState(0);
+
+  // A covered screen can report a width of zero.
+  const handleLayout = ({ nativeEvent: { layout } }) =>
+    layout.width > 0 && setListWidth(layout.width);
+
+  return (
+    <View testID="move-tree" onLayout={handleLayout} style={[styles.tree, { direction: 'ltr' }]}>
+      {listWidth > 0 && <MeasuredMoveTree {...treeProps} listWidth={listWidth} />}
+    </View>
   );
 }
 

@@ -1,4 +1,3 @@
-import { getTurn } from '@rookscout/core/chess/fen.js';
 import { splitFlaggedComment } from '@rookscout/core/chess/pgnComment.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +7,15 @@ import { RADII, SPACING } from '../../theme/metrics.js';
 import { useNotationFormatter } from '../board/useNotationFormatter.js';
 import Icon from '../Icon.js';
 import Typography from '../Typography.js';
-import MoveToken, { MOVE_HEIGHT } from './MoveToken.js';
-
-const INDENT_WIDTH = 12;
-// Deeper variations share the last indent, which leaves room for their moves.
-const MAX_INDENT_COUNT = 8;
+import MoveToken from './MoveToken.js';
+import {
+  countIndents,
+  FOLD_BUTTON_WIDTH,
+  hasMoveNumber,
+  INDENT_WIDTH,
+  MOVE_HEIGHT,
+  ROW_PADDING,
+} from './moveTreeMetrics.js';
 
 function FoldButton({ t, isFolded, onPress }) {
   const styles = useStyles(createStyles);
@@ -60,7 +63,7 @@ function Moves({ row, current, onSelectNode, onLongPressNode, onFoldChange }) {
   const formatNotation = useNotationFormatter();
   const isFolded = row.fold === 'folded';
   return (
-    <View ref={current?.rowRef} collapsable={false} style={styles.moves}>
+    <View style={styles.moves}>
       {row.fold && (
         <FoldButton
           t={t}
@@ -74,7 +77,7 @@ function Moves({ row, current, onSelectNode, onLongPressNode, onFoldChange }) {
           key={index}
           ref={node.id === current?.nodeId ? current.moveRef : undefined}
           node={node}
-          hasNumber={index === 0 || getTurn(node.fen) === 'black'}
+          hasNumber={hasMoveNumber(node, index > 0 || row.isContinuation)}
           isMainLine={row.depth === 0}
           isCurrent={node.id === current?.nodeId}
           t={t}
@@ -88,11 +91,11 @@ function Moves({ row, current, onSelectNode, onLongPressNode, onFoldChange }) {
   );
 }
 
-/** `current`, `{ nodeId, rowRef, moveRef }`, is given only to the row with the current move. */
+/** `current`, `{ nodeId, moveRef }`, is given only to the row with the current move. */
 export default memo(function MoveTreeRow(props) {
   const styles = useStyles(createStyles);
   const { type, depth, startsVariation } = props.row;
-  const indentCount = Math.min(depth, MAX_INDENT_COUNT);
+  const indentCount = countIndents(depth);
   return (
     <View style={styles.row}>
       {Array.from({ length: indentCount }, (_, index) => (
@@ -108,7 +111,7 @@ export default memo(function MoveTreeRow(props) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', paddingHorizontal: 10 },
+    row: { flexDirection: 'row', paddingHorizontal: ROW_PADDING },
     indent: {
       width: INDENT_WIDTH - 3,
       marginRight: 3,
@@ -120,7 +123,7 @@ const createStyles = (colors) =>
     moves: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
     foldButton: {
       borderRadius: RADII.badge,
-      width: 26,
+      width: FOLD_BUTTON_WIDTH,
       height: MOVE_HEIGHT,
       alignItems: 'center',
       justifyContent: 'center',

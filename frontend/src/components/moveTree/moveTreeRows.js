@@ -1,18 +1,18 @@
 // Lays a game out as the rows of a virtualised list, rebuilding only the lines that an edit touched.
-// A row is `{ key, type, depth }` plus `nodes` and `fold` ('moves') or `nodeId` and `text` ('comment').
+// A row is `{ key, type, depth }` plus `nodeId` and `text` for a comment, or `nodes`, `fold` and
+// `isContinuation` for as many moves as fit side by side.
 import {
   getLineTo,
   getNode,
   listChangedNodeIds,
   ROOT_NODE_ID,
 } from '@rookscout/core/chess/game.js';
+import { estimateMoveWidth, FOLD_BUTTON_WIDTH, getLineWidth } from './moveTreeMetrics.js';
 
 const MAX_UNFOLDED_DEPTH = 2;
 // A larger variation would put screens of moves between two moves of the line that it leaves.
 const MAX_UNFOLDED_PLY_COUNT = 40;
 const FOLDED_PLY_COUNT = 3;
-// Bounds the views that one row mounts, however long the line.
-const MAX_PLIES_PER_ROW = 40;
 
 /** Counts the moves from `firstNodeId` on, in all its lines, and stops once past `limit`. */
 function hasMoreMovesThan(game, firstNodeId, limit) {
@@ -39,13 +39,13 @@ function listAlternatives(game, node) {
   return siblingIds[0] === node.id ? siblingIds.slice(1) : [];
 }
 
-/** Collects moves from `firstNodeId` up to the first comment, variation or full row. */
-function createMovesRow(game, firstNodeId, depth) {
+/** Lists the moves from `firstNodeId` up to the first comment or variation, `maxCount` at most. */
+function listAdjacentMoves(game, firstNodeId, maxCount = Infinity) {
   let node = getNode(game, firstNodeId);
   const nodes = [node];
   while (
     node.children.length > 0 &&
-    nodes.length < MAX_PLIES_PER_ROW &&
+    nodes.length < maxCount &&
     !node.comment &&
     listAlternatives(game, node).length === 0
   ) {
@@ -53,17 +53,38 @@ function createMovesRow(game, firstNodeId, depth) {
     if (node.commentBefore) break;
     nodes.push(node);
   }
-  return { key: `moves-${firstNodeId}`, type: 'moves', depth, nodes, fold: null };
+  return nodes;
+}
+
+function createMovesRow(nodes, depth, isContinuation = false) {
+  return { key: `moves-${nodes[0].id}`, type: 'moves', depth, nodes, fold: null, isContinuation };
+}
+
+function appendMovesRows(rows, { listWidth, fontScale }, nodes, depth) {
+  const lineWidth = getLineWidth(listWidth, depth);
+  let freeWidth = 0;
+  nodes.forEach((node, index) => {
+    const followsMove = index > 0;
+    const moveWidth = estimateMoveWidth(node, { followsMove, fontScale });
+    if (moveWidth <= freeWidth) {
+      rows.at(-1).nodes.push(node);
+    } else {
+      rows.push(createMovesRow([node], depth, followsMove));
+      const mayHaveFoldButton = depth > 0 && !followsMove;
+      freeWidth = lineWidth - (mayHaveFoldButton ? FOLD_BUTTON_WIDTH : 0);
+    }
+    freeWidth -= moveWidth;
+  });
 }
 
 function appendLineRows(rows, context, firstNodeId, depth) {
   const { game } = context;
   for (let nodeId = firstNodeId; nodeId !== undefined;) {
-    const row = createMovesRow(game, nodeId, depth);
-    const [firstNode] = row.nodes;
-    const lastNode = row.nodes.at(-1);
+    const nodes = listAdjacentMoves(game, nodeId);
+    const [firstNode] = nodes;
+    const lastNode = nodes.at(-1);
     if (firstNode.commentBefore) rows.push(createCommentRow(firstNode, 'commentBefore', depth));
-    rows.push(row);
+    appendMovesRows(rows, context, nodes, depth);
     if (lastNode.comment) rows.push(createCommentRow(lastNode, 'comment', depth));
     for (const variationId of listAlternatives(game, lastNode)) {
       for (const nestedRow of getVariationRows(context, variationId, depth + 1)) {
@@ -76,15 +97,12 @@ function appendLineRows(rows, context, firstNodeId, depth) {
 }
 
 function buildVariationRows(context, firstNodeId, depth) {
-  const firstRow = createMovesRow(context.game, firstNodeId, depth);
-  const lastNode = firstRow.nodes.at(-1);
+  const firstNodes = listAdjacentMoves(context.game, firstNodeId, FOLDED_PLY_COUNT);
+  const lastNode = firstNodes.at(-1);
   const isFoldable =
-    firstRow.nodes.length > FOLDED_PLY_COUNT ||
-    lastNode.children.length > 0 ||
-    listAlternatives(context.game, lastNode).length > 0;
+    lastNode.children.length > 0 || listAlternatives(context.game, lastNode).length > 0;
   if (isFoldable && isVariationFolded(context, firstNodeId, depth)) {
-    const nodes = firstRow.nodes.slice(0, FOLDED_PLY_COUNT);
-    return [{ ...firstRow, nodes, fold: 'folded', startsVariation: true }];
+    return [{ ...createMovesRow(firstNodes, depth), fold: 'folded', startsVariation: true }];
   }
   const rows = appendLineRows([], context, firstNodeId, depth);
   if (isFoldable) rows.find((row) => row.type === 'moves').fold = 'unfolded';
@@ -114,12 +132,12 @@ function invalidateAncestors({ game, cache }, nodeIds) {
 }
 
 /** Returns `buildRows(game, foldOverrides)`, which caches variations between calls. */
-export function createRowBuilder() {
+export function createRowBuilder({ listWidth, fontScale }) {
   const cache = new Map();
   let previous = null;
 
   return function buildRows(game, foldOverrides) {
-    const context = { game, foldOverrides, cache };
+    const context = { game, foldOverrides, cache, listWidth, fontScale };
     if (previous !== null) {
       const toggledIds = [...foldOverrides.keys()].filter(
         (nodeId) => foldOverrides.get(nodeId) !== previous.foldOverrides.get(nodeId),

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { MOVE_HEIGHT } from './MoveToken.js';
+import { MOVE_HEIGHT } from './moveTreeMetrics.js';
 
 const EDGE_MARGIN = MOVE_HEIGHT / 2;
 
@@ -16,31 +16,24 @@ function scrollSpanIntoView(list, top, bottom) {
 
 /**
  * Keeps the move `nodeId`, in the row `rowIndex`, in view together with its comment. Returns props
- * for the FlashList, and the refs that this row and move must be given.
+ * for the FlashList, and the ref that this move must be given.
  */
 export function useCurrentMoveInView({ game, nodeId, rows, rowIndex }) {
   const listRef = useRef(null);
-  const rowRef = useRef(null);
   const moveRef = useRef(null);
   const isAwaitingRowRef = useRef(false);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [isLoaded, setIsLoaded] = useState(false);
 
-  const scrollToMove = useLatestCallback((moveTop) => {
-    const list = listRef.current;
-    if (list === null || rowIndex < 0) return;
-    const top = list.getLayout(rowIndex).y + moveTop;
-    const comment = rows[rowIndex + 1]?.nodeId === nodeId && list.getLayout(rowIndex + 1);
-    scrollSpanIntoView(list, top, comment ? comment.y + comment.height : top + MOVE_HEIGHT);
-  });
-
   const revealMove = useLatestCallback(() => {
+    const list = listRef.current;
     // A distant row is not mounted: scrolling to its estimated offset mounts it to be measured.
     // FlashList's own scrollToIndex would render several screens of rows on the way there.
     isAwaitingRowRef.current = rowIndex >= 0 && moveRef.current === null;
-    if (rowIndex < 0) listRef.current.scrollToTop();
-    else if (isAwaitingRowRef.current) scrollToMove(0);
-    else moveRef.current.measureLayout(rowRef.current, (left, top) => scrollToMove(top));
+    if (rowIndex < 0) return list.scrollToTop();
+    const hasComment = rows[rowIndex + 1]?.nodeId === nodeId;
+    const lastLayout = list.getLayout(hasComment ? rowIndex + 1 : rowIndex);
+    scrollSpanIntoView(list, list.getLayout(rowIndex).y, lastLayout.y + lastLayout.height);
   });
 
   // Not on a change of `rowIndex` alone: folding another line must not scroll away from it.
@@ -57,5 +50,5 @@ export function useCurrentMoveInView({ game, nodeId, rows, rowIndex }) {
     }),
     [revealMove],
   );
-  return { listProps, rowRef, moveRef };
+  return { listProps, moveRef };
 }

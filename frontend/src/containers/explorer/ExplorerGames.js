@@ -30,9 +30,10 @@ export default memo(function ExplorerGames({ fen, position, orientation, disable
         value={listName}
         onChange={setListName}
       />
-      {games.map(({ id, white, black, result, year, event, san }, index) => (
+      {games.map(({ white, black, result, year, event, san }, index) => (
         <GameRow
-          key={id}
+          // By index, so that the next position reuses the rows' views.
+          key={index}
           white={white}
           black={black}
           result={result}

@@ -3,30 +3,27 @@
 import { isTablebasePosition } from '@rookscout/core/contracts/tablebase.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import DeferredUpdate from '../../components/DeferredUpdate.js';
 import StatusMessage from '../../components/StatusMessage.js';
-import { useNextFrameValue } from '../../hooks/useNextFrameValue.js';
 import SignInGate from '../SignInGate.js';
 import TablebasePanel from '../tablebase/TablebasePanel.js';
 import MasterStatistics from './MasterStatistics.js';
 
-export default function ExplorerPanel({
+function PositionPanel({
   fen,
   variant = 'standard',
-  onPlayMove,
   onRequestEngine,
   ScrollComponent,
   ...panelProps
 }) {
   const { t } = useTranslation();
-  // The board moves first. Until the table follows, its moves are of another position.
-  const shownFen = useNextFrameValue(fen);
-  const playMove = (move) => shownFen === fen && onPlayMove(move);
   const engineAction = onRequestEngine && {
     label: t('explorer.askEngine'),
     icon: 'chip',
     onPress: () => onRequestEngine(),
   };
-  const isEnding = isTablebasePosition(shownFen);
+  const isEnding = isTablebasePosition(fen);
   const Panel = isEnding ? TablebasePanel : MasterStatistics;
   const guestMessage = isEnding ? t('tablebase.guestMessage') : t('explorer.guestMessage');
   return (
@@ -46,12 +43,21 @@ export default function ExplorerPanel({
       ) : (
         <Panel
           {...panelProps}
-          fen={shownFen}
-          onPlayMove={playMove}
+          fen={fen}
           engineAction={engineAction}
           ScrollComponent={ScrollComponent ?? ScrollView}
         />
       )}
     </SignInGate>
+  );
+}
+
+export default function ExplorerPanel({ fen, onPlayMove, ...panelProps }) {
+  // The board moves first. Until the table follows, its moves are of another position.
+  const playMove = useLatestCallback((move, shownFen) => shownFen === fen && onPlayMove(move));
+  return (
+    <DeferredUpdate>
+      <PositionPanel {...panelProps} fen={fen} onPlayMove={(move) => playMove(move, fen)} />
+    </DeferredUpdate>
   );
 }

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
+import Deferred from '../../components/Deferred.js';
+import DeferredUpdate from '../../components/DeferredUpdate.js';
 import SkeletonRows from '../../components/SkeletonRows.js';
 import StatusMessage from '../../components/StatusMessage.js';
 import Typography from '../../components/Typography.js';
@@ -79,8 +81,9 @@ export default function MasterStatistics({
 
   const scrollRef = useScrollReset(fen);
 
-  const playMove = useLatestCallback(({ uci }) => {
-    const move = playUci(fen, uci);
+  const playMove = useLatestCallback((tableMove) => {
+    if (!currentData?.moves.includes(tableMove)) return;
+    const move = playUci(fen, tableMove.uci);
     setChosenFen(move.fen);
     onPlayMove(move);
   });
@@ -96,12 +99,14 @@ export default function MasterStatistics({
           <>
             <MoveTable position={position} disabled={isStale} onSelectMove={playMove} />
             {hasGameList && (
-              <ExplorerGames
-                fen={fen}
-                position={position}
-                orientation={orientation}
-                disabled={isStale}
-              />
+              <Deferred>
+                <ExplorerGames
+                  fen={fen}
+                  position={position}
+                  orientation={orientation}
+                  disabled={isStale}
+                />
+              </Deferred>
             )}
           </>
         )}
@@ -116,7 +121,7 @@ export default function MasterStatistics({
       <ExplorerFilters />
       {position?.games > 0 && <MoveTableHeader />}
       <ScrollComponent ref={scrollRef} contentContainerStyle={{ paddingBottom: bottomInset }}>
-        {renderContent()}
+        <DeferredUpdate>{renderContent()}</DeferredUpdate>
       </ScrollComponent>
       {isStale && (
         <ActivityIndicator

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import BoardLayout from '../../components/board/BoardLayout.js';
 import { useBoardLayoutMode } from '../../components/board/useBoardLayoutMode.js';
+import Deferred from '../../components/Deferred.js';
 import StatusMessage from '../../components/StatusMessage.js';
 import UnderlineTabs from '../../components/UnderlineTabs.js';
 import ExplorerPanel from '../../containers/explorer/ExplorerPanel.js';
@@ -62,9 +63,11 @@ export default function AnalysisPanels({ workspace, referenceProps, children, ..
     </>
   );
   const renderSheet = ({ panelHeight }) => (
-    <ReferenceSheet restingHeight={panelHeight} onClose={() => setPanel('moves')}>
-      {renderReference(BottomSheetScrollView)}
-    </ReferenceSheet>
+    <Deferred>
+      <ReferenceSheet restingHeight={panelHeight} onClose={() => setPanel('moves')}>
+        {renderReference(BottomSheetScrollView)}
+      </ReferenceSheet>
+    </Deferred>
   );
 
   return (

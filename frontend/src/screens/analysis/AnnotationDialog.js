@@ -2,9 +2,10 @@ import { getNode } from '@rookscout/core/chess/game.js';
 import { annotateNode, toggleNag } from '@rookscout/core/chess/gameEdits.js';
 import { findNagDefinition, NAGS } from '@rookscout/core/chess/nags.js';
 import { flagComment, splitFlaggedComment } from '@rookscout/core/chess/pgnComment.js';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import Button from '../../components/Button.js';
 import Dialog from '../../components/Dialog.js';
 import DirectionView from '../../components/DirectionView.js';
@@ -18,7 +19,7 @@ import { useMoveTitle } from './useMoveTitle.js';
 
 const NAG_GROUPS = ['move', 'position', 'observation'];
 
-function NagGroup({ group, nags, onToggle }) {
+const NagGroup = memo(function NagGroup({ group, nags, onToggle }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const definitions = NAGS.filter((definition) => definition.group === group);
@@ -54,7 +55,7 @@ function NagGroup({ group, nags, onToggle }) {
       </DirectionView>
     </Section>
   );
-}
+});
 
 /** Edits the comments and symbols of a move. Each change is applied at once, as one step of undo. */
 export default function AnnotationDialog({ game, nodeId, controls, onClose }) {
@@ -66,6 +67,9 @@ export default function AnnotationDialog({ game, nodeId, controls, onClose }) {
 
   const updateGame = (update) => controls.updateGame(update, { isAmendment: node !== initialNode });
   const annotate = (fields) => updateGame((current) => annotateNode(current, nodeId, fields));
+  const handleToggleNag = useLatestCallback((nag) =>
+    updateGame((current) => toggleNag(current, nodeId, nag)),
+  );
 
   function handleChangeComment(text) {
     const comment = text.trim();
@@ -94,12 +98,7 @@ export default function AnnotationDialog({ game, nodeId, controls, onClose }) {
       />
       {node.parentId !== null &&
         NAG_GROUPS.map((group) => (
-          <NagGroup
-            key={group}
-            group={group}
-            nags={node.nags}
-            onToggle={(nag) => updateGame((current) => toggleNag(current, nodeId, nag))}
-          />
+          <NagGroup key={group} group={group} nags={node.nags} onToggle={handleToggleNag} />
         ))}
     </Dialog>
   );

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTransitionValue } from '../../components/useTransitionValue.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useAppearance } from '../../theme/AppearanceContext.js';
 
@@ -15,14 +16,16 @@ export default function GamePager({ count, initialIndex, renderPage }) {
   const { Pager } = useServices();
   const { direction } = useAppearance();
   const pagerRef = useRef(null);
-  const [selectedIndex, setSelectedIndex] = useState(initialIndex);
+  const [swipedIndex, setSwipedIndex] = useState(initialIndex);
+  // The page's diagram slides in while its board and moves render.
+  const selectedIndex = useTransitionValue(swipedIndex);
   const [centerIndex, setCenterIndex] = useState(initialIndex);
   const firstIndex = Math.max(0, centerIndex - WINDOW_RADIUS);
   const lastIndex = Math.min(count - 1, centerIndex + WINDOW_RADIUS);
 
   function handlePageSelected({ nativeEvent }) {
     const index = firstIndex + nativeEvent.position;
-    setSelectedIndex(index);
+    setSwipedIndex(index);
     if (Math.abs(index - centerIndex) === WINDOW_RADIUS) setCenterIndex(index);
   }
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import MoveTree from '../../components/moveTree/MoveTree.js';
 import Typography from '../../components/Typography.js';
-import { useNextFrameValue } from '../../hooks/useNextFrameValue.js';
+import { useTransitionValue } from '../../components/useTransitionValue.js';
 import { SPACING } from '../../theme/metrics.js';
 import { MAX_DENSE_FONT_SCALE, TextScaleProvider } from '../../theme/TextScaleContext.js';
 import PositionStrip from './PositionStrip.js';
@@ -37,9 +37,9 @@ const MoveList = memo(function MoveList({ game, node, onSelectNode, onLongPressN
   );
 });
 
-/** Follows the board by one frame, since a new variation lays out many moves again. */
+/** Is drawn after the board, since a new variation lays out many moves again. */
 export default function MovesPanel({ game, node, onSelectNode, onLongPressNode }) {
-  const shownPosition = useNextFrameValue(useMemo(() => ({ game, node }), [game, node]));
+  const shownPosition = useTransitionValue(useMemo(() => ({ game, node }), [game, node]));
   // A node of the previous game may have been deleted.
   const isCurrentGame = shownPosition.game === game;
   const selectNode = useLatestCallback((nodeId) => isCurrentGame && onSelectNode(nodeId));

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -21,14 +21,14 @@ const ROWS = [
 
 export const PALETTE_HEIGHT = ROWS.length * ROW_HEIGHT + SPACING.small;
 
-function ToolButton({ label, isSelected, faceStyle, onPress, children }) {
+function ToolButton({ tool, label, isSelected, faceStyle, onSelectTool, children }) {
   const styles = useStyles(createStyles);
   return (
     <Touchable
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      onPress={onPress}
+      onPress={() => onSelectTool(tool)}
       style={[styles.button, isSelected && styles.selected]}
     >
       <View style={[styles.face, faceStyle]}>{children}</View>
@@ -36,7 +36,13 @@ function ToolButton({ label, isSelected, faceStyle, onPress, children }) {
   );
 }
 
-function PalettePiece({ letter, drag, onDragStart, onDrop, ...buttonProps }) {
+const PalettePiece = memo(function PalettePiece({
+  letter,
+  drag,
+  onDragStart,
+  onDrop,
+  ...buttonProps
+}) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const gesture = useMemo(
@@ -66,15 +72,16 @@ function PalettePiece({ letter, drag, onDragStart, onDrop, ...buttonProps }) {
       </View>
     </GestureDetector>
   );
-}
+});
 
 /** Tapping a piece makes it the tool, and dragging it places one. `dragProps`: see usePaletteDrag. */
 export default function PiecePalette({ tool, onSelectTool, dragProps }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const getButtonProps = (option) => ({
+    tool: option,
     isSelected: tool === option,
-    onPress: () => onSelectTool(option),
+    onSelectTool,
   });
   return (
     <DirectionView role="radiogroup" aria-label={t('editor.palette')} style={styles.palette}>

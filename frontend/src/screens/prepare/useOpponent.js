@@ -27,8 +27,10 @@ export function useOpponent(playerId) {
         : undefined,
     [opponents, dossier, importedPgn],
   );
+  const cachedAt = isOnline ? record?.cachedAt : record?.savedAt;
+  const currentData = useMemo(() => opponent && { ...opponent, cachedAt }, [opponent, cachedAt]);
   return {
-    currentData: opponent && { ...opponent, cachedAt: isOnline ? record.cachedAt : record.savedAt },
+    currentData,
     error: dossierQuery.error ?? importedQuery.error,
     isFetching: dossierQuery.isFetching,
     refetch: importedQuery.error ? importedQuery.reload : dossierQuery.refetch,

@@ -9,6 +9,7 @@ import { buildOpeningIndex } from '@rookscout/core/masters/preparation/topOpenin
 import { unpackGame } from '@rookscout/core/masters/unpackGame.js';
 import { isNameOfPlayer, listNamesakes } from '@rookscout/core/players/nameIdentity.js';
 import { lruMemoize } from '@reduxjs/toolkit';
+import { createWorkSlicer } from '../library/workSlicer.js';
 
 /** Resolves to the PGN of the games in `library` that the dossier's player may have played. */
 export async function exportOpponentGames(library, dossier) {
@@ -60,5 +61,7 @@ export function createOpponents({ dossiers, libraries, sessionStore }) {
     openOpponent.clearCache();
   });
 
-  return { openOpponent, loadGame, loadOpeningIndex: lruMemoize(buildOpeningIndex) };
+  const loadOpeningIndex = lruMemoize(() => buildOpeningIndex(createWorkSlicer()));
+
+  return { openOpponent, loadGame, loadOpeningIndex };
 }

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button.js';
 import ChipRow from '../../../components/ChipRow.js';
+import Deferred from '../../../components/Deferred.js';
+import DeferredUpdate from '../../../components/DeferredUpdate.js';
 import IconButton from '../../../components/IconButton.js';
 import ScreenFrame from '../../../components/ScreenFrame.js';
 import ScrollContent from '../../../components/ScrollContent.js';
@@ -94,23 +96,25 @@ function Findings({ opponent, userColor, filter, onClearFilter }) {
           />
         </View>
       </View>
-      {SECTION_NAMES.map((name) => (
-        <FindingSection
-          key={name}
-          title={t(`dossier.sections.${name}`)}
-          findings={findings.descriptions[name]}
-          note={name === 'weakSpots' && t('dossier.weakSpotNote')}
-          onOpen={openTree}
-        />
-      ))}
-      {findings.repertoire && (
-        <Button
-          variant="text"
-          icon="book-open-variant"
-          label={t(`repertoire.choose.${userColor}`)}
-          onPress={() => setIsChoosingRepertoire(true)}
-        />
-      )}
+      <Deferred>
+        {SECTION_NAMES.map((name) => (
+          <FindingSection
+            key={name}
+            title={t(`dossier.sections.${name}`)}
+            findings={findings.descriptions[name]}
+            note={name === 'weakSpots' && t('dossier.weakSpotNote')}
+            onOpen={openTree}
+          />
+        ))}
+        {findings.repertoire && (
+          <Button
+            variant="text"
+            icon="book-open-variant"
+            label={t(`repertoire.choose.${userColor}`)}
+            onPress={() => setIsChoosingRepertoire(true)}
+          />
+        )}
+      </Deferred>
       {isChoosingRepertoire && (
         <RepertoireDialog color={userColor} onClose={() => setIsChoosingRepertoire(false)} />
       )}
@@ -138,12 +142,15 @@ const DossierContent = memo(function DossierContent({ opponent }) {
           <GameFilterChips games={opponent.games} filter={filter} onChange={setFilter} />
         </ChipRow>
       </View>
-      <Findings
-        opponent={opponent}
-        userColor={userColor}
-        filter={filter}
-        onClearFilter={() => setFilter({})}
-      />
+      <DeferredUpdate>
+        {' '}
+        <Findings
+          opponent={opponent}
+          userColor={userColor}
+          filter={filter}
+          onClearFilter={() => setFilter({})}
+        />
+      </DeferredUpdate>
     </ScrollContent>
   );
 });

@@ -1,6 +1,7 @@
 import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import DeferredUpdate from '../../../components/DeferredUpdate.js';
 import ScreenFrame from '../../../components/ScreenFrame.js';
 import SkeletonRows from '../../../components/SkeletonRows.js';
 import TopBar from '../../../components/TopBar.js';
@@ -113,7 +114,7 @@ const ProfileContent = memo(function ProfileContent({ opponent, initialTab = 'op
             />
           )}
         </View>
-        {tab === 'accounts' ? accounts : renderGamePanels()}
+        <DeferredUpdate>{tab === 'accounts' ? accounts : renderGamePanels()}</DeferredUpdate>
       </ScrollView>
       {isAddingLink && (
         <AddLinkDialog playerId={opponent.player.id} onClose={() => setIsAddingLink(false)} />

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ChipRow from '../../../components/ChipRow.js';
+import DeferredUpdate from '../../../components/DeferredUpdate.js';
 import ScreenFrame from '../../../components/ScreenFrame.js';
 import SearchField from '../../../components/SearchField.js';
 import TopBar from '../../../components/TopBar.js';
@@ -59,11 +60,14 @@ function PlayerSearch() {
           />
         </ChipRow>
       </View>
-      {name || filter.federation || filter.title ? (
-        <SearchResults name={name} filter={filter} isReady={isReady} isTooShort={isTooShort} />
-      ) : (
-        <PrepareOverview />
-      )}
+      <DeferredUpdate>
+        {' '}
+        {name || filter.federation || filter.title ? (
+          <SearchResults name={name} filter={filter} isReady={isReady} isTooShort={isTooShort} />
+        ) : (
+          <PrepareOverview />
+        )}
+      </DeferredUpdate>
     </>
   );
 }

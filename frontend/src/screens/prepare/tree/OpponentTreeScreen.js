@@ -1,13 +1,17 @@
 import { getTurn, START_FEN } from '@rookscout/core/chess/fen.js';
 import { playUci, playUciLine } from '@rookscout/core/chess/rules.js';
 import { describePosition } from '@rookscout/core/masters/preparation/positionReport.js';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import BoardLayout from '../../../components/board/BoardLayout.js';
 import ChipRow from '../../../components/ChipRow.js';
+import Deferred from '../../../components/Deferred.js';
+import DeferredUpdate from '../../../components/DeferredUpdate.js';
 import IconButton from '../../../components/IconButton.js';
 import ScreenFrame from '../../../components/ScreenFrame.js';
+import SkeletonRows from '../../../components/SkeletonRows.js';
 import StatusMessage from '../../../components/StatusMessage.js';
 import TopBar from '../../../components/TopBar.js';
 import UnderlineTabs from '../../../components/UnderlineTabs.js';
@@ -32,7 +36,7 @@ import PositionGames from './PositionGames.js';
 const BOARD_HEIGHT_RATIO = 0.4;
 const TAB_NAMES = ['opponent', 'masters', 'files'];
 
-function OpponentTree({ opponent, params, onBack }) {
+const OpponentTree = memo(function OpponentTree({ opponent, params, onBack }) {
   const { userColor, ucis } = params;
   const { t } = useTranslation();
   const { isTablet } = useWindowLayout();
@@ -51,6 +55,9 @@ function OpponentTree({ opponent, params, onBack }) {
     () => describePosition(opponentTree, fen, repertoire),
     [opponentTree, fen, repertoire],
   );
+  // The board moves first. Until the panel follows, its moves are of another position.
+  const playMoveFrom = useLatestCallback((shownFen, move) => shownFen === fen && playMove(move));
+  const playPanelMove = (move) => playMoveFrom(fen, move);
 
   const analysePosition = () =>
     openAnalysis({ game, nodeId: node.id, orientation: userColor, startsEngine: true });
@@ -76,7 +83,7 @@ function OpponentTree({ opponent, params, onBack }) {
       <OpponentMoveTable
         moves={report.moves}
         isOpponentTurn={getTurn(fen) !== userColor}
-        onSelectMove={({ uci }) => playMove(playUci(fen, uci))}
+        onSelectMove={({ uci }) => playPanelMove(playUci(fen, uci))}
       />
       {report.games.length === 0 && (
         <StatusMessage
@@ -99,11 +106,11 @@ function OpponentTree({ opponent, params, onBack }) {
         masters={report.masters}
         fen={fen}
         orientation={userColor}
-        onPlayMove={playMove}
+        onPlayMove={playPanelMove}
         onRequestEngine={analysePosition}
       />
     ),
-    files: <MyFilesPanel fen={fen} orientation={userColor} onPlayMove={playMove} />,
+    files: <MyFilesPanel fen={fen} orientation={userColor} onPlayMove={playPanelMove} />,
   };
 
   function toggleFilters() {
@@ -148,24 +155,27 @@ function OpponentTree({ opponent, params, onBack }) {
         value={tab}
         onChange={setTab}
       />
-      {panels[tab]}
+      <DeferredUpdate>{panels[tab]}</DeferredUpdate>
     </BoardLayout>
   );
-}
+});
 
 /** Params: `playerId`, `name`, `userColor`, the games' `filter`, and the `ucis` to the first position. */
 export default function OpponentTreeScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const query = useOpponent(params.playerId);
-  if (query.currentData) {
-    return <OpponentTree opponent={query.currentData} params={params} onBack={navigation.goBack} />;
-  }
-  return (
+  const placeholder = (
     <ScreenFrame>
       <TopBar title={params.name} onBack={navigation.goBack} />
       <SignInGate message={t('players.guestMessage')}>
-        <QueryBoundary query={query} />
+        <QueryBoundary query={query}>{() => <SkeletonRows />}</QueryBoundary>
       </SignInGate>
     </ScreenFrame>
+  );
+  if (!query.currentData) return placeholder;
+  return (
+    <Deferred fallback={placeholder}>
+      <OpponentTree opponent={query.currentData} params={params} onBack={navigation.goBack} />
+    </Deferred>
   );
 }

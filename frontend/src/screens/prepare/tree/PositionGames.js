@@ -1,10 +1,10 @@
 import { summarizeGame } from '@rookscout/core/masters/gameSummary.js';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import GameRow from '../../../components/GameRow.js';
 import Section from '../../../components/Section.js';
-import { useNextFrameValue } from '../../../hooks/useNextFrameValue.js';
+import { useTransitionValue } from '../../../components/useTransitionValue.js';
+import VirtualList from '../../../components/VirtualList.js';
 import { SPACING } from '../../../theme/metrics.js';
 import { useGameOpener } from '../useGameOpener.js';
 
@@ -12,7 +12,7 @@ import { useGameOpener } from '../useGameOpener.js';
 export default function PositionGames({ playerId, games, fen, orientation, header }) {
   const { t } = useTranslation();
   const openGame = useGameOpener(playerId);
-  const hasDrawnHeader = useNextFrameValue(fen) === fen;
+  const hasDrawnHeader = useTransitionValue(fen) === fen;
 
   function renderGame({ item: game }) {
     const { white, black, result, year, event } = summarizeGame(game, game.labels);
@@ -29,7 +29,7 @@ export default function PositionGames({ playerId, games, fen, orientation, heade
   }
 
   return (
-    <FlashList
+    <VirtualList
       key={fen}
       data={hasDrawnHeader ? games : []}
       keyExtractor={(game) => String(game.id)}
