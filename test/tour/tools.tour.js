@@ -9,7 +9,7 @@ test('new game and position editor', async ({ tour }) => {
   await tour.captureStop('new-game');
   await tour.goBack();
   await tour.pressButton('tools.editor');
-  await tour.captureStop('editor');
+  await tour.captureStop('editor', tour.getText('editor.enterFen'));
   await tour.pressRow('editor.enterFen');
   await tour.captureDialog('editor-fen');
   await tour.pressButton('editor.clearBoard');

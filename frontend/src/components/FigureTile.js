@@ -4,12 +4,6 @@ import { RADII, SPACING } from '../theme/metrics.js';
 import { MAX_DENSE_FONT_SCALE } from '../theme/TextScaleContext.js';
 import Typography from './Typography.js';
 
-const COMPACT_TEXT_PROPS = {
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: MAX_DENSE_FONT_SCALE,
-};
-
 /** A large figure over its label, taking an equal share of a row. Children go beneath. */
 export default function FigureTile({
   value,
@@ -21,7 +15,11 @@ export default function FigureTile({
   ...viewProps
 }) {
   const styles = useStyles(createStyles);
-  const textProps = isCompact ? COMPACT_TEXT_PROPS : null;
+  const textProps = {
+    numberOfLines: 1,
+    adjustsFontSizeToFit: true,
+    ...(isCompact && { maxFontSizeMultiplier: MAX_DENSE_FONT_SCALE }),
+  };
   return (
     <View accessible {...viewProps} style={[styles.tile, isCompact && styles.compact]}>
       <View style={styles.figure}>
@@ -46,7 +44,12 @@ const createStyles = (colors) =>
       paddingHorizontal: SPACING.tight,
       paddingVertical: SPACING.small,
     },
-    figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 2 },
+    figure: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      columnGap: SPACING.tight,
+    },
     label: { flexGrow: 1 },
     footer: { marginTop: SPACING.small },
   });

@@ -7,6 +7,9 @@ import Icon from './Icon.js';
 import { useAnnouncement } from './ScreenReaderContext.js';
 import Typography from './Typography.js';
 
+// An action that would leave the message less than this goes under it.
+const MIN_MESSAGE_WIDTH = 120;
+
 const TONE_ICONS = {
   accent: 'information-outline',
   warning: 'alert-outline',
@@ -22,7 +25,7 @@ export default function Notice({
   style,
 }) {
   const { colors } = useAppearance();
-  const { hasVeryLargeText } = useTextScale();
+  const { fontScale } = useTextScale();
   useAnnouncement(message);
   return (
     <View
@@ -30,17 +33,11 @@ export default function Notice({
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, style]}
     >
       <Icon name={icon} size={20} color={tone} />
-      <View style={[styles.content, hasVeryLargeText && styles.stacked]}>
-        <Typography style={[styles.message, !hasVeryLargeText && styles.fill]}>
+      <View style={styles.content}>
+        <Typography style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
           {message}
         </Typography>
-        {action && (
-          <Button
-            variant="text"
-            style={hasVeryLargeText ? styles.stackedAction : styles.action}
-            {...action}
-          />
-        )}
+        {action && <Button variant="text" style={styles.action} {...action} />}
       </View>
     </View>
   );
@@ -55,10 +52,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gap,
     borderRadius: RADII.input,
   },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: SPACING.small },
-  stacked: { flexDirection: 'column', alignItems: 'stretch' },
-  fill: { flex: 1 },
-  message: { paddingVertical: SPACING.small },
-  action: { maxWidth: '60%' },
-  stackedAction: { alignSelf: 'flex-end', marginTop: -SPACING.small },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.small,
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.small },
+  action: { flexShrink: 1 },
 });

@@ -13,7 +13,7 @@ import { SPACING } from '../../theme/metrics.js';
 
 const QUOTA_KINDS = ['search', 'prep', 'dbQuery'];
 const LOW_FRACTION = 0.1;
-const MIN_ROW_WIDTH = 320;
+const MIN_ROW_WIDTH = 270;
 
 function QuotaTile({ quota, kind }) {
   const { t } = useTranslation();

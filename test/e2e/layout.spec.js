@@ -1,0 +1,44 @@
+// Quick checks of rotation and large text. `npm run tour` covers every screen.
+import { pasteAnalysis } from './support/analysis.js';
+import { pressButton } from './support/controls.js';
+import { expect, test } from './support/fixtures.js';
+import { inspectTextLayout } from './support/textLayout.js';
+
+const listLayoutFaults = async (page) =>
+  (await inspectTextLayout(page)).filter(({ fault }) => fault);
+
+test('rotating keeps a dialog that a board panel opened', async ({ app }) => {
+  const { page } = app;
+  await app.open();
+  await pressButton(page, 'New analysis');
+  await pressButton(page, 'Local');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  // Only the landscape layout has this tab.
+  await page.getByText('Moves', { exact: true }).waitFor();
+
+  await expect(page.getByRole('dialog', { name: 'Engine' })).toBeVisible();
+});
+
+test.describe('with text at 200% on a small phone', () => {
+  test.use({ isMobile: true, viewport: { width: 360, height: 640 } });
+
+  test('Settings cuts and breaks no Russian label', async ({ app }) => {
+    const { page } = app;
+    await app.open({ fontScale: 2, settings: { locale: 'ru' } });
+    await app.openTab('Ещё');
+    await pressButton(page, 'Настройки');
+
+    await expect(page.getByText('Оформление')).toHaveCSS('font-size', '30px');
+    expect(await listLayoutFaults(page)).toEqual([]);
+  });
+
+  test('the analysis board leaves room for its controls and moves', async ({ app }) => {
+    const { page } = app;
+    await app.open({ fontScale: 2 });
+    await pasteAnalysis(page, '1. e4 e5 2. Nf3 Nc6 3. Bb5 a6 *');
+
+    await expect(page.getByRole('button', { name: '3... a6' })).toBeInViewport({ ratio: 1 });
+    expect(await listLayoutFaults(page)).toEqual([]);
+  });
+});
