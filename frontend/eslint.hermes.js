@@ -52,6 +52,12 @@ const missingSyntax = [
       'Property[key.name="signDisplay"], Property[key.name="notation"][value.value="compact"]',
     message: 'Intl.NumberFormat ignores this option on iOS.',
   },
+  {
+    selector:
+      'JSXElement[openingElement.name.name!=/(Text|Typography)$/] > ' +
+      ':matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.value=type(string)])',
+    message: 'On a phone, a string outside a Text element is an error.',
+  },
 ];
 
 export const hermesRules = {

@@ -12,7 +12,7 @@ import { useTieBreakFormatter } from './useTieBreakFormatter.js';
 
 export const TIE_BREAK_COLUMN_WIDTH = 44;
 
-function Figure({ style, ...textProps }) {
+function FigureText({ style, ...textProps }) {
   return (
     <Typography
       variant="detail"
@@ -31,22 +31,22 @@ export function StandingsHeader({ isTeamTable, tieBreaks }) {
   const styles = useStyles(createStyles);
   return (
     <View aria-hidden style={[styles.row, styles.header]}>
-      <Figure variant="caption" style={styles.rank}>
+      <FigureText variant="caption" style={styles.rank}>
         #
-      </Figure>
+      </FigureText>
       <Typography variant="caption" color="secondary" style={styles.identity}>
         {isTeamTable ? t('broadcasts.columns.team') : t('broadcasts.columns.player')}
       </Typography>
-      <Figure variant="caption" style={styles.played}>
+      <FigureText variant="caption" style={styles.played}>
         {t('broadcasts.columns.played')}
-      </Figure>
-      <Figure variant="caption" style={styles.points}>
+      </FigureText>
+      <FigureText variant="caption" style={styles.points}>
         {isTeamTable ? t('broadcasts.columns.matchPoints') : t('broadcasts.columns.points')}
-      </Figure>
+      </FigureText>
       {tieBreaks.map((name) => (
-        <Figure key={name} variant="caption" style={styles.tieBreak}>
+        <FigureText key={name} variant="caption" style={styles.tieBreak}>
           {t(`broadcasts.tieBreakCodes.${name}`)}
-        </Figure>
+        </FigureText>
       ))}
     </View>
   );
@@ -79,9 +79,9 @@ export default memo(function StandingsRow({
         pressed && player && styles.pressed,
       ]}
     >
-      <Figure weight={600} style={styles.rank}>
+      <FigureText weight={600} style={styles.rank}>
         {rank}
-      </Figure>
+      </FigureText>
       <View style={styles.identity}>
         <View style={styles.nameLine}>
           {isFollowed && <Icon name="star" size={12} color="accent" />}
@@ -95,14 +95,14 @@ export default memo(function StandingsRow({
           </Typography>
         )}
       </View>
-      <Figure style={styles.played}>{playedCount}</Figure>
-      <Figure variant="row" weight={700} color="accent" isLtr style={styles.points}>
+      <FigureText style={styles.played}>{playedCount}</FigureText>
+      <FigureText variant="row" weight={700} color="accent" isLtr style={styles.points}>
         {formatPoints(points)}
-      </Figure>
+      </FigureText>
       {tieBreaks.map((tieBreak, index) => (
-        <Figure key={tieBreak} isLtr style={styles.tieBreak}>
+        <FigureText key={tieBreak} isLtr style={styles.tieBreak}>
           {formatTieBreak(tieBreak, tieBreakValues[index])}
-        </Figure>
+        </FigureText>
       ))}
     </Pressable>
   );

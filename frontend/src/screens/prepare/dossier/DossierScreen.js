@@ -143,7 +143,6 @@ const DossierContent = memo(function DossierContent({ opponent }) {
         </ChipRow>
       </View>
       <DeferredUpdate>
-        {' '}
         <Findings
           opponent={opponent}
           userColor={userColor}

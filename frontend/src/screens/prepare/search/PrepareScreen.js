@@ -61,7 +61,6 @@ function PlayerSearch() {
         </ChipRow>
       </View>
       <DeferredUpdate>
-        {' '}
         {name || filter.federation || filter.title ? (
           <SearchResults name={name} filter={filter} isReady={isReady} isTooShort={isTooShort} />
         ) : (
