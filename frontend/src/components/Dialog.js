@@ -40,6 +40,7 @@ export default function Dialog({
   if (wasCloseRequested && !hasUnsavedInput) setWasCloseRequested(false);
   const insetStyle = {
     marginTop: insets.top + SPACING.small,
+    marginBottom: isWide ? insets.bottom + SPACING.small : 0,
     paddingBottom: isWide ? 0 : insets.bottom,
   };
 
@@ -134,7 +135,6 @@ const createStyles = (colors) =>
     card: {
       maxWidth: MAX_FORM_WIDTH,
       maxHeight: MAX_CARD_HEIGHT,
-      marginBottom: SPACING.small,
       borderRadius: RADII.sheet,
     },
     header: {

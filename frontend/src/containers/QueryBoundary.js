@@ -1,5 +1,6 @@
 // The loading, failed, offline and loaded states of an RTK Query result.
 //   <QueryBoundary query={playersQuery}>{({ players }) => …}</QueryBoundary>
+import ScrollContent from '../components/ScrollContent.js';
 import SkeletonRows from '../components/SkeletonRows.js';
 import { useTransitionValue } from '../components/useTransitionValue.js';
 import { hasQueryFailed } from '../utils/hasQueryFailed.js';
@@ -28,7 +29,8 @@ export default function QueryBoundary({
     );
   }
   if (hasQueryFailed(query)) {
-    return <QueryError error={error} onRetry={refetch} isCompact={isCompact} />;
+    const failure = <QueryError error={error} onRetry={refetch} isCompact={isCompact} />;
+    return isCompact ? failure : <ScrollContent>{failure}</ScrollContent>;
   }
   return skeleton;
 }

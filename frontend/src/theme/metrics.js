@@ -5,5 +5,6 @@ export const RADII = { badge: 8, button: 10, input: 12, card: 16, sheet: 24, pil
 
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_FORM_WIDTH = 480;
-export const MIN_TWO_COLUMN_WIDTH = 700;
+// A phone on its side has about 680 between the rail and the notch.
+export const MIN_TWO_COLUMN_WIDTH = 660;
 export const MAX_CONTENT_WIDTH = 840;

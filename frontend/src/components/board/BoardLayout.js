@@ -10,7 +10,11 @@ import {
   useTextScale,
 } from '../../theme/TextScaleContext.js';
 import ScreenFrame from '../ScreenFrame.js';
-import { computeBoardSize, PLAYER_ROW_HEIGHT } from './boardLayoutMetrics.js';
+import {
+  computeBoardSize,
+  EVALUATION_BAR_THICKNESS,
+  PLAYER_ROW_HEIGHT,
+} from './boardLayoutMetrics.js';
 import BoardSlots from './BoardSlots.js';
 import { useBoardLayoutMode } from './useBoardLayoutMode.js';
 
@@ -89,6 +93,7 @@ export default function BoardLayout({
         <BoardSlots
           {...slots}
           mode={mode}
+          boardWidth={size + (renderEvaluationBar ? EVALUATION_BAR_THICKNESS : 0)}
           board={<BoardColumn {...boardProps} />}
           panel={children}
         />

@@ -5,8 +5,8 @@ import { snapBoardSize } from './boardGeometry.js';
 export const TOOLBAR_HEIGHT = 52;
 export const PLAYER_ROW_HEIGHT = 36;
 
-const HEADER_HEIGHT = 48;
-const EVALUATION_BAR_THICKNESS = 8;
+export const HEADER_HEIGHT = 48;
+export const EVALUATION_BAR_THICKNESS = 8;
 const MIN_SIDE_PANEL_WIDTH = 300;
 const MIN_BOARD_SIZE = 192;
 const TABLET_WIDE_WIDTH_RATIO = 0.58;

@@ -10,13 +10,17 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import ColorDisc from '../../components/ColorDisc.js';
 import { useAnnouncement } from '../../components/ScreenReaderContext.js';
 import Typography from '../../components/Typography.js';
+import { DEFAULT_LOCALE } from '../../i18n/locales.js';
 import { useAppearance } from '../../theme/AppearanceContext.js';
 import { RADII, SPACING } from '../../theme/metrics.js';
 import { MAX_DENSE_FONT_SCALE } from '../../theme/TextScaleContext.js';
+import { getFontStyle } from '../../theme/typography.js';
 import { formatClockTime } from '../../utils/formatClockTime.js';
 import { getActivationProps } from '../../utils/getActivationProps.js';
 
 const TENTHS_THRESHOLD_MS = 10_000;
+// One font in every language, since CHARACTER_WIDTH_EM describes its digits.
+const FIGURE_FONT = { ...getFontStyle(DEFAULT_LOCALE, 600), fontWeight: 'normal' };
 const CHARACTER_WIDTH_EM = 0.6;
 const MIN_CHARACTER_COUNT = 4;
 const MAX_FIGURE_HEIGHT_RATIO = 0.42;
@@ -63,7 +67,7 @@ export default function ClockFace({ clock, color, status, nowMs, isUpsideDown, o
       size.width / (characterCount * CHARACTER_WIDTH_EM),
       size.height * MAX_FIGURE_HEIGHT_RATIO,
     );
-    return { fontSize, lineHeight: fontSize * FIGURE_LINE_HEIGHT };
+    return { ...FIGURE_FONT, fontSize, lineHeight: fontSize * FIGURE_LINE_HEIGHT };
   }
 
   // It switches on touch-down, and unlike a Pressable also while the other half is still touched.
@@ -96,13 +100,7 @@ export default function ClockFace({ clock, color, status, nowMs, isUpsideDown, o
           </Typography>
         </View>
         {size && (
-          <Typography
-            weight={600}
-            color={foreground}
-            isLtr
-            allowFontScaling={false}
-            style={getFigureStyle()}
-          >
+          <Typography color={foreground} isLtr allowFontScaling={false} style={getFigureStyle()}>
             {timeText}
           </Typography>
         )}

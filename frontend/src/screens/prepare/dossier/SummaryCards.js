@@ -14,7 +14,6 @@ import FindingLine from './FindingLine.js';
 const BOARD_SIZE = 96;
 const TABLET_BOARD_SIZE = 176;
 const MIN_ROW_WIDTH = 260;
-const MIN_COLUMNS_WIDTH = 660;
 
 function CardTitle({ icon, color, title }) {
   return (
@@ -89,7 +88,7 @@ function RepertoireFallback({ repertoire, userColor, onChooseRepertoire }) {
 export default function SummaryCards({ findings, userColor, onOpen, onChooseRepertoire }) {
   const { t } = useTranslation();
   const { isTablet } = useWindowLayout();
-  const isColumn = useHasRoomForColumns(MIN_COLUMNS_WIDTH);
+  const isColumn = useHasRoomForColumns();
   const boardSize = isColumn && isTablet ? TABLET_BOARD_SIZE : BOARD_SIZE;
   const { descriptions, gameCount, repertoire } = findings;
   const cardProps = { isColumn, boardSize, userColor, onOpen };

@@ -62,7 +62,7 @@ const OpponentTree = memo(function OpponentTree({ opponent, params, onBack }) {
   const analysePosition = () =>
     openAnalysis({ game, nodeId: node.id, orientation: userColor, startsEngine: true });
   const analyseAction = {
-    icon: 'chip',
+    icon: 'magnify',
     label: t('database.analysePosition'),
     onPress: analysePosition,
   };
