@@ -28,7 +28,7 @@ test('puzzles', async ({ tour }) => {
 
 test('clock', async ({ tour }) => {
   await tour.pressButton('tools.clock');
-  await tour.captureStop('clock');
+  await tour.captureStop('clock', tour.getText('clock.tapToStart'));
   await tour.pressButton('clock.start');
   await tour.pressButton('clock.reset');
   await tour.captureDialog('clock-reset');

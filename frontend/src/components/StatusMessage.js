@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     paddingVertical: 32,
   },
   compact: { gap: SPACING.tight, paddingVertical: SPACING.gutter },
-  action: { marginTop: SPACING.small },
+  action: { minWidth: 128, marginTop: SPACING.small },
 });

@@ -12,6 +12,9 @@ import { zhCN } from 'date-fns/locale/zh-CN';
 import { useTranslation } from 'react-i18next';
 
 const DATE_LOCALES = { en: enGB, de, es, fr, ru, zh: zhCN, ar };
+const DATE_PATTERNS = { date: 'PP', dateTime: 'PPp' };
+// The Chinese locale's 'PP' is the ISO form, 2026-03-14.
+const CHINESE_DATE_PATTERNS = { date: 'PPP', dateTime: 'PPP HH:mm' };
 const BYTE_UNITS = [
   { key: 'units.gigabytes', byteCount: 2 ** 30 },
   { key: 'units.megabytes', byteCount: 2 ** 20 },
@@ -29,6 +32,7 @@ function createFormatters(locale, translate) {
   const ungroupedFormat = new Intl.NumberFormat(numberLocale, { useGrouping: false });
   const percentFormat = new Intl.NumberFormat(numberLocale, { style: 'percent' });
   const dateOptions = { locale: DATE_LOCALES[locale] };
+  const patterns = locale === 'zh' ? CHINESE_DATE_PATTERNS : DATE_PATTERNS;
 
   function formatBytes(byteCount) {
     const unit = BYTE_UNITS.find((entry) => byteCount >= entry.byteCount) ?? BYTE_UNITS.at(-1);
@@ -42,10 +46,10 @@ function createFormatters(locale, translate) {
     formatMoney: (cents, currency) =>
       new Intl.NumberFormat(numberLocale, { style: 'currency', currency }).format(cents / 100),
     formatBytes,
-    formatDate: (date) => format(date, 'PP', dateOptions),
+    formatDate: (date) => format(date, patterns.date, dateOptions),
     // The Chinese locale's own pattern writes midnight as 12:00.
     formatTime: (date) => format(date, 'HH:mm'),
-    formatDateTime: (date) => format(date, 'PPp', dateOptions),
+    formatDateTime: (date) => format(date, patterns.dateTime, dateOptions),
     formatRelativeTime: (date) => formatDistanceToNow(date, { ...dateOptions, addSuffix: true }),
   };
 }

@@ -26,8 +26,8 @@ function createTourDriver(app, { locale, fontScale, outputDirectory, inspectScre
   const fillField = (key, text) => getControl('textbox', key).fill(text);
 
   /** Captures the open screen once `content`, a locator, is visible. */
-  async function captureStop(name, content) {
-    await content?.waitFor();
+  async function captureStop(name, content = page.getByRole('heading').last()) {
+    await content.waitFor();
     await inspectScreen(page, { name, translations, outputDirectory });
   }
 

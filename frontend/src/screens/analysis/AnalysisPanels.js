@@ -9,7 +9,7 @@ import UnderlineTabs from '../../components/UnderlineTabs.js';
 import ExplorerPanel from '../../containers/explorer/ExplorerPanel.js';
 import MyFilesPanel from '../../containers/files/MyFilesPanel.js';
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
-import { MIN_PANEL_HEIGHT } from './analysisLayout.js';
+import { MIN_PANEL_HEIGHT, MIN_SHEET_HEIGHT } from './analysisLayout.js';
 import ReferenceSheet from './ReferenceSheet.js';
 
 const REFERENCE_PANELS = { explorer: ExplorerPanel, files: MyFilesPanel };
@@ -73,7 +73,7 @@ export default function AnalysisPanels({ workspace, referenceProps, children, ..
   return (
     <BoardLayout
       {...layoutProps}
-      minPanelHeight={MIN_PANEL_HEIGHT}
+      minPanelHeight={isReferenceOpen ? MIN_SHEET_HEIGHT : MIN_PANEL_HEIGHT}
       secondary={renderReference()}
       renderOverlay={isReferenceOpen ? renderSheet : undefined}
     >

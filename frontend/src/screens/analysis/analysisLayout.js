@@ -6,6 +6,8 @@ import { useTextScale } from '../../theme/TextScaleContext.js';
 
 /** The engine strip with one line, over the shortest useful move list. */
 export const MIN_PANEL_HEIGHT = 168;
+/** The explorer's tabs, filters and table header, over two and a half rows. */
+export const MIN_SHEET_HEIGHT = 232;
 
 // Header, toolbar, the engine with three lines, and the shortest useful move list.
 const MIN_HEIGHT_FOR_THREE_LINES = 356;
