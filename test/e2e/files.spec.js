@@ -213,6 +213,13 @@ test('finds a transposition in a sideline, and opens that very move', async ({ a
   await expectCurrentMove(page, '2. c4');
 });
 
+test('does not call the library empty during the first sync', async ({ app, server }) => {
+  await app.page.route('**/sync?*', () => {});
+  await openFilesTab(app, await createUserWithFile(server, ONE_GAME));
+
+  await expect(app.page.getByText('Fetching your files')).toBeVisible();
+});
+
 test.describe('a position search before the first sync has ended', () => {
   async function searchBeforeSync(app, server) {
     await app.page.route('**/sync?*', () => {});

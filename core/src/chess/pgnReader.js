@@ -77,9 +77,8 @@ function readGame(tokenizer, parseMove) {
 
   if (variant === 'chess960') delete headers.Variant;
   if (!parseResult(headers.Result).points) headers.Result = movetext.resultText;
-  decodePortableTags(headers);
   const moveTree = createMoveTree(movetext.nodes);
-  const game = { ...deriveResultFields(headers), startFen, variant, moveTree };
+  const game = { ...deriveResultFields(decodePortableTags(headers)), startFen, variant, moveTree };
   return { game, problem: movetext.problem };
 }
 

@@ -86,15 +86,18 @@ function joinContinuedTags(headers) {
   }
 }
 
-/** Restores `headers` in place. A rating that another program has since filled in stays. */
+// A rating that another program has since filled in stays.
+function getOriginalName(name, headers) {
+  if (!name.endsWith(AS_WRITTEN)) return name;
+  const plainName = name.slice(0, -AS_WRITTEN.length);
+  return RATING_TAG_PATTERN.test(plainName) && !headers[plainName] ? plainName : name;
+}
+
 export function decodePortableTags(headers) {
-  const names = Object.keys(headers);
-  if (names.some((name) => name.includes(CONTINUED))) joinContinuedTags(headers);
-  for (const name of names.filter((candidate) => candidate.endsWith(AS_WRITTEN))) {
-    const plainName = name.slice(0, -AS_WRITTEN.length);
-    if (plainName === 'Result' || (RATING_TAG_PATTERN.test(plainName) && !headers[plainName])) {
-      headers[plainName] = headers[name];
-      delete headers[name];
-    }
-  }
+  const isEncodedName = (name) => name.endsWith(AS_WRITTEN) || name.includes(CONTINUED);
+  if (!Object.keys(headers).some(isEncodedName)) return headers;
+  const { [`Result${AS_WRITTEN}`]: Result = headers.Result, ...tags } = headers;
+  joinContinuedTags(tags);
+  const entries = Object.entries(tags).map(([name, value]) => [getOriginalName(name, tags), value]);
+  return { ...Object.fromEntries(entries), Result };
 }

@@ -16,7 +16,17 @@ function selectSyncStatus(state) {
 export function useSync() {
   const dispatch = useDispatch();
   const status = useSelector(selectSyncStatus);
-  const { pendingCount, refusedCount, conflictCount, lastSyncedAt } = useSelector(selectSyncState);
+  const { pendingCount, refusedCount, conflictCount, hasUnfetchedChanges, lastSyncedAt } =
+    useSelector(selectSyncState);
   const syncNow = useCallback(() => dispatch(requestSync()), [dispatch]);
-  return { status, pendingCount, refusedCount, conflictCount, lastSyncedAt, syncNow };
+  const isDownloading = status === 'syncing' && Boolean(hasUnfetchedChanges);
+  return {
+    status,
+    isDownloading,
+    pendingCount,
+    refusedCount,
+    conflictCount,
+    lastSyncedAt,
+    syncNow,
+  };
 }

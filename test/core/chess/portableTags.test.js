@@ -13,6 +13,11 @@ describe.each([
     expect(writePortablePgn(parseGame(pgn))).toMatch(expectedPattern);
   });
 
+  test('is exported again as the same text', () => {
+    const exportedPgn = writePortablePgn(parseGame(pgn));
+    expect(writePortablePgn(parseGame(exportedPgn))).toBe(exportedPgn);
+  });
+
   test('is read back as it was', () => {
     const { headers, result } = parseGame(writePortablePgn(parseGame(pgn)));
     expect([headers, result]).toEqual([parseGame(pgn).headers, parseGame(pgn).result]);

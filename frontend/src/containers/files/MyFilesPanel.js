@@ -69,7 +69,7 @@ function PositionSummary({ summary, serverSearch, variant, orientation, onPlayMo
   const openHit = useOpenPositionHit({ hits, fen, orientation });
   if (hits.length === 0) {
     return (
-      serverSearch.isConclusive && (
+      serverSearch.hasNoGames && (
         <StatusMessage
           isCompact
           icon="folder-search-outline"

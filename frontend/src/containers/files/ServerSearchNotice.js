@@ -6,7 +6,7 @@ import { SPACING } from '../../theme/metrics.js';
 /** Says that a search may lack games, for as long as it may. `search` is from useServerSearch. */
 export default function ServerSearchNotice({ search }) {
   const { t } = useTranslation();
-  if (search.isConclusive) return null;
+  if (search.status === 'unneeded' || search.status === 'answered') return null;
   return search.status === 'searching' ? (
     <Notice
       icon="cloud-sync-outline"

@@ -6,7 +6,8 @@ import { selectSyncState } from '../../store/librarySlice.js';
 
 /**
  * While the device lacks part of the account's library, fetches the server's games that reach `fen`
- * into it. `status` is unneeded, searching, answered or failed.
+ * into it. `status` is unneeded, searching, answered or failed. With `hasNoGames`, the server adds
+ * nothing to the device's own search.
  */
 export function useServerSearch(fen) {
   const { libraries } = useServices();
@@ -39,9 +40,9 @@ export function useServerSearch(fen) {
     return listNewIds(page);
   }
 
-  if (!syncEngine) return { status: 'unneeded', isConclusive: true };
+  if (!syncEngine) return { status: 'unneeded', hasNoGames: true };
   if (result.fen !== fen || result.attemptCount !== attemptCount) return { status: 'searching' };
-  const { status, nextCursor } = result;
-  const isConclusive = status === 'answered';
-  return { status, isConclusive, hasMore: nextCursor !== null, fetchMoreGames, retrySearch };
+  const { status, gameIds, nextCursor } = result;
+  const hasNoGames = gameIds?.length === 0;
+  return { status, hasNoGames, hasMore: nextCursor !== null, fetchMoreGames, retrySearch };
 }

@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/IconButton.js';
-import StatusMessage from '../../components/StatusMessage.js';
 import TopBar from '../../components/TopBar.js';
 import { useFileTree } from '../../hooks/useFileTree.js';
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import { getFolderPath } from '../../utils/folderTree.js';
 import { ADD_BUTTON_CLEARANCE } from './AddButton.js';
+import EmptyFolderMessage from './EmptyFolderMessage.js';
 import EntryDialog from './EntryDialog.js';
 import EntryRow from './EntryRow.js';
 import EntrySelectionBar from './EntrySelectionBar.js';
@@ -93,14 +93,7 @@ export default function FilesScreen({ navigation, route }) {
           />
         )}
         ListHeaderComponent={<FolderHeader path={path} onSelectFolder={openFolder} />}
-        emptyState={
-          <StatusMessage
-            icon="folder-open-outline"
-            title={folder ? t('files.emptyFolderTitle') : t('files.emptyTitle')}
-            message={t('files.emptyMessage')}
-            action={importAction}
-          />
-        }
+        emptyState={<EmptyFolderMessage isTopLevel={!folder} importAction={importAction} />}
       />
       {!selection.isActive && <FolderAddButton folderId={folderId} importAction={importAction} />}
       {dialog && <EntryDialog dialog={dialog} folders={tree.folders} onChange={setDialog} />}

@@ -63,7 +63,8 @@ export default function PositionSearchScreen({ navigation, route }) {
   const countText = hasMore
     ? t('positionSearch.moreThan', { total: hits.length })
     : t('common.gameCount', { count: hits.length });
-  const subtitleParts = [t(`editor.toMove.${getTurn(fen)}`), query.data && countText];
+  const isCounted = hits.length > 0 || (query.data && serverSearch.hasNoGames);
+  const subtitleParts = [t(`editor.toMove.${getTurn(fen)}`), isCounted && countText];
 
   return (
     <BoardLayout
@@ -86,7 +87,7 @@ export default function PositionSearchScreen({ navigation, route }) {
         )}
         onEndReached={loadMore}
         emptyState={
-          serverSearch.isConclusive ? (
+          serverSearch.hasNoGames ? (
             <StatusMessage
               icon="folder-search-outline"
               title={t('positionSearch.emptyTitle')}
