@@ -2,6 +2,7 @@
 import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import { transformWithOxc } from 'vite';
+import { createLazyImportPlugin } from './createLazyImportPlugin.js';
 
 const REPOSITORY_ROOT = path.resolve(import.meta.dirname, '../..');
 // Libraries ship their own browser builds as .web.js files.
@@ -62,7 +63,10 @@ export function createViteConfig({ isProduction, apiUrl = null }) {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions: EXTENSIONS,
     },
-    plugins: [createCompilePlugin([APP_SOURCE_PATTERN, UNCOMPILED_LIBRARY_PATTERN])],
+    plugins: [
+      createCompilePlugin([APP_SOURCE_PATTERN, UNCOMPILED_LIBRARY_PATTERN]),
+      createLazyImportPlugin(),
+    ],
     optimizeDeps: {
       exclude: ['@sqlite.org/sqlite-wasm'],
       rolldownOptions: {
