@@ -82,7 +82,7 @@ export default [
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   {
-    files: ['dev/browser/**', 'test/{e2e,tour}/**'],
+    files: ['bench/screens/observePage.js', 'dev/browser/**', 'test/{e2e,tour}/**'],
     languageOptions: { globals: globals.browser },
   },
   {
