@@ -39,6 +39,8 @@ export function emulateFontScale(fontScale) {
 
   reportFontScale();
   Dimensions.addEventListener('change', reportFontScale);
+  // New safe area insets arrive through a CSS transition, and change the room for text.
+  document.addEventListener('transitionend', reportFontScale);
   new MutationObserver(scaleAllText).observe(document.body, {
     subtree: true,
     childList: true,

@@ -7,17 +7,36 @@ import { inspectTextLayout } from './support/textLayout.js';
 const listLayoutFaults = async (page) =>
   (await inspectTextLayout(page)).filter(({ fault }) => fault);
 
+// Only the analysis screen's landscape layout has this tab.
+const getMovesTab = (page) => page.getByText('Moves', { exact: true });
+
+async function rotateToLandscape(page) {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await getMovesTab(page).waitFor();
+}
+
 test('rotating keeps a dialog that a board panel opened', async ({ app }) => {
   const { page } = app;
   await app.open();
   await pressButton(page, 'New analysis');
   await pressButton(page, 'Local');
 
-  await page.setViewportSize({ width: 844, height: 390 });
-  // Only the landscape layout has this tab.
-  await page.getByText('Moves', { exact: true }).waitFor();
+  await rotateToLandscape(page);
 
   await expect(page.getByRole('dialog', { name: 'Engine' })).toBeVisible();
+});
+
+test('rotating there and back keeps the explorer sheet open', async ({ app }) => {
+  const { page } = app;
+  await app.open();
+  await pressButton(page, 'New analysis');
+  await pressButton(page, 'Explorer');
+
+  await rotateToLandscape(page);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await getMovesTab(page).waitFor({ state: 'detached' });
+
+  await expect(page.getByText('See what masters play')).toBeInViewport();
 });
 
 test.describe('with text at 200% on a small phone', () => {

@@ -92,7 +92,8 @@ const createStyles = (colors) =>
       borderColor: colors.border,
       borderRadius: 30,
       backgroundColor: colors.card,
-      boxShadow: `0 6px 20px ${colors.shadow}`,
+      // The second shadow fades out the content that scrolls beneath.
+      boxShadow: `0 6px 20px ${colors.shadow}, 0 56px 24px 32px ${colors.page}`,
     },
     rail: {
       justifyContent: 'center',

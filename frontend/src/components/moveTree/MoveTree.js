@@ -76,6 +76,8 @@ function useFoldOverrides(game, currentNodeId) {
 
 function MeasuredMoveTree({
   listWidth,
+  foldOverrides,
+  onFoldChange,
   game,
   currentNodeId,
   onSelectNode,
@@ -87,7 +89,6 @@ function MeasuredMoveTree({
     () => createRowBuilder({ listWidth, fontScale }),
     [listWidth, fontScale],
   );
-  const [foldOverrides, setFolded] = useFoldOverrides(game, currentNodeId);
   const rows = useMemo(() => buildRows(game, foldOverrides), [buildRows, game, foldOverrides]);
   const rowIndex = findRowIndex(rows, getNode(game, currentNodeId));
   const { listProps, moveRef } = useCurrentMoveInView({
@@ -112,7 +113,7 @@ function MeasuredMoveTree({
         emptyState={rows.length === 0 ? emptyState : null}
         onSelectNode={selectNode}
         onLongPressNode={longPressNode}
-        onFoldChange={setFolded}
+        onFoldChange={onFoldChange}
       />
     </CurrentMoveContext>
   );
@@ -121,6 +122,7 @@ function MeasuredMoveTree({
 /** `emptyState` is shown for a game without moves. */
 export default function MoveTree(treeProps) {
   const [listWidth, setListWidth] = useState(0);
+  const [foldOverrides, setFolded] = useFoldOverrides(treeProps.game, treeProps.currentNodeId);
 
   // A covered screen can report a width of zero.
   const handleLayout = ({ nativeEvent: { layout } }) =>
@@ -128,7 +130,16 @@ export default function MoveTree(treeProps) {
 
   return (
     <View testID="move-tree" onLayout={handleLayout} style={[styles.tree, { direction: 'ltr' }]}>
-      {listWidth > 0 && <MeasuredMoveTree {...treeProps} listWidth={listWidth} />}
+      {/* A wider list has fewer rows, and FlashList throws on a removed row's late layout event. */}
+      {listWidth > 0 && (
+        <MeasuredMoveTree
+          key={listWidth}
+          {...treeProps}
+          listWidth={listWidth}
+          foldOverrides={foldOverrides}
+          onFoldChange={setFolded}
+        />
+      )}
     </View>
   );
 }
