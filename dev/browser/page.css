@@ -10,6 +10,13 @@ body,
   display: flex;
 }
 
+/* The window's background. axe falls back to it for a sheet that extends below the screen. */
+@media (prefers-color-scheme: dark) {
+  html {
+    background: #181c1f;
+  }
+}
+
 #announcements {
   position: fixed;
   top: 0;

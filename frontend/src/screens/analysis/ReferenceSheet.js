@@ -17,7 +17,6 @@ function SheetBackground({ style }) {
 
 /** A sheet that rests under the board, drags to full height, and closes when dragged down. */
 export default function ReferenceSheet({ restingHeight, onClose, children }) {
-  const styles = useStyles(createStyles);
   const snapPoints = useMemo(() => [restingHeight, '100%'], [restingHeight]);
   return (
     <BottomSheet
@@ -34,7 +33,7 @@ export default function ReferenceSheet({ restingHeight, onClose, children }) {
       backgroundComponent={SheetBackground}
       onClose={onClose}
     >
-      <View style={styles.content}>{children}</View>
+      {children}
     </BottomSheet>
   );
 }
@@ -49,7 +48,6 @@ const createStyles = (colors) =>
       borderRadius: RADII.pill,
       backgroundColor: colors.border,
     },
-    content: { flex: 1, backgroundColor: colors.card },
     background: {
       borderTopLeftRadius: RADII.sheet,
       borderTopRightRadius: RADII.sheet,
