@@ -19,7 +19,9 @@ async function waitForLayout({ quietFrameCount, maxFrameCount }) {
   // The safe area library learns of new insets through a CSS transition.
   const transitions = document
     .getAnimations()
-    .filter((animation) => animation instanceof CSSTransition);
+    .filter((animation) => animation instanceof CSSTransition)
+    // A transition on a covered screen never finishes.
+    .filter(({ effect }) => effect.target.checkVisibility());
   await Promise.allSettled(transitions.map(({ finished }) => finished));
   let remainingCount = quietFrameCount;
   const observer = new MutationObserver(() => (remainingCount = quietFrameCount));
