@@ -7,7 +7,7 @@ import * as libraryTables from '../../backend/db/schema/library.js';
 
 const RESTORE_DURATION_MS = 10 * MINUTE_MS;
 
-export function setStorageUsed(server, user, storageUsedBytes) {
+function setStorageUsed(server, user, storageUsedBytes) {
   return server.db.update(users).set({ storageUsedBytes }).where(eq(users.id, user.id));
 }
 

@@ -4,7 +4,7 @@ import { fillField, pressButton } from './controls.js';
 
 export const getCurrentMove = (page) => page.getByTestId('current-move').filter({ visible: true });
 
-export const readClipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
+const readClipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 
 export const writeClipboard = (page, text) =>
   page.evaluate((clipboardText) => navigator.clipboard.writeText(clipboardText), text);

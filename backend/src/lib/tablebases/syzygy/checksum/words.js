@@ -5,7 +5,7 @@ export const WORD_SIZE = BigUint64Array.BYTES_PER_ELEMENT;
 
 const PAIR_MULTIPLIER = 0x9ddfea08eb382d69n;
 
-export const truncateWord = (value) => BigInt.asUintN(64, value);
+const truncateWord = (value) => BigInt.asUintN(64, value);
 
 export const rotateRight = (word, bitCount) =>
   truncateWord((truncateWord(word) >> bitCount) | (word << (64n - bitCount)));
