@@ -1,7 +1,12 @@
 // A mutable typed-array board for bulk work: the master database and tablebase generation.
 // Moves that a user plays or imports go through core/src/chess instead.
 import { isKingSafeAfter } from './attacks.js';
-import {
+import * as moveModule from './moves.js';
+import * as pieceModule from './pieces.js';
+import * as squareModule from './squares.js';
+
+// V8 inlines local constants into hot code, but reloads an imported name at each use.
+const {
   getCastledKingSquare,
   getCastledRookSquare,
   getOrigin,
@@ -9,8 +14,8 @@ import {
   getTarget,
   isCastling,
   NO_MOVE,
-} from './moves.js';
-import {
+} = moveModule;
+const {
   EMPTY,
   getPieceColor,
   getPieceType,
@@ -21,8 +26,8 @@ import {
   PIECE_CODE_COUNT,
   ROOK,
   WHITE,
-} from './pieces.js';
-import { NO_SQUARE, PAWN_ATTACKS, PAWN_STEPS, SQUARE_COUNT } from './squares.js';
+} = pieceModule;
+const { NO_SQUARE, PAWN_ATTACKS, PAWN_STEPS, SQUARE_COUNT } = squareModule;
 
 /** Each piece keeps one slot for the whole game. A side's first slot is its king's. */
 export const SLOTS_PER_SIDE = 16;

@@ -1,7 +1,12 @@
 // Attack detection and king safety on the typed-array board.
-import { getOrigin, getTarget, NO_MOVE } from './moves.js';
-import { EMPTY, getPieceColor, getPieceType, KING, makePiece, PAWN } from './pieces.js';
-import { canReach, findFirstPieceOnLine, NO_SQUARE, PAWN_ATTACKS, PAWN_STEPS } from './squares.js';
+import * as moveModule from './moves.js';
+import * as pieceModule from './pieces.js';
+import * as squareModule from './squares.js';
+
+// V8 inlines local constants into hot code, but reloads an imported name at each use.
+const { getOrigin, getTarget, NO_MOVE } = moveModule;
+const { EMPTY, getPieceColor, getPieceType, KING, makePiece, PAWN, QUEEN } = pieceModule;
+const { canReach, PAWN_ATTACKS, PAWN_STEPS } = squareModule;
 
 export function isSquareAttacked(board, square, byColor) {
   const { squares } = board;
@@ -27,24 +32,13 @@ export function isInCheck(board, color) {
   return isSquareAttacked(board, board.getKingSquare(color), color ^ 1);
 }
 
-/** Tests for an attack on the mover's king along the one line that passes `square`. */
-function isAttackedThrough({ squares, turn }, kingSquare, square) {
-  const origin = findFirstPieceOnLine(squares, kingSquare, square);
-  if (origin === NO_SQUARE) return false;
-  const piece = squares[origin];
-  return (
-    getPieceColor(piece) !== turn && canReach(squares, getPieceType(piece), origin, kingSquare)
-  );
-}
-
-/** A cheap test that rules out a check after most moves, from the two squares that changed. */
-function mayBeInCheck(board, kingSquare) {
-  const { squares, lastMove } = board;
+/** A cheap test that rules out a check after most moves: neither end of the move sees the king. */
+function mayBeInCheck({ squares, lastMove }, kingSquare) {
   if (lastMove === NO_MOVE) return true;
   const type = getPieceType(squares[getTarget(lastMove)]);
   return (
     canReach(squares, type === PAWN ? KING : type, kingSquare, getTarget(lastMove)) ||
-    isAttackedThrough(board, kingSquare, getOrigin(lastMove))
+    canReach(squares, QUEEN, kingSquare, getOrigin(lastMove))
   );
 }
 
@@ -55,19 +49,17 @@ export function isKingSafeAfter(board, origin, target) {
   const isEnPassant = target === board.enPassantSquare && getPieceType(piece) === PAWN;
   const isKing = getPieceType(piece) === KING;
   const kingSquare = isKing ? target : board.getKingSquare(turn);
-  // Otherwise only a pin can make the move illegal.
-  const needsFullTest = isKing || isEnPassant || mayBeInCheck(board, kingSquare);
+  const mayExposeKing = isKing || isEnPassant || canReach(squares, QUEEN, kingSquare, origin);
+  if (!mayExposeKing && !mayBeInCheck(board, kingSquare)) return true;
 
   const capturedSquare = isEnPassant ? target - PAWN_STEPS[turn] : target;
   const captured = squares[capturedSquare];
   squares[origin] = EMPTY;
   squares[capturedSquare] = EMPTY;
   squares[target] = piece;
-  const isAttacked = needsFullTest
-    ? isSquareAttacked(board, kingSquare, turn ^ 1)
-    : isAttackedThrough(board, kingSquare, origin);
+  const isSafe = !isSquareAttacked(board, kingSquare, turn ^ 1);
   squares[target] = EMPTY;
   squares[capturedSquare] = captured;
   squares[origin] = piece;
-  return !isAttacked;
+  return isSafe;
 }

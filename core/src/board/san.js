@@ -2,27 +2,16 @@
 import { isInCheck, isKingSafeAfter } from './attacks.js';
 import { Board } from './Board.js';
 import { findCastlingMove, generateLegalMoves, hasOpponentPiece } from './legalMoves.js';
-import {
-  formatUci,
-  getOrigin,
-  getPromotion,
-  getTarget,
-  isCastling,
-  isKingside,
-  makeMove,
-  NO_MOVE,
-} from './moves.js';
-import {
-  EMPTY,
-  getPieceType,
-  makePiece,
-  PAWN,
-  PIECE_LETTERS,
-  PIECE_TYPES,
-  PROMOTION_TYPES,
-  QUEEN,
-} from './pieces.js';
-import {
+import * as moveModule from './moves.js';
+import * as pieceModule from './pieces.js';
+import * as squareModule from './squares.js';
+
+// V8 inlines local constants into hot code, but reloads an imported name at each use.
+const { formatUci, getOrigin, getPromotion, getTarget, isCastling, isKingside, makeMove, NO_MOVE } =
+  moveModule;
+const { EMPTY, getPieceType, makePiece, PAWN, PIECE_LETTERS, PIECE_TYPES, PROMOTION_TYPES, QUEEN } =
+  pieceModule;
+const {
   BACK_RANKS,
   canReach,
   formatSquare,
@@ -32,7 +21,7 @@ import {
   NO_SQUARE,
   PAWN_START_RANKS,
   PAWN_STEPS,
-} from './squares.js';
+} = squareModule;
 
 const UNSPECIFIED = -1;
 const CASTLING_PATTERN = /^[O0o]\W?[O0o](\W?[O0o])?[+#!?]*$/;

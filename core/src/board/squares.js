@@ -73,30 +73,6 @@ function buildStepTable() {
 /** The index difference of one step towards the target, or 0 if the piece has no such move. */
 const PIECE_STEPS = buildStepTable();
 
-function buildLineTable() {
-  const lineEnds = new Int8Array(SQUARE_COUNT * SQUARE_COUNT);
-  PIECE_RAYS[QUEEN].forEach((rays, origin) => {
-    for (const ray of rays) {
-      for (const target of ray) lineEnds[getStepIndex(0, origin, target)] = ray[ray.length - 1];
-    }
-  });
-  return lineEnds;
-}
-
-/** The square at which the line from an origin through a target meets the edge. */
-const LINE_ENDS = buildLineTable();
-
-/** Returns the first occupied square on the line from `origin` through `target`, or NO_SQUARE. */
-export function findFirstPieceOnLine(squares, origin, target) {
-  const step = PIECE_STEPS[getStepIndex(QUEEN, origin, target)];
-  if (step === 0) return NO_SQUARE;
-  const lastSquare = LINE_ENDS[getStepIndex(0, origin, target)];
-  for (let square = origin + step; square !== lastSquare + step; square += step) {
-    if (squares[square] !== EMPTY) return square;
-  }
-  return NO_SQUARE;
-}
-
 /** Tests whether a piece other than a pawn attacks `target` from `origin`, given the blockers. */
 export function canReach(squares, type, origin, target) {
   const step = PIECE_STEPS[getStepIndex(type, origin, target)];

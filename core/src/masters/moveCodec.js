@@ -3,7 +3,14 @@
 // index 15 means that the real index follows in a second byte.
 import { getCastlingIndex, SLOTS_PER_SIDE } from '../board/Board.js';
 import { formatFenKey } from '../board/boardFen.js';
-import {
+import * as moveModule from '../board/moves.js';
+import * as pieceModule from '../board/pieces.js';
+import { formatSan, isLegalMove } from '../board/san.js';
+import * as squareModule from '../board/squares.js';
+import { CorruptDataError } from './bytes.js';
+
+// V8 inlines local constants into hot code, but reloads an imported name at each use.
+const {
   getOrigin,
   getPromotion,
   getTarget,
@@ -12,8 +19,8 @@ import {
   makeCastlingMove,
   makeMove,
   NO_MOVE,
-} from '../board/moves.js';
-import {
+} = moveModule;
+const {
   BLACK,
   EMPTY,
   getPieceType,
@@ -24,9 +31,8 @@ import {
   PIECE_TYPES,
   PROMOTION_TYPES,
   WHITE,
-} from '../board/pieces.js';
-import { formatSan, isLegalMove } from '../board/san.js';
-import {
+} = pieceModule;
+const {
   BACK_RANKS,
   getRank,
   PAWN_ATTACKS,
@@ -34,8 +40,7 @@ import {
   PAWN_STEPS,
   PIECE_RAYS,
   SQUARE_COUNT,
-} from '../board/squares.js';
-import { CorruptDataError } from './bytes.js';
+} = squareModule;
 
 const ESCAPE_INDEX = 15;
 const MOVES_PER_ROW = 32;
