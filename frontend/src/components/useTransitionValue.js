@@ -1,4 +1,5 @@
 import { startTransition, useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 // Every store update restarts a transition, and an engine or a live round never stops updating.
 const TRANSITION_TIMEOUT_MS = 300;
@@ -10,12 +11,17 @@ const TRANSITION_TIMEOUT_MS = 300;
 export function useTransitionValue(value, initialValue = value) {
   const [renderedValue, setRenderedValue] = useState(initialValue);
   const isCurrent = renderedValue === value;
+  const renderLatestValue = useLatestCallback(() => setRenderedValue(value));
+
+  useEffect(() => {
+    if (!isCurrent) startTransition(() => setRenderedValue(value));
+  }, [value, isCurrent]);
+
   useEffect(() => {
     if (isCurrent) return undefined;
-    const renderValue = () => setRenderedValue(value);
-    startTransition(renderValue);
-    const timer = setTimeout(renderValue, TRANSITION_TIMEOUT_MS);
+    const timer = setTimeout(renderLatestValue, TRANSITION_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [value, isCurrent]);
+  }, [renderedValue, isCurrent, renderLatestValue]);
+
   return renderedValue;
 }

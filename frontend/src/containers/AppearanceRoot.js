@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { memo, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -17,22 +17,7 @@ function BoardPreferencesProvider({ children }) {
   return <BoardPreferencesContext value={boardPreferences}>{children}</BoardPreferencesContext>;
 }
 
-/** Applies the language, layout direction and colour scheme from Settings, without a restart. */
-export default function AppearanceRoot({ children }) {
-  const { i18n } = useTranslation();
-  const locale = i18n.language;
-  // Either renders every open screen again, so the menu that changed it closes first.
-  const preferredLocale = useTransitionValue(useSelector((state) => selectSettings(state).locale));
-  const preferredScheme = useTransitionValue(
-    useSelector((state) => selectSettings(state).colorScheme),
-  );
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const colorScheme = preferredScheme === 'system' ? systemScheme : preferredScheme;
-
-  useEffect(() => {
-    if (locale !== preferredLocale) i18n.changeLanguage(preferredLocale);
-  }, [i18n, locale, preferredLocale]);
-
+const ThemedRoot = memo(function ThemedRoot({ colorScheme, locale, children }) {
   return (
     <AppearanceProvider colorScheme={colorScheme} locale={locale}>
       <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
@@ -40,6 +25,30 @@ export default function AppearanceRoot({ children }) {
         <BoardPreferencesProvider>{children}</BoardPreferencesProvider>
       </DirectionView>
     </AppearanceProvider>
+  );
+});
+
+/** These settings render every open screen again, so the menu that changed one closes first. */
+function useAppearanceSetting(name) {
+  return useTransitionValue(useSelector((state) => selectSettings(state)[name]));
+}
+
+/** Applies the language, layout direction and colour scheme from Settings, without a restart. */
+export default function AppearanceRoot({ children }) {
+  const { i18n } = useTranslation();
+  const locale = useAppearanceSetting('locale');
+  const preferredScheme = useAppearanceSetting('colorScheme');
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = preferredScheme === 'system' ? systemScheme : preferredScheme;
+
+  useEffect(() => {
+    if (i18n.language !== locale) i18n.changeLanguage(locale);
+  }, [i18n, locale]);
+
+  return (
+    <ThemedRoot colorScheme={colorScheme} locale={i18n.language}>
+      {children}
+    </ThemedRoot>
   );
 }
 
