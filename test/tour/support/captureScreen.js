@@ -21,6 +21,8 @@ async function waitForLayout({ quietFrameCount, maxFrameCount }) {
   observer.observe(document.body, { subtree: true, childList: true, attributes: true });
   for (let index = 0; index < maxFrameCount && remainingCount > 0; index++, remainingCount--) {
     await new Promise((resolve) => requestAnimationFrame(resolve));
+    // React renders a transition over several frames before it changes the page.
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 100 }));
     // The safe area library learns of new insets through a CSS transition.
     if (document.getAnimations().some((animation) => animation instanceof CSSTransition)) {
       remainingCount = quietFrameCount;

@@ -22,7 +22,7 @@ const TABLET_BOARD_SIZE = 272;
 
 function PhoneCard({ preview, actions }) {
   const { boardProps, ...rowProps } = preview ?? {};
-  const boardSize = useTextScale().hasLargeText ? SMALL_BOARD_SIZE : PHONE_BOARD_SIZE;
+  const boardSize = useTextScale().hasVeryLargeText ? SMALL_BOARD_SIZE : PHONE_BOARD_SIZE;
   return (
     <Card isFlush>
       {preview ? (
@@ -84,8 +84,8 @@ export default memo(function ResumeCard({ summaries }) {
   const preview = useLatestPreview(summaries);
   const [isPasting, setIsPasting] = useState(false);
   const { isTablet } = useWindowLayout();
-  const { hasLargeText } = useTextScale();
-  const CardLayout = isTablet && !hasLargeText ? TabletCard : PhoneCard;
+  const { hasVeryLargeText } = useTextScale();
+  const CardLayout = isTablet && !hasVeryLargeText ? TabletCard : PhoneCard;
   const actions = (
     <>
       <Button
