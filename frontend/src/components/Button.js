@@ -45,6 +45,7 @@ export default function Button({
 const createStyles = (colors) =>
   StyleSheet.create({
     button: {
+      maxWidth: '100%',
       minHeight: 54,
       flexDirection: 'row',
       alignItems: 'center',

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { MAX_DENSE_FONT_SCALE } from '../theme/TextScaleContext.js';
 import IconButton from './IconButton.js';
 import TextField from './TextField.js';
 
@@ -10,6 +11,7 @@ export default function SearchField({ label, value, onChangeText, ...textFieldPr
       isLabelHidden
       placeholder={label}
       icon="magnify"
+      maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -29,11 +29,18 @@ function BoardColumn({
 }) {
   const isVertical = mode !== 'portrait';
   const isTablet = isVertical && mode !== 'landscape';
-  const playerRowStyle = [styles.playerRow, { width: size }];
+  const playerRowStyle = [styles.playerRow, isVertical && { width: size }];
   return (
-    <View style={[styles.boardColumn, isInset && styles.inset]}>
+    <View style={[styles.boardColumn, isVertical && styles.centered, isInset && styles.inset]}>
       {aboveBoard && <View style={playerRowStyle}>{aboveBoard}</View>}
-      <View style={[styles.board, isVertical && styles.row, isTablet && styles.rounded]}>
+      <View
+        style={[
+          styles.board,
+          styles.centered,
+          isVertical && styles.row,
+          isTablet && styles.rounded,
+        ]}
+      >
         {renderBoard(size)}
         {renderEvaluationBar?.({ isVertical })}
       </View>
@@ -105,7 +112,8 @@ export default function BoardLayout({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   // Raised, so that a piece dragged past the board's edge stays visible.
-  boardColumn: { alignSelf: 'center', zIndex: 1 },
+  boardColumn: { zIndex: 1 },
+  centered: { alignSelf: 'center' },
   inset: { marginTop: SPACING.small },
   board: { zIndex: 1 },
   rounded: { overflow: 'hidden', borderRadius: RADII.badge },

@@ -52,7 +52,7 @@ export default function MovePathBar({ line, currentNode, onSelectNode }) {
         onLayout={() => scrollToNode(currentNode.id)}
       >
         {line.length === 0 && (
-          <Typography color="muted" style={styles.hint}>
+          <Typography variant="detail" color="muted" style={styles.hint}>
             {t('database.playHint')}
           </Typography>
         )}

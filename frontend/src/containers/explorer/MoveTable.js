@@ -46,8 +46,7 @@ export function MoveTableHeading({ columns }) {
           key={label}
           variant="caption"
           color="secondary"
-          numberOfLines={1}
-          adjustsFontSizeToFit
+          numberOfLines={2}
           {...textProps}
         >
           {label}

@@ -91,7 +91,7 @@ export default function GameSearchForm({ initialCriteria = {}, orientation, onSe
       </View>
       <FormField {...getFieldProps('opponent')} autoCapitalize="words" />
       <View style={styles.group}>
-        <FormField {...getFieldProps('opening')} placeholder={t('gameSearch.openingPlaceholder')} />
+        <FormField {...getFieldProps('opening')} hint={t('gameSearch.openingHint')} />
         {values.opening.length >= MIN_SUGGESTION_LENGTH && (
           <OpeningSuggestions
             text={values.opening}

@@ -131,6 +131,7 @@ export default function PositionEditorScreen({ navigation, route: { params = {} 
         )}
         boardFooter={<PiecePalette tool={tool} onSelectTool={setTool} dragProps={dragProps} />}
         boardFooterHeight={PALETTE_HEIGHT}
+        maxBoardHeightRatio={0.55}
         toolbar={toolbar}
       >
         {wasRejected && (
