@@ -1,23 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
+import { useWindowLayout } from '../theme/layout.js';
 import { SPACING } from '../theme/metrics.js';
-import { TextScaleProvider, useTextScale } from '../theme/TextScaleContext.js';
+import { TextScaleProvider } from '../theme/TextScaleContext.js';
 import IconButton from './IconButton.js';
 import Typography from './Typography.js';
 
-function getTitleVariant({ hasSubtitle, hasBackButton }) {
+function getTitleVariant({ hasSubtitle, isCompact }) {
   if (hasSubtitle) return 'row';
-  return hasBackButton ? 'heading' : 'title';
+  return isCompact ? 'heading' : 'title';
 }
 
 /** A screen's header. Its children are the trailing actions. */
 export default function TopBar({ title, subtitle, leading, onBack, children }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { hasLargeText } = useTextScale();
+  const { isLandscape, isTablet } = useWindowLayout();
   const hasSubtitle = Boolean(subtitle);
   const hasBackButton = Boolean(onBack);
+  const isCompact = hasBackButton || (isLandscape && !isTablet);
   return (
     <TextScaleProvider isDense>
       <View style={[styles.bar, !hasBackButton && styles.rootBar]}>
@@ -33,8 +35,8 @@ export default function TopBar({ title, subtitle, leading, onBack, children }) {
         <View style={styles.titles}>
           <Typography
             role="heading"
-            variant={getTitleVariant({ hasSubtitle, hasBackButton })}
-            numberOfLines={hasLargeText && !hasSubtitle ? 2 : 1}
+            variant={getTitleVariant({ hasSubtitle, isCompact })}
+            numberOfLines={hasSubtitle ? 1 : 2}
           >
             {title}
           </Typography>
