@@ -288,6 +288,16 @@ describe('accounts on one device', () => {
     expect(await library.listFiles()).toEqual([]);
   });
 
+  test("adoption loses no game of the guest's imports that end meanwhile", async () => {
+    const { fileId } = await importText(library, '1. d4 *\n'.repeat(20));
+    device.user = { id: 'alice' };
+    const adoption = device.libraries.adoptGuestLibrary();
+    for (let count = 0; count < 5; count++) await importText(library, '1. e4 *', { fileId });
+    await adoption;
+    const gameIds = [...(await library.listGameIds({})), ...(await device.library.listGameIds({}))];
+    expect(gameIds).toHaveLength(25);
+  });
+
   test('a declined adoption is offered again only after the guest saves more', async () => {
     await importText(library, CLUB_GAMES);
     device.user = { id: 'alice' };

@@ -25,12 +25,12 @@ export async function declineAdoption(guestStore, accountStore) {
   accountStore.notifyListeners({ isEdit: false });
 }
 
-async function copyGames(edit, guestDatabase, { fileId, importId }) {
-  const gameIds = await listGameIds(guestDatabase, { fileId });
+async function copyGames(edit, guestEdit, { fileId, importId }) {
+  const gameIds = await listGameIds(guestEdit, { fileId });
   while (gameIds.length > 0) {
     const contents = [];
     for (const id of gameIds.splice(0, GAMES_PER_WRITE)) {
-      const { pgn, review } = await requireGameRow(guestDatabase, id);
+      const { pgn, review } = await requireGameRow(guestEdit, id);
       // The ids are kept, so an adoption that a crash interrupted can be repeated without duplicates.
       const earlierCopy = await selectRow(edit, 'SELECT pgn FROM games WHERE id = ?', [id]);
       if (earlierCopy?.pgn === pgn) continue;
@@ -41,20 +41,23 @@ async function copyGames(edit, guestDatabase, { fileId, importId }) {
   }
 }
 
-export async function adoptGuestLibrary(guestStore, accountStore, limitBytes) {
-  const folders = await listFolders(guestStore.database);
-  const files = await listFiles(guestStore.database);
-  const guestBytes = await getUsedBytes(guestStore.database);
-  await accountStore.runEdit(async (edit) => {
-    requireStorage((await getUsedBytes(edit)) + guestBytes, limitBytes);
-    for (const folder of folders) await insertFolder(edit, folder);
-    for (const file of files) {
-      // Each file syncs as an import: whole or not at all.
-      const importId = nanoid();
-      await insertFile(edit, { ...file, importId });
-      await copyGames(edit, guestStore.database, { fileId: file.id, importId });
-    }
+/** It is one edit of the guest's library, so a background import adds no game between copy and deletion. */
+export function adoptGuestLibrary(guestStore, accountStore, limitBytes) {
+  return guestStore.runEdit(async (guestEdit) => {
+    const folders = await listFolders(guestEdit);
+    const files = await listFiles(guestEdit);
+    const guestBytes = await getUsedBytes(guestEdit);
+    await accountStore.runEdit(async (edit) => {
+      requireStorage((await getUsedBytes(edit)) + guestBytes, limitBytes);
+      for (const folder of folders) await insertFolder(edit, folder);
+      for (const file of files) {
+        // Each file syncs as an import: whole or not at all.
+        const importId = nanoid();
+        await insertFile(edit, { ...file, importId });
+        await copyGames(edit, guestEdit, { fileId: file.id, importId });
+      }
+    });
+    const [folderIds, fileIds] = [folders, files].map((items) => items.map((item) => item.id));
+    await deleteItems(guestEdit, { folderIds, fileIds });
   });
-  const [folderIds, fileIds] = [folders, files].map((items) => items.map((item) => item.id));
-  await guestStore.runEdit((edit) => deleteItems(edit, { folderIds, fileIds }));
 }
