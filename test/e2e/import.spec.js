@@ -185,6 +185,26 @@ test.describe('with storage for one import', () => {
     expect((await user.get('/sync')).body).toMatchObject({ files: [], games: [] });
   });
 
+  test('an import that is refused in the background keeps its file name', async ({
+    app,
+    server,
+  }) => {
+    const page = await previewGames(app);
+    await leaveFreeBytes(server, user, 0);
+    await page.route('**/reservation', async (route) => {
+      await page.getByTestId('background-import').waitFor();
+      await route.continue();
+    });
+    await fillField(page, 'Name of the new file', 'Round 3');
+    await submitImport(page);
+    await pressButton(page, 'Back');
+    await pressButton(page, 'View');
+
+    await expect(page.getByRole('textbox', { name: 'Name of the new file' })).toHaveValue(
+      'Round 3',
+    );
+  });
+
   test('an import that the server never answers ends in the background', async ({ app }) => {
     const page = await previewGames(app);
     await page.route('**/reservation', () => {});
@@ -193,5 +213,21 @@ test.describe('with storage for one import', () => {
     await page.getByTestId('background-import').getByText('Import finished').click();
 
     await expect(page.getByTestId('import-saved')).toHaveText('3Saved');
+  });
+
+  test('signing out withdraws the announcement of an import', async ({ app }) => {
+    const page = await previewGames(app);
+    await page.route('**/reservation', () => {});
+    await submitImport(page);
+    await pressButton(page, 'Back');
+    await app.openTab('More');
+    await page.getByRole('button', { name: user.email }).click();
+    await pressButton(page, 'Sign out');
+    const announcement = page.locator('[role="status"]', { hasText: 'Import finished' });
+    await announcement.waitFor();
+    await pressButton(page.getByRole('dialog'), 'Sign out');
+    await expect(page.getByText(user.email)).toHaveCount(0);
+
+    expect(await announcement.count()).toBe(0);
   });
 });

@@ -9,6 +9,7 @@ import { useImportStatus } from '../containers/files/useImportStatus.js';
 import { useShowError } from '../hooks/useErrorMessage.js';
 import { useServices } from '../hooks/useServices.js';
 import { selectSyncState } from '../store/librarySlice.js';
+import { selectUserId } from '../store/sessionSlice.js';
 
 function openImportJob(navigation, job) {
   // Without a source, a second file is not taken for a double tap.
@@ -33,12 +34,20 @@ export function useImportAnnouncement(navigation) {
   const { importJobs } = useServices();
   const showSnackbar = useSnackbar();
   const getStatus = useImportStatus();
+  const userId = useSelector(selectUserId);
+  const snackbarRef = useRef(null);
   const announceOutcome = useLatestCallback((job) => {
     const { message, tone } = getStatus(job.getState());
     const action = { label: t('import.view'), onPress: () => openImportJob(navigation, job) };
-    showSnackbar({ message, tone, action });
+    snackbarRef.current = { message, tone, action };
+    showSnackbar(snackbarRef.current);
   });
   useEffect(() => importJobs.subscribeToOutcomes(announceOutcome), [importJobs, announceOutcome]);
+
+  // The action would open one account's import for the next.
+  useEffect(() => {
+    showSnackbar((snackbar) => (snackbar === snackbarRef.current ? null : snackbar));
+  }, [showSnackbar, userId]);
 }
 
 /** Announces each new sync conflict. */

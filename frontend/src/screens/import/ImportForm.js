@@ -21,17 +21,22 @@ import StorageLimitCard from './StorageLimitCard.js';
 const PREVIEW_ROW_COUNT = 3;
 
 /** The file that the games go to: an existing one, or a new one named after `sourceName`. */
-function useImportTarget({ fileId: initialFileId, folderId = null }, sourceName) {
+function useImportTarget(
+  { fileId: initialFileId, folderId = null, name: initialName },
+  sourceName,
+) {
   const { t } = useTranslation();
   const [fileId, setFileId] = useState(initialFileId);
   const file = useFileTree().data?.files.find(({ id }) => id === fileId);
   const suggestedName =
     sourceName?.replace(/\.\w+$/, '').slice(0, MAX_NAME_LENGTH) || t('import.defaultFileName');
-  const { form, fieldProps } = useNameForm(suggestedName);
+  const { form, fieldProps } = useNameForm(initialName ?? suggestedName);
   return {
     targetProps: { file, nameFieldProps: fieldProps, onChangeFileId: setFileId },
     submitTarget: (onValid) =>
-      file ? onValid({ fileId }) : form.handleSubmit(({ name }) => onValid({ name, folderId }))(),
+      file
+        ? onValid({ fileId, folderId })
+        : form.handleSubmit(({ name }) => onValid({ name, folderId }))(),
   };
 }
 
@@ -78,8 +83,11 @@ function Preview({ preview, refusal, targetProps, onImport }) {
 export default function ImportForm({ job }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const { phase, source, progress, preview, error } = useObservable(job);
-  const { targetProps, submitTarget } = useImportTarget(job.initialTarget, source.name);
+  const { phase, source, progress, preview, error, submittedTarget } = useObservable(job);
+  const { targetProps, submitTarget } = useImportTarget(
+    submittedTarget ?? job.initialTarget,
+    source.name,
+  );
   const refusal = error?.code === 'storage_exceeded' && error.details;
   const progressProps = { progress, hint: t('import.backgroundHint'), onCancel: job.cancelPhase };
 

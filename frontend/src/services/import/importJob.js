@@ -36,7 +36,12 @@ export function createImportJob({ libraries, clipboard, documentPicker }, initia
 
   async function previewSource(source) {
     const isBlank = source.kind === 'typed' && source.text.trim() === '';
-    const options = startPhase({ phase: isBlank ? 'idle' : 'reading', source, preview: null });
+    const options = startPhase({
+      phase: isBlank ? 'idle' : 'reading',
+      source,
+      preview: null,
+      submittedTarget: null,
+    });
     if (isBlank) return;
     if (source.kind === 'typed') {
       await new Promise((resolve) => setTimeout(resolve, TYPING_DELAY_MS));
@@ -54,7 +59,7 @@ export function createImportJob({ libraries, clipboard, documentPicker }, initia
   async function savePreview(target) {
     const { phase, preview } = getState();
     if (phase !== 'ready') return;
-    const options = startPhase({ phase: 'saving' });
+    const options = startPhase({ phase: 'saving', submittedTarget: target });
     try {
       const report = await libraries.getLibrary().importGames(preview, { ...target, ...options });
       const { kind, name } = getState().source;
