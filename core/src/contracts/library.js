@@ -97,6 +97,8 @@ const ContainerEditSchema = EditSchema.extend({
 const GameVersionSchema = EditSchema.extend({
   baseRevision: CountSchema.optional(),
   sequence: CountSchema.optional(),
+  /** In a deletion, the `hashText` of the PGN that the user deleted. That version is no conflict. */
+  deletedPgnHash: z.int32().optional(),
 });
 
 const GameFieldsSchema = GameVersionSchema.extend({

@@ -40,8 +40,11 @@ function resolveContent(stored, edit, incoming) {
   }
   if (incoming.pgn === stored.pgn) return { winner: stored };
   if (incoming.updatedAt < stored.updatedAt) return { winner: stored, loser: incoming };
-  const isUnconditionalDeletion = incoming.pgn === null && edit.baseRevision === undefined;
-  return { winner: incoming, loser: isUnconditionalDeletion ? null : stored };
+  // After a lost reply, a device has the stored version without knowing its revision.
+  const isDeletionOfStored =
+    incoming.pgn === null &&
+    (edit.baseRevision === undefined || edit.deletedPgnHash === hashText(stored.pgn));
+  return { winner: incoming, loser: isDeletionOfStored ? null : stored };
 }
 
 function measureGame(game) {

@@ -85,6 +85,52 @@ describe('an import made online', () => {
     expect(await canReserve(importBytes)).toBe(true);
   });
 
+  test('can be repeated after a cancellation that never reached the server', async () => {
+    const controller = new AbortController();
+    sendPhoneRequest = (config, sendRequest) =>
+      config.method === 'delete' ? failAsOffline() : sendRequest(config);
+    const options = { signal: controller.signal, onProgress: () => controller.abort() };
+    await expect(importText(phone.library, GAMES, { name: 'Phone', ...options })).rejects.toThrow();
+    expect((await importText(phone.library, GAMES)).saved).toBe(GAME_COUNT);
+  });
+
+  test('can be repeated after the app was killed with its storage reserved', async () => {
+    const controller = new AbortController();
+    await new Promise((resolve) => {
+      // The reply is never delivered, as to a killed app.
+      sendPhoneRequest = (config, sendRequest) =>
+        new Promise(() => sendRequest(config).then(resolve));
+      importText(phone.library, GAMES, { name: 'Phone', signal: controller.signal }).catch(
+        () => {},
+      );
+    });
+    sendPhoneRequest = sendUndisturbed;
+    phone.restart();
+    const report = await importText(phone.library, GAMES).finally(() => controller.abort());
+    expect(report.saved).toBe(GAME_COUNT);
+  });
+
+  test('may use the storage freed by a deletion that is not synced yet', async () => {
+    const { fileId } = await importText(phone.library, GAMES, { name: 'Old' });
+    await phone.syncEngine.synchronize();
+    await phone.library.deleteItems({ fileIds: [fileId] });
+    await importText(phone.library, GAMES, { name: 'New' });
+    await phone.syncEngine.synchronize();
+    await tablet.syncEngine.synchronize();
+    expect(await tablet.library.listFiles()).toMatchObject([
+      { name: 'New', gameCount: GAME_COUNT },
+    ]);
+  });
+
+  test('gains no storage from deleting games that the server never had', async () => {
+    const { fileId } = await importOffline();
+    await importText(tablet.library, GAMES);
+    await phone.library.deleteItems({ fileIds: [fileId] });
+    await expect(importText(phone.library, GAMES)).rejects.toMatchObject({
+      code: 'storage_exceeded',
+    });
+  });
+
   test('holds its storage for 15 minutes if it sends nothing', async () => {
     await importText(phone.library, GAMES);
     expect(await canReserve(importBytes)).toBe(false);
@@ -165,6 +211,25 @@ describe('an import whose first part has arrived', () => {
     await phone.syncEngine.synchronize();
     await repeatFirstPart();
     expect(await canReserve(importBytes - 1)).toBe(true);
+  });
+
+  test('leaves no conflict copies when deleted after a relaunch', async () => {
+    phone.restart();
+    await phone.library.deleteItems({ fileIds: [report.fileId] });
+    await phone.syncEngine.synchronize();
+    expect(await phone.library.listConflicts()).toHaveLength(0);
+  });
+
+  test("keeps another device's edit when deleted after a relaunch", async () => {
+    await tablet.syncEngine.synchronize();
+    await saveMovetext(tablet.library, report.gameIds[0], '1. e4 e5 {note} *');
+    await tablet.syncEngine.synchronize();
+    server.clock.advance(MINUTE_MS);
+    phone.restart();
+    await phone.library.deleteItems({ fileIds: [report.fileId] });
+    await phone.syncEngine.synchronize();
+    const conflicts = await phone.library.listConflicts();
+    expect(conflicts.map(({ gameId }) => gameId)).toEqual([report.gameIds[0]]);
   });
 
   test('frees all of its storage when deleted', async () => {

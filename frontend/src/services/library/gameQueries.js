@@ -87,3 +87,10 @@ export async function getUsedBytes(connection) {
   const sql = 'SELECT TOTAL(sizeBytes) AS usedBytes FROM fileTotals';
   return (await selectRow(connection, sql)).usedBytes;
 }
+
+/** Returns the size of the deleted games that the server still stores. */
+export async function getUnsentDeletionBytes(connection) {
+  const sql = `SELECT TOTAL(sizeBytes) AS sizeBytes FROM games
+    WHERE deleted AND editSequence IS NOT NULL AND importId IS NULL AND revision > 0`;
+  return (await selectRow(connection, sql)).sizeBytes;
+}

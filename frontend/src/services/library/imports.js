@@ -5,8 +5,9 @@ import { requireStorage } from '@rookscout/core/contracts/tiers.js';
 import { prepareImport } from '@rookscout/core/library/prepareImport.js';
 import { createImportReservation } from '../sync/importReservation.js';
 import { insertFile } from './containers.js';
-import { getUsedBytes } from './gameQueries.js';
+import { getUnsentDeletionBytes, getUsedBytes } from './gameQueries.js';
 import { loadGameDescriber } from './gameRows.js';
+import { acquireImportId, markImportAbandoned, markImportSaved } from './importIds.js';
 import { discardStage, openStage, publishStage, stageGames } from './stagedGames.js';
 import { createWorkSlicer } from './workSlicer.js';
 
@@ -63,6 +64,7 @@ async function storePreview(
       await requireFreeBytes(edit, sizeBytes, limitBytes);
       if (!target.fileId) await insertFile(edit, { ...target, id: fileId, importId });
       await publishStage(edit, stage, { gameCount: contents.length, sizeBytes });
+      await markImportSaved(edit, importId);
       throwIfCanceled(signal);
     });
     return createReport(preview, fileId, gameIds);
@@ -77,13 +79,15 @@ export async function importGames({ store, apiClient, limitBytes }, preview, opt
   if (preview.contents.length === 0) throw new AppError('no_games', 'The preview holds no game');
   await requireFreeBytes(store.database, preview.sizeBytes, limitBytes);
 
-  const importId = nanoid();
+  const freedBytes = await getUnsentDeletionBytes(store.database);
+  const importId = await store.database.transaction(acquireImportId);
   const reservation = apiClient && createImportReservation(apiClient, importId);
-  await reservation?.reserveBytes(preview.sizeBytes, options.signal);
   try {
+    await reservation?.reserveBytes(preview.sizeBytes, { freedBytes, signal: options.signal });
     return await storePreview(store, preview, { ...options, importId, limitBytes });
   } catch (error) {
     reservation?.releaseBytes();
+    await markImportAbandoned(store.database, importId);
     throw error;
   }
 }

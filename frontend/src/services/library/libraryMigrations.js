@@ -93,4 +93,10 @@ export const LIBRARY_MIGRATIONS = [
       'UPDATE state SET hasUnfetchedChanges = lastSyncedAt IS NULL',
     ],
   },
+  {
+    id: 'unsavedImports',
+    statements: [
+      'CREATE TABLE unsavedImports (importId TEXT PRIMARY KEY, isAbandoned INTEGER NOT NULL)',
+    ],
+  },
 ];

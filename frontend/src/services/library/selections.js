@@ -2,6 +2,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { listFiles, listFolders } from './containers.js';
 import { IS_LISTED_GAME } from './gameRows.js';
+import { markAllImportsAbandoned } from './importIds.js';
 import { purgeUnusedIndexRows } from './positionStore.js';
 import { IN_JSON_LIST, selectRows } from './rows.js';
 import { discardAllStages } from './stagedGames.js';
@@ -49,6 +50,7 @@ export async function undoDeletion(edit, deletion) {
 export function purgeDeletedGames(database, { isSynced }) {
   return database.transaction(async (transaction) => {
     await discardAllStages(transaction);
+    await markAllImportsAbandoned(transaction);
     const condition = isSynced ? 'deleted AND editSequence IS NULL' : 'deleted';
     const { rowsAffected } = await transaction.execute(`DELETE FROM games WHERE ${condition}`);
     if (rowsAffected > 0) await purgeUnusedIndexRows(transaction);

@@ -1,6 +1,7 @@
 // The ordered queue of unsent edits. AsyncStorage holds the ids at its head; the edits themselves are
 // rows of the library, each with the sequence number of the transaction that made it. The queue is
 // rebuilt from those whenever it is empty or older than the last edit, as it is after a crash.
+import { hashText } from '@rookscout/core/library/positionKeys.js';
 import { IN_JSON_LIST, IS_PUBLISHED, readState, selectRows, TABLES } from '../library/rows.js';
 import { addImportFields } from './importEdits.js';
 
@@ -29,6 +30,7 @@ function toGameFields(row) {
     conflictOf: row.conflictOf,
     pgn: isLive && row.isPgnEdited ? row.pgn : undefined,
     review: isLive ? JSON.parse(row.review) : undefined,
+    deletedPgnHash: isLive ? undefined : hashText(row.pgn),
     baseRevision: row.revision,
     updatedAt: row.updatedAt,
   };

@@ -9,14 +9,19 @@ export function createImportReservation(apiClient, importId) {
   const config = { url: `/imports/${importId}/reservation`, schema: ImportReservationSchema };
   let reservationRequest;
 
-  /** Rejects only with the server's storage_exceeded. `signal` ends the wait, not the request. */
-  function reserveBytes(sizeBytes, signal) {
+  /**
+   * Rejects only with the server's storage_exceeded, unless unsent deletions of `freedBytes` make up
+   * for the shortfall. `signal` ends the wait, not the request.
+   */
+  function reserveBytes(sizeBytes, { freedBytes, signal }) {
+    const isRefusal = ({ code, details }) =>
+      code === 'storage_exceeded' && details.requiredBytes - freedBytes > details.limitBytes;
     return new Promise((resolve, reject) => {
       const timer = setTimeout(resolve, MAX_WAIT_MS);
       signal?.addEventListener('abort', resolve);
       reservationRequest = apiClient
         .request({ ...config, method: 'put', data: { sizeBytes } })
-        .then(resolve, (error) => (error.code === 'storage_exceeded' ? reject(error) : resolve()))
+        .then(resolve, (error) => (isRefusal(error) ? reject(error) : resolve()))
         .finally(() => clearTimeout(timer));
     });
   }
