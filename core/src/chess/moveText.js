@@ -38,6 +38,7 @@ export const FOREIGN_ALPHABETS = [
   'K D T L P', // Dutch
   'K H W G S', // Polish
   'K D V S J', // Czech and Slovak
+  'K V B F H', // Hungarian
   'K Q R B N P',
 ].map((letters) => createAlphabet(letters));
 

@@ -5,7 +5,7 @@ import { START_FEN } from './fen.js';
 import { validateFen } from './fenValidation.js';
 import { deriveResultFields } from './game.js';
 import { removeMailQuoting } from './mailQuoting.js';
-import { ENGLISH_ALPHABET, FOREIGN_ALPHABETS, parseMoveText } from './moveText.js';
+import { ENGLISH_ALPHABET, FOREIGN_ALPHABETS, isMoveLike, parseMoveText } from './moveText.js';
 import { createMoveTree } from './moveTree.js';
 import { MAX_GAME_LENGTH } from './pgnLimits.js';
 import { createProblem, readMovetext } from './pgnMovetext.js';
@@ -86,6 +86,17 @@ function countNodes({ game }) {
   return game ? game.moveTree.nextNodeId : 0;
 }
 
+function hasLetterOutsideAlphabet(gameText, alphabet) {
+  const tokenizer = new PgnTokenizer(gameText);
+  tokenizer.nextGame();
+  for (let type = tokenizer.nextToken(); type !== TOKEN.GAME_END; type = tokenizer.nextToken()) {
+    if (type !== TOKEN.MOVE) continue;
+    const text = tokenizer.getTokenText();
+    if (isMoveLike(text) && !parseMoveText(text, alphabet)) return true;
+  }
+  return false;
+}
+
 // The same letter is another piece in another language, so a game is read in one alphabet throughout.
 function rereadInForeignAlphabets(gameText, englishReading) {
   let bestReading = englishReading;
@@ -94,7 +105,11 @@ function rereadInForeignAlphabets(gameText, englishReading) {
     tokenizer.nextGame();
     const reading = readGame(tokenizer, (text) => parseMoveText(text, alphabet));
     if (!reading.problem) return reading;
-    if (countNodes(reading) > countNodes(bestReading)) bestReading = reading;
+    if (countNodes(reading) <= countNodes(bestReading)) continue;
+    // An alphabet that shares only some of the game's letters moves wrong pieces until one cannot.
+    const isMisread =
+      reading.problem.code === 'illegal_move' && hasLetterOutsideAlphabet(gameText, alphabet);
+    if (!isMisread) bestReading = reading;
   }
   return bestReading;
 }

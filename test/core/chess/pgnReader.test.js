@@ -76,6 +76,7 @@ describe('text as people have it', () => {
     ['lower case', CLEAN.toLowerCase()],
     ['German', '1. e4 e5 2. Sf3 Sc6 3. Lb5 De7 4. Lxc6 bxc6 5. 0-0 Tb8 6. Kh1 ½:½'],
     ['French', '1. e4 e5 2. Cf3 Cc6 3. Fb5 De7 4. Fxc6 bxc6 5. O-O Tb8 6. Rh1 1/2-1/2'],
+    ['Hungarian', '1. e4 e5 2. Hf3 Hc6 3. Fb5 Ve7 4. Fxc6 bxc6 5. O-O Bb8 6. Kh1 1/2-1/2'],
     ['Spanish', '1. e4 e5 2. Cf3 Cc6 3. Ab5 De7 4. Axc6 bxc6 5. O-O Tb8 6. Rh1 1/2-1/2'],
     ['Dutch', '1. e4 e5 2. Pf3 Pc6 3. Lb5 De7 4. Lxc6 bxc6 5. O-O Tb8 6. Kh1 1/2-1/2'],
     ['Russian', '1. е4 е5 2. Кf3 Кс6 3. Сb5 Фе7 4. С:с6 b:с6 5. 0—0 Лb8 6. Крh1 1/2-1/2'],
@@ -155,6 +156,9 @@ describe('faults', () => {
   test.each([
     ['1. d4 d5 2. Nf3 e6 3. Nd2', 'ambiguous_move', 4],
     ['1. e4 e5 2. Zf3', 'foreign_piece_letters', 2],
+    // Turkish, whose knight is the Spanish bishop.
+    ['1. e4 e5 2. Ae2 Ac6 3. g3 Fc5', 'foreign_piece_letters', 2],
+    ['1. e4 e5 2. Sf3 Sc6 3. Lb6 a6', 'illegal_move', 4],
     ['1. e4 e5 2. Nf9', 'unreadable_move', 2],
     ['1. e4 e5 2. Nf3 Nf6 3. Nxe', 'unreadable_move', 4],
     ['1. e4 e5 draw offered 2. Nf3', 'unreadable_move', 2],
