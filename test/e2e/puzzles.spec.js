@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { puzzleAttempts, puzzles } from '../../backend/db/schema/puzzles.js';
 import { createPuzzleRow } from '../support/puzzleRows.js';
 import { dragPiece, expectPiece, playMoves } from './support/board.js';
+import { pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 const PUZZLE_ROWS = [createPuzzleRow('first'), createPuzzleRow('second', { rating: 1700 })];
@@ -20,6 +21,11 @@ async function openPuzzle(app, server) {
       .from(puzzleAttempts)
       .where(eq(userId, user.id))
       .orderBy(puzzleId);
+}
+
+async function reopenPuzzles(page) {
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Puzzles');
 }
 
 test('Acceptance 12: Puzzles', async ({ app, server }) => {
@@ -76,6 +82,49 @@ test('attempts made offline survive a restart and are sent on reconnect', async 
     { puzzleId: 'first', solved: true },
     { puzzleId: 'second', solved: false },
   ]);
+});
+
+test.describe('with a second device', () => {
+  /** Opens the first puzzle, and then fails `puzzleIds` on the other device. */
+  async function failElsewhere({ app, server }, puzzleIds) {
+    await server.db.insert(puzzles).values(PUZZLE_ROWS).onConflictDoNothing();
+    const user = await server.createUser();
+    await app.open({ user });
+    await pressButton(app.page, 'Puzzles');
+    await expectPiece(app.page, 'h8', 'bk');
+    const at = new Date().toISOString();
+    const attempts = puzzleIds.map((puzzleId) => ({ puzzleId, solved: false, at }));
+    await user.post('/puzzles/attempts', { attempts });
+  }
+
+  test('stored puzzles that were played there do not repeat', async ({ app, server }) => {
+    await failElsewhere({ app, server }, ['first', 'second']);
+    await reopenPuzzles(app.page);
+
+    await expect(app.page.getByRole('heading', { name: 'No new puzzles' })).toBeVisible();
+  });
+
+  test('a server that does not answer leaves stored puzzles playable', async ({ app, server }) => {
+    await failElsewhere({ app, server }, ['first']);
+    await app.page.route(`${server.url}/puzzles`, () => {});
+    await reopenPuzzles(app.page);
+
+    await expect(app.page.getByText('Solved of 0')).toBeVisible();
+  });
+});
+
+test('an attempt that the server does not rate leaves the rating unchanged', async ({
+  app,
+  server,
+}) => {
+  await openPuzzle(app, server);
+  await server.db.delete(puzzles).where(eq(puzzles.id, 'first'));
+  const attemptResponse = app.page.waitForResponse('**/puzzles/attempts');
+  await playMoves(app.page, ['a1a8']);
+  await (await attemptResponse).finished();
+  await reopenPuzzles(app.page);
+
+  await expect(app.page.getByText('1500', { exact: true })).toBeVisible();
 });
 
 test('without stored puzzles, the first one appears on reconnecting', async ({ app, server }) => {

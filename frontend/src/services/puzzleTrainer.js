@@ -12,6 +12,7 @@ const MAX_STORED_PUZZLES = 200;
 const MIN_STORED_PUZZLES = 30;
 const MAX_RATING_DISTANCE = 150;
 const RETRY_DELAY_MS = 10_000;
+const REFRESH_TIMEOUT_MS = 1000;
 const EMPTY_STATE = {
   puzzles: [],
   progress: INITIAL_PROGRESS,
@@ -19,6 +20,8 @@ const EMPTY_STATE = {
   unsentAttempts: [],
   // Keeps a batch that was requested before an attempt from bringing that puzzle back.
   recentPuzzleIds: [],
+  // The stored puzzles may have been attempted on another device, or removed from the server.
+  hasStalePuzzles: false,
 };
 
 const getStorageKey = (userId) => `puzzles:${userId}`;
@@ -35,14 +38,36 @@ function listCandidates(state, theme) {
 }
 
 function mergeBatch(state, { puzzles, availableThemes }) {
-  const knownIds = new Set([...state.puzzles.map(({ id }) => id), ...state.recentPuzzleIds]);
+  const keptPuzzles = state.hasStalePuzzles ? [] : state.puzzles;
+  const knownIds = new Set([...keptPuzzles.map(({ id }) => id), ...state.recentPuzzleIds]);
   const newPuzzles = puzzles.filter(({ id }) => !knownIds.has(id));
-  return { puzzles: [...state.puzzles, ...newPuzzles].slice(-MAX_STORED_PUZZLES), availableThemes };
+  return {
+    ...state,
+    puzzles: [...keptPuzzles, ...newPuzzles].slice(-MAX_STORED_PUZZLES),
+    availableThemes,
+    hasStalePuzzles: false,
+  };
 }
 
 /** A reply that counts fewer attempts than the device does was overtaken by a later attempt. */
-function pickNewerProgress(state, { progress }) {
-  return progress.attemptCount >= state.progress.attemptCount ? progress : state.progress;
+function mergeProgress(state, progress) {
+  const extraAttemptCount = progress.attemptCount - state.progress.attemptCount;
+  if (extraAttemptCount < 0) return state;
+  return { ...state, progress, hasStalePuzzles: state.hasStalePuzzles || extraAttemptCount > 0 };
+}
+
+/**
+ * The reply to the last unsent attempt is final, even with a lower count: the server does not rate
+ * a puzzle that was removed, or that another device attempted first.
+ */
+function acknowledgeAttempts(state, attempts, progress) {
+  const sentIds = new Set(attempts.map((attempt) => attempt.puzzleId));
+  const unsentAttempts = state.unsentAttempts.filter((attempt) => !sentIds.has(attempt.puzzleId));
+  const isFinal = state.unsentAttempts.length > 0 && unsentAttempts.length === 0;
+  const hasUnratedAttempts = isFinal && progress.attemptCount < state.progress.attemptCount;
+  return hasUnratedAttempts
+    ? { progress, unsentAttempts, hasStalePuzzles: true }
+    : { ...mergeProgress(state, progress), unsentAttempts };
 }
 
 export function createPuzzleTrainer({ apiClient, sessionStore, storage }) {
@@ -71,10 +96,17 @@ export function createPuzzleTrainer({ apiClient, sessionStore, storage }) {
       params: { theme },
       schema: PuzzleBatchReplySchema,
     });
-    return updateState(userId, (state) => ({
-      ...mergeBatch(state, reply),
-      progress: pickNewerProgress(state, reply),
-    }));
+    return updateState(userId, (state) => mergeBatch(mergeProgress(state, reply.progress), reply));
+  }
+
+  /** Learns of other devices' attempts. A slow request continues in the background. */
+  async function refreshStoredPuzzles() {
+    const userId = getUserId();
+    if ((await readState(userId)).puzzles.length === 0) return;
+    await Promise.race([
+      fetchBatch(userId).catch(warnUnlessUnreachable),
+      new Promise((resolve) => setTimeout(resolve, REFRESH_TIMEOUT_MS)),
+    ]);
   }
 
   // The server ignores a repeated attempt, so overlapping calls and lost replies are harmless.
@@ -87,11 +119,7 @@ export function createPuzzleTrainer({ apiClient, sessionStore, storage }) {
       data: { attempts },
       schema: PuzzleProgressReplySchema,
     });
-    const sentIds = new Set(attempts.map((attempt) => attempt.puzzleId));
-    await updateState(userId, (state) => ({
-      unsentAttempts: state.unsentAttempts.filter((attempt) => !sentIds.has(attempt.puzzleId)),
-      progress: pickNewerProgress(state, reply),
-    }));
+    await updateState(userId, (state) => acknowledgeAttempts(state, attempts, reply.progress));
     await sendAttempts(userId);
   }
 
@@ -113,6 +141,7 @@ export function createPuzzleTrainer({ apiClient, sessionStore, storage }) {
     if (candidates.length === 0) {
       state = await fetchBatch(userId, theme);
     } else if (
+      state.hasStalePuzzles ||
       candidates.length < MIN_STORED_PUZZLES ||
       getRatingDistance(state, candidates[0]) > MAX_RATING_DISTANCE
     ) {
@@ -139,5 +168,5 @@ export function createPuzzleTrainer({ apiClient, sessionStore, storage }) {
     if (deletedUserId) storage.removeItem(getStorageKey(deletedUserId)).catch(console.warn);
   });
 
-  return { loadNextPuzzle, recordAttempt, syncAttempts };
+  return { loadNextPuzzle, recordAttempt, refreshStoredPuzzles, syncAttempts };
 }

@@ -6,7 +6,10 @@ export const { useGetNextPuzzleQuery } = serverApi.injectEndpoints({
   endpoints: (build) => ({
     /** The argument also holds a counter, so that each "Next" is a query of its own. */
     getNextPuzzle: build.query({
-      queryFn: callServices(({ puzzleTrainer }, { theme }) => puzzleTrainer.loadNextPuzzle(theme)),
+      queryFn: callServices(async ({ puzzleTrainer }, { theme, counter }) => {
+        if (counter === 0) await puzzleTrainer.refreshStoredPuzzles();
+        return puzzleTrainer.loadNextPuzzle(theme);
+      }),
       keepUnusedDataFor: 0,
     }),
   }),
