@@ -66,7 +66,7 @@ function describeCoverage(names, isPresent) {
 }
 
 const listSyzygyFiles = ({ db, settings }) =>
-  readVerdicts(db, findTableFiles(settings.syzygyPath).values());
+  readVerdicts(db, findTableFiles(settings.syzygyPath, console.warn).values());
 
 const listFileNames = (files) => files.map((file) => file.fileName);
 

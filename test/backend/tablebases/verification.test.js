@@ -1,5 +1,5 @@
 import { mkdtempSync } from 'node:fs';
-import { readFile, rm, utimes, writeFile } from 'node:fs/promises';
+import { copyFile, readFile, rm, utimes, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { MINUTE_MS } from '@rookscout/core/time.js';
@@ -46,11 +46,21 @@ test('a small intact file answers the first request', async () => {
   expect(await probeResult()).toBe(2);
 });
 
+test('a directory that cannot be read is logged, and the others still answer', async () => {
+  const missingDirectory = path.join(directory, 'unmounted');
+  const settings = { syzygyPath: [missingDirectory, directory].join(path.delimiter) };
+  const partialSource = createSyzygySource({ ...server.services, settings });
+  const { values } = await partialSource.probeWithMoves(ROOK_WIN_FEN).finally(partialSource.close);
+
+  expect(values[0].wdl).toBe(2);
+  expect(loggedErrors).toEqual([expect.stringContaining(`skipped ${missingDirectory}`)]);
+});
+
 test('a damaged file gives no result, and is logged', async () => {
   await damageValues();
 
   expect(await probeResult()).toBeNull();
-  expect(loggedErrors).toEqual([`${tablePath} is damaged: its checksum does not match`]);
+  expect(loggedErrors).toEqual([`${tablePath} is damaged: its checksum or name does not match`]);
 });
 
 test('damage after verification gives no result, and withdraws the file', async () => {
@@ -103,6 +113,14 @@ describe('tablebases verify', () => {
     expect(exitCode).toBe(1);
     expect(stdout).toContain('Damaged, and no longer used: KRvK.rtbw');
     expect(stdout).toContain('3 pieces, Syzygy results: 0 of 5');
+  });
+
+  test('names a file that holds another table', async () => {
+    const misnamedPath = path.join(directory, 'KQvK.rtbw');
+    await copyFile(tablePath, misnamedPath);
+    const { stdout } = await runCommand('verify').finally(() => rm(misnamedPath));
+
+    expect(stdout).toContain('Damaged, and no longer used: KQvK.rtbw');
   });
 
   test('withdraws a file that differs from the list, until it passes', async () => {

@@ -19,7 +19,9 @@ export function createFileVerifier({ db, settings: { syzygyPath }, logger }) {
   async function scanOnThread(pool, { filePath }, signal) {
     try {
       const pageChecksums = await pool.run({ filePath }, { name: 'scanFile', signal });
-      if (!pageChecksums) logger.error(`${filePath} is damaged: its checksum does not match`);
+      if (!pageChecksums) {
+        logger.error(`${filePath} is damaged: its checksum or name does not match`);
+      }
       return pageChecksums;
     } catch (error) {
       if (!error.syscall) throw error;
@@ -95,7 +97,8 @@ export function createFileVerifier({ db, settings: { syzygyPath }, logger }) {
 
     async verifyNewFiles(signal) {
       if (!syzygyPath) return;
-      const files = await readVerdicts(db, findTableFiles(syzygyPath).values());
+      const logSkip = (message) => logger.error(message);
+      const files = await readVerdicts(db, findTableFiles(syzygyPath, logSkip).values());
       await verifySmallestFirst(selectByVerdict(files, 'unverified'), signal);
     },
 

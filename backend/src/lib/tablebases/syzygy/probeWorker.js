@@ -6,8 +6,10 @@ import { findTableFiles } from './tableDirectory.js';
 let current = { revision: null, reader: null };
 
 export function probeFen({ fen, pageChecksums, revision, syzygyPath }) {
+  const skipMessages = [];
   if (current.revision !== revision) {
-    current = { revision, reader: createSyzygyReader(findTableFiles(syzygyPath)) };
+    const filePaths = findTableFiles(syzygyPath, (message) => skipMessages.push(message));
+    current = { revision, reader: createSyzygyReader(filePaths) };
   }
-  return current.reader.probeWithMoves(parseBoard(fen), pageChecksums);
+  return { ...current.reader.probeWithMoves(parseBoard(fen), pageChecksums), skipMessages };
 }

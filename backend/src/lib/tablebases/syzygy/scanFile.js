@@ -1,5 +1,6 @@
-// Reads a whole Syzygy file to check it against the checksum at its end. This is CPU-bound.
+// Reads a whole Syzygy file to check it against its checksum and its name. This is CPU-bound.
 import { open } from 'node:fs/promises';
+import path from 'node:path';
 import { crc32 } from 'node:zlib';
 import {
   CHECKSUM_SIZE,
@@ -8,7 +9,8 @@ import {
   CONTENT_ALIGNMENT,
   hashChunk,
 } from './checksum/fileChecksum.js';
-import { PAGE_CHECKSUM_SIZE, PAGE_SIZE } from './TableFile.js';
+import { readSections } from './readSections.js';
+import { DamagedFileError, PAGE_CHECKSUM_SIZE, PAGE_SIZE, TableFile } from './TableFile.js';
 
 export function computePageChecksums(bytes) {
   const pageCount = Math.ceil(bytes.length / PAGE_SIZE);
@@ -40,8 +42,21 @@ async function scanChunks(file, onChunk) {
   return isIntact ? Buffer.concat(pageChecksums) : null;
 }
 
+/** The checksum does not cover the name, so it also matches for a copy of another table. */
+function hasMatchingHeader(filePath, pageChecksums) {
+  const file = new TableFile(filePath, pageChecksums, new Map());
+  try {
+    readSections(file, ...path.basename(filePath).split('.'));
+    return true;
+  } catch (error) {
+    if (error instanceof DamagedFileError) return false;
+    throw error;
+  }
+}
+
 /** Returns the checksums of the file's pages, or null if it is damaged. */
 export async function scanFile({ filePath, onChunk }) {
   const file = await open(filePath);
-  return scanChunks(file, onChunk).finally(() => file.close());
+  const pageChecksums = await scanChunks(file, onChunk).finally(() => file.close());
+  return pageChecksums && hasMatchingHeader(filePath, pageChecksums) ? pageChecksums : null;
 }

@@ -21,9 +21,10 @@ export function createSyzygySource({ settings: { syzygyPath }, syzygyVerifier, c
     const revision = Math.floor(clock.now() / MINUTE_MS);
     const task = { fen, pageChecksums: new Map(), revision, syzygyPath };
     for (;;) {
-      const { values, neededPaths, damagedFiles } = await threadPool.run(task, {
+      const { values, neededPaths, damagedFiles, skipMessages } = await threadPool.run(task, {
         name: 'probeFen',
       });
+      for (const message of skipMessages) logger.error(message);
       await reportDamage(damagedFiles);
       if (neededPaths.length === 0) return { values, isPreparing: false };
       const pageChecksums = await syzygyVerifier.loadPageChecksums(neededPaths);
