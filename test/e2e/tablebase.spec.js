@@ -62,6 +62,15 @@ test('says when the fifty-move rule draws', async ({ app, server }) => {
   await expect(getVerdict(page)).toContainText('Draw by the fifty-move rule');
 });
 
+test('gives the distance of a mate that comes too late, without Syzygy files', async ({
+  app,
+  server,
+}) => {
+  const page = await exploreEnding({ app, server }, '8/8/8/4k3/8/8/8/KR6 w - - 72 90');
+
+  await expect(getMoves(page).first()).toContainText('Capture, pawn move or mate in 15');
+});
+
 test('answers in a Chess960 game', async ({ app, server }) => {
   const pgn = `[Variant "Chess960"]\n[FEN "${MATE_IN_TWO_FEN}"]\n\n1. Kb6 *`;
   const page = await exploreEnding({ app, server }, pgn);

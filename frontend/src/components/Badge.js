@@ -10,7 +10,7 @@ const TONES = {
   danger: { background: 'dangerTint', text: 'danger' },
 };
 
-export default function Badge({ label, tone = 'accent', style }) {
+export default function Badge({ label, tone = 'accent', numberOfLines = 1, style }) {
   const { colors } = useAppearance();
   return (
     <View style={[styles.badge, { backgroundColor: colors[TONES[tone].background] }, style]}>
@@ -19,7 +19,7 @@ export default function Badge({ label, tone = 'accent', style }) {
         weight={700}
         color={TONES[tone].text}
         align="center"
-        numberOfLines={1}
+        numberOfLines={numberOfLines}
         maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
       >
         {label}

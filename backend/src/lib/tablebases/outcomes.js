@@ -64,12 +64,15 @@ export function describeOutcome(position, entry, syzygyValues = NO_SYZYGY_VALUES
   }
   const sign = entry === NO_ENTRY ? Math.sign(syzygyValues.wdl) : getEntrySign(entry);
   const fitsCounter = (halfmoveClock) => halfmoveClock + Math.abs(dtm) <= FIFTY_MOVE_PLIES;
+  const isDtmExact =
+    position.isCheckmate || (sign !== 0 && dtm !== null && fitsCounter(position.halfmoveClock));
+  // A mate that comes too late is still the distance to zeroing, where nothing else zeroes.
+  const derivedDtz = !isDtmExact && mustMateWithoutZeroing(position.pieces) ? dtm : null;
   return {
     category: getCategory(sign, { ...syzygyValues, dtm }, position),
     wdl: syzygyValues.wdl ?? (fitsCounter(0) ? sign * WDL.win : null),
-    dtz: sign === 0 ? 0 : syzygyValues.dtz,
+    dtz: sign === 0 ? 0 : (syzygyValues.dtz ?? derivedDtz),
     dtm: sign === 0 ? 0 : dtm,
-    isDtmExact:
-      position.isCheckmate || (sign !== 0 && dtm !== null && fitsCounter(position.halfmoveClock)),
+    isDtmExact,
   };
 }

@@ -38,7 +38,12 @@ function MoveGroup({ category, moves, disabled, onSelectMove }) {
           <Notation variant="row" text={move.san} />
         </View>
         {result && (
-          <Badge label={result} tone={BADGE_TONES[category] ?? 'warning'} style={styles.badge} />
+          <Badge
+            label={result}
+            tone={BADGE_TONES[category] ?? 'warning'}
+            numberOfLines={2}
+            style={styles.badge}
+          />
         )}
       </MoveTableRow>
     );
