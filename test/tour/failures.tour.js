@@ -15,14 +15,14 @@ test('offline', async ({ tour, app, server }) => {
   await app.goOffline();
   await tour.captureStop('offline-explorer', tour.getText('offline.savedAt'));
   await playMoves(app.page, ['b2b3']);
-  await tour.captureStop('offline-explorer-uncached', tour.getText('offline.title'));
+  await tour.captureStop('offline-explorer-uncached', tour.getText('errors.offline'));
   await tour.openTab('tabs.names.prepare');
   await tour.captureStop('offline-profile', tour.getText('offline.savedAt'));
   await tour.goBack();
   await tour.fillField('players.search.label', 'Whitcombe');
-  await tour.captureStop('offline-prepare-uncached', tour.getText('offline.title'));
+  await tour.captureStop('offline-prepare-uncached', tour.getText('errors.offline'));
   await tour.openTab('tabs.names.broadcasts');
-  await tour.captureStop('offline-broadcasts-uncached', tour.getText('offline.title'));
+  await tour.captureStop('offline-broadcasts-uncached', tour.getText('errors.offline'));
 });
 
 test('daily limit', async ({ tour, server }) => {

@@ -1,6 +1,6 @@
 // A modal panel: a bottom sheet on an upright phone and a centred card elsewhere.
 //   {isOpen && <Dialog title="…" onClose={…} footer={<Button … />}>…</Dialog>}
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,6 +35,7 @@ export default function Dialog({
   const { isWide } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
+  const scrollRef = useRef(null);
   const [isShort, setIsShort] = useState(false);
   const [wasCloseRequested, setWasCloseRequested] = useState(false);
   if (wasCloseRequested && !hasUnsavedInput) setWasCloseRequested(false);
@@ -97,7 +98,13 @@ export default function Dialog({
               >
                 <TextScaleProvider>
                   {!isShort && header}
-                  <ScrollView keyboardShouldPersistTaps="handled">
+                  {/* A menu cut between two rows would otherwise look complete. */}
+                  <ScrollView
+                    ref={scrollRef}
+                    persistentScrollbar
+                    keyboardShouldPersistTaps="handled"
+                    onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
+                  >
                     {isShort && header}
                     <View style={isFlush ? styles.flushBody : styles.body}>{children}</View>
                     {!hasFixedActions && actionBar}
