@@ -28,8 +28,16 @@ function scaleText(element, fontScale) {
 }
 
 export function emulateFontScale(fontScale) {
+  const resizeObserver = new ResizeObserver(() => requestAnimationFrame(scaleAllText));
+  const observedElements = new WeakSet();
+
   function scaleAllText() {
-    document.querySelectorAll(TEXT_SELECTOR).forEach((element) => scaleText(element, fontScale));
+    for (const element of document.querySelectorAll(TEXT_SELECTOR)) {
+      scaleText(element, fontScale);
+      if (observedElements.has(element)) continue;
+      observedElements.add(element);
+      resizeObserver.observe(element);
+    }
   }
 
   function reportFontScale() {
@@ -39,8 +47,6 @@ export function emulateFontScale(fontScale) {
 
   reportFontScale();
   Dimensions.addEventListener('change', reportFontScale);
-  // New safe area insets arrive through a CSS transition, and change the room for text.
-  document.addEventListener('transitionend', reportFontScale);
   new MutationObserver(scaleAllText).observe(document.body, {
     subtree: true,
     childList: true,

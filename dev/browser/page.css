@@ -29,6 +29,7 @@ body,
 /* As on a phone, text in a row shrinks only if its style says so. */
 :where([dir='auto']) {
   flex-shrink: 0;
+  min-width: 0;
   max-width: 100%;
 }
 

@@ -29,6 +29,6 @@ export default function DiscardQuestion({ onKeep, onDiscard }) {
 }
 
 const styles = StyleSheet.create({
-  answers: { flexDirection: 'row', gap: SPACING.gap },
-  answer: { flex: 1 },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
+  answer: { flexGrow: 1 },
 });

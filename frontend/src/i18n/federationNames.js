@@ -10,8 +10,8 @@ import zh from 'i18n-iso-countries/langs/zh.json';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** FIDE's own name for these federations is not that of an ISO country. */
-const SELF_NAMED_FEDERATIONS = ['ENG', 'SCO', 'WLS', 'TPE', 'FID', 'NON'];
+/** These federations are no ISO country, or the ISO list has only a long official name. */
+const SELF_NAMED_FEDERATIONS = ['ENG', 'SCO', 'WLS', 'TPE', 'FID', 'NON', 'CHN'];
 
 for (const localeData of [ar, de, en, es, fr, ru, zh]) countries.registerLocale(localeData);
 

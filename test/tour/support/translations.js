@@ -21,7 +21,7 @@ function convertToPatternSource(template) {
   return template
     .split(PLACEHOLDER_PATTERN)
     .map((literal) => literal.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&').replace(/\s/g, '\\s'))
-    .join('.+');
+    .join('[^·]+');
 }
 
 export function loadTranslations(locale) {
