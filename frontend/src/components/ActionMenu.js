@@ -13,7 +13,8 @@ export default function ActionMenu({ title, actions, onClose }) {
 
   function runAction(action) {
     onClose();
-    action.onPress();
+    // In a task of its own, so that the menu is seen to close at once.
+    setTimeout(action.onPress);
   }
 
   // iOS cannot present another modal or the share sheet until this one has been dismissed.

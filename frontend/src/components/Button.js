@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAppearance, useStyles } from '../theme/AppearanceContext.js';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics.js';
 import Icon from './Icon.js';
+import { memoizeControl } from './memoizeControl.js';
 import Touchable from './Touchable.js';
 import Typography from './Typography.js';
 
@@ -13,7 +14,7 @@ const LABEL_COLORS = {
   danger: 'danger',
 };
 
-export default function Button({
+export default memoizeControl(function Button({
   label,
   icon,
   variant = 'solid',
@@ -40,7 +41,7 @@ export default function Button({
       </Typography>
     </Touchable>
   );
-}
+});
 
 const createStyles = (colors) =>
   StyleSheet.create({

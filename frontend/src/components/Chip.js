@@ -2,11 +2,18 @@ import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics.js';
 import Icon from './Icon.js';
+import { memoizeControl } from './memoizeControl.js';
 import Touchable from './Touchable.js';
 import Typography from './Typography.js';
 
 /** A 32-high pill in a full-size touch target. It toggles, or with `hasMenu` opens a choice. */
-export default function Chip({ label, icon, isSelected, hasMenu = false, ...touchableProps }) {
+export default memoizeControl(function Chip({
+  label,
+  icon,
+  isSelected,
+  hasMenu = false,
+  ...touchableProps
+}) {
   const styles = useStyles(createStyles);
   const color = isSelected ? 'onAccent' : 'secondary';
   const isToggle = isSelected !== undefined && !hasMenu;
@@ -22,7 +29,7 @@ export default function Chip({ label, icon, isSelected, hasMenu = false, ...touc
       </View>
     </Touchable>
   );
-}
+});
 
 const createStyles = (colors) =>
   StyleSheet.create({

@@ -2,10 +2,11 @@ import { StyleSheet } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
 import { MIN_TOUCH_SIZE, RADII } from '../theme/metrics.js';
 import Icon from './Icon.js';
+import { memoizeControl } from './memoizeControl.js';
 import Touchable from './Touchable.js';
 
 /** `label` is what a screen reader announces. */
-export default function IconButton({
+export default memoizeControl(function IconButton({
   icon,
   label,
   color = 'text',
@@ -24,7 +25,7 @@ export default function IconButton({
       <Icon name={icon} color={isActive ? 'accent' : color} isDirectional={isDirectional} />
     </Touchable>
   );
-}
+});
 
 const createStyles = (colors) =>
   StyleSheet.create({

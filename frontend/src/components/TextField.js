@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useAppearance, useStyles } from '../theme/AppearanceContext.js';
 import { RADII, SPACING } from '../theme/metrics.js';
@@ -9,7 +9,7 @@ import { useAnnouncement } from './ScreenReaderContext.js';
 import Typography from './Typography.js';
 
 /** A labelled input with its `error` or `hint` beneath. Other props go to the TextInput. */
-export default function TextField({
+export default memo(function TextField({
   label,
   isLabelHidden = false,
   icon,
@@ -77,7 +77,7 @@ export default function TextField({
       )}
     </View>
   );
-}
+});
 
 const createStyles = (colors, locale) =>
   StyleSheet.create({

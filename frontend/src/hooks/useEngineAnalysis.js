@@ -48,8 +48,14 @@ export function useEngineAnalysis({ game, nodeId, isInitiallyOn = false }) {
   useEffect(() => {
     if (!shouldRun) return undefined;
     const controller = new AbortController();
-    analysis.runAnalysis({ targetDepth, isThreatShown, signal: controller.signal });
-    return () => controller.abort();
+    // In a task of its own, so that the move or the switch is drawn first.
+    const timer = setTimeout(() =>
+      analysis.runAnalysis({ targetDepth, isThreatShown, signal: controller.signal }),
+    );
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
   }, [analysis, shouldRun, targetDepth, isThreatShown, retryCount]);
 
   return useMemo(

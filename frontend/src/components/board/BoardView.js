@@ -9,7 +9,7 @@ import Deferred from '../Deferred.js';
 import { useScreenReader } from '../ScreenReaderContext.js';
 import BoardCanvas from './BoardCanvas.js';
 import BoardCoordinates from './BoardCoordinates.js';
-import { listSquares, SQUARES_PER_SIDE } from './boardGeometry.js';
+import { SQUARES, SQUARES_PER_SIDE } from './boardGeometry.js';
 import { mapPiecesBySquare } from './boardPieces.js';
 import BoardSquare from './BoardSquare.js';
 import CheckerPattern from './CheckerPattern.js';
@@ -38,7 +38,6 @@ function InteractiveLayers({
 }) {
   const { t } = useTranslation();
   const squareSize = size / SQUARES_PER_SIDE;
-  const squares = useMemo(() => listSquares(orientation), [orientation]);
   const piecesBySquare = useMemo(() => mapPiecesBySquare(fen), [fen]);
   const [releaseCount, setReleaseCount] = useState(0);
   // The squares stay buttons while a puzzle plays its reply.
@@ -70,8 +69,15 @@ function InteractiveLayers({
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={[styles.squares, { width: size, height: size }]}>
-          {squares.map((square) => (
+        <View
+          collapsable={false}
+          style={[
+            styles.squares,
+            orientation === 'black' && styles.flipped,
+            { width: size, height: size },
+          ]}
+        >
+          {SQUARES.map((square) => (
             <BoardSquare
               key={square}
               square={square}
@@ -125,4 +131,6 @@ export default function BoardView({ children, ...boardProps }) {
 
 const styles = StyleSheet.create({
   squares: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Cheaper than reordering the 64 views.
+  flipped: { flexDirection: 'row-reverse', flexWrap: 'wrap-reverse' },
 });

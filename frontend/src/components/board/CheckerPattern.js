@@ -1,10 +1,9 @@
 import { Path, Rect } from 'react-native-svg';
 import { BOARD_THEMES } from '../../theme/boardThemes.js';
-import { getSquareCell, listSquares, SQUARES_PER_SIDE } from './boardGeometry.js';
+import { getSquareCell, SQUARES, SQUARES_PER_SIDE } from './boardGeometry.js';
 import { useBoardPreferences } from './BoardPreferencesContext.js';
 
-const DARK_SQUARES_PATH = listSquares('white')
-  .map((square) => getSquareCell(square, 'white'))
+const DARK_SQUARES_PATH = SQUARES.map((square) => getSquareCell(square, 'white'))
   .filter(({ column, row }) => (column + row) % 2 === 1)
   .map(({ column, row }) => `M${column} ${row}h1v1h-1z`)
   .join('');

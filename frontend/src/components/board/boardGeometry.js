@@ -32,13 +32,11 @@ export function getPointCell({ x, y }, squareSize) {
   return { column: Math.floor(x / squareSize), row: Math.floor(y / squareSize) };
 }
 
-/** Lists the squares in reading order. */
-export function listSquares(orientation) {
-  return Array.from({ length: SQUARES_PER_SIDE ** 2 }, (_, index) => {
-    const cell = { column: index % SQUARES_PER_SIDE, row: Math.floor(index / SQUARES_PER_SIDE) };
-    return getCellSquare(cell, orientation);
-  });
-}
+/** In reading order from White's side. */
+export const SQUARES = Array.from({ length: SQUARES_PER_SIDE ** 2 }, (_, index) => {
+  const cell = { column: index % SQUARES_PER_SIDE, row: Math.floor(index / SQUARES_PER_SIDE) };
+  return getCellSquare(cell, 'white');
+});
 
 /** Returns the origin and target of `uci`; a null move or no move has neither. */
 export function listMoveSquares(uci) {

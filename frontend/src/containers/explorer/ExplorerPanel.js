@@ -3,9 +3,9 @@
 import { isTablebasePosition } from '@rookscout/core/contracts/tablebase.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import DeferredUpdate from '../../components/DeferredUpdate.js';
 import StatusMessage from '../../components/StatusMessage.js';
+import { usePanelMoveHandler } from '../../hooks/usePanelMoveHandler.js';
 import SignInGate from '../SignInGate.js';
 import TablebasePanel from '../tablebase/TablebasePanel.js';
 import MasterStatistics from './MasterStatistics.js';
@@ -53,11 +53,10 @@ function PositionPanel({
 }
 
 export default function ExplorerPanel({ fen, onPlayMove, ...panelProps }) {
-  // The board moves first. Until the table follows, its moves are of another position.
-  const playMove = useLatestCallback((move, shownFen) => shownFen === fen && onPlayMove(move));
+  const playMove = usePanelMoveHandler(fen, onPlayMove);
   return (
     <DeferredUpdate>
-      <PositionPanel {...panelProps} fen={fen} onPlayMove={(move) => playMove(move, fen)} />
+      <PositionPanel {...panelProps} fen={fen} onPlayMove={playMove} />
     </DeferredUpdate>
   );
 }

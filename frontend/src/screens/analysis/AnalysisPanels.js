@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import BoardLayout from '../../components/board/BoardLayout.js';
 import { useBoardLayoutMode } from '../../components/board/useBoardLayoutMode.js';
 import Deferred from '../../components/Deferred.js';
+import DeferredUpdate from '../../components/DeferredUpdate.js';
 import StatusMessage from '../../components/StatusMessage.js';
 import UnderlineTabs from '../../components/UnderlineTabs.js';
 import ExplorerPanel from '../../containers/explorer/ExplorerPanel.js';
@@ -64,9 +65,11 @@ export default function AnalysisPanels({ workspace, referenceProps, children, ..
   );
   const renderSheet = ({ panelHeight }) => (
     <Deferred>
-      <ReferenceSheet restingHeight={panelHeight} onClose={() => setPanel('moves')}>
-        {renderReference(BottomSheetScrollView)}
-      </ReferenceSheet>
+      <DeferredUpdate>
+        <ReferenceSheet restingHeight={panelHeight} onClose={() => setPanel('moves')}>
+          {renderReference(BottomSheetScrollView)}
+        </ReferenceSheet>
+      </DeferredUpdate>
     </Deferred>
   );
 

@@ -1,10 +1,12 @@
 import { getNode } from '@rookscout/core/chess/game.js';
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import DeferredUpdate from '../../components/DeferredUpdate.js';
 import EngineEvaluationBar from '../../containers/engine/EngineEvaluationBar.js';
 import EnginePanel from '../../containers/engine/EnginePanel.js';
 import { useEngineAnalysis } from '../../hooks/useEngineAnalysis.js';
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import { usePanelMoveHandler } from '../../hooks/usePanelMoveHandler.js';
 import AnalysisBoard from './AnalysisBoard.js';
 import AnalysisDialog from './AnalysisDialog.js';
 import AnalysisHeader from './AnalysisHeader.js';
@@ -21,7 +23,7 @@ import { useRepair } from './useRepair.js';
 
 function useWorkspaceEngine({ game, nodeId }, { isEngineOn, setIsEngineOn }) {
   const engine = useEngineAnalysis({ game, nodeId, isInitiallyOn: isEngineOn });
-  useEffect(() => setIsEngineOn(engine.isOn), [setIsEngineOn, engine.isOn]);
+  useEffect(() => startTransition(() => setIsEngineOn(engine.isOn)), [setIsEngineOn, engine.isOn]);
   return engine;
 }
 
@@ -49,6 +51,7 @@ export default function AnalysisView({
   const boardNode = getNode(repair.position.game, repair.position.nodeId);
   const playMoves = repair.isActive ? repair.playMoves : controls.playMoves;
   const playMove = (move) => playMoves([move]);
+  const playPanelMove = usePanelMoveHandler(boardNode.fen, playMove);
   const stepBack = useLatestCallback(repair.hasMoves ? repair.undoMove : controls.stepBack);
   const openReview = useOpenReview(analysis);
   const engineLineCount = useEngineLineCount({
@@ -109,7 +112,7 @@ export default function AnalysisView({
     fen: boardNode.fen,
     variant: game.variant,
     orientation,
-    onPlayMove: playMove,
+    onPlayMove: playPanelMove,
     onRequestEngine: () => {
       engine.setIsOn(true);
       workspace.revealMoves();
@@ -119,7 +122,7 @@ export default function AnalysisView({
   return (
     <>
       <AnalysisPanels
-        header={header}
+        header={<DeferredUpdate>{header}</DeferredUpdate>}
         renderBoard={renderBoard}
         aboveBoard={aboveBoard}
         belowBoard={belowBoard}

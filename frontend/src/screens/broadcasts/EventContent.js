@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import DeferredUpdate from '../../components/DeferredUpdate.js';
 import UnderlineTabs from '../../components/UnderlineTabs.js';
 import FeedBanner from '../../containers/broadcasts/FeedBanner.js';
 import { useClockTiming, useLiveBoards } from '../../hooks/useLiveBroadcast.js';
@@ -75,19 +76,21 @@ export default function EventContent({ broadcast, connection, searchText }) {
       />
       <View style={styles.columns}>
         <View style={styles.mainColumn}>
-          {tab === 'standings' && !hasSideColumn ? (
-            renderStandings(contentWidth)
-          ) : (
-            <BoardGrid
-              query={boardsQuery}
-              round={round}
-              width={contentWidth - (hasSideColumn ? SIDE_COLUMN_WIDTH : 0)}
-              searchText={searchText}
-              timing={timing}
-              onOpenGame={openGame}
-              onOpenPlayer={openPlayer}
-            />
-          )}
+          <DeferredUpdate>
+            {tab === 'standings' && !hasSideColumn ? (
+              renderStandings(contentWidth)
+            ) : (
+              <BoardGrid
+                query={boardsQuery}
+                round={round}
+                width={contentWidth - (hasSideColumn ? SIDE_COLUMN_WIDTH : 0)}
+                searchText={searchText}
+                timing={timing}
+                onOpenGame={openGame}
+                onOpenPlayer={openPlayer}
+              />
+            )}
+          </DeferredUpdate>
         </View>
         {hasSideColumn && (
           <View style={styles.sideColumn}>{renderStandings(SIDE_COLUMN_WIDTH)}</View>

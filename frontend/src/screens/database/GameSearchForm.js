@@ -7,6 +7,7 @@ import { toLatinDigits } from '@rookscout/core/numbers.js';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { z } from 'zod';
 import Button from '../../components/Button.js';
 import FormField from '../../components/FormField.js';
@@ -46,7 +47,9 @@ export default function GameSearchForm({ initialCriteria = {}, orientation, onSe
     defaultValues: toFormValues(initialCriteria),
   });
   const values = watch();
-  const submitForm = handleSubmit((criteria) => onSearch(omitEmptyValues(criteria)));
+  const submitForm = useLatestCallback(
+    handleSubmit((criteria) => onSearch(omitEmptyValues(criteria))),
+  );
   const changeValues = (changes) =>
     Object.entries(changes).forEach(([name, value]) => setValue(name, value));
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { memoizeControl } from '../../components/memoizeControl.js';
 import StatusMessage from '../../components/StatusMessage.js';
 import LibraryGameRow from '../../containers/files/LibraryGameRow.js';
 import { useShowError } from '../../hooks/useErrorMessage.js';
@@ -14,6 +15,11 @@ import SelectionMark from './SelectionMark.js';
 import { getSelectableRowProps } from './useSelection.js';
 
 const MIN_PREVIEW_WINDOW_WIDTH = 1000;
+
+const SelectableGameRow = memoizeControl(function SelectableGameRow({ hasMark, ...rowProps }) {
+  const mark = hasMark && <SelectionMark isSelected={rowProps.isSelected} />;
+  return <LibraryGameRow {...rowProps} leading={mark} />;
+});
 
 /** The rows of `games` (from useFileGames) under `controls`, with a preview on a wide tablet. */
 export default function GameList({ file, games, selection, controls }) {
@@ -61,9 +67,9 @@ export default function GameList({ file, games, selection, controls }) {
       />
     );
   const renderRow = ({ item }) => (
-    <LibraryGameRow
+    <SelectableGameRow
       summary={item}
-      leading={selection.isActive && <SelectionMark isSelected={selection.hasId(item.id)} />}
+      hasMark={selection.isActive}
       isSelected={item.id === previewId}
       {...getSelectableRowProps(selection, item.id, () => handleTap(item.id))}
     />

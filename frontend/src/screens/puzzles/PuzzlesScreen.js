@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
+import DeferredUpdate from '../../components/DeferredUpdate.js';
 import MenuChip from '../../components/MenuChip.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import SkeletonRows from '../../components/SkeletonRows.js';
@@ -53,19 +54,16 @@ export default function PuzzlesScreen({ navigation }) {
       )}
     </TopBar>
   );
-  if (puzzle) {
-    return (
-      <PuzzleBoard
-        key={puzzle.id}
-        header={header}
-        puzzle={puzzle}
-        initialProgress={progress}
-        onNext={() => requestPuzzle(request.theme)}
-      />
-    );
-  }
-
-  return (
+  const board = puzzle && (
+    <PuzzleBoard
+      key={puzzle.id}
+      header={header}
+      puzzle={puzzle}
+      initialProgress={progress}
+      onNext={() => requestPuzzle(request.theme)}
+    />
+  );
+  const placeholder = (
     <ScreenFrame hasBottomInset>
       {header}
       <SignInGate icon="puzzle-outline" message={t('puzzles.guestMessage')}>
@@ -88,6 +86,7 @@ export default function PuzzlesScreen({ navigation }) {
       </SignInGate>
     </ScreenFrame>
   );
+  return <DeferredUpdate>{board || placeholder}</DeferredUpdate>;
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,6 @@ import { describePosition } from '@rookscout/core/masters/preparation/positionRe
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import BoardLayout from '../../../components/board/BoardLayout.js';
 import ChipRow from '../../../components/ChipRow.js';
 import Deferred from '../../../components/Deferred.js';
@@ -23,6 +22,7 @@ import SignInGate from '../../../containers/SignInGate.js';
 import { useMovePath } from '../../../hooks/useMovePath.js';
 import { useOpenAnalysis } from '../../../hooks/useOpenAnalysis.js';
 import { useOpeningName } from '../../../hooks/useOpeningName.js';
+import { usePanelMoveHandler } from '../../../hooks/usePanelMoveHandler.js';
 import { useRepertoire } from '../../../hooks/useRepertoires.js';
 import { useWindowLayout } from '../../../theme/layout.js';
 import { joinDetails } from '../../../utils/joinDetails.js';
@@ -55,9 +55,7 @@ const OpponentTree = memo(function OpponentTree({ opponent, params, onBack }) {
     () => describePosition(opponentTree, fen, repertoire),
     [opponentTree, fen, repertoire],
   );
-  // The board moves first. Until the panel follows, its moves are of another position.
-  const playMoveFrom = useLatestCallback((shownFen, move) => shownFen === fen && playMove(move));
-  const playPanelMove = (move) => playMoveFrom(fen, move);
+  const playPanelMove = usePanelMoveHandler(fen, playMove);
 
   const analysePosition = () =>
     openAnalysis({ game, nodeId: node.id, orientation: userColor, startsEngine: true });
