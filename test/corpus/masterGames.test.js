@@ -16,7 +16,8 @@ function packAndReplay(pgn) {
   const tokenizer = new PgnTokenizer(pgn);
   const writer = new ByteWriter();
   tokenizer.nextGame();
-  packGame(writer, tokenizer, new HeaderEncoder());
+  const { problem } = packGame(writer, tokenizer, new HeaderEncoder());
+  if (problem?.code === 'no_moves') return '';
   const isChess960 = readHeader(writer.toBytes()).variant === 'chess960';
   const replay = new GameReplay();
   const ucis = [];
