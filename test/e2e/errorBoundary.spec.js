@@ -1,4 +1,4 @@
-import { expectCurrentMove } from './support/analysis.js';
+import { chooseMenuAction, expectCurrentMove, pasteAnalysis } from './support/analysis.js';
 import { expectPiece, playMoves } from './support/board.js';
 import { fillField, getButton, pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
@@ -72,6 +72,35 @@ test('Retry restores the position in the editor', async ({ app: { page } }) => {
   await crashComponent(page, 'board.pieces.wq');
   await pressButton(page, 'Retry');
   await expectPiece(page, 'd5', 'wq');
+});
+
+test('game details that were being typed are there again after a crash', async ({
+  app: { page },
+}) => {
+  await pressButton(page, 'New analysis');
+  await chooseMenuAction(page, 'Game details');
+  await fillField(page, 'White', 'Adler');
+  await crashComponent(page, 'common.close');
+  await pressButton(page, 'Retry');
+  await chooseMenuAction(page, 'Game details');
+  await pressButton(page, 'Close');
+  await expect(page.getByRole('heading', { name: 'Adler' })).toBeVisible();
+});
+
+test('text in the paste dialog is there again after a crash', async ({ app: { page } }) => {
+  await pressButton(page, 'Paste PGN or FEN');
+  await fillField(page, 'Game or position', '1. e4 e5');
+  await crashComponent(page, 'common.close');
+  await pressButton(page, 'Retry');
+  await pressButton(page, 'Paste PGN or FEN');
+  await expect(page.getByRole('textbox')).toHaveValue('1. e4 e5');
+});
+
+test('the paste dialog keeps no draft of text that it opened', async ({ app: { page } }) => {
+  await pasteAnalysis(page, '1. e4 e5');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Paste PGN or FEN');
+  await expect(page.getByRole('textbox')).toHaveValue('');
 });
 
 test('a crash in one tab leaves the others usable', async ({ app: { page, openTab } }) => {

@@ -28,7 +28,10 @@ export function useOpenAnalysis() {
       const gameParams = sequence
         ? { sequence, positionFen, orientation }
         : { analysisId: dispatch(createAnalysis({ ...options, game: resolveGame(options) })) };
-      navigation.dispatch(StackActions.push('Analysis', { ...gameParams, panel, startsEngine }));
+      const isNewGame = !(sequence || options.game || options.pgn || options.fen);
+      navigation.dispatch(
+        StackActions.push('Analysis', { ...gameParams, isNewGame, panel, startsEngine }),
+      );
     },
     [navigation, dispatch],
   );

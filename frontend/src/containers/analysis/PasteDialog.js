@@ -5,6 +5,7 @@ import Button from '../../components/Button.js';
 import Dialog from '../../components/Dialog.js';
 import { useSnackbar } from '../../components/Snackbar.js';
 import TextField from '../../components/TextField.js';
+import { useDraftState } from '../../hooks/useDraftState.js';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -19,8 +20,13 @@ export default function PasteDialog({ onClose }) {
   const { clipboard } = useServices();
   const getErrorMessage = useErrorMessage();
   const openAnalysis = useOpenAnalysis();
-  const [text, setText] = useState('');
+  const [text, setText, deleteDraft] = useDraftState('pastedText', '');
   const [errorText, setErrorText] = useState(null);
+
+  function closeDialog() {
+    deleteDraft();
+    onClose();
+  }
 
   function openText(pastedText) {
     const { game, hasMoreGames, problem } = readPastedText(pastedText);
@@ -28,7 +34,7 @@ export default function PasteDialog({ onClose }) {
       setErrorText(t(problem.key, { text: problem.text }));
       return;
     }
-    onClose();
+    closeDialog();
     openAnalysis({ game });
     if (hasMoreGames) {
       const action = {
@@ -63,7 +69,7 @@ export default function PasteDialog({ onClose }) {
       title={t('analysis.paste.title')}
       hasUnsavedInput={text !== ''}
       footer={footer}
-      onClose={onClose}
+      onClose={closeDialog}
     >
       <TextField
         label={t('analysis.paste.label')}

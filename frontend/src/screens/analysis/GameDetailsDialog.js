@@ -1,15 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { setHeaders } from '@rookscout/core/chess/gameEdits.js';
 import { createGameDetailsSchema, getGameDetails } from '@rookscout/core/contracts/gameDetails.js';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import Button from '../../components/Button.js';
 import Dialog from '../../components/Dialog.js';
 import DirectionView from '../../components/DirectionView.js';
 import FormField from '../../components/FormField.js';
 import SegmentPicker from '../../components/SegmentPicker.js';
+import { useDraftState } from '../../hooks/useDraftState.js';
 import { SPACING } from '../../theme/metrics.js';
 import { useTextScale } from '../../theme/TextScaleContext.js';
 import { formatResult } from '../../utils/formatResult.js';
@@ -25,21 +27,33 @@ function mergeHeaders(game, details) {
 }
 
 /** Edits the game's headers. Closing it saves too; only input that was refused can be discarded. */
-export default function GameDetailsDialog({ game, controls, onClose }) {
+export default function GameDetailsDialog({ analysis, game, controls, onClose }) {
   const { t } = useTranslation();
   const fieldStyles = useTextScale().hasLargeText ? stackedStyles : sideBySideStyles;
   const [initialDetails] = useState(() => getGameDetails(game.headers));
-  const { control, handleSubmit, formState } = useForm({
+  const [draft, setDraft, deleteDraft] = useDraftState(`details:${analysis.id}`, initialDetails);
+  const { control, handleSubmit, formState, subscribe } = useForm({
     resolver: zodResolver(createGameDetailsSchema(initialDetails)),
-    defaultValues: initialDetails,
+    defaultValues: draft,
   });
-  const { isDirty, errors } = formState;
-  const hasErrors = Object.keys(errors).length > 0;
+  const isDirty = !shallowEqual(draft, initialDetails);
+  const hasErrors = Object.keys(formState.errors).length > 0;
   const { field: resultField } = useController({ control, name: 'Result' });
+
+  useEffect(
+    () =>
+      subscribe({ formState: { values: true }, callback: ({ values }) => setDraft({ ...values }) }),
+    [subscribe, setDraft],
+  );
+
+  function closeDialog() {
+    deleteDraft();
+    onClose();
+  }
 
   const submitForm = handleSubmit((details) => {
     if (isDirty) controls.updateGame((current) => mergeHeaders(current, details));
-    onClose();
+    closeDialog();
   });
 
   const renderField = (name, fieldProps) => (
@@ -70,7 +84,7 @@ export default function GameDetailsDialog({ game, controls, onClose }) {
       title={t('analysis.details.title')}
       footer={<Button label={t('common.done')} onPress={submitForm} />}
       hasUnsavedInput={hasErrors}
-      onClose={hasErrors ? onClose : submitForm}
+      onClose={hasErrors ? closeDialog : submitForm}
     >
       <View style={fieldStyles.row}>
         {renderField('White', { autoCapitalize: 'words' })}
