@@ -1,13 +1,14 @@
 // A user's storage while a batch of edits is applied: the bytes in use, and those reserved for imports.
 // A reservation is `{ id, sizeBytes, isStarted }`, under the id of its import.
 import { requireStorage } from '../contracts/tiers.js';
+import { computeSum } from '../numbers.js';
 
 export class StorageLedger {
   constructor({ usedBytes, limitBytes, reservations }) {
     this.usedBytes = usedBytes;
     this.limitBytes = limitBytes;
     this.reservations = new Map(reservations.map((reservation) => [reservation.id, reservation]));
-    this.reservedBytes = reservations.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+    this.reservedBytes = computeSum(reservations.map(({ sizeBytes }) => sizeBytes));
     this.changedReservations = new Map();
     this.addedBytes = 0;
     // The part of `addedBytes` that was taken from reservations.
