@@ -3,7 +3,7 @@
 import { getLineTo, getMainLine, getNode, ROOT_NODE_ID } from './game.js';
 
 // The longest named line in the book has 36 plies.
-const MAX_OPENING_PLY = 40;
+export const MAX_OPENING_PLY = 40;
 
 /** Loads the book on first use, since evaluating it would otherwise delay start-up. */
 export async function loadOpeningBook() {

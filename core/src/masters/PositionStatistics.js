@@ -1,6 +1,8 @@
 // Additive statistics of one position: result counts per move, and its top and newest games.
 
 const RANKED_GAME_COUNT = 4;
+// Only engines average 3000. Collections include their games, which rank below all rated humans'.
+const MIN_ENGINE_RATING_SUM = 6000;
 
 /** Returns where a game belongs in a list that descends by `field` and then by id. */
 function findRank(games, field, value, id) {
@@ -48,11 +50,12 @@ export class PositionStatistics {
   }
 
   rankGame(id, ratingSum, date) {
-    const topRank = findRank(this.topGames, 'ratingSum', ratingSum, id);
+    const strength = ratingSum < MIN_ENGINE_RATING_SUM ? ratingSum : 0;
+    const topRank = findRank(this.topGames, 'strength', strength, id);
     const recentRank = findRank(this.recentGames, 'date', date, id);
-    if (topRank < RANKED_GAME_COUNT) insertRanked(this.topGames, topRank, { id, ratingSum, date });
-    if (recentRank < RANKED_GAME_COUNT) {
-      insertRanked(this.recentGames, recentRank, { id, ratingSum, date });
-    }
+    if (Math.min(topRank, recentRank) >= RANKED_GAME_COUNT) return;
+    const game = { id, ratingSum, strength, date };
+    if (topRank < RANKED_GAME_COUNT) insertRanked(this.topGames, topRank, game);
+    if (recentRank < RANKED_GAME_COUNT) insertRanked(this.recentGames, recentRank, game);
   }
 }

@@ -1,6 +1,7 @@
 // Answers GameSearchQuerySchema on the server and on the device: it resolves the typed names of
 // players and openings, and hands the rest to the master reader.
 import { packEco } from '../gameHeader.js';
+import { buildOpeningIndex, createOpeningClassifier } from '../openingClassifier.js';
 import { loadOpeningSearch } from './openingNames.js';
 
 const ECO_RANGE_PATTERN = /^([A-E])(\d{0,2})(?:\s*[-–]\s*([A-E]?)(\d\d))?$/;
@@ -16,8 +17,25 @@ function parseEcoRange(text) {
   return { name: [...new Set(codes)].join('–'), ecoRange: codes.map(packEco) };
 }
 
+/** A typed name stands for all the openings that it fits, and a game has one: the last it reaches. */
+async function loadOpeningResolver() {
+  const findOpenings = await loadOpeningSearch();
+  const findGameOpening = createOpeningClassifier(await buildOpeningIndex());
+  return function resolveOpeningName(text) {
+    const openings = findOpenings(text);
+    if (openings.length === 0) return null;
+    const positions = openings.flatMap((opening) => opening.positions);
+    const fullNames = new Set(positions.map(({ name }) => name));
+    return {
+      name: openings.length === 1 ? openings[0].name : text,
+      fenKeys: positions.map(({ fenKey }) => fenKey),
+      matchesGame: (bytes) => fullNames.has(findGameOpening(bytes)?.fullName),
+    };
+  };
+}
+
 export function createGameSearch({ masters, players }) {
-  let findOpenings = null;
+  let resolveOpeningName = null;
 
   /** Takes the best match among the players who have games. */
   async function resolvePlayer(name) {
@@ -30,8 +48,8 @@ export function createGameSearch({ masters, players }) {
   async function resolveOpening(text) {
     const ecoOpening = parseEcoRange(text);
     if (ecoOpening) return ecoOpening;
-    findOpenings ??= await loadOpeningSearch();
-    return findOpenings(text)[0] ?? null;
+    resolveOpeningName ??= await loadOpeningResolver();
+    return resolveOpeningName(text);
   }
 
   /** Resolves to `{ games, matches, nextBeforeId }`. */
@@ -50,6 +68,7 @@ export function createGameSearch({ masters, players }) {
       playerNameIds: resolved.player?.nameIds,
       opponentNameIds: resolved.opponent?.nameIds,
       openingFens: resolved.opening?.fenKeys,
+      matchesOpening: resolved.opening?.matchesGame,
       ecoRange: resolved.opening?.ecoRange,
     });
     return { ...page, matches };

@@ -30,7 +30,10 @@ async function buildConditions(store, index, criteria) {
     (fromYear || toYear) &&
       createYearCondition([fromYear ?? MIN_SEARCHED_YEAR, toYear ?? MAX_SEARCHED_YEAR]),
     position && (await matchPositions([position])),
-    openingPositions && (await matchPositions(openingPositions)),
+    openingPositions && {
+      ...(await matchPositions(openingPositions)),
+      matchesGame: criteria.matchesOpening,
+    },
     ecoRange && createEcoCondition(ecoRange),
     Object.values(category).some((value) => value !== undefined) &&
       createCategoryCondition(category),
