@@ -1,17 +1,21 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 
-/** A Map that the screen's error boundary holds, so that it outlives a crash. */
+/** `{ drafts, releaseDraft(name) }` of the screen's error boundary, whose Map outlives a crash. */
 export const ScreenDraftsContext = createContext(null);
 
-/**
- * useState for unsaved input. After a crash, Retry restores the last value that rendered. The third
- * element deletes the draft, for a dialog that closes.
- */
+/** Returns the screen's drafts. `draftName` is deleted on unmount, unless a crash caused that. */
+export function useScreenDrafts(draftName) {
+  const { drafts, releaseDraft } = useContext(ScreenDraftsContext);
+  useEffect(() => () => releaseDraft(draftName), [releaseDraft, draftName]);
+  return drafts;
+}
+
+/** useState for unsaved input. After a crash, Retry restores the last value that rendered. */
 export function useDraftState(draftName, initialState) {
-  const drafts = useContext(ScreenDraftsContext);
+  const drafts = useScreenDrafts(draftName);
   const [draft, setDraft] = useState(drafts.get(draftName) ?? initialState);
   useEffect(() => {
     drafts.set(draftName, draft);
   }, [drafts, draftName, draft]);
-  return [draft, setDraft, () => drafts.delete(draftName)];
+  return [draft, setDraft];
 }

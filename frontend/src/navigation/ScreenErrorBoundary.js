@@ -26,7 +26,12 @@ function CrashMessage({ navigation, onRetry }) {
 /** Confines a rendering error to one screen. The store and the screen's drafts are unaffected. */
 export default class ScreenErrorBoundary extends Component {
   state = { hasCrashed: false };
-  drafts = new Map();
+  screenDrafts = {
+    drafts: new Map(),
+    releaseDraft: (draftName) => {
+      if (!this.state.hasCrashed) this.screenDrafts.drafts.delete(draftName);
+    },
+  };
 
   static getDerivedStateFromError() {
     return { hasCrashed: true };
@@ -35,7 +40,7 @@ export default class ScreenErrorBoundary extends Component {
   render() {
     const { navigation, children } = this.props;
     if (!this.state.hasCrashed) {
-      return <ScreenDraftsContext value={this.drafts}>{children}</ScreenDraftsContext>;
+      return <ScreenDraftsContext value={this.screenDrafts}>{children}</ScreenDraftsContext>;
     }
     return (
       <CrashMessage navigation={navigation} onRetry={() => this.setState({ hasCrashed: false })} />

@@ -20,13 +20,8 @@ export default function PasteDialog({ onClose }) {
   const { clipboard } = useServices();
   const getErrorMessage = useErrorMessage();
   const openAnalysis = useOpenAnalysis();
-  const [text, setText, deleteDraft] = useDraftState('pastedText', '');
+  const [text, setText] = useDraftState('pastedText', '');
   const [errorText, setErrorText] = useState(null);
-
-  function closeDialog() {
-    deleteDraft();
-    onClose();
-  }
 
   function openText(pastedText) {
     const { game, hasMoreGames, problem } = readPastedText(pastedText);
@@ -34,7 +29,7 @@ export default function PasteDialog({ onClose }) {
       setErrorText(t(problem.key, { text: problem.text }));
       return;
     }
-    closeDialog();
+    onClose();
     openAnalysis({ game });
     if (hasMoreGames) {
       const action = {
@@ -69,7 +64,7 @@ export default function PasteDialog({ onClose }) {
       title={t('analysis.paste.title')}
       hasUnsavedInput={text !== ''}
       footer={footer}
-      onClose={closeDialog}
+      onClose={onClose}
     >
       <TextField
         label={t('analysis.paste.label')}

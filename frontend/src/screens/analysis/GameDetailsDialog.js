@@ -1,17 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { setHeaders } from '@rookscout/core/chess/gameEdits.js';
 import { createGameDetailsSchema, getGameDetails } from '@rookscout/core/contracts/gameDetails.js';
-import { useEffect, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import Button from '../../components/Button.js';
 import Dialog from '../../components/Dialog.js';
 import DirectionView from '../../components/DirectionView.js';
 import FormField from '../../components/FormField.js';
 import SegmentPicker from '../../components/SegmentPicker.js';
-import { useDraftState } from '../../hooks/useDraftState.js';
+import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { SPACING } from '../../theme/metrics.js';
 import { useTextScale } from '../../theme/TextScaleContext.js';
 import { formatResult } from '../../utils/formatResult.js';
@@ -31,29 +30,17 @@ export default function GameDetailsDialog({ analysis, game, controls, onClose })
   const { t } = useTranslation();
   const fieldStyles = useTextScale().hasLargeText ? stackedStyles : sideBySideStyles;
   const [initialDetails] = useState(() => getGameDetails(game.headers));
-  const [draft, setDraft, deleteDraft] = useDraftState(`details:${analysis.id}`, initialDetails);
-  const { control, handleSubmit, formState, subscribe } = useForm({
+  const { control, handleSubmit, formState } = useDraftForm(`details:${analysis.id}`, {
     resolver: zodResolver(createGameDetailsSchema(initialDetails)),
-    defaultValues: draft,
+    defaultValues: initialDetails,
   });
-  const isDirty = !shallowEqual(draft, initialDetails);
+  const { isDirty } = formState;
   const hasErrors = Object.keys(formState.errors).length > 0;
   const { field: resultField } = useController({ control, name: 'Result' });
 
-  useEffect(
-    () =>
-      subscribe({ formState: { values: true }, callback: ({ values }) => setDraft({ ...values }) }),
-    [subscribe, setDraft],
-  );
-
-  function closeDialog() {
-    deleteDraft();
-    onClose();
-  }
-
   const submitForm = handleSubmit((details) => {
     if (isDirty) controls.updateGame((current) => mergeHeaders(current, details));
-    closeDialog();
+    onClose();
   });
 
   const renderField = (name, fieldProps) => (
@@ -84,7 +71,7 @@ export default function GameDetailsDialog({ analysis, game, controls, onClose })
       title={t('analysis.details.title')}
       footer={<Button label={t('common.done')} onPress={submitForm} />}
       hasUnsavedInput={hasErrors}
-      onClose={hasErrors ? closeDialog : submitForm}
+      onClose={hasErrors ? onClose : submitForm}
     >
       <View style={fieldStyles.row}>
         {renderField('White', { autoCapitalize: 'words' })}

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.js';
@@ -8,6 +8,7 @@ import Card from '../../components/Card.js';
 import FormField from '../../components/FormField.js';
 import Section from '../../components/Section.js';
 import ToggleRow from '../../components/ToggleRow.js';
+import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { SPACING } from '../../theme/metrics.js';
 import { useTextScale } from '../../theme/TextScaleContext.js';
 import {
@@ -49,10 +50,13 @@ function FieldGroup({ control, title, groupName, fieldNames }) {
 
 export default function TimeControlForm({ initialControl, onSubmit, onDirtyChange }) {
   const { t } = useTranslation();
-  const { control, handleSubmit, getValues, setValue, watch, formState } = useForm({
-    resolver: zodResolver(TimeControlFormSchema),
-    defaultValues: toFormValues(initialControl),
-  });
+  const { control, handleSubmit, getValues, setValue, watch, formState } = useDraftForm(
+    'timeControl',
+    {
+      resolver: zodResolver(TimeControlFormSchema),
+      defaultValues: toFormValues(initialControl),
+    },
+  );
   const { isDirty } = formState;
   useEffect(() => onDirtyChange(isDirty), [onDirtyChange, isDirty]);
   const [hasEqualSides, hasSecondPeriod] = watch(['hasEqualSides', 'hasSecondPeriod']);

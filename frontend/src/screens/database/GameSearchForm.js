@@ -4,7 +4,6 @@ import {
   MAX_SEARCH_TEXT_LENGTH,
 } from '@rookscout/core/contracts/gameSearch.js';
 import { toLatinDigits } from '@rookscout/core/numbers.js';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -13,6 +12,7 @@ import Button from '../../components/Button.js';
 import FormField from '../../components/FormField.js';
 import ScrollContent from '../../components/ScrollContent.js';
 import SegmentPicker from '../../components/SegmentPicker.js';
+import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { SPACING } from '../../theme/metrics.js';
 import OpeningSuggestions from './OpeningSuggestions.js';
 import PositionSummary from './PositionSummary.js';
@@ -42,7 +42,7 @@ const toFormValues = ({ fromYear = '', toYear = '', ...criteria }) => ({
 
 export default function GameSearchForm({ initialCriteria = {}, orientation, onSearch }) {
   const { t } = useTranslation();
-  const { control, handleSubmit, watch, setValue, formState } = useForm({
+  const { control, handleSubmit, watch, setValue, formState } = useDraftForm('gameSearch', {
     resolver: zodResolver(FormSchema),
     defaultValues: toFormValues(initialCriteria),
   });

@@ -6,6 +6,7 @@ import Button from '../../components/Button.js';
 import Dialog from '../../components/Dialog.js';
 import IconButton from '../../components/IconButton.js';
 import TextField from '../../components/TextField.js';
+import { useDraftState } from '../../hooks/useDraftState.js';
 import { useShowError } from '../../hooks/useErrorMessage.js';
 import { useServices } from '../../hooks/useServices.js';
 import { unwrapFen } from '../../utils/readPastedText.js';
@@ -15,7 +16,7 @@ export default function FenDialog({ fen, onLoad, onClose }) {
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const showError = useShowError();
-  const [text, setText] = useState(fen);
+  const [text, setText] = useDraftState('fenText', fen);
   const [rejectedText, setRejectedText] = useState(null);
 
   function handleLoad() {
