@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { Switch } from 'react-native';
 import { useAppearance } from '../theme/AppearanceContext.js';
 
 const HIT_SLOP = 12;
 
 /** The platform's switch in the app's colours. `label` is what a screen reader announces. */
-export default function Toggle({ label, ...switchProps }) {
+export default memo(function Toggle({ label, ...switchProps }) {
   const { colors } = useAppearance();
   return (
     <Switch
@@ -17,4 +18,4 @@ export default function Toggle({ label, ...switchProps }) {
       {...switchProps}
     />
   );
-}
+});

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 const PRESSED_SCALE = 0.96;
 const PRESSED_OPACITY = 0.7;
 const DISABLED_OPACITY = 0.4;
+const SPRING_OPTIONS = { speed: 40, bounciness: 0, useNativeDriver: true };
 
 const SpringPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -13,13 +14,10 @@ export default function Touchable({ disabled, onPressIn, onPressOut, style, ...p
   const [pressProgress] = useState(() => new Animated.Value(0));
   const isMotionReduced = useReducedMotion();
 
-  const animateTo = (toValue) =>
-    Animated.spring(pressProgress, {
-      toValue,
-      speed: 40,
-      bounciness: 0,
-      useNativeDriver: true,
-    }).start();
+  function animateTo(toValue) {
+    if (isMotionReduced) pressProgress.setValue(toValue);
+    else Animated.spring(pressProgress, { ...SPRING_OPTIONS, toValue }).start();
+  }
 
   function handlePressIn(event) {
     animateTo(1);

@@ -1,41 +1,52 @@
+import { FILE_LETTERS } from '@rookscout/core/chess/fen.js';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { BOARD_COLORS } from '../../theme/boardThemes.js';
-import { getFontStyle } from '../../theme/typography.js';
-import { getCellSquare, SQUARES_PER_SIDE } from './boardGeometry.js';
+import { getFontStyle, TEXT_ALIGNMENTS } from '../../theme/typography.js';
+
+const RANK_DIGITS = '87654321';
+
+const Labels = memo(function Labels({ characters, style }) {
+  const styles = useStyles(createStyles);
+  return Array.from(characters, (character) => (
+    <Text key={character} allowFontScaling={false} style={[styles.label, style]}>
+      {character}
+    </Text>
+  ));
+});
 
 /** The ranks along the left edge and the files along the bottom one. */
-export default memo(function BoardCoordinates({ squareSize, orientation }) {
+export default memo(function BoardCoordinates({ orientation }) {
   const styles = useStyles(createStyles);
-  const labels = Array.from({ length: SQUARES_PER_SIDE }, (_, index) => {
-    const [file, rank] = getCellSquare({ column: index, row: index }, orientation);
-    return [
-      { text: rank, position: { left: 0, top: index * squareSize } },
-      { text: file, position: { right: (SQUARES_PER_SIDE - 1 - index) * squareSize, bottom: 0 } },
-    ];
-  }).flat();
+  const isFlipped = orientation === 'black';
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
-      {labels.map(({ text, position }, index) => (
-        <Text key={index} allowFontScaling={false} style={[styles.label, position]}>
-          {text}
-        </Text>
-      ))}
-    </View>
+    <>
+      <View aria-hidden style={[styles.edge, styles.ranks, isFlipped && styles.flippedRanks]}>
+        <Labels characters={RANK_DIGITS} />
+      </View>
+      <View aria-hidden style={[styles.edge, styles.files, isFlipped && styles.flippedFiles]}>
+        <Labels characters={FILE_LETTERS} style={styles.fileLabel} />
+      </View>
+    </>
   );
 });
 
 const createStyles = (colors, locale) =>
   StyleSheet.create({
-    layer: { pointerEvents: 'none' },
+    edge: { position: 'absolute', bottom: 0, left: 0, pointerEvents: 'none' },
+    ranks: { top: 0 },
+    flippedRanks: { flexDirection: 'column-reverse' },
+    files: { right: 0, flexDirection: 'row' },
+    flippedFiles: { flexDirection: 'row-reverse' },
     label: {
       ...getFontStyle(locale, 600),
-      position: 'absolute',
-      marginHorizontal: 2,
+      flex: 1,
+      paddingHorizontal: 2,
       fontSize: 10,
       lineHeight: 13,
       color: BOARD_COLORS.coordinate,
       userSelect: 'none',
     },
+    fileLabel: { textAlign: TEXT_ALIGNMENTS.end },
   });

@@ -91,7 +91,7 @@ function InteractiveLayers({
           ))}
         </View>
       </GestureDetector>
-      <BoardCoordinates squareSize={squareSize} orientation={orientation} />
+      <BoardCoordinates orientation={orientation} />
       <PieceLayer
         // A resized board lays its pieces out anew instead of sliding them.
         key={size}

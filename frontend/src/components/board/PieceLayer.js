@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { BOARD_COLORS } from '../../theme/boardThemes.js';
 import { RADII } from '../../theme/metrics.js';
 import { getCellSquare, getPointCell } from './boardGeometry.js';
@@ -28,6 +28,8 @@ function DropTarget({ drag, squareSize, orientation }) {
 export default memo(function PieceLayer({ fen, squareSize, orientation, drag }) {
   const [tracking, setTracking] = useState(() => trackPieces(fen));
   if (tracking.fen !== fen) setTracking(trackPieces(fen, tracking));
+  // A flip then moves the pieces on the UI thread, without rendering them.
+  const sharedOrientation = useDerivedValue(() => orientation);
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
@@ -38,7 +40,7 @@ export default memo(function PieceLayer({ fen, squareSize, orientation, drag }) 
           piece={piece}
           square={square}
           size={squareSize}
-          orientation={orientation}
+          sharedOrientation={sharedOrientation}
           drag={drag}
         />
       ))}

@@ -15,13 +15,13 @@ const LIFTED_SCALE = 1.5;
 const LIFTED_OFFSET = 0.6;
 
 /** A piece that slides to `square`, and follows `drag` when the drag started on it. */
-export default memo(function SlidingPiece({ piece, square, size, orientation, drag }) {
-  const { column, row } = getSquareCell(square, orientation);
+export default memo(function SlidingPiece({ piece, square, size, sharedOrientation, drag }) {
   // Stays null for the other pieces, so that a drag does not recompute their styles.
   const ownDrag = useDerivedValue(() => (drag.value?.square === square ? drag.value : null));
 
   const animatedStyle = useAnimatedStyle(() => {
     if (ownDrag.value === null) {
+      const { column, row } = getSquareCell(square, sharedOrientation.value);
       const translateX = withTiming(column * size, SLIDE_TIMING);
       const translateY = withTiming(row * size, SLIDE_TIMING);
       return { zIndex: 0, transform: [{ translateX }, { translateY }, { scale: 1 }] };

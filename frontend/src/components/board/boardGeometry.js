@@ -11,6 +11,7 @@ export function snapBoardSize(size) {
 }
 
 export function getSquareCell(square, orientation) {
+  'worklet';
   const fileIndex = FILE_LETTERS.indexOf(square[0]);
   const rankIndex = Number(square[1]) - 1;
   return orientation === 'white'

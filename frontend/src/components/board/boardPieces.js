@@ -1,11 +1,12 @@
 // Gives pieces an identity from one position to the next, so that they slide instead of jumping.
+import { lruMemoize } from '@reduxjs/toolkit';
 import { listPieces } from '@rookscout/core/chess/fen.js';
 import { getSquareCell } from './boardGeometry.js';
 
-/** Returns a Map from each occupied square to its piece code, such as 'wk'. */
-export function mapPiecesBySquare(fen) {
-  return new Map(listPieces(fen).map(({ square, color, type }) => [square, color[0] + type]));
-}
+/** Returns a read-only Map from each occupied square to its piece code, such as 'wk'. */
+export const mapPiecesBySquare = lruMemoize(
+  (fen) => new Map(listPieces(fen).map(({ square, color, type }) => [square, color[0] + type])),
+);
 
 function measureDistance(fromSquare, toSquare) {
   const from = getSquareCell(fromSquare, 'white');
@@ -28,7 +29,7 @@ function findOrigin(candidates, placed) {
 
 /** Returns `{ fen, pieces: [{ id, square, piece }], nextId }`, reusing the ids of `previous`. */
 export function trackPieces(fen, previous = { pieces: [], nextId: 0 }) {
-  const unmatchedPieces = mapPiecesBySquare(fen);
+  const unmatchedPieces = new Map(mapPiecesBySquare(fen));
   const pieces = [];
   let movedPieces = [];
   for (const tracked of previous.pieces) {

@@ -1,14 +1,14 @@
 // Turns touches on a BoardView into legal moves, by two taps or by a drag.
-import { getTurn, listPieces } from '@rookscout/core/chess/fen.js';
+import { getTurn } from '@rookscout/core/chess/fen.js';
 import { playUci } from '@rookscout/core/chess/rules.js';
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { mapPiecesBySquare } from './boardPieces.js';
 import { mapMoveTargets } from './moveTargets.js';
 
 function listMovableSquares(fen) {
-  const turn = getTurn(fen);
-  return listPieces(fen)
-    .filter(({ color }) => color === turn)
-    .map(({ square }) => square);
+  const [colorLetter] = getTurn(fen);
+  const pieces = mapPiecesBySquare(fen);
+  return [...pieces.keys()].filter((square) => pieces.get(square).startsWith(colorLetter));
 }
 
 export function useMoveInput({ fen, variant, isEnabled, onMove }) {

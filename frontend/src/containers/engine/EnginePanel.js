@@ -1,8 +1,10 @@
 import { playNullMove } from '@rookscout/core/chess/rules.js';
 import { StyleSheet, View } from 'react-native';
+import DeferredUpdate from '../../components/DeferredUpdate.js';
 import DirectionView from '../../components/DirectionView.js';
 import EngineLine, { ENGINE_LINE_HEIGHT } from '../../components/engine/EngineLine.js';
 import { useObservable } from '../../hooks/useObservable.js';
+import { usePanelMoveHandler } from '../../hooks/usePanelMoveHandler.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { SPACING } from '../../theme/metrics.js';
 import EngineFailure from './EngineFailure.js';
@@ -45,10 +47,13 @@ function EngineLines({ engine, rowCount, onPlayMoves }) {
 export default function EnginePanel({ engine, lineCount, onPlayMoves, onOpenReview }) {
   const styles = useStyles(createStyles);
   const rowCount = Math.min(lineCount, engine.multiPv + Number(engine.isThreatShown));
+  const playMoves = usePanelMoveHandler(engine.fen, onPlayMoves);
   return (
     <View style={styles.panel}>
       <EngineStrip engine={engine} onOpenReview={onOpenReview} />
-      {engine.isOn && <EngineLines engine={engine} rowCount={rowCount} onPlayMoves={onPlayMoves} />}
+      <DeferredUpdate>
+        {engine.isOn && <EngineLines engine={engine} rowCount={rowCount} onPlayMoves={playMoves} />}
+      </DeferredUpdate>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Chip from '../../components/Chip.js';
@@ -36,7 +36,7 @@ function CloudMeterChip({ meter, onPress }) {
 }
 
 /** Names the engine in use, with the cloud engine's minutes and cost, and opens the choice. */
-export default function EngineSourceChip({ onCloudStarted }) {
+export default memo(function EngineSourceChip({ onCloudStarted }) {
   const { t } = useTranslation();
   const meter = useCloudMeter();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -53,7 +53,7 @@ export default function EngineSourceChip({ onCloudStarted }) {
       )}
     </>
   );
-}
+});
 
 const createStyles = (colors) =>
   StyleSheet.create({

@@ -1,6 +1,7 @@
 import { formatScore } from '@rookscout/core/engine/score.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import Chip from '../../components/Chip.js';
 import IconButton from '../../components/IconButton.js';
 import Toggle from '../../components/Toggle.js';
@@ -86,6 +87,7 @@ function EngineReadout({ engine }) {
 export default function EngineStrip({ engine, onOpenReview }) {
   const { t } = useTranslation();
   const { isOn, isThreatShown } = engine;
+  const startEngine = useLatestCallback(() => engine.setIsOn(true));
   return (
     <View style={styles.strip}>
       <Toggle label={t('engine.title')} value={isOn} onValueChange={engine.setIsOn} />
@@ -117,7 +119,7 @@ export default function EngineStrip({ engine, onOpenReview }) {
       {!isOn && onOpenReview && (
         <Chip icon="chart-areaspline" label={t('review.shortTitle')} onPress={onOpenReview} />
       )}
-      <EngineSourceChip onCloudStarted={() => engine.setIsOn(true)} />
+      <EngineSourceChip onCloudStarted={startEngine} />
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import { getTurn } from '@rookscout/core/chess/fen.js';
 import { formatMoveNumber } from '@rookscout/core/chess/game.js';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import Notation from '../../components/board/Notation.js';
 import DirectionView from '../../components/DirectionView.js';
 import IconButton from '../../components/IconButton.js';
@@ -21,10 +22,26 @@ function formatPathMove(node) {
   return isNumbered ? `${formatMoveNumber(node)} ${node.san}` : node.san;
 }
 
+const PathMove = memo(function PathMove({ nodeId, text, isCurrent, onLayout, onSelect }) {
+  const styles = useStyles(createStyles);
+  const { spellSan } = useScreenReader();
+  return (
+    <Touchable
+      aria-label={spellSan(text)}
+      hitSlop={{ top: SPACING.small, bottom: SPACING.small }}
+      onLayout={(event) => onLayout(nodeId, event)}
+      onPress={() => onSelect(nodeId)}
+      style={[styles.move, isCurrent && styles.currentMove]}
+    >
+      <Notation variant="row" color={isCurrent ? 'onAccent' : 'text'} text={text} />
+    </Touchable>
+  );
+});
+
 export default function MovePathBar({ line, currentNode, onSelectNode }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { spellSan } = useScreenReader();
+  const selectNode = useLatestCallback(onSelectNode);
   const scrollRef = useRef(null);
   const offsetsByNodeId = useRef(new Map());
 
@@ -33,10 +50,10 @@ export default function MovePathBar({ line, currentNode, onSelectNode }) {
     scrollRef.current?.scrollTo({ x: Math.max(0, offset - LEADING_CONTEXT_WIDTH), animated });
   }
 
-  function recordOffset(nodeId, { nativeEvent }) {
+  const recordOffset = useLatestCallback((nodeId, { nativeEvent }) => {
     offsetsByNodeId.current.set(nodeId, nativeEvent.layout.x);
     if (nodeId === currentNode.id) scrollToNode(nodeId);
-  }
+  });
 
   useEffect(() => {
     scrollToNode(currentNode.id, { animated: true });
@@ -57,20 +74,14 @@ export default function MovePathBar({ line, currentNode, onSelectNode }) {
           </Typography>
         )}
         {line.map((node) => (
-          <Touchable
+          <PathMove
             key={node.id}
-            aria-label={spellSan(formatPathMove(node))}
-            hitSlop={{ top: SPACING.small, bottom: SPACING.small }}
-            onLayout={(event) => recordOffset(node.id, event)}
-            onPress={() => onSelectNode(node.id)}
-            style={[styles.move, node.id === currentNode.id && styles.currentMove]}
-          >
-            <Notation
-              variant="row"
-              color={node.id === currentNode.id ? 'onAccent' : 'text'}
-              text={formatPathMove(node)}
-            />
-          </Touchable>
+            nodeId={node.id}
+            text={formatPathMove(node)}
+            isCurrent={node.id === currentNode.id}
+            onLayout={recordOffset}
+            onSelect={selectNode}
+          />
         ))}
       </ScrollView>
       <IconButton

@@ -1,3 +1,4 @@
+import { useImperativeHandle, useState } from 'react';
 import PasteDialog from '../../containers/analysis/PasteDialog.js';
 import SaveToFileDialog from '../../containers/files/SaveToFileDialog.js';
 import AnnotationDialog from './AnnotationDialog.js';
@@ -25,10 +26,25 @@ const DIALOGS_BY_NAME = {
   share: ShareMenu,
 };
 
-/** Shows the screen's open dialog, `{ name, nodeId }`. */
-export default function AnalysisDialog({ dialog, analysis, ...dialogProps }) {
+/**
+ * Shows the dialog of `ref.current.openDialog(name, nodeId)`. It holds that state itself, so that
+ * opening and closing do not render the board's screen.
+ */
+export default function AnalysisDialog({ ref, analysis, ...dialogProps }) {
+  const [dialog, setDialog] = useState(null);
+  const openDialog = (name, nodeId = analysis.nodeId) => setDialog({ name, nodeId });
+  useImperativeHandle(ref, () => ({ openDialog }));
+  if (dialog === null) return null;
+
   const NamedDialog = DIALOGS_BY_NAME[dialog.name];
   return (
-    <NamedDialog {...dialogProps} analysis={analysis} game={analysis.game} nodeId={dialog.nodeId} />
+    <NamedDialog
+      {...dialogProps}
+      analysis={analysis}
+      game={analysis.game}
+      nodeId={dialog.nodeId}
+      onOpenDialog={openDialog}
+      onClose={() => setDialog(null)}
+    />
   );
 }

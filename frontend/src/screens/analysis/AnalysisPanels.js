@@ -1,4 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import BoardLayout from '../../components/board/BoardLayout.js';
@@ -15,6 +16,13 @@ import ReferenceSheet from './ReferenceSheet.js';
 
 const REFERENCE_PANELS = { explorer: ExplorerPanel, files: MyFilesPanel };
 const REFERENCE_NAMES = Object.keys(REFERENCE_PANELS);
+const PANEL_NAMES = ['moves', ...REFERENCE_NAMES];
+
+const PanelTabs = memo(function PanelTabs({ names, ...tabProps }) {
+  const { t } = useTranslation();
+  const tabs = names.map((name) => ({ value: name, label: t(`analysis.panels.${name}`) }));
+  return <UnderlineTabs {...tabProps} tabs={tabs} />;
+});
 
 /** Fills a tablet's second card while the explorer is closed, so that no query is spent unasked. */
 function ExplorerPrompt({ onOpen }) {
@@ -37,7 +45,6 @@ function ExplorerPrompt({ onOpen }) {
  * on its side, and side by side on a tablet.
  */
 export default function AnalysisPanels({ workspace, referenceProps, children, ...layoutProps }) {
-  const { t } = useTranslation();
   const { panel, setPanel } = workspace;
   const mode = useBoardLayoutMode();
   const isLandscape = mode === 'landscape';
@@ -47,11 +54,7 @@ export default function AnalysisPanels({ workspace, referenceProps, children, ..
   useHardwareBack(mode === 'portrait' && isReferenceOpen, () => setPanel('moves'));
 
   const renderTabs = (names, value) => (
-    <UnderlineTabs
-      tabs={names.map((name) => ({ value: name, label: t(`analysis.panels.${name}`) }))}
-      value={value}
-      onChange={setPanel}
-    />
+    <PanelTabs names={names} value={value} onChange={setPanel} />
   );
   const renderReference = (ScrollComponent) => (
     <>
@@ -80,7 +83,7 @@ export default function AnalysisPanels({ workspace, referenceProps, children, ..
       secondary={renderReference()}
       renderOverlay={isReferenceOpen ? renderSheet : undefined}
     >
-      {isLandscape && renderTabs(['moves', ...REFERENCE_NAMES], panel)}
+      {isLandscape && renderTabs(PANEL_NAMES, panel)}
       {isLandscape && isReferenceOpen ? <ReferencePanel {...referenceProps} /> : children}
     </BoardLayout>
   );

@@ -1,5 +1,5 @@
 import { getNode } from '@rookscout/core/chess/game.js';
-import { startTransition, useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import DeferredUpdate from '../../components/DeferredUpdate.js';
 import EngineEvaluationBar from '../../containers/engine/EngineEvaluationBar.js';
@@ -61,9 +61,9 @@ export default function AnalysisView({
   const [drawingColor, setDrawingColor] = useState(null);
   useHardwareBack(drawingColor !== null, () => setDrawingColor(null));
   useHardwareBack(repair.isActive, repair.cancel);
-  const [dialog, setDialog] = useState(null);
-  const openDialog = useLatestCallback((name, dialogNodeId = nodeId) =>
-    setDialog({ name, nodeId: dialogNodeId }),
+  const dialogRef = useRef(null);
+  const openDialog = useLatestCallback((name, dialogNodeId) =>
+    dialogRef.current.openDialog(name, dialogNodeId),
   );
 
   // Neither the header nor the toolbar renders again for a step.
@@ -161,17 +161,13 @@ export default function AnalysisView({
           onLongPressNode={(pressedNodeId) => openDialog('moveMenu', pressedNodeId)}
         />
       </AnalysisPanels>
-      {dialog && (
-        <AnalysisDialog
-          dialog={dialog}
-          analysis={analysis}
-          paging={paging}
-          controls={controls}
-          repair={repair}
-          onOpenDialog={openDialog}
-          onClose={() => setDialog(null)}
-        />
-      )}
+      <AnalysisDialog
+        ref={dialogRef}
+        analysis={analysis}
+        paging={paging}
+        controls={controls}
+        repair={repair}
+      />
     </>
   );
 }

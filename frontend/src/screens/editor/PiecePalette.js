@@ -75,7 +75,7 @@ const PalettePiece = memo(function PalettePiece({
 });
 
 /** Tapping a piece makes it the tool, and dragging it places one. `dragProps`: see usePaletteDrag. */
-export default function PiecePalette({ tool, onSelectTool, dragProps }) {
+export default memo(function PiecePalette({ tool, onSelectTool, ...dragProps }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const getButtonProps = (option) => ({
@@ -99,7 +99,7 @@ export default function PiecePalette({ tool, onSelectTool, dragProps }) {
       ))}
     </DirectionView>
   );
-}
+});
 
 const createStyles = (colors) =>
   StyleSheet.create({

@@ -3,6 +3,7 @@ import { validateFen } from '@rookscout/core/chess/fenValidation.js';
 import { useMemo, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import BoardLayout from '../../components/board/BoardLayout.js';
 import Toolbar from '../../components/board/Toolbar.js';
 import ToolbarButton from '../../components/board/ToolbarButton.js';
@@ -46,10 +47,11 @@ export default function PositionEditorScreen({ navigation, route: { params = {} 
   const { fen, variant, problems } = validateFen(position.fen, state.variant);
   if (wasRejected && problems.length === 0) setWasRejected(false);
 
-  function applyEdit(action) {
+  const openFenDialog = useLatestCallback(() => setIsEnteringFen(true));
+  const applyEdit = useLatestCallback((action) => {
     triggerHaptic('selection');
     setState((currentState) => reduceEditorState(currentState, action));
-  }
+  });
 
   const { boardRef, draggedLetter, dragProps } = usePaletteDrag(orientation, (placement) =>
     applyEdit(editorActions.setPiece(placement)),
@@ -129,7 +131,7 @@ export default function PositionEditorScreen({ navigation, route: { params = {} 
             onEdit={applyEdit}
           />
         )}
-        boardFooter={<PiecePalette tool={tool} onSelectTool={setTool} dragProps={dragProps} />}
+        boardFooter={<PiecePalette tool={tool} onSelectTool={setTool} {...dragProps} />}
         boardFooterHeight={PALETTE_HEIGHT}
         maxBoardHeightRatio={0.55}
         toolbar={toolbar}
@@ -145,7 +147,7 @@ export default function PositionEditorScreen({ navigation, route: { params = {} 
           state={state}
           position={position}
           onEdit={applyEdit}
-          onEnterFen={() => setIsEnteringFen(true)}
+          onEnterFen={openFenDialog}
         />
       </BoardLayout>
       {draggedLetter && <DraggedPiece letter={draggedLetter} drag={dragProps.drag} />}

@@ -1,4 +1,5 @@
 import { COLORS } from '@rookscout/core/chess/fen.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Card from '../../components/Card.js';
@@ -47,7 +48,7 @@ function CastlingChips({ color, options, onEdit }) {
 }
 
 /** The parts of a position that are not pieces. `position` is what describePosition returns. */
-export default function PositionOptions({ state, position, onEdit, onEnterFen }) {
+export default memo(function PositionOptions({ state, position, onEdit, onEnterFen }) {
   const { t } = useTranslation();
   const copyText = useCopyText();
   const { fen, castlingOptions, enPassantSquares, enPassant } = position;
@@ -107,7 +108,7 @@ export default function PositionOptions({ state, position, onEdit, onEnterFen })
       </Card>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.gap, padding: SPACING.gap },

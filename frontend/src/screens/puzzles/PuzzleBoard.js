@@ -8,6 +8,7 @@ import BoardLayout from '../../components/board/BoardLayout.js';
 import Toolbar from '../../components/board/Toolbar.js';
 import ToolbarButton from '../../components/board/ToolbarButton.js';
 import Button from '../../components/Button.js';
+import DeferredUpdate from '../../components/DeferredUpdate.js';
 import ConnectedBoard from '../../containers/board/ConnectedBoard.js';
 import OfflineBanner from '../../containers/OfflineBanner.js';
 import { useShowError } from '../../hooks/useErrorMessage.js';
@@ -89,12 +90,14 @@ export default function PuzzleBoard({ header, puzzle, initialProgress, onNext })
       <OfflineBanner />
       <ScrollView contentContainerStyle={styles.panel}>
         <PuzzleFeedback play={play} solverColor={solverColor} />
-        <PuzzleStatistics
-          puzzle={puzzle}
-          progress={progress}
-          initialRating={initialProgress.rating}
-          isFinished={play.outcome !== null}
-        />
+        <DeferredUpdate>
+          <PuzzleStatistics
+            puzzle={puzzle}
+            progress={progress}
+            initialRating={initialProgress.rating}
+            isFinished={play.outcome !== null}
+          />
+        </DeferredUpdate>
       </ScrollView>
     </BoardLayout>
   );

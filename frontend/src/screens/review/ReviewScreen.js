@@ -12,6 +12,7 @@ import BoardLayout from '../../components/board/BoardLayout.js';
 import StepToolbar from '../../components/board/StepToolbar.js';
 import ToolbarButton from '../../components/board/ToolbarButton.js';
 import { useNotationFormatter } from '../../components/board/useNotationFormatter.js';
+import DeferredUpdate from '../../components/DeferredUpdate.js';
 import TopBar from '../../components/TopBar.js';
 import ConnectedBoard from '../../containers/board/ConnectedBoard.js';
 import EngineSourceChip from '../../containers/engine/EngineSourceChip.js';
@@ -160,13 +161,15 @@ function Review({ analysis, navigation }) {
         />
       }
     >
-      <ReviewPanel
-        {...selectionProps}
-        analysisId={analysis.id}
-        game={analysis.game}
-        gameReview={gameReview}
-        repertoireExits={repertoireExits}
-      />
+      <DeferredUpdate>
+        <ReviewPanel
+          {...selectionProps}
+          analysisId={analysis.id}
+          game={analysis.game}
+          gameReview={gameReview}
+          repertoireExits={repertoireExits}
+        />
+      </DeferredUpdate>
     </BoardLayout>
   );
 }
