@@ -4,6 +4,7 @@ import { enableScreens } from 'react-native-screens';
 import App from '../../frontend/App.js';
 import { createBrowserPlatform } from './createBrowserPlatform.js';
 import { emulateFontScale } from './emulateFontScale.js';
+import { emulateTouchScreen } from './emulateTouchScreen.js';
 
 // The end-to-end tests share one build between servers, so they set the address at run time.
 const apiUrl = window.rookscoutApiUrl ?? import.meta.env.API_URL;
@@ -13,6 +14,7 @@ document.fonts.forEach((font) => font.load());
 
 const fontScale = new URLSearchParams(location.search).get('fontScale');
 if (fontScale) emulateFontScale(Number(fontScale));
+emulateTouchScreen();
 
 // On by default on phones alone. Without it, inactive tabs stay in the focus order.
 enableScreens();
