@@ -8,7 +8,11 @@ const CELL_SEPARATOR_PATTERN = /\t|\s{2,}/;
 const TOKEN_PATTERN = /[^\s,()[\]"]+,?/g;
 // FIDE and national titles (French lists write them in lower case), categories, and the marker for women.
 const TITLE_PATTERN = /^(W?[GIFCN]M|w?[gfc]m|A[GIFC]M|[gmf]f?|I{1,3}|IV|MK|К?МС|[wW])$/;
-const PAIRING_RESULT_PATTERN = /\s(?:[01½+-] ?[-–:] ?[01½+-]|1\/2 ?- ?1\/2|[-–—]|vs?\.?)\s/;
+const PAIRING_RESULT_PATTERN = /(\s(?:[01½+-] ?[-–:] ?[01½+-]|1\/2 ?- ?1\/2|[-–—]|vs?\.?)\s)/;
+const SPACED_HYPHEN = ' - ';
+// One digit may number a namesake: 'Vladimir1'. Categories such as U8 and Sen65 do not fit.
+const NAME_WORD_PATTERN = /^(\D+|\D{2,}\d,?)$/;
+const NUMBERED_INITIAL_PATTERN = /^[A-Z]\d$/;
 const FLAG_EMOJI_PATTERN = /\ud83c[\udde6-\uddff]/g;
 // Three or more names of several words each: 'Magnus Berg, Anna Nowak, Tom Ashby'.
 const NAME_SERIES_PATTERN = /^[^\s\d,]+( [^\s\d,]+)+(, [^\s\d,]+( [^\s\d,]+)+){2,}$/;
@@ -30,7 +34,7 @@ const MAX_RATING = 2999;
 
 const hasLetter = (text) => /[a-z]/.test(transliterate(text));
 const isNameToken = (token) =>
-  hasLetter(token) && !/\d/.test(token) && !TITLE_PATTERN.test(token.replace(/,$/, ''));
+  hasLetter(token) && NAME_WORD_PATTERN.test(token) && !TITLE_PATTERN.test(token.replace(/,$/, ''));
 
 /** Fills in the first FIDE id, federation and rating among `tokens`. */
 function buildEntry(name, tokens) {
@@ -52,9 +56,11 @@ function findNameTokens(cell) {
   const start = tokens.findIndex(isNameToken);
   if (start < 0) return [];
   const isCode = (token) => isFederation(token.replace(/,$/, ''));
+  const isNumberedInitial = (token, index) =>
+    index === start + 1 && tokens[start].endsWith(',') && NUMBERED_INITIAL_PATTERN.test(token);
   // The second word of 'Zhongyi TAN CHN' is a surname, and that of 'Harikrishna IND' a federation.
   const endsName = (token, index) =>
-    !isNameToken(token) ||
+    !(isNameToken(token) || isNumberedInitial(token, index)) ||
     (isCode(token) && (index > start + 1 || !isCode(tokens[index + 1] ?? '')));
   const end = tokens.findIndex((token, index) => index > start && endsName(token, index));
   const nameTokens = tokens.slice(start, end < 0 ? undefined : end);
@@ -85,7 +91,7 @@ function readHeader(line) {
 }
 
 function readTableRow(line, { nameColumns, isSplitName }) {
-  const cells = line.split('\t');
+  const cells = line.replaceAll(SPACED_HYPHEN, '-').split('\t');
   if (isSplitName) return readEntry(line, [nameColumns.map((column) => cells[column]).join(' ')]);
   // In pairings, the cells before the second name belong to the first player.
   return nameColumns.flatMap((column, index) => {
@@ -94,13 +100,38 @@ function readTableRow(line, { nameColumns, isSplitName }) {
   });
 }
 
+/** True for 'Berg, Anna - Lena' and 'Ruiz - Berg, Anna': a pairing names both players alike. */
+function isHyphenatedName(leftText, rightText) {
+  const [leftName, rightName] = [
+    leftText.split(CELL_SEPARATOR_PATTERN).at(-1),
+    rightText.split(CELL_SEPARATOR_PATTERN)[0],
+  ].map(findNameTokens);
+  return (
+    (leftName.length === 1) !== (rightName.length === 1) &&
+    leftName.at(-1) === splitTokens(leftText).at(-1) &&
+    rightName[0] === splitTokens(rightText)[0] &&
+    !BYE_PATTERN.test(rightName.join(' '))
+  );
+}
+
+function splitPairing(line) {
+  const [firstSide, ...parts] = line.split(PAIRING_RESULT_PATTERN);
+  const sides = [firstSide];
+  for (let index = 0; index < parts.length; index += 2) {
+    const [separator, text] = parts.slice(index, index + 2);
+    const isSameSide = separator === SPACED_HYPHEN && isHyphenatedName(sides.at(-1), text);
+    sides.push(isSameSide ? `${sides.pop()}-${text}` : text);
+  }
+  return sides.slice(0, 2);
+}
+
 function readRow(line, header) {
   // Below a table's header, a line without cells is the page's footer.
   if (header?.hasTabs) return line.includes('\t') ? readTableRow(line, header) : [];
   if (NAME_SERIES_PATTERN.test(line.trim())) {
     return line.split(',').flatMap((name) => readEntry(name));
   }
-  return line.split(PAIRING_RESULT_PATTERN, 2).flatMap((side) => readEntry(side));
+  return splitPairing(line).flatMap((side) => readEntry(side));
 }
 
 /** Writes every cell separator as a tab. Commas separate cells only below a CSV header. */

@@ -98,6 +98,28 @@ test('a federation is not taken as the second word of a single name', () => {
   ]);
 });
 
+test.each([
+  ['7 GM Berg, Magnus1 NOR 2612', 'Berg, Magnus1'],
+  ['Berg,M2 2612', 'Berg, M2'],
+  ['Berg, Magnus U8 1200', 'Berg, Magnus'],
+  ['Magnus Berg Sen65 1900', 'Magnus Berg'],
+])('the name in %j keeps a namesake number but no category', (line, expectedName) => {
+  expect(listNames([line])).toEqual([expectedName]);
+});
+
+test.each([
+  ['3 Nowak, Anna - Lena POL 2204', ['Nowak, Anna-Lena']],
+  ['3\tRuiz - Nowak, Anna\tPOL', ['Ruiz-Nowak, Anna']],
+  ['No.\tName\n3\tAnna Ruiz - Van Berg', ['Anna Ruiz-Van Berg']],
+  ['Nowak, Anna - Lena 1 - 0 Berg, Magnus', ['Nowak, Anna-Lena', 'Berg, Magnus']],
+  ['Nowak, Anna - Lena - Berg, Magnus', ['Nowak, Anna-Lena', 'Berg, Magnus']],
+  ['Nowak - Berg', ['Nowak', 'Berg']],
+  ['Nowak, Anna 2204 - Tejas 2300', ['Nowak, Anna', 'Tejas']],
+  ['Nowak, Anna - bye', ['Nowak, Anna']],
+])('the spaced hyphen in %j gives %j', (text, expectedNames) => {
+  expect(listNames([text])).toEqual(expectedNames);
+});
+
 test('a quoted header is not a player', () => {
   expect(listNames(['"No.";"Name"', '"1";"Berg, Magnus"'])).toEqual(['Berg, Magnus']);
 });
