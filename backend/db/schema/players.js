@@ -38,6 +38,9 @@ export const players = pgTable(
       ),
     identityKey: text().notNull(),
     searchTerms: text().notNull(),
+    // The names that the player's games carry, and the search terms that those add.
+    gameNames: text().array().notNull().default([]),
+    gameNameTerms: text().notNull().default(''),
   },
   (table) => [
     index().on(table.identityKey),

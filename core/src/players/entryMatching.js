@@ -1,5 +1,6 @@
 // Chooses among the players whose names fit a row of an entry list, by its federation and rating.
 import { getFederationCountry } from './federations.js';
+import { hasGames } from './nameRanking.js';
 
 const MAX_CANDIDATES = 4;
 const FEDERATION_PENALTY = 500;
@@ -29,9 +30,13 @@ export function chooseEntryCandidates(entry, nameMatches) {
     .sort((left, right) => left.totalPenalty - right.totalPenalty || right.score - left.score)
     .slice(0, MAX_CANDIDATES);
   const [best, second] = candidates;
+  // An exact namesake without games may not be the one meant, if a known player fits the details.
+  const isRival = (other) =>
+    hasGames(other) && other.score > best.score && other.detailPenalty <= best.detailPenalty;
   const isCertain =
     Boolean(best?.hasAllWords) &&
     best.detailPenalty <= RATING_TOLERANCE &&
+    (hasGames(best) || !candidates.some(isRival)) &&
     (!second || second.totalPenalty - best.totalPenalty >= CERTAIN_MARGIN);
   return { records: candidates.map(({ record }) => record), isCertain };
 }

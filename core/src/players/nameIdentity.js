@@ -1,12 +1,10 @@
 // Decides which player a name without a FIDE id stands for. Unlike search this is strict: no typos
 // and no alternative spellings, because a wrong link would merge two people's games.
 import { isFederation } from './federations.js';
-import { isAscii, normalizeName, splitNameWords } from './names.js';
+import { endsWithAbbreviation, isAscii, normalizeName, splitNameWords } from './names.js';
 import { toPhoneticKey } from './phoneticKeys.js';
 
 const FEDERATION_SUFFIX_PATTERN = /\(([A-Z]{3})\)/;
-// Game collections abbreviate given names directly after the comma: 'Ivanov,Ale'.
-const ABBREVIATION_PATTERN = /,[A-Za-z]{2,3}\.?$/;
 
 const toIdentityKey = (firstWord, secondWord = '') => `${firstWord} ${secondWord.slice(0, 1)}`;
 
@@ -25,7 +23,7 @@ export function listIdentityKeys(writtenName) {
 /** True if each word of `writtenName` spells or abbreviates a different word of `playerName`. */
 function isCompatibleName(writtenName, playerName) {
   const writtenWords = splitNameWords(writtenName);
-  const abbreviation = ABBREVIATION_PATTERN.test(writtenName) ? writtenWords.at(-1) : null;
+  const abbreviation = endsWithAbbreviation(writtenName) ? writtenWords.at(-1) : null;
   const remainingWords = splitNameWords(playerName);
   for (const word of writtenWords.sort((left, right) => right.length - left.length)) {
     const isAbbreviated = word.length === 1 || word === abbreviation;

@@ -1,7 +1,8 @@
 // Ranks candidates for a typed name. A candidate's score is its rating less a penalty, in rating
 // points, for each way in which its name differs from the query.
 import { isFederation } from './federations.js';
-import { getSurname, splitNameWords } from './names.js';
+import { removeNamesakeNumber, splitNameWords } from './names.js';
+import { listNameVariants } from './nameVariants.js';
 import { toPhoneticKey } from './phoneticKeys.js';
 import { buildSearchTerms } from './searchProbes.js';
 
@@ -9,7 +10,7 @@ const PENALTIES = {
   none: 0,
   transliteration: 120,
   prefix: 250,
-  initial: 300,
+  abbreviation: 300,
   transliteratedPrefix: 500,
   typo: 550,
   transliteratedTypo: 750,
@@ -17,6 +18,9 @@ const PENALTIES = {
   missingSurname: 250,
   partialName: 300,
 };
+
+/** Exceeds any rating, so that a name copied from a game finds that game's player first. */
+const GAME_NAME_BONUS = 4000;
 
 const MAX_QUERY_WORDS = 6;
 const MAX_WORD_LENGTH = 24;
@@ -39,7 +43,7 @@ function removeDetails(text) {
 
 /** Returns the query's words as `{ text, key }`. */
 export function parseNameQuery(name) {
-  return splitNameWords(removeDetails(name))
+  return splitNameWords(removeNamesakeNumber(removeDetails(name)))
     .slice(0, MAX_QUERY_WORDS)
     .map((word) => word.slice(0, MAX_WORD_LENGTH))
     .map((text) => ({ text, key: toPhoneticKey(text) }));
@@ -61,7 +65,9 @@ function classifyDifference(queryWord, nameWord, isOnlyWord) {
   if (queryWord.text === nameWord.text) return 'none';
   if (queryWord.text.length > 1 && queryWord.key === nameWord.key) return 'transliteration';
   if (nameWord.text.startsWith(queryWord.text)) return 'prefix';
-  if (!isOnlyWord && nameWord.text === queryWord.text[0]) return 'initial';
+  if (!isOnlyWord && nameWord.isAbbreviation && queryWord.text.startsWith(nameWord.text)) {
+    return 'abbreviation';
+  }
   const isLongKey = queryWord.key.length >= MIN_FUZZY_WORD_LENGTH;
   if (queryWord.key.length > 1 && nameWord.key.startsWith(queryWord.key)) {
     return 'transliteratedPrefix';
@@ -89,14 +95,11 @@ function pairWords(queryWords, nameWords) {
   return pairs;
 }
 
-function compareName(queryWords, { name, searchTerms }) {
-  const keys = searchTerms.trim().split(' ');
-  const nameWords = splitNameWords(name).map((text, index) => ({ text, key: keys[index] }));
+function compareName(queryWords, { words: nameWords, surnameWordCount }) {
   const pairs = pairWords(queryWords, nameWords);
   const extraWordCount = queryWords.length - pairs.length;
   if (extraWordCount > (queryWords.length >= MIN_WORDS_WITH_EXTRA ? 1 : 0)) return null;
 
-  const surnameWordCount = splitNameWords(getSurname(name)).length;
   const hasSurname = pairs.some(({ nameIndex }) => nameIndex < surnameWordCount);
   const isWholeName =
     pairs.length >= nameWords.filter(({ text }) => !ACADEMIC_TITLE_PATTERN.test(text)).length;
@@ -109,35 +112,45 @@ function compareName(queryWords, { name, searchTerms }) {
   return { penalty, hasAllWords, isClose: penalty <= PENALTIES.typo };
 }
 
+const toComparableText = (name) => name.toLowerCase().replace(', ', ',');
+
+function compareClosestVariant(queryWords, record) {
+  const comparisons = listNameVariants(record).map((variant) => compareName(queryWords, variant));
+  return comparisons.filter(Boolean).sort((left, right) => left.penalty - right.penalty)[0];
+}
+
 /**
- * Returns the records (`{ name, searchTerms, strength }`) that fit the query, best first, as
+ * Returns the records (`{ name, gameNames, searchTerms, strength }`) that fit `name`, best first, as
  * `{ record, score, penalty, hasAllWords, isClose }`. `hasAllWords` disregards transliteration.
  */
-export function rankByName(queryWords, records) {
+export function rankByName(name, records) {
+  const queryWords = parseNameQuery(name);
+  if (queryWords.length === 0) return [];
+  const isQuery = (gameName) => toComparableText(gameName) === toComparableText(name);
   const matches = [];
   for (const record of records) {
-    const comparison = compareName(queryWords, record);
-    if (comparison) {
-      matches.push({ ...comparison, record, score: record.strength - comparison.penalty });
-    }
+    const comparison = compareClosestVariant(queryWords, record);
+    if (!comparison) continue;
+    const bonus = queryWords.length > 1 && record.gameNames.some(isQuery) ? GAME_NAME_BONUS : 0;
+    matches.push({ ...comparison, record, score: record.strength + bonus - comparison.penalty });
   }
   return matches.sort(
     (left, right) => right.score - left.score || (left.record.name < right.record.name ? -1 : 1),
   );
 }
 
+export const hasGames = ({ record }) => record.gameCount > 0;
+
 /** Indexes Players that are already on the device; returns `findPlayers(name)`, closest name first. */
 export function createLocalSearch(players) {
   const records = players.map((player) => ({
     player,
     name: player.name,
+    gameNames: [],
     searchTerms: buildSearchTerms(player),
     strength: 0,
   }));
   return function findPlayers(name) {
-    const queryWords = parseNameQuery(name);
-    return queryWords.length > 0
-      ? rankByName(queryWords, records).map(({ record }) => record.player)
-      : [];
+    return rankByName(name, records).map(({ record }) => record.player);
   };
 }

@@ -5,6 +5,14 @@ const ASCII_PATTERN = /^[ -~]*$/;
 const PARENTHESES_PATTERN = /\([^()]*\)/g;
 // A Chinese name is written without spaces, and its first character is the surname.
 const CHINESE_NAME_PATTERN = /^([\u4e00-\u9fff])([\u4e00-\u9fff]{1,2})$/;
+// Game collections abbreviate given names directly after the comma: 'Ivanov,Ale'.
+const ABBREVIATION_PATTERN = /,[A-Za-z]{2,3}\.?$/;
+const NAMESAKE_NUMBER_PATTERN = /([\s,.-][A-Za-z]+)\d{1,2}$/;
+
+export const endsWithAbbreviation = (name) => ABBREVIATION_PATTERN.test(name);
+
+/** Game collections number namesakes: 'Ivanov,Al3' → 'Ivanov,Al'. A username keeps its digits. */
+export const removeNamesakeNumber = (name) => name.replace(NAMESAKE_NUMBER_PATTERN, '$1');
 
 export const isAscii = (text) => ASCII_PATTERN.test(text);
 

@@ -1,10 +1,15 @@
 // Finds players, on any database. `store` returns player records:
-//   readPlayers(ids), findPlayers(probes) (see searchProbes.js), and
+//   readPlayers(ids), findPlayers(probes) (see searchProbes.js), both with `gameNames`, and
 //   listPlayers({ federations, title, offset, limit }), strongest first.
 import { chooseEntryCandidates } from './entryMatching.js';
-import { parseNameQuery, rankByName } from './nameRanking.js';
+import { hasGames, parseNameQuery, rankByName } from './nameRanking.js';
 import { createClubPlayer, isClubPlayerId, isFideId, toPlayer } from './player.js';
-import { buildInitialProbes, buildPrefixProbes, buildTypoProbes } from './searchProbes.js';
+import {
+  buildAbbreviationProbes,
+  buildInitialProbes,
+  buildPrefixProbes,
+  buildTypoProbes,
+} from './searchProbes.js';
 
 const PAGE_SIZE = 40;
 
@@ -16,14 +21,20 @@ async function findByName(store, name, filters) {
   async function addCandidates(buildProbes) {
     const records = await store.findPlayers(buildProbes(queryWords, filters));
     for (const record of records) recordsById.set(record.id, record);
-    return rankByName(queryWords, recordsById.values());
+    return rankByName(name, recordsById.values());
   }
 
   const prefixMatches = await addCandidates(buildPrefixProbes);
   // A single word that names someone may still be a typo for a stronger player: Carlson.
   if (queryWords.length === 1) return addCandidates(buildTypoProbes);
-  if (prefixMatches.some(({ hasAllWords, isClose }) => hasAllWords && isClose)) {
-    return prefixMatches;
+  const fullMatches = prefixMatches.filter(({ hasAllWords, isClose }) => hasAllWords && isClose);
+  if (fullMatches.some(hasGames)) return prefixMatches;
+  if (fullMatches.length > 0) {
+    // A namesake without games must not hide a player whose games abbreviate the given name.
+    const foundIds = new Set(recordsById.keys());
+    return (await addCandidates(buildAbbreviationProbes)).filter(
+      (match) => foundIds.has(match.record.id) || (hasGames(match) && match.isClose),
+    );
   }
   const typoMatches = await addCandidates(buildTypoProbes);
   return typoMatches.some(({ isClose }) => isClose)
@@ -40,7 +51,7 @@ async function findRecords(store, { name, ...filters }) {
 async function matchEntry(store, entry) {
   // A list's id column may hold national ids, so the name has to agree.
   const idRecords = entry.fideId ? await store.readPlayers([Number(entry.fideId)]) : [];
-  const sharesWord = (word) => word.text.length > 1 && rankByName([word], idRecords).length > 0;
+  const sharesWord = (word) => word.text.length > 1 && rankByName(word.text, idRecords).length > 0;
   const { records, isCertain } = parseNameQuery(entry.name).some(sharesWord)
     ? { records: idRecords, isCertain: true }
     : chooseEntryCandidates(entry, await findByName(store, entry.name, {}));

@@ -1,9 +1,9 @@
 // Candidate retrieval for name search, in a form that PostgreSQL and SQLite can both run.
 //
-// The search index has one row per phonetic key of a player's name, with that player's search
+// The search index has one row per phonetic key of a player's names, with that player's search
 // terms. A probe is `{ keys | keyPrefix, termGroups, isStrongOnly }`: it selects the strongest rows
 // whose key matches, and whose terms contain at least one substring from each group.
-import { splitNameWords } from './names.js';
+import { removeNamesakeNumber, splitNameWords } from './names.js';
 import { listNeighborKeys, toPhoneticKey, toPhoneticPrefix } from './phoneticKeys.js';
 import { NO_TITLE } from './player.js';
 
@@ -14,25 +14,38 @@ export const STRONG_RATING = 2200;
 
 const MIN_SELECTIVE_PREFIX_LENGTH = 3;
 const MAX_TYPO_PROBES = 3;
+const ABBREVIATION_LENGTHS = [1, 2, 3];
 
 /** NO_TITLE itself could be the key of a name. */
 const toTitleTerm = (title) => (title === NO_TITLE ? '-' : title);
+
+function listNameTerms(name) {
+  const words = splitNameWords(name);
+  const keys = words.map(toPhoneticKey);
+  const initials = words.filter((word, index) => word[0] !== keys[index][0]);
+  return [...keys, ...initials.map((word) => `${word[0]}.`)];
+}
 
 /**
  * Returns the space-delimited terms of a player: the keys in name order, each initial that its key
  * hides, then the federation and titles. 'Timman, Jan' → ' timan ian j. NED GM '.
  */
 export function buildSearchTerms({ name, federation, title, womensTitle }) {
-  const words = splitNameWords(name);
-  const keys = words.map(toPhoneticKey);
-  const initials = words.filter((word, index) => word[0] !== keys[index][0]);
   const titles = new Set([toTitleTerm(title ?? NO_TITLE), womensTitle]);
-  const terms = [...keys, ...initials.map((word) => `${word[0]}.`), federation, ...titles];
+  const terms = [...listNameTerms(name), federation, ...titles];
   return ` ${terms.filter(Boolean).join(' ')} `;
+}
+
+/** Returns the terms of the names in a player's games, to be appended to their search terms. */
+export function buildGameNameTerms(gameNames) {
+  const terms = new Set(gameNames.map(removeNamesakeNumber).flatMap(listNameTerms));
+  return [...terms].map((term) => `${term} `).join('');
 }
 
 const toWholeTerm = (term) => ` ${term} `;
 const toTermPrefix = ({ text }) => ` ${text.length === 1 ? text : toPhoneticPrefix(text)}`;
+const listAbbreviationTerms = ({ text }) =>
+  ABBREVIATION_LENGTHS.map((length) => toWholeTerm(toPhoneticKey(text.slice(0, length))));
 
 function listFilterGroups({ federations, title }) {
   const groups = [federations, title && [toTitleTerm(title)]].filter(Boolean);
@@ -57,7 +70,16 @@ export function buildPrefixProbes(queryWords, filters) {
   ];
 }
 
-/** Finds the names with one edit in a query word, and the start or initial of any other. */
+/** Finds the names with one whole query word and an abbreviation of another. */
+export function buildAbbreviationProbes(queryWords, filters) {
+  const leadWords = queryWords.filter(({ text }) => text.length > 1);
+  return leadWords.map((leadWord) => {
+    const terms = queryWords.filter((word) => word !== leadWord).flatMap(listAbbreviationTerms);
+    return { keys: [leadWord.key], termGroups: [terms, ...listFilterGroups(filters)] };
+  });
+}
+
+/** Finds the names with one edit in a query word, and the start or abbreviation of any other. */
 export function buildTypoProbes(queryWords, filters) {
   const filterGroups = listFilterGroups(filters);
   const leadWords = sortLongestFirst(queryWords).slice(0, MAX_TYPO_PROBES);
@@ -66,7 +88,7 @@ export function buildTypoProbes(queryWords, filters) {
       .filter((word) => word !== leadWord)
       .flatMap((word) => [
         toTermPrefix(word).slice(0, MIN_SELECTIVE_PREFIX_LENGTH + 1),
-        toWholeTerm(toPhoneticKey(word.text[0])),
+        ...listAbbreviationTerms(word),
       ]);
     return {
       keys: listNeighborKeys(leadWord.text).filter((key) => key.length > 1),

@@ -11,7 +11,7 @@ const SELECT_NAMES = 'SELECT id, name, fide_id FROM master_names';
 const SELECT_EVENTS = 'SELECT id, name, site, search_text FROM master_events';
 const SELECT_PLAYERS = `
   SELECT id, name, federation, title, womens_title, birth_year, standard_rating, rapid_rating,
-    blitz_rating, game_count, strength, search_terms,
+    blitz_rating, game_count, strength, search_terms || game_name_terms,
     (SELECT array_agg(name_id ORDER BY name_id) FROM player_names WHERE player_id = id),
     (SELECT json_agg(json_build_object('site', site, 'handle', handle) ORDER BY site, handle)
       FROM player_links WHERE player_id = id::text AND user_id IS NULL)

@@ -3,10 +3,10 @@
 import { listIdentityKeys, listNamesakes } from '@rookscout/core/players/nameIdentity.js';
 import { normalizeName } from '@rookscout/core/players/names.js';
 import { isFideId } from '@rookscout/core/players/player.js';
-import { arrayOverlaps, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, getTableColumns, gt, isNotNull, sql } from 'drizzle-orm';
 import { masterNames } from '../../../db/schema/masters.js';
 import { playerNames, players } from '../../../db/schema/players.js';
-import { lockPlayers, recountGames, saveUnlistedPlayers } from './playerWrites.js';
+import { lockPlayers, saveUnlistedPlayers, updateGameSummaries } from './playerWrites.js';
 
 const BATCH_SIZE = 5000;
 const PLACEHOLDER_NAME_PATTERN = /^(.{0,2}|n n|bye|unknown|anonymous)$/;
@@ -35,7 +35,7 @@ async function saveLinks(db, links) {
     ON CONFLICT (name_id) DO UPDATE SET player_id = excluded.player_id
     WHERE player_names.player_id IS DISTINCT FROM excluded.player_id`);
   const playerIds = links.flatMap((link) => [link.playerId, link.linkedPlayerId]).filter(Boolean);
-  await recountGames(db, [...new Set(playerIds)]);
+  await updateGameSummaries(db, [...new Set(playerIds)]);
 }
 
 /** Returns the identity keys of the players that it added or renamed. */
@@ -114,6 +114,18 @@ export async function linkNames(db, nameIds) {
     for (const nameId of affectedIds) idlessNameIds.add(nameId);
   }
   for await (const names of readNameBatches(db, [...idlessNameIds])) await linkByName(db, names);
+}
+
+/** Indexes the names in games that were loaded before `players` had the column `game_names`. */
+export async function indexMissingGameNames(db) {
+  const rows = await db
+    .select({ id: players.id })
+    .from(players)
+    .where(and(gt(players.gameCount, 0), eq(players.gameNameTerms, '')));
+  const playerIds = rows.map(({ id }) => id);
+  for (let offset = 0; offset < playerIds.length; offset += BATCH_SIZE) {
+    await updateGameSummaries(db, playerIds.slice(offset, offset + BATCH_SIZE));
+  }
 }
 
 /** Decides again for every name without a FIDE id, after a rating list has changed the players. */

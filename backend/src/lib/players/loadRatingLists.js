@@ -4,7 +4,7 @@ import { AppError } from '@rookscout/core/contracts/errors.js';
 import { sql } from 'drizzle-orm';
 import { ensureString } from 'ensure-string';
 import { openInputStreams } from '../files/inputStreams.js';
-import { relinkIdlessNames } from './linkNames.js';
+import { indexMissingGameNames, relinkIdlessNames } from './linkNames.js';
 import { lockPlayers, saveListedPlayers } from './playerWrites.js';
 import { inferRatingType, isHeaderLine, parseHeader, parseRow } from './ratingListFormat.js';
 
@@ -97,6 +97,7 @@ export async function loadRatingLists(db, { filePaths, ratingType, onBytesRead }
       }
     }
     await relinkIdlessNames(transaction);
+    await indexMissingGameNames(transaction);
   });
   // Search relies on index-only scans, which need an up-to-date visibility map.
   await db.execute(sql`VACUUM (ANALYZE) players, player_name_keys`);

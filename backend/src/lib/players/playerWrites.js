@@ -1,6 +1,6 @@
 // Every write to `players` goes through this module, which keeps the search index in step.
 import { getIdentityKey } from '@rookscout/core/players/nameIdentity.js';
-import { buildSearchTerms } from '@rookscout/core/players/searchProbes.js';
+import { buildGameNameTerms, buildSearchTerms } from '@rookscout/core/players/searchProbes.js';
 import { sql } from 'drizzle-orm';
 
 /** Serialises rating list loads and name linking until the transaction ends. */
@@ -12,7 +12,8 @@ export function lockPlayers(transaction) {
 async function writePlayers(db, statement) {
   const { rows } = await db.execute(sql`
     WITH changed AS (${statement}
-      RETURNING players.id, players.strength, players.search_terms, players.identity_key
+      RETURNING players.id, players.strength, players.identity_key,
+        players.search_terms || players.game_name_terms AS search_terms
     ), removed AS (
       DELETE FROM player_name_keys WHERE player_id = ANY(ARRAY(SELECT id FROM changed))
     ), added AS (
@@ -80,19 +81,24 @@ export function saveUnlistedPlayers(db, records) {
   );
 }
 
-export function recountGames(db, playerIds) {
-  return writePlayers(
+/** Updates what the players' rows say of their games: the count, the peak rating and the names. */
+export async function updateGameSummaries(db, playerIds) {
+  const { rows } = await db.execute(sql`
+    SELECT player_id AS id, coalesce(sum(game_count), 0) AS count, max(peak_rating) AS rating,
+      coalesce(array_agg(DISTINCT name) FILTER (WHERE game_count > 0), '{}') AS names
+    FROM unnest(${sql.param(playerIds)}::integer[]) AS player_id
+    LEFT JOIN player_names USING (player_id)
+    LEFT JOIN master_names ON master_names.id = name_id
+    GROUP BY player_id`);
+  const summaries = rows.map((row) => ({ ...row, terms: buildGameNameTerms(row.names) }));
+  await writePlayers(
     db,
-    sql`UPDATE players SET game_count = totals.game_count, peak_game_rating = totals.peak_rating
-      FROM (
-        SELECT player_id, coalesce(sum(game_count), 0) AS game_count, max(peak_rating) AS peak_rating
-        FROM unnest(${sql.param(playerIds)}::integer[]) AS player_id
-        LEFT JOIN player_names USING (player_id)
-        LEFT JOIN master_names ON master_names.id = name_id
-        GROUP BY player_id
-      ) AS totals
-      WHERE players.id = totals.player_id
-        AND (players.game_count, peak_game_rating)
-          IS DISTINCT FROM (totals.game_count, totals.peak_rating)`,
+    sql`UPDATE players
+      SET (game_count, peak_game_rating, game_names, game_name_terms) = (count, rating, names, terms)
+      FROM json_to_recordset(${JSON.stringify(summaries)})
+        AS summary(id integer, count integer, rating integer, names text[], terms text)
+      WHERE players.id = summary.id
+        AND (game_count, peak_game_rating, game_names, game_name_terms)
+          IS DISTINCT FROM (count, rating, names, terms)`,
   );
 }

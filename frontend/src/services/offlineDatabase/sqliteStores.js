@@ -72,15 +72,25 @@ function buildTitleCondition(title) {
 
 export function createSqlitePlayerStore(database) {
   const select = createSelect(database);
-  const readPlayers = (ids) => select('* FROM players', isInList('id', ids));
+  const selectPlayers = (ids) => select('* FROM players', isInList('id', ids));
+
+  async function addGameNames(records) {
+    const listNameIds = ({ nameIds }) => JSON.parse(nameIds ?? '[]');
+    const rows = await select('id, name FROM names', isInList('id', records.flatMap(listNameIds)));
+    const nameById = new Map(rows.map(({ id, name }) => [id, name]));
+    return records.map((record) => ({
+      ...record,
+      gameNames: listNameIds(record).map((id) => nameById.get(id)),
+    }));
+  }
 
   async function readJsonColumn(playerId, column) {
-    const [record] = await readPlayers([playerId]);
+    const [record] = await selectPlayers([playerId]);
     return JSON.parse(record?.[column] ?? '[]');
   }
 
   return {
-    readPlayers,
+    readPlayers: async (ids) => addGameNames(await selectPlayers(ids)),
 
     async findPlayers(probes) {
       const recordById = new Map();
@@ -92,7 +102,7 @@ export function createSqlitePlayerStore(database) {
         );
         for (const record of records) recordById.set(record.id, record);
       }
-      return [...recordById.values()];
+      return addGameNames([...recordById.values()]);
     },
 
     listPlayers({ federations, title, offset, limit }) {
