@@ -96,5 +96,6 @@ export function crossRepertoire(opponent, repertoire) {
     gaps: gaps.slice(0, MAX_GAPS),
     weakSpots,
     isReachable,
+    listRepertoireMoves: (positionId) => graph.nodes.get(positionId)?.repertoireMoves ?? [],
   };
 }

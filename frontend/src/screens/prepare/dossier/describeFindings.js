@@ -19,14 +19,17 @@ export function describeFindings(findings, { t, formatPercent, formatNotation })
       : t('dossier.evidence.chance', { chance: formatPercent(probability) });
   }
 
-  function describeLikelyLine(line, [first, second]) {
-    const values = {
-      first: formatMove(first),
-      second: formatMove(second),
-      chance: formatPercent(line.firstMoveProbability),
-    };
+  function describeChoice({ choiceIndex, choiceProbability }, moves) {
+    const choice = formatMove(moves[choiceIndex]);
+    const chance = formatPercent(choiceProbability);
+    if (choiceIndex === 0) return t('dossier.likelyAs.white', { first: choice, chance });
+    const first = formatMove(moves[choiceIndex - 1]);
+    return t('dossier.likelyAs.black', { first, second: choice, chance });
+  }
+
+  function describeLikelyLine(line, moves) {
     return {
-      sentence: t(`dossier.likelyAs.${findings.opponentColor}`, values),
+      sentence: describeChoice(line, moves),
       evidence: joinDetails(
         countGames(line),
         describeScore(line),

@@ -25,8 +25,7 @@ export function useFindings(opponent, userColor, filter) {
   const findings = useMemo(() => {
     const crossing = repertoire && crossRepertoire(opponentTree, repertoire);
     return {
-      opponentColor: tree.color,
-      likelyLines: listLikelyLines(opponentTree, crossing?.isReachable),
+      likelyLines: listLikelyLines(opponentTree, crossing?.listRepertoireMoves),
       weakSpots: findWeakSpots(tree),
       changes: findRecentChanges(tree),
       crossing,
