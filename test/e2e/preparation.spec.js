@@ -138,6 +138,23 @@ test('a pack that costs more than is left today is saved as far as the limit', a
   await expect(getVisibleText(page, '3 players · 2 of 3 saved')).toBeVisible();
 });
 
+test('an interrupted pack resumes when it is opened after a restart', async ({ app, server }) => {
+  const { page } = app;
+  const dossierUrl = `**/players/${OPPONENT.fideId}/dossier`;
+  await app.open({ user: await server.createUser() });
+  await pasteEntryList(app);
+  await page.route(dossierUrl, () => {});
+  await pressButton(page, 'Save for offline');
+  await getVisibleText(page, '3 players · 2 of 3 saved').first().waitFor();
+
+  await page.reload();
+  await page.unroute(dossierUrl);
+  await app.openTab('Prepare');
+  await page.getByRole('button', { name: '3 players' }).click();
+
+  await expect(getVisibleText(page, '3 players · Saved for offline')).toBeVisible();
+});
+
 test('a broadcast player without a FIDE id is found by name', async ({ app, server }) => {
   const { page } = app;
   const round = await (await createTestBroadcast(server)).addRound();

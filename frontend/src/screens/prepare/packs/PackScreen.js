@@ -33,6 +33,7 @@ import PageList from '../../../components/PageList.js';
 import PlayerRow from '../PlayerRow.js';
 import { describePack, listUnsavedPlayers } from './packStatus.js';
 import QuotaCost from './QuotaCost.js';
+import { usePreparationCost } from './usePreparationCost.js';
 
 const MIN_PLAYERS_FOR_SEARCH = 8;
 
@@ -47,14 +48,17 @@ function DownloadCard({ pack, dossiers, startsDownload }) {
   const duePlayers = isComplete ? pack.players : unsavedPlayers;
   const downloadDue = useLatestCallback(() => downloadDossiers(duePlayers.map(({ id }) => id)));
   const status = describePack(t, pack, dossiers);
+  const preparationCost = usePreparationCost(unsavedPlayers);
+  // Merely opening a large pack must not spend the views that the next opponent needs.
+  const canFinish = isOnline && Boolean(preparationCost?.isWithinQuota);
 
   const resumeDownload = useLatestCallback(() => {
-    if (!isComplete && !isLoading && (startsDownload || error)) downloadDue();
+    if (!isComplete && !isLoading && (startsDownload || error || canFinish)) downloadDue();
   });
 
   useEffect(() => {
     resumeDownload();
-  }, [isOnline, resumeDownload]);
+  }, [isOnline, canFinish, resumeDownload]);
 
   return (
     <>
