@@ -8,6 +8,9 @@ import { useTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { createDevice } from './testDevice.js';
 
+const CHUNK_IDS = [1, 3, 4, 2, 5];
+const IDS_WITH_THIRD_REPEATED = [1, 3, 4, 4, 2, 5];
+
 const server = useTestServer();
 
 /** Makes the third chunk request call `intercept` instead. The pack has the chunks 1 to 5. */
@@ -42,7 +45,7 @@ test('a lost connection costs only the interrupted chunk', async () => {
   const device = await createDevice(server);
   interceptThirdRequest(device, () => Promise.reject(new Error('Connection reset')));
   await device.installPack();
-  expect(device.requestedChunkIds).toEqual([1, 2, 3, 3, 4, 5]);
+  expect(device.requestedChunkIds).toEqual(IDS_WITH_THIRD_REPEATED);
 });
 
 test('only a damaged chunk is fetched again', async () => {
@@ -53,7 +56,7 @@ test('only a damaged chunk is fetched again', async () => {
     sha256: '00',
   }));
   await device.installPack();
-  expect(device.requestedChunkIds).toEqual([1, 2, 3, 3, 4, 5]);
+  expect(device.requestedChunkIds).toEqual(IDS_WITH_THIRD_REPEATED);
 });
 
 test('a chunk that stays damaged fails the download', async () => {
@@ -71,7 +74,7 @@ test('an expired token is refreshed', async () => {
     return download();
   });
   await device.installPack();
-  expect(device.requestedChunkIds).toEqual([1, 2, 3, 3, 4, 5]);
+  expect(device.requestedChunkIds).toEqual(IDS_WITH_THIRD_REPEATED);
 });
 
 test('a killed app resumes at its next start', async () => {
@@ -81,7 +84,7 @@ test('a killed app resumes at its next start', async () => {
   await waitUntil(() => device.requestedChunkIds.length === 3);
   await device.startApp();
   await device.waitForState('ready');
-  expect(device.requestedChunkIds).toEqual([1, 2, 3, 3, 4, 5]);
+  expect(device.requestedChunkIds).toEqual(IDS_WITH_THIRD_REPEATED);
 });
 
 test('a paused download stays paused after a restart', async () => {
@@ -124,7 +127,7 @@ test('a lapse locks the pack, and renewing unlocks it without a download', async
   expect(await readSource(device)).toBe('server');
   await device.setTier('subscriber');
   expect(await readSource(device)).toBe('pack');
-  expect(device.requestedChunkIds).toEqual([1, 2, 3, 4, 5]);
+  expect(device.requestedChunkIds).toEqual(CHUNK_IDS);
 });
 
 test('a user who prefers the server gets the pack only when the server cannot answer', async () => {

@@ -2,6 +2,7 @@
 import { FORMAT_VERSION } from '@rookscout/core/masters/index/manifest.js';
 import { sumChunkBytes } from '@rookscout/core/masters/pack/packFormat.js';
 import { ApiError, isUnreachableError } from '../apiError.js';
+import { interleaveChunks } from './chunkOrder.js';
 import { describeVersion, getWaitReason, toOfflineDb } from './offlineState.js';
 import { downloadChunks, fetchPack } from './packDownload.js';
 
@@ -48,7 +49,11 @@ export function createPackInstaller(services, { state, packFiles }) {
       );
     }
     const packDatabase = await packFiles.prepareBase(pack.baseId);
-    const chunks = await packDatabase.listMissingChunks(pack);
+    // The installed version sees an update's players at once, so they must not precede their games.
+    const isUpdate = state.getState().installed?.baseId === pack.baseId;
+    const chunks = await packDatabase.listMissingChunks({
+      chunks: isUpdate ? pack.chunks : interleaveChunks(pack.chunks),
+    });
     const estimateSeconds = createTimeEstimator(sumChunkBytes(chunks));
     const totalBytes = Math.max(state.getState().pending.totalBytes, sumChunkBytes(chunks));
 

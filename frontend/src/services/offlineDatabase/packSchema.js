@@ -1,5 +1,6 @@
 // The SQLite tables of an offline pack, and the statements that apply each kind of chunk.
 import { readChunkRows } from '@rookscout/core/masters/pack/packFormat.js';
+import { STRONG_RATING } from '@rookscout/core/players/searchProbes.js';
 
 export const PACK_SCHEMA = [
   // Rows average 800 bytes, so the default 4 KiB pages would be a tenth empty.
@@ -14,7 +15,13 @@ export const PACK_SCHEMA = [
     birthYear INTEGER, standardRating INTEGER, rapidRating INTEGER, blitzRating INTEGER,
     gameCount INTEGER, strength INTEGER, searchTerms TEXT, nameIds TEXT, links TEXT)`,
   'CREATE INDEX IF NOT EXISTS players_by_federation ON players (federation, strength)',
-  'CREATE INDEX IF NOT EXISTS titled_players ON players (strength) WHERE title IS NOT NULL',
+  // These two hold the columns that queries filter by, since each row read costs a whole page.
+  `CREATE INDEX IF NOT EXISTS title_holders ON players (strength, id, title, womensTitle, federation)
+    WHERE title IS NOT NULL`,
+  `CREATE INDEX IF NOT EXISTS strong_players ON players (strength, searchTerms)
+    WHERE strength >= ${STRONG_RATING}`,
+  // Files of earlier releases have this index in place of title_holders.
+  'DROP INDEX IF EXISTS titled_players',
   `CREATE TABLE IF NOT EXISTS player_keys (
     key TEXT, playerId INTEGER, PRIMARY KEY (key, playerId)) WITHOUT ROWID`,
 ];
@@ -25,13 +32,15 @@ const SEARCH_TERMS_COLUMN = 11;
 const JSON_ROWS = 'json_each(CAST(? AS TEXT)) AS entry';
 
 // The keys are the lower-case search terms. A key left over from an earlier name only adds a
-// candidate that the ranking rejects.
+// candidate that the ranking rejects. In key order, a chunk writes each page once, whatever the
+// size of the cache.
 const INSERT_PLAYER_KEYS = `
   INSERT OR IGNORE INTO player_keys
   SELECT term.value, entry.value ->> 0
   FROM ${JSON_ROWS},
     json_each('["' || replace(trim(entry.value ->> ${SEARCH_TERMS_COLUMN}), ' ', '","') || '"]') AS term
-  WHERE term.value NOT GLOB '*[^a-z0-9]*'`;
+  WHERE term.value NOT GLOB '*[^a-z0-9]*'
+  ORDER BY 1, 2`;
 
 function insertBlobRows(tableName, bytes) {
   const statement = `INSERT OR REPLACE INTO ${tableName} VALUES (?, ?)`;

@@ -51,11 +51,21 @@ export function createSqliteMasterStore(database) {
   };
 }
 
+/** Unlike a join, IN visits the players in id order, and so reads each of their pages once. */
+function buildKeyCondition({ keys, keyPrefix }) {
+  const [condition, ...params] = keys
+    ? isInList('key', keys)
+    : ['key BETWEEN ? AND ?', keyPrefix, `${keyPrefix}~`];
+  return [`id IN (SELECT playerId FROM player_keys WHERE ${condition})`, ...params];
+}
+
 /** instr is used because SQLite's LIKE ignores case, which tells a name from a federation. */
 function buildProbeCondition({ keys, keyPrefix, termGroups, isStrongOnly }) {
   return joinConditions([
-    keys ? isInList('key', keys) : ['key BETWEEN ? AND ?', keyPrefix, `${keyPrefix}~`],
-    isStrongOnly && ['strength >= ?', STRONG_RATING],
+    // SQLite uses a partial index only for the literal of its definition.
+    isStrongOnly
+      ? [`strength >= ${STRONG_RATING} AND instr(searchTerms, ?)`, ` ${keyPrefix}`]
+      : buildKeyCondition({ keys, keyPrefix }),
     ...termGroups.map((terms) =>
       joinConditions(
         terms.map((term) => ['instr(searchTerms, ?)', term]),
@@ -96,7 +106,7 @@ export function createSqlitePlayerStore(database) {
       const recordById = new Map();
       for (const probe of probes) {
         const records = await select(
-          'players.* FROM player_keys CROSS JOIN players ON id = playerId',
+          '* FROM players',
           buildProbeCondition(probe),
           `ORDER BY strength DESC LIMIT ${PROBE_LIMIT}`,
         );
@@ -106,8 +116,10 @@ export function createSqlitePlayerStore(database) {
     },
 
     listPlayers({ federations, title, offset, limit }) {
+      // The unary plus makes SQLite choose the smaller index, that of titled players.
+      const federationColumn = title && title !== NO_TITLE ? '+federation' : 'federation';
       const condition = joinConditions([
-        federations && isInList('federation', federations),
+        federations && isInList(federationColumn, federations),
         !title && !federations && ['title IS NOT NULL'],
         title && buildTitleCondition(title),
       ]);
