@@ -138,6 +138,13 @@ test('a pack that costs more than is left today is saved as far as the limit', a
   await expect(getVisibleText(page, '3 players · 2 of 3 saved')).toBeVisible();
 });
 
+test('two letters start a search without Enter', async ({ app, server }) => {
+  await app.open({ user: await server.createUser() });
+  await app.openTab('Prepare');
+  await fillField(app.page, 'Name or FIDE ID', OPPONENT.name.slice(0, 2));
+  await expect(getPlayerRow(app.page, OPPONENT.name)).toBeVisible();
+});
+
 test('an interrupted pack resumes when it is opened after a restart', async ({ app, server }) => {
   const { page } = app;
   const dossierUrl = `**/players/${OPPONENT.fideId}/dossier`;

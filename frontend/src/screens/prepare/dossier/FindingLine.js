@@ -26,7 +26,7 @@ export default function FindingLine({ moves }) {
   return (
     <View style={styles.container}>
       {opening && (
-        <Typography variant="detail" weight={600} color="secondary" numberOfLines={1} isLtr>
+        <Typography variant="detail" weight={600} color="secondary" isLtr>
           {opening.name}
         </Typography>
       )}

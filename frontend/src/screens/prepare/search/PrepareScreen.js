@@ -20,7 +20,7 @@ import PrepareOverview from './PrepareOverview.js';
 import SearchResults from './SearchResults.js';
 
 const SEARCH_DELAY_MS = 600;
-const MIN_AUTOMATIC_SEARCH_LENGTH = 3;
+const MIN_AUTOMATIC_SEARCH_LENGTH = 2;
 
 function PlayerSearch() {
   const { t } = useTranslation();

@@ -41,9 +41,7 @@ const toSection = (heading, players) =>
 function SearchStatus({ query, isTooShort, hasResults }) {
   const { t } = useTranslation();
   if (query.isUninitialized && isTooShort) {
-    return hasResults ? null : (
-      <StatusMessage isCompact icon="magnify" title={t('players.search.keepTyping')} />
-    );
+    return <StatusMessage isCompact icon="magnify" title={t('players.search.keepTyping')} />;
   }
   if (query.isUninitialized || query.isFetching) {
     return <SkeletonRows rowCount={hasResults ? 2 : 5} />;
