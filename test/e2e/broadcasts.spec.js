@@ -226,3 +226,14 @@ test('a live game that is saved to a file keeps receiving its moves', async ({ a
   const searchFiles = async () => (await user.post('/positions/search', { fen })).body.hits;
   await expect.poll(searchFiles).toMatchObject([{ ply: 3 }]);
 });
+
+test('in Arabic, the first board is on the right', async ({ app, server }) => {
+  await app.open({ user: await server.createUser(), settings: { locale: 'ar' } });
+  await app.page.getByRole('tab').nth(3).click();
+  await app.page.getByRole('button', { name: /Test Open/ }).click();
+  const readLeftEdge = async (hasText) =>
+    (await getCards(app.page).filter({ hasText }).boundingBox()).x;
+  await expect
+    .poll(async () => (await readLeftEdge('Adler')) - (await readLeftEdge('Costa')))
+    .toBeGreaterThan(0);
+});

@@ -96,6 +96,20 @@ test('text in the paste dialog is there again after a crash', async ({ app: { pa
   await expect(page.getByRole('textbox')).toHaveValue('1. e4 e5');
 });
 
+test('a file name is there again after a crash', async ({ app: { page } }) => {
+  await pressButton(page, 'Import');
+  await fillField(page, 'PGN text', '1. e4 e5 *');
+  await fillField(page, 'Name of the new file', 'Club games');
+  await runWithFailingText(page, 'import.firstGames', async () => {
+    await fillField(page, 'PGN text', '1. d4 d5 *');
+    await expect(getCrashHeading(page)).toBeVisible();
+  });
+  await pressButton(page, 'Retry');
+  await expect(page.getByRole('textbox', { name: 'Name of the new file' })).toHaveValue(
+    'Club games',
+  );
+});
+
 test('the paste dialog keeps no draft of text that it opened', async ({ app: { page } }) => {
   await pasteAnalysis(page, '1. e4 e5');
   await pressButton(page, 'Back');

@@ -1,6 +1,6 @@
 import { pasteAnalysis } from './support/analysis.js';
 import { playMoves } from './support/board.js';
-import { pressButton } from './support/controls.js';
+import { fillField, getButton, pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 test.use({ serverOptions: { seed: ['games'] } });
@@ -103,4 +103,23 @@ test('statistics that are open when the connection drops get a date', async ({ a
   await openDatabase(app, server);
   await app.goOffline();
   await expect(app.page.getByText(/^Offline · Saved \d+ \w+ \d{4}/)).toBeVisible();
+});
+
+test('signing in spends no query on a Database tab that is out of view', async ({
+  app,
+  server,
+}) => {
+  const { page } = app;
+  const user = await server.createUser({ password: 'first password' });
+  await app.open();
+  await app.openTab('Database');
+  await page.getByTestId('square-e2').waitFor();
+  await app.openTab('Analyse');
+  await pressButton(page, 'Sign in');
+  await fillField(page, 'Email', user.email);
+  await fillField(page, 'Password', 'first password');
+  await pressButton(page, 'Sign in');
+  await pasteAnalysis(page, '1. e4');
+  await expect(getButton(page, '1. e4')).toBeVisible();
+  expect(await countQueries(user)).toBe(0);
 });

@@ -173,3 +173,13 @@ test('a broadcast player without a FIDE id is found by name', async ({ app, serv
   await page.getByRole('button', { name: 'Games in the database' }).click();
   await expect(getVisibleText(page, OPPONENT.fideId)).toBeVisible();
 });
+
+test('a slowly typed name costs one search', async ({ app, server }) => {
+  const { page } = app;
+  const user = await server.createUser();
+  await app.open({ user });
+  await app.openTab('Prepare');
+  await page.getByRole('textbox').pressSequentially('Vald', { delay: 800 });
+  await expect(page.getByTestId('player-row').first()).toContainText('Valdersnes');
+  expect((await user.get('/quota')).body.quota.searchCount).toBe(1);
+});

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
 import { SPACING } from '../theme/metrics.js';
 import { MAX_DENSE_FONT_SCALE, useTextScale } from '../theme/TextScaleContext.js';
+import { formatPlayerName } from '../utils/formatPlayerName.js';
 import { formatResult } from '../utils/formatResult.js';
 import ColorDisc from './ColorDisc.js';
 import Typography from './Typography.js';
@@ -13,7 +14,7 @@ const PlayerLine = memo(function PlayerLine({ color, name, rating }) {
     <View style={styles.playerLine}>
       <ColorDisc color={color} />
       <Typography weight={600} numberOfLines={1} style={styles.name}>
-        {name}
+        {formatPlayerName(name)}
       </Typography>
       {Boolean(rating) && (
         <Typography variant="detail" color="muted" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
 import { shallowEqual } from 'react-redux';
+import ListCell from './ListCell.js';
 import { useTransitionValue } from './useTransitionValue.js';
 
 // With anchoring, a new sort order or a row inserted at the top would scroll the list.
@@ -15,6 +16,7 @@ const canSkipRender = (previousProps, nextProps) =>
 const List = memo(function List({ isCovered, ...listProps }) {
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -9,9 +9,11 @@ import { selectIsSignedIn } from '../store/sessionSlice.js';
 /**
  * Shows its children to a signed-in user, and `message` with a sign-in button to a guest: as a
  * card if `isInline`, and otherwise in the whole screen, or the whole panel if `isCompact`.
+ * A paid feature passes a `title`, since the default one calls it free.
  */
 export default function SignInGate({
   icon = 'account-outline',
+  title,
   message,
   isInline,
   isCompact,
@@ -28,7 +30,7 @@ export default function SignInGate({
     variant: 'solid',
     onPress: () => navigation.navigate('SignIn'),
   };
-  const promptProps = { icon, title: t('access.guestTitle'), message, action };
+  const promptProps = { icon, title: title ?? t('access.guestTitle'), message, action };
   if (isInline) return <AccessCard isInline {...promptProps} />;
   return (
     <ScrollComponent>

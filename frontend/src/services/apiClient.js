@@ -5,6 +5,7 @@ import { IDEMPOTENCY_HEADER } from '@rookscout/core/contracts/quota.js';
 import axios from 'axios';
 import { ApiError, parseReply, toApiError } from './apiError.js';
 import { createIdempotencyKeys } from './idempotencyKeys.js';
+import { requestWithIdleTimeout } from './requestWithIdleTimeout.js';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -14,9 +15,13 @@ export function createApiClient({ apiUrl, sessionStore, storage }) {
   const pendingRefreshes = new Map();
   const idempotencyKeys = createIdempotencyKeys(storage);
 
-  /** Takes axios's request options plus the reply's zod `schema`, and rejects with an ApiError. */
-  async function requestAsGuest({ schema, ...config }) {
-    const { data } = await http.request(config).catch((error) => {
+  /**
+   * Takes axios's request options plus the reply's zod `schema`, and rejects with an ApiError. With
+   * `hasLargeReply`, only silence counts towards the timeout.
+   */
+  async function requestAsGuest({ schema, hasLargeReply = false, ...config }) {
+    const reply = hasLargeReply ? requestWithIdleTimeout(http, config) : http.request(config);
+    const { data } = await reply.catch((error) => {
       throw toApiError(error);
     });
     return schema ? parseReply(schema, data) : data;

@@ -85,6 +85,15 @@ test('a game is a duplicate however its names, date and round are written', asyn
   expect(report).toMatchObject({ added: 1, duplicates: 3 });
 });
 
+test.each([
+  ['Lindqvist, Alexander', 'Lindqvist,Alexa'],
+  ['Orlov, Vladimir', 'Orlov,Vl3'],
+  ['Vandenberg, Daniel', 'Van den Berg,D'],
+])('a game of "%s" is a duplicate of one of "%s"', async (...names) => {
+  const report = await replace('test', ...names.map((White) => buildPgn('1. e4', { White })));
+  expect(report).toMatchObject({ added: 1, duplicates: 1 });
+});
+
 test('the same moves on another day, in another round or by another player are another game', async () => {
   const changes = [
     {},

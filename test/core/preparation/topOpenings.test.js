@@ -1,9 +1,6 @@
+import { buildOpeningIndex } from '@rookscout/core/masters/openingClassifier.js';
 import { filterGames } from '@rookscout/core/masters/preparation/playerGames.js';
-import {
-  buildOpeningIndex,
-  classifyGames,
-  listTopOpenings,
-} from '@rookscout/core/masters/preparation/topOpenings.js';
+import { classifyGames, listTopOpenings } from '@rookscout/core/masters/preparation/topOpenings.js';
 import { formatGame, readRivalGames } from '../../support/opponentGames.js';
 
 const NAJDORF = formatGame('1. e4 c5 2. Nf3 d6 3. d4 cxd4 4. Nxd4 Nf6 5. Nc3 a6');

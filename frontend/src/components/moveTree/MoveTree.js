@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { SPACING } from '../../theme/metrics.js';
 import { useTextScale } from '../../theme/TextScaleContext.js';
+import ListCell from '../ListCell.js';
 import MoveTreeRow from './MoveTreeRow.js';
 import { createRowBuilder, findRowIndex, unfoldLineTo } from './moveTreeRows.js';
 import { useCurrentMoveInView } from './useCurrentMoveInView.js';
@@ -48,6 +49,7 @@ const RowList = memo(function RowList({
   );
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       {...listProps}
       data={rows}
       drawDistance={DRAW_DISTANCE}

@@ -17,6 +17,9 @@ import {
   ROW_PADDING,
 } from './moveTreeMetrics.js';
 
+// ChessBase's instruction to print a diagram here.
+const DIAGRAM_MARK_PATTERN = /\[#\] ?/g;
+
 function FoldButton({ t, isFolded, onPress }) {
   const styles = useStyles(createStyles);
   return (
@@ -41,7 +44,7 @@ function Comment({ row, onSelectNode, onLongPressNode }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const formatNotation = useNotationFormatter();
-  const { text, unreadMoves } = splitFlaggedComment(row.text);
+  const { text, unreadMoves } = splitFlaggedComment(row.text.replace(DIAGRAM_MARK_PATTERN, ''));
   return (
     <Pressable
       testID="move-comment"

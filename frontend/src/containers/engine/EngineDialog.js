@@ -86,7 +86,12 @@ export default function EngineDialog({ onCloudStarted, onClose }) {
           <LineCountPicker />
         </>
       ) : (
-        <SignInGate isInline icon="cloud-outline" message={t('cloud.guestMessage')}>
+        <SignInGate
+          isInline
+          icon="cloud-outline"
+          title={t('cloud.title')}
+          message={t('cloud.guestMessage')}
+        >
           <CloudChoice onStarted={handleStarted} />
         </SignInGate>
       )}

@@ -119,8 +119,8 @@ export default function MasterStatistics({
     <View style={styles.panel}>
       <OfflineBanner usesPack query={query} />
       <ExplorerFilters />
-      {position?.games > 0 && <MoveTableHeader />}
       <ScrollComponent ref={scrollRef} contentContainerStyle={{ paddingBottom: bottomInset }}>
+        {position?.games > 0 && <MoveTableHeader />}
         <DeferredUpdate>{renderContent()}</DeferredUpdate>
       </ScrollComponent>
       {isStale && (

@@ -1,4 +1,4 @@
-// The explorer's table of moves. The header is separate so that a scroll view can pin it.
+// The explorer's table of moves.
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';

@@ -6,12 +6,13 @@ import { formatResult } from '../../utils/formatResult.js';
 import { joinDetails } from '../../utils/joinDetails.js';
 
 const YEAR_PATTERN = /^\d{4}/;
+const UNKNOWN_TAG_VALUE = '?';
 
 /** A game of the user's files, from its summary. One without players is named by its event. */
 export default function LibraryGameRow({ summary, detail, ...rowProps }) {
   const { t } = useTranslation();
   const { white, black, whiteElo, blackElo, event, date, result, eco, opening, plyCount } = summary;
-  const openingText = [eco, opening].filter(Boolean).join(' ');
+  const openingText = [eco, opening].filter((text) => text && text !== UNKNOWN_TAG_VALUE).join(' ');
   const badge = summary.isFlagged && <Badge tone="danger" label={t('files.flagged')} />;
 
   if (!white && !black) {

@@ -71,7 +71,11 @@ export default function SubscriptionScreen({ navigation }) {
           })}
         />
         <PlanComparison />
-        <SignInGate isInline message={t('subscription.guestMessage')}>
+        <SignInGate
+          isInline
+          title={t('subscription.actions.purchase')}
+          message={t('subscription.guestMessage')}
+        >
           <StoreActions status={status} />
         </SignInGate>
       </ScrollContent>

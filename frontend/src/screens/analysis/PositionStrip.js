@@ -13,6 +13,7 @@ import { useStyles } from '../../theme/AppearanceContext.js';
 import { SPACING } from '../../theme/metrics.js';
 import { formatClockTime } from '../../utils/formatClockTime.js';
 import { joinDetails } from '../../utils/joinDetails.js';
+import { shortenOpeningName } from '../../utils/shortenOpeningName.js';
 
 function getStatusAt(game, node) {
   const fens = [game.startFen, ...getLineTo(game, node.id).map(({ fen }) => fen)];
@@ -25,7 +26,7 @@ function useCaption(game, node) {
   const status = getStatusAt(game, node);
   if (status !== 'ongoing') return t(`analysis.statuses.${status}`);
   const clockText = node.clockSeconds !== null && formatClockTime(Math.floor(node.clockSeconds));
-  const parts = [clockText, opening && `${opening.eco} ${opening.name}`];
+  const parts = [clockText, opening && `${opening.eco} ${shortenOpeningName(opening.name)}`];
   return joinDetails(...parts) || null;
 }
 

@@ -23,7 +23,7 @@ const MIN_PADDING = 5;
 function PlayerRow({ board, color, timing, isFollowed, onOpenPlayer }) {
   const { t } = useTranslation();
   const player = board[color];
-  const details = player.team ? joinDetails(player.team, player.rating) : formatStrength(player);
+  const details = player.team ? joinDetails(player.rating, player.team) : formatStrength(player);
   return (
     <View style={styles.row}>
       <Touchable

@@ -55,7 +55,7 @@ export default function CloudEngineScreen({ navigation }) {
   return (
     <ScreenFrame>
       <TopBar title={t('cloud.title')} onBack={navigation.goBack} />
-      <SignInGate icon="cloud-outline" message={t('cloud.guestMessage')}>
+      <SignInGate icon="cloud-outline" title={t('cloud.title')} message={t('cloud.guestMessage')}>
         <CloudEngineContent />
       </SignInGate>
     </ScreenFrame>

@@ -15,6 +15,7 @@ import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
 import { useOpeningName } from '../../hooks/useOpeningName.js';
 import { selectIsSignedIn } from '../../store/sessionSlice.js';
 import { useContentInsets, useWindowLayout } from '../../theme/layout.js';
+import { shortenOpeningName } from '../../utils/shortenOpeningName.js';
 import PositionGamesPanel from './PositionGamesPanel.js';
 
 const BOARD_HEIGHT_RATIO = 0.4;
@@ -46,7 +47,7 @@ export default function DatabaseScreen({ navigation }) {
   const header = (
     <TopBar
       title={t('tabs.names.database')}
-      subtitle={opening && `${opening.eco} · ${opening.name}`}
+      subtitle={opening && `${opening.eco} · ${shortenOpeningName(opening.name)}`}
     >
       <IconButton
         icon="magnify"

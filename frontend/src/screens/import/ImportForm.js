@@ -20,6 +20,13 @@ import StorageLimitCard from './StorageLimitCard.js';
 
 const PREVIEW_ROW_COUNT = 3;
 
+function findUnusedName(baseName, files) {
+  const usedNames = new Set(files.map(({ name }) => name));
+  let name = baseName;
+  for (let number = 2; usedNames.has(name); number++) name = `${baseName} ${number}`;
+  return name;
+}
+
 /** The file that the games go to: an existing one, or a new one named after `sourceName`. */
 function useImportTarget(
   { fileId: initialFileId, folderId = null, name: initialName },
@@ -27,9 +34,11 @@ function useImportTarget(
 ) {
   const { t } = useTranslation();
   const [fileId, setFileId] = useState(initialFileId);
-  const file = useFileTree().data?.files.find(({ id }) => id === fileId);
+  const files = useFileTree().data?.files ?? [];
+  const file = files.find(({ id }) => id === fileId);
   const suggestedName =
-    sourceName?.replace(/\.\w+$/, '').slice(0, MAX_NAME_LENGTH) || t('import.defaultFileName');
+    sourceName?.replace(/\.\w+$/, '').slice(0, MAX_NAME_LENGTH) ||
+    findUnusedName(t('import.defaultFileName'), files);
   const { form, fieldProps } = useNameForm(initialName ?? suggestedName);
   return {
     targetProps: { file, nameFieldProps: fieldProps, onChangeFileId: setFileId },

@@ -95,7 +95,11 @@ export default function OfflineDatabaseScreen({ navigation }) {
     <ScreenFrame>
       <TopBar title={t('more.offlineDatabase')} onBack={navigation.goBack} />
       <OfflineBanner />
-      <SignInGate icon="database-arrow-down-outline" message={t('offlineDatabase.pitch')}>
+      <SignInGate
+        icon="database-arrow-down-outline"
+        title={t('offlineDatabase.proTitle')}
+        message={t('offlineDatabase.pitch')}
+      >
         <ScrollContent>
           <TwoColumns splitIndex={1}>
             <PackStatus />

@@ -1,10 +1,10 @@
 import { MAX_REVIEW_PLY_COUNT } from '@rookscout/core/engine/review/reviewRecord.js';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import Notice from '../../components/Notice.js';
+import VirtualList from '../../components/VirtualList.js';
 import EngineFailure from '../../containers/engine/EngineFailure.js';
 import { SPACING } from '../../theme/metrics.js';
 import { getPlayerNames } from './getPlayerNames.js';
@@ -96,14 +96,12 @@ export default function ReviewPanel({
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={rows}
       extraData={ply}
       keyExtractor={(row) => `${row.ply} ${row.severity ? 'mistake' : row.color}`}
       getItemType={(row) => (row.severity ? 'mistake' : 'exit')}
-      // Rows appear at the top while the review runs backwards, and must not scroll the list.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<ReviewSummary {...summaryProps} hasMistakes={mistakes.length > 0} />}
       renderItem={renderRow}
     />

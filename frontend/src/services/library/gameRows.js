@@ -47,7 +47,7 @@ export async function loadGameDescriber() {
     const { headers } = game;
     const { White: white = '', Black: black = '', Event: event = '', Date: date = '' } = headers;
     const bookOpening = openingBook.findLineOpening(game);
-    const eco = headers.ECO ?? bookOpening?.eco ?? '';
+    const eco = bookOpening?.eco ?? headers.ECO ?? '';
     const opening = bookOpening?.name ?? headers.Opening ?? '';
     return {
       white,
@@ -63,7 +63,9 @@ export async function loadGameDescriber() {
       isFlagged: listNodes(game).some(isFlaggedNode),
       whiteKey: normalizeName(white),
       blackKey: normalizeName(black),
-      searchText: transliterate([white, black, event, eco, opening, headers.Opening].join(' ')),
+      searchText: transliterate(
+        [white, black, event, eco, opening, headers.ECO, headers.Opening].join(' '),
+      ),
     };
   };
 }

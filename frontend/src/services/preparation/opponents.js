@@ -1,11 +1,11 @@
 // An opponent is a dossier opened and merged with that player's games from the user's files.
 import { AppError } from '@rookscout/core/contracts/errors.js';
+import { buildOpeningIndex } from '@rookscout/core/masters/openingClassifier.js';
 import { openDossier } from '@rookscout/core/masters/preparation/dossier.js';
 import {
   addImportedGames,
   readImportedGames,
 } from '@rookscout/core/masters/preparation/importedGames.js';
-import { buildOpeningIndex } from '@rookscout/core/masters/preparation/topOpenings.js';
 import { unpackGame } from '@rookscout/core/masters/unpackGame.js';
 import { isNameOfPlayer, listNamesakes } from '@rookscout/core/players/nameIdentity.js';
 import { lruMemoize } from '@reduxjs/toolkit';

@@ -43,6 +43,10 @@ export function createPlayerSource(services) {
       }),
 
     readDossier: (playerId) =>
-      apiClient.request({ url: `${getPlayerUrl(playerId)}/dossier`, schema: DossierReplySchema }),
+      apiClient.request({
+        url: `${getPlayerUrl(playerId)}/dossier`,
+        schema: DossierReplySchema,
+        hasLargeReply: true,
+      }),
   };
 }

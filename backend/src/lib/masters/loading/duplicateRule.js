@@ -8,11 +8,10 @@ import {
   HEADER_BYTES,
   readField,
 } from '@rookscout/core/masters/gameHeader.js';
-import { splitNameWords } from '@rookscout/core/players/names.js';
+import { removeNamesakeNumber, splitNameWords } from '@rookscout/core/players/names.js';
 
 // Two players may repeat a short draw in a later round of the same day, but not a long game.
 const MIN_LONG_GAME_BYTES = HEADER_BYTES + 60;
-const MAX_INITIALS_LENGTH = 2;
 
 const EQUAL_FIELDS = [FIELDS.result, FIELDS.hasStartFen, FIELDS.isChess960];
 const ROUND_FIELDS = [FIELDS.round, FIELDS.board];
@@ -45,19 +44,26 @@ export function hasSameMovesAndDate(left, right) {
   );
 }
 
-const isAbbreviationOf = (initials, word) =>
-  initials.length <= MAX_INITIALS_LENGTH && /\D/.test(initials) && word.startsWith(initials);
+const isAbbreviationOf = (prefix, word) => !/\d/.test(prefix) && word.startsWith(prefix);
 
-/** Compares two `{ name, fideId }` labels, such as "Carlsen,M" and "Magnus Carlsen". */
-export function mayBeSamePlayer(left, right) {
-  if (left.fideId && right.fideId) return left.fideId === right.fideId;
-  if (left.name === right.name) return true;
-  const [shorter, longer] = [splitNameWords(left.name), splitNameWords(right.name)].sort(
-    (first, second) => first.length - second.length,
-  );
+function haveCompatibleWords(names) {
+  const [shorter, longer] = names
+    .map((name) => splitNameWords(removeNamesakeNumber(name)))
+    .sort((first, second) => first.length - second.length);
   const hasCounterpart = (word) =>
     longer.some(
       (other) => word === other || isAbbreviationOf(word, other) || isAbbreviationOf(other, word),
     );
   return shorter.some((word) => longer.includes(word)) && shorter.every(hasCounterpart);
+}
+
+/** 'Van der Berg,A' → 'VanderBerg,A' */
+const joinSurname = (name) => name.replace(/^[^,]*,/, (surname) => surname.replace(/[ -]/g, ''));
+
+/** Compares two `{ name, fideId }` labels, such as "Carlsen,M" and "Magnus Carlsen". */
+export function mayBeSamePlayer(left, right) {
+  if (left.fideId && right.fideId) return left.fideId === right.fideId;
+  if (left.name === right.name) return true;
+  const names = [left.name, right.name];
+  return haveCompatibleWords(names) || haveCompatibleWords(names.map(joinSurname));
 }

@@ -4,6 +4,7 @@ import Notation from '../../../components/board/Notation.js';
 import Typography from '../../../components/Typography.js';
 import { useOpeningBook } from '../../../hooks/useOpeningBook.js';
 import { formatMoves } from '../../../utils/formatMoves.js';
+import { shortenOpeningName } from '../../../utils/shortenOpeningName.js';
 
 const MAX_WHOLE_LINE_PLIES = 16;
 const SHORTENED_LINE_PLIES = 12;
@@ -27,7 +28,7 @@ export default function FindingLine({ moves }) {
     <View style={styles.container}>
       {opening && (
         <Typography variant="detail" weight={600} color="secondary" isLtr>
-          {opening.name}
+          {shortenOpeningName(opening.name)}
         </Typography>
       )}
       <Notation variant="detail" color="secondary" text={text} />

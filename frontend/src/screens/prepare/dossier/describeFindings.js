@@ -22,9 +22,9 @@ export function describeFindings(findings, { t, formatPercent, formatNotation })
   function describeChoice({ choiceIndex, choiceProbability }, moves) {
     const choice = formatMove(moves[choiceIndex]);
     const chance = formatPercent(choiceProbability);
-    if (choiceIndex === 0) return t('dossier.likelyAs.white', { first: choice, chance });
+    if (choiceIndex === 0) return t('dossier.likelyAs.opening', { first: choice, chance });
     const first = formatMove(moves[choiceIndex - 1]);
-    return t('dossier.likelyAs.black', { first, second: choice, chance });
+    return t('dossier.likelyAs.reply', { first, second: choice, chance });
   }
 
   function describeLikelyLine(line, moves) {

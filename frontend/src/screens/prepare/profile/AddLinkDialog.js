@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { LINK_SITES, PlayerLinkInputSchema } from '@rookscout/core/contracts/players.js';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button.js';
 import Dialog from '../../../components/Dialog.js';
 import FormField from '../../../components/FormField.js';
 import Notice from '../../../components/Notice.js';
 import SegmentPicker from '../../../components/SegmentPicker.js';
+import { useDraftForm } from '../../../hooks/useDraftForm.js';
 import { useErrorMessage } from '../../../hooks/useErrorMessage.js';
 import { useSingleFlight } from '../../../hooks/useSingleFlight.js';
 import { useAddPlayerLinkMutation } from '../../../store/playersApi.js';
@@ -21,7 +22,7 @@ export default function AddLinkDialog({ playerId, onClose }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [addLink, { isLoading, error }] = useAddPlayerLinkMutation();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useDraftForm('link', {
     resolver: zodResolver(PlayerLinkInputSchema),
     defaultValues: { site: 'lichess', handle: '' },
   });

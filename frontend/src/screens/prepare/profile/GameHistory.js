@@ -14,6 +14,7 @@ import StatusMessage from '../../../components/StatusMessage.js';
 import Typography from '../../../components/Typography.js';
 import { useAppearance } from '../../../theme/AppearanceContext.js';
 import { RADII, SPACING } from '../../../theme/metrics.js';
+import { formatPlayerName } from '../../../utils/formatPlayerName.js';
 import { joinDetails } from '../../../utils/joinDetails.js';
 import FilterChip from '../FilterChip.js';
 import GameFilterChips from '../GameFilterChips.js';
@@ -50,7 +51,7 @@ function HistoryRow({ game, onPress }) {
           </Typography>
         </View>
       }
-      label={otherPlayer.name}
+      label={formatPlayerName(otherPlayer.name)}
       detail={joinDetails(
         game.opening?.eco,
         summary.event,

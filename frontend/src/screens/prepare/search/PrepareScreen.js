@@ -12,14 +12,13 @@ import SearchField from '../../../components/SearchField.js';
 import TopBar from '../../../components/TopBar.js';
 import OfflineBanner from '../../../containers/OfflineBanner.js';
 import SignInGate from '../../../containers/SignInGate.js';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue.js';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../theme/metrics.js';
 import FilterChip from '../FilterChip.js';
 import FederationChip from './FederationChip.js';
 import PrepareOverview from './PrepareOverview.js';
 import SearchResults from './SearchResults.js';
+import { useSettledText } from './useSettledText.js';
 
-const SEARCH_DELAY_MS = 600;
 const MIN_AUTOMATIC_SEARCH_LENGTH = 2;
 
 function PlayerSearch() {
@@ -28,7 +27,7 @@ function PlayerSearch() {
   const [submittedName, setSubmittedName] = useState('');
   const [filter, setFilter] = useState({});
   const name = text.trim();
-  const isSettled = useDebouncedValue(name, SEARCH_DELAY_MS) === name;
+  const isSettled = useSettledText(name) === name;
   const isTooShort = name !== '' && transliterate(name).length < MIN_AUTOMATIC_SEARCH_LENGTH;
   const isReady = name === submittedName || (isSettled && !isTooShort);
 

@@ -26,6 +26,7 @@ import { usePanelMoveHandler } from '../../../hooks/usePanelMoveHandler.js';
 import { useRepertoire } from '../../../hooks/useRepertoires.js';
 import { useWindowLayout } from '../../../theme/layout.js';
 import { joinDetails } from '../../../utils/joinDetails.js';
+import { shortenOpeningName } from '../../../utils/shortenOpeningName.js';
 import GameFilterChips from '../GameFilterChips.js';
 import { useOpponent } from '../useOpponent.js';
 import { useOpponentTree } from '../useOpponentTree.js';
@@ -121,7 +122,10 @@ const OpponentTree = memo(function OpponentTree({ opponent, params, onBack }) {
       header={
         <TopBar
           title={opponent.player.name}
-          subtitle={joinDetails(t(`profile.as.${opponentTree.tree.color}`), opening?.name)}
+          subtitle={joinDetails(
+            t(`profile.as.${opponentTree.tree.color}`),
+            opening && shortenOpeningName(opening.name),
+          )}
           onBack={onBack}
         >
           <IconButton
