@@ -5,6 +5,8 @@ import { STRONG_RATING } from '@rookscout/core/players/searchProbes.js';
 export const PACK_SCHEMA = [
   // Rows average 800 bytes, so the default 4 KiB pages would be a tenth empty.
   'PRAGMA page_size = 32768',
+  // 16 MB. op-sqlite's default would hold only 62 of these pages.
+  'PRAGMA cache_size = -16000',
   'CREATE TABLE IF NOT EXISTS applied_chunks (id INTEGER PRIMARY KEY)',
   'CREATE TABLE IF NOT EXISTS game_blocks (id INTEGER PRIMARY KEY, data BLOB NOT NULL)',
   'CREATE TABLE IF NOT EXISTS index_rows (id INTEGER PRIMARY KEY, data BLOB NOT NULL)',
