@@ -208,3 +208,10 @@ test('keeps a1 at the bottom left in Arabic', async ({ app }) => {
   const rook = await page.getByTestId('piece-a1').boundingBox();
   expect([rook.x, rook.y + rook.height]).toEqual([board.x, board.y + board.height]);
 });
+
+test('a comment worded like an import flag stays editable text', async ({ app }) => {
+  const page = await openGame(app, '1. e4');
+  await writeComment(page, 'Illegal move: he castled twice');
+  await pressButton(page, 'Annotate');
+  await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue(/he castled twice/);
+});

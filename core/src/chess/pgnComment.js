@@ -112,6 +112,11 @@ export function flagComment(comment, unreadMoves) {
   return joinComments(comment, FLAG_LABEL + unreadMoves.trim().replace(/\s+/g, ' '));
 }
 
+/** Keeps typed text from being read as a flag, by a no-break space. */
+export function escapeFlagLabel(text) {
+  return text.replaceAll(FLAG_LABEL, FLAG_LABEL.replace(' ', '\u00a0'));
+}
+
 export function splitFlaggedComment(comment) {
   const labelIndex = comment.indexOf(FLAG_LABEL);
   if (labelIndex === -1) return { text: comment, unreadMoves: null };

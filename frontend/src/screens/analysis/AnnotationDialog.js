@@ -1,7 +1,11 @@
 import { getNode } from '@rookscout/core/chess/game.js';
 import { annotateNode, toggleNag } from '@rookscout/core/chess/gameEdits.js';
 import { findNagDefinition, NAGS } from '@rookscout/core/chess/nags.js';
-import { flagComment, splitFlaggedComment } from '@rookscout/core/chess/pgnComment.js';
+import {
+  escapeFlagLabel,
+  flagComment,
+  splitFlaggedComment,
+} from '@rookscout/core/chess/pgnComment.js';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -72,7 +76,7 @@ export default function AnnotationDialog({ game, nodeId, controls, onClose }) {
   );
 
   function handleChangeComment(text) {
-    const comment = text.trim();
+    const comment = escapeFlagLabel(text.trim());
     annotate({ comment: unreadMoves === null ? comment : flagComment(comment, unreadMoves) });
   }
 
@@ -87,7 +91,7 @@ export default function AnnotationDialog({ game, nodeId, controls, onClose }) {
           label={t('analysis.commentBefore')}
           multiline
           defaultValue={initialNode.commentBefore}
-          onChangeText={(text) => annotate({ commentBefore: text.trim() })}
+          onChangeText={(text) => annotate({ commentBefore: escapeFlagLabel(text.trim()) })}
         />
       )}
       <TextField

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import ScreenFrame from '../../components/ScreenFrame.js';
@@ -20,7 +20,7 @@ export default function GameSearchScreen({ navigation, route }) {
 
   function searchGames(nextCriteria) {
     Keyboard.dismiss();
-    setCriteria(nextCriteria);
+    startTransition(() => setCriteria(nextCriteria));
     if (!isWide) navigation.navigate('MasterGames', { criteria: nextCriteria, orientation });
   }
 

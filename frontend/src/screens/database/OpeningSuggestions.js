@@ -11,10 +11,9 @@ const loadSearchOnce = lruMemoize(loadOpeningSearch);
 /** Named openings that match the typed `text`, until it is one of them. */
 export default function OpeningSuggestions({ text, onSelect }) {
   const [search, setSearch] = useState(null);
-  const hasText = text !== '';
   useEffect(() => {
-    if (hasText) loadSearchOnce().then((findOpenings) => setSearch({ findOpenings }), console.warn);
-  }, [hasText]);
+    loadSearchOnce().then((findOpenings) => setSearch({ findOpenings }), console.warn);
+  }, []);
 
   const openings = search?.findOpenings(text).slice(0, MAX_SUGGESTIONS) ?? [];
   if (openings.length === 0 || openings[0].name === text) return null;
