@@ -6,6 +6,7 @@ import { useStyles } from '../theme/AppearanceContext.js';
 import { useTextScale } from '../theme/TextScaleContext.js';
 import {
   FONT_WEIGHTS,
+  getBundledFontStyle,
   getFontStyle,
   getVariantStyle,
   TEXT_ALIGNMENTS,
@@ -32,7 +33,8 @@ export default memo(function Typography({
   children,
   ...textProps
 }) {
-  const { variantStyles, colorStyles, fontStyles } = useStyles(createTextStyles);
+  const { variantStyles, colorStyles, fontStyles, notationFontStyles } =
+    useStyles(createTextStyles);
   const { maxFontScale } = useTextScale();
   const screenReader = useScreenReader();
   return (
@@ -48,7 +50,7 @@ export default memo(function Typography({
         styles[align],
         isLtr && styles.leftToRight,
         colorStyles[color],
-        fontStyles[weight],
+        isLtr ? notationFontStyles[weight] : fontStyles[weight],
         style,
       ]}
     >
@@ -67,6 +69,9 @@ const createTextStyles = (colors, locale) => ({
   ),
   colorStyles: createStylesByKey(Object.keys(colors), (role) => ({ color: colors[role] })),
   fontStyles: createStylesByKey(FONT_WEIGHTS, (weight) => getFontStyle(locale, weight)),
+  notationFontStyles: createStylesByKey(FONT_WEIGHTS, (weight) =>
+    getBundledFontStyle(locale, weight),
+  ),
 });
 
 const styles = StyleSheet.create({

@@ -24,7 +24,11 @@ const WEIGHT_NAMES = { 400: 'Regular', 600: 'SemiBold', 700: 'Bold' };
 export const FONT_WEIGHTS = Object.keys(WEIGHT_NAMES);
 
 export function getFontStyle(locale, weight) {
-  if (locale === 'zh') return { fontWeight: String(weight) };
+  return locale === 'zh' ? { fontWeight: String(weight) } : getBundledFontStyle(locale, weight);
+}
+
+/** Notation uses it in Chinese too, since the move list breaks lines by these fonts' widths. */
+export function getBundledFontStyle(locale, weight) {
   const family = locale === 'ar' ? 'IBMPlexSansArabic' : 'OpenSans';
   return { fontFamily: `${family}-${WEIGHT_NAMES[weight]}` };
 }

@@ -3,30 +3,37 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { BOARD_COLORS } from '../../theme/boardThemes.js';
-import { getFontStyle, TEXT_ALIGNMENTS } from '../../theme/typography.js';
+import { getFontStyle } from '../../theme/typography.js';
 
 const RANK_DIGITS = '87654321';
+// On smaller squares, the pieces would cover full-size labels.
+const MIN_FULL_LABEL_SQUARE_SIZE = 40;
 
-const Labels = memo(function Labels({ characters, style }) {
+const Labels = memo(function Labels({ characters, isSmall, style }) {
   const styles = useStyles(createStyles);
   return Array.from(characters, (character) => (
-    <Text key={character} allowFontScaling={false} style={[styles.label, style]}>
+    <Text
+      key={character}
+      allowFontScaling={false}
+      style={[styles.label, isSmall && styles.smallLabel, style]}
+    >
       {character}
     </Text>
   ));
 });
 
 /** The ranks along the left edge and the files along the bottom one. */
-export default memo(function BoardCoordinates({ orientation }) {
+export default memo(function BoardCoordinates({ squareSize, orientation }) {
   const styles = useStyles(createStyles);
   const isFlipped = orientation === 'black';
+  const isSmall = squareSize < MIN_FULL_LABEL_SQUARE_SIZE;
   return (
     <>
       <View aria-hidden style={[styles.edge, styles.ranks, isFlipped && styles.flippedRanks]}>
-        <Labels characters={RANK_DIGITS} />
+        <Labels characters={RANK_DIGITS} isSmall={isSmall} />
       </View>
       <View aria-hidden style={[styles.edge, styles.files, isFlipped && styles.flippedFiles]}>
-        <Labels characters={FILE_LETTERS} style={styles.fileLabel} />
+        <Labels characters={FILE_LETTERS} isSmall={isSmall} style={styles.fileLabel} />
       </View>
     </>
   );
@@ -48,5 +55,6 @@ const createStyles = (colors, locale) =>
       color: BOARD_COLORS.coordinate,
       userSelect: 'none',
     },
-    fileLabel: { textAlign: TEXT_ALIGNMENTS.end },
+    smallLabel: { paddingHorizontal: 0.5, fontSize: 8, lineHeight: 10 },
+    fileLabel: { textAlign: 'right' },
   });

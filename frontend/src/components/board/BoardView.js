@@ -91,7 +91,7 @@ function InteractiveLayers({
           ))}
         </View>
       </GestureDetector>
-      <BoardCoordinates orientation={orientation} />
+      <BoardCoordinates squareSize={squareSize} orientation={orientation} />
       <PieceLayer
         // A resized board lays its pieces out anew instead of sliding them.
         key={size}

@@ -55,7 +55,7 @@ export default memo(function MoveToken({
     >
       <Typography isLtr variant={variant} color={color}>
         {hasNumber && (
-          <Typography color={isCurrent ? 'onAccent' : 'muted'} style={styles.number}>
+          <Typography isLtr color={isCurrent ? 'onAccent' : 'muted'} style={styles.number}>
             {moveNumber + THIN_SPACE}
           </Typography>
         )}

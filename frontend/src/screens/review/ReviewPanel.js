@@ -1,5 +1,5 @@
 import { MAX_REVIEW_PLY_COUNT } from '@rookscout/core/engine/review/reviewRecord.js';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -75,16 +75,15 @@ export default function ReviewPanel({
   );
 
   const listRef = useRef(null);
-  const scrollToPly = useLatestCallback((selectedPly) => {
-    const index = rows.findIndex((row) => row.ply === selectedPly);
-    if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
-  });
   // The review opens on its summary, whichever move the analysis board was on.
-  const previousPly = useRef(ply);
-  useEffect(() => {
-    if (ply !== previousPly.current) scrollToPly(ply);
-    previousPly.current = ply;
-  }, [scrollToPly, ply]);
+  const [initialPly, setInitialPly] = useState(ply);
+  if (initialPly !== null && ply !== initialPly) setInitialPly(null);
+  const revealSelectedRow = useLatestCallback(() => {
+    const index = rows.findIndex((row) => row.ply === ply);
+    if (index < 0 || ply === initialPly) return;
+    listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+  });
+  useEffect(revealSelectedRow, [revealSelectedRow, ply]);
 
   function renderRow({ item }) {
     const rowProps = { isSelected: item.ply === ply, onSelectPly };
@@ -104,6 +103,7 @@ export default function ReviewPanel({
       getItemType={(row) => (row.severity ? 'mistake' : 'exit')}
       ListHeaderComponent={<ReviewSummary {...summaryProps} hasMistakes={mistakes.length > 0} />}
       renderItem={renderRow}
+      onLayout={revealSelectedRow}
     />
   );
 }
