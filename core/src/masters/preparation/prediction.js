@@ -8,11 +8,7 @@ export const PREDICTION_MODEL = {
   priorGameCount: 2,
 };
 
-export function sumRecencyWeights(
-  games,
-  newestDay,
-  halfWeightDays = PREDICTION_MODEL.halfWeightDays,
-) {
+function sumRecencyWeights(games, newestDay, halfWeightDays = PREDICTION_MODEL.halfWeightDays) {
   return games.reduce((sum, { day }) => {
     // A date with only a year counts as mid-year, which can be later than `newestDay`.
     const ageDays = Math.max(0, newestDay - day);
