@@ -47,7 +47,9 @@ test('a puzzle announces the opponent’s move and the verdict', async ({ app, s
   const { page } = app;
   await server.db.insert(puzzles).values(createPuzzleRow('first')).onConflictDoNothing();
   await app.open({ user: await server.createUser() });
-  await activate(page, 'Puzzles', 'a1, white rook', 'a8, legal move');
+  await activate(page, 'Puzzles');
+  await expect(page.getByRole('log')).toContainText('Black: king h8');
+  await activate(page, 'a1, white rook', 'a8, legal move');
   await expectAnnouncements(page, [
     'White to move. Find White’s best move.',
     'Black: king h8',

@@ -3,7 +3,6 @@
 import { getCheckSquare } from '@rookscout/core/chess/rules.js';
 import { useMemo } from 'react';
 import { useScreenReader } from '../ScreenReaderContext.js';
-import BoardCanvas from './BoardCanvas.js';
 import { listMoveSquares, SQUARES_PER_SIDE } from './boardGeometry.js';
 import BoardShapes from './BoardShapes.js';
 import BoardView from './BoardView.js';
@@ -20,7 +19,10 @@ function getSquareStates(lastMove, selection) {
   return { ...states, [selection.square]: 'selected' };
 }
 
-/** With `drawing`, `{ color, onDrawArrow, onMarkSquare }`, touches draw shapes instead of moving. */
+/**
+ * With `drawing`, `{ color, onDrawArrow, onMarkSquare }`, touches draw shapes instead of moving.
+ * `isLocked` ignores them for a while, as on the opponent's turn.
+ */
 export default function Board({
   fen,
   variant = 'standard',
@@ -31,17 +33,22 @@ export default function Board({
   markedSquares,
   badge,
   drawing,
+  isLocked = false,
   PromotionPickerComponent,
   onMove,
   onTouchChange,
 }) {
   const screenReader = useScreenReader();
-  const canMove = Boolean(onMove) && !drawing;
+  const canMove = Boolean(onMove) && !isLocked && !drawing;
   const moves = useMoveInput({ fen, variant, isEnabled: canMove, onMove });
   const shapes = useShapeInput({ ...drawing });
   const checkSquare = useMemo(() => getCheckSquare(fen), [fen]);
+  const squareStates = useMemo(
+    () => getSquareStates(lastMove, moves.selection),
+    [lastMove, moves.selection],
+  );
   const promotionSquare = moves.selection?.promotionSquare;
-  const moveInput = canMove ? moves.input : null;
+  const moveInput = onMove ? moves.input : null;
   const geometry = { squareSize: size / SQUARES_PER_SIDE, orientation };
 
   return (
@@ -50,18 +57,17 @@ export default function Board({
       size={size}
       orientation={orientation}
       input={drawing ? shapes.input : moveInput}
-      squareStates={getSquareStates(lastMove, moves.selection)}
+      squareStates={squareStates}
       checkSquare={checkSquare}
       isDropPending={Boolean(promotionSquare)}
       onTouchChange={onTouchChange}
     >
-      <BoardCanvas size={size}>
-        <BoardShapes
-          arrows={shapes.draftArrow ? [...arrows, shapes.draftArrow] : arrows}
-          markedSquares={markedSquares}
-          orientation={orientation}
-        />
-      </BoardCanvas>
+      <BoardShapes
+        size={size}
+        arrows={shapes.draftArrow ? [...arrows, shapes.draftArrow] : arrows}
+        markedSquares={markedSquares}
+        orientation={orientation}
+      />
       {badge && <SquareBadge {...badge} {...geometry} />}
       {screenReader.isEnabled && moves.selection && (
         <TargetAnnouncement targets={moves.selection.targets} />

@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import { SHAPE_COLORS } from '../../theme/boardThemes.js';
+import BoardCanvas from './BoardCanvas.js';
 import { getSquareCell } from './boardGeometry.js';
 
 // In squares.
@@ -42,16 +44,20 @@ function Ring({ square, color, orientation }) {
   );
 }
 
-/** Arrows and marked squares, for a BoardCanvas. */
-export default function BoardShapes({ arrows = [], markedSquares = [], orientation }) {
+// The props are a few small records, which callers rebuild on every render.
+const hasSameContent = (previousProps, nextProps) =>
+  JSON.stringify(previousProps) === JSON.stringify(nextProps);
+
+/** A layer of arrows and marked squares. */
+export default memo(function BoardShapes({ size, arrows = [], markedSquares = [], orientation }) {
   return (
-    <>
+    <BoardCanvas size={size}>
       {markedSquares.map((mark, index) => (
         <Ring key={index} {...mark} orientation={orientation} />
       ))}
       {arrows.map((arrow, index) => (
         <Arrow key={index} {...arrow} orientation={orientation} />
       ))}
-    </>
+    </BoardCanvas>
   );
-}
+}, hasSameContent);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Path, Rect } from 'react-native-svg';
 import { BOARD_THEMES } from '../../theme/boardThemes.js';
 import { getSquareCell, SQUARES, SQUARES_PER_SIDE } from './boardGeometry.js';
@@ -9,7 +10,7 @@ const DARK_SQUARES_PATH = SQUARES.map((square) => getSquareCell(square, 'white')
   .join('');
 
 /** The 64 squares, for a BoardCanvas. */
-export default function CheckerPattern() {
+export default memo(function CheckerPattern() {
   const { boardTheme } = useBoardPreferences();
   const { light, dark } = BOARD_THEMES[boardTheme];
   return (
@@ -18,4 +19,4 @@ export default function CheckerPattern() {
       <Path d={DARK_SQUARES_PATH} fill={dark} />
     </>
   );
-}
+});

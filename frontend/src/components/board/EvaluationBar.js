@@ -1,4 +1,5 @@
 import { computeWinPercent, formatScore } from '@rookscout/core/engine/score.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -21,7 +22,7 @@ function describeEvaluation(score, result) {
 }
 
 /** White's winning chances, stretched along its parent. A decided `result` overrides `score`. */
-export default function EvaluationBar({
+export default memo(function EvaluationBar({
   score,
   result,
   isPending = false,
@@ -59,7 +60,7 @@ export default function EvaluationBar({
       <View style={[styles.midline, isVertical ? styles.horizontalLine : styles.verticalLine]} />
     </DirectionView>
   );
-}
+});
 
 const createStyles = (colors) =>
   StyleSheet.create({

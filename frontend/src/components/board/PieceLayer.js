@@ -10,7 +10,7 @@ import SlidingPiece from './SlidingPiece.js';
 const DROP_TARGET_SCALE = 1.9;
 
 /** A disc wider than a fingertip, around the square where the dragged piece would land. */
-function DropTarget({ drag, squareSize, orientation }) {
+const DropTarget = memo(function DropTarget({ drag, squareSize, orientation }) {
   const animatedStyle = useAnimatedStyle(() => {
     const cell = drag.value?.isLifted ? getPointCell(drag.value, squareSize) : null;
     if (cell === null || getCellSquare(cell, orientation) === null) return { opacity: 0 };
@@ -23,7 +23,7 @@ function DropTarget({ drag, squareSize, orientation }) {
   });
   const sizeStyle = { width: squareSize, height: squareSize };
   return <Animated.View style={[styles.dropTarget, sizeStyle, animatedStyle]} />;
-}
+});
 
 export default memo(function PieceLayer({ fen, squareSize, orientation, drag }) {
   const [tracking, setTracking] = useState(() => trackPieces(fen));

@@ -1,37 +1,36 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics.js';
 import DirectionView from '../DirectionView.js';
 import Icon from '../Icon.js';
+import { memoizeControl } from '../memoizeControl.js';
 import Touchable from '../Touchable.js';
 import Toolbar from './Toolbar.js';
 
 const REPEAT_DELAY_MS = 300;
 const REPEAT_INTERVAL_MS = 90;
 
-function StepButton({ icon, label, isEnabled, onStep }) {
+const StepButton = memoizeControl(function StepButton({ icon, label, isEnabled, onPress }) {
   const styles = useStyles(createStyles);
   const [isHeld, setIsHeld] = useState(false);
-  const step = useLatestCallback(() => onStep());
   // A button that becomes disabled while held may get no press-out event.
   if (isHeld && !isEnabled) setIsHeld(false);
 
   useEffect(() => {
     if (!isHeld) return undefined;
-    step();
-    const timer = setInterval(step, REPEAT_INTERVAL_MS);
+    onPress();
+    const timer = setInterval(onPress, REPEAT_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isHeld, step]);
+  }, [isHeld, onPress]);
 
   return (
     <Touchable
       aria-label={label}
       disabled={!isEnabled}
       delayLongPress={REPEAT_DELAY_MS}
-      onPress={step}
+      onPress={() => onPress()}
       onLongPress={() => setIsHeld(true)}
       onPressOut={() => setIsHeld(false)}
       style={styles.button}
@@ -39,7 +38,7 @@ function StepButton({ icon, label, isEnabled, onStep }) {
       <Icon name={icon} size={30} />
     </Touchable>
   );
-}
+});
 
 /** Previous and next buttons that repeat while held, after any ToolbarButton children. */
 export default function StepToolbar({ hasPrevious, hasNext, onPrevious, onNext, children }) {
@@ -53,13 +52,13 @@ export default function StepToolbar({ hasPrevious, hasNext, onPrevious, onNext, 
           icon="chevron-left"
           label={t('board.previousMove')}
           isEnabled={hasPrevious}
-          onStep={onPrevious}
+          onPress={onPrevious}
         />
         <StepButton
           icon="chevron-right"
           label={t('board.nextMove')}
           isEnabled={hasNext}
-          onStep={onNext}
+          onPress={onNext}
         />
       </DirectionView>
     </Toolbar>

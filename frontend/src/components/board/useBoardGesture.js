@@ -10,31 +10,38 @@ import { getCellSquare, getPointCell } from './boardGeometry.js';
 const DRAG_START_DISTANCE = 6;
 
 /**
- * `input` is `{ draggableSquares, onPress(square), onDrag(from, to), onRelease(from, to),
- * onCancel() }`, or null for a view-only board. `to` is null outside the board. Returns the gesture
- * and the shared value `drag`: `{ square, x, y, isLifted }` or null.
+ * `getInput` returns a BoardView's current `input`. Returns the gesture and the shared value `drag`:
+ * `{ square, x, y, isLifted }` or null.
  */
-export function useBoardGesture({ input, squareSize, orientation, onTouchChange }) {
+export function useBoardGesture({
+  isEnabled,
+  draggableSquares,
+  getInput,
+  squareSize,
+  orientation,
+  onTouchChange,
+  onDrop,
+}) {
   const drag = useSharedValue(null);
   const touch = useSharedValue(null);
-  const draggableSquares = useSharedValue([]);
+  const sharedDraggableSquares = useSharedValue([]);
 
   useEffect(() => {
-    draggableSquares.value = input?.draggableSquares ?? [];
-  }, [draggableSquares, input?.draggableSquares]);
+    sharedDraggableSquares.value = draggableSquares ?? [];
+  }, [sharedDraggableSquares, draggableSquares]);
 
   const handlePress = useLatestCallback((square) => {
     onTouchChange(true);
-    input?.onPress(square);
+    getInput()?.onPress(square);
   });
-  const handleDrag = useLatestCallback((from, to) => input?.onDrag?.(from, to));
-  const handleEnd = useLatestCallback(({ from, to }, isCancelled) => {
-    if (isCancelled) input?.onCancel?.();
-    else input?.onRelease(from, to);
+  const handleDrag = useLatestCallback((from, to) => getInput()?.onDrag?.(from, to));
+  const handleEnd = useLatestCallback(({ from, to, isDragging }, isCancelled) => {
+    if (isCancelled) getInput()?.onCancel?.();
+    else getInput()?.onRelease(from, to);
+    if (isDragging) onDrop();
     onTouchChange(false);
   });
 
-  const isEnabled = input !== null;
   const gesture = useMemo(
     () =>
       Gesture.Pan()
@@ -47,7 +54,7 @@ export function useBoardGesture({ input, squareSize, orientation, onTouchChange 
           if (event.pointerType === PointerType.KEY) return;
           const square = getCellSquare(getPointCell(event, squareSize), orientation);
           if (square === null) return;
-          const isDraggable = draggableSquares.value.includes(square);
+          const isDraggable = sharedDraggableSquares.value.includes(square);
           touch.value = { from: square, to: square, isDraggable, isDragging: false };
           scheduleOnRN(handlePress, square);
         })
@@ -77,7 +84,7 @@ export function useBoardGesture({ input, squareSize, orientation, onTouchChange 
       orientation,
       drag,
       touch,
-      draggableSquares,
+      sharedDraggableSquares,
       handlePress,
       handleDrag,
       handleEnd,

@@ -16,7 +16,10 @@ export function useMoveInput({ fen, variant, isEnabled, onMove }) {
   const [selection, setSelection] = useState(null);
   const selectionRef = useRef(null);
   const isSecondPressRef = useRef(false);
-  const draggableSquares = useMemo(() => listMovableSquares(fen), [fen]);
+  const draggableSquares = useMemo(
+    () => (isEnabled ? listMovableSquares(fen) : []),
+    [fen, isEnabled],
+  );
 
   function updateSelection(nextSelection) {
     selectionRef.current = nextSelection;

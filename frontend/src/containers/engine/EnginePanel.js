@@ -8,6 +8,7 @@ import { usePanelMoveHandler } from '../../hooks/usePanelMoveHandler.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { SPACING } from '../../theme/metrics.js';
 import EngineFailure from './EngineFailure.js';
+import EngineReadout from './EngineReadout.js';
 import EngineStrip from './EngineStrip.js';
 
 function ThreatLine({ line, fen, variant, onPlayMoves }) {
@@ -50,7 +51,14 @@ export default function EnginePanel({ engine, lineCount, onPlayMoves, onOpenRevi
   const playMoves = usePanelMoveHandler(engine.fen, onPlayMoves);
   return (
     <View style={styles.panel}>
-      <EngineStrip engine={engine} onOpenReview={onOpenReview} />
+      <EngineStrip
+        isOn={engine.isOn}
+        isThreatShown={engine.isThreatShown}
+        readout={engine.isOn && <EngineReadout engine={engine} />}
+        onChangeIsOn={engine.setIsOn}
+        onChangeIsThreatShown={engine.setIsThreatShown}
+        onOpenReview={onOpenReview}
+      />
       <DeferredUpdate>
         {engine.isOn && <EngineLines engine={engine} rowCount={rowCount} onPlayMoves={playMoves} />}
       </DeferredUpdate>

@@ -1,106 +1,38 @@
-import { formatScore } from '@rookscout/core/engine/score.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import Chip from '../../components/Chip.js';
 import IconButton from '../../components/IconButton.js';
 import Toggle from '../../components/Toggle.js';
-import Touchable from '../../components/Touchable.js';
 import Typography from '../../components/Typography.js';
-import { useObservable } from '../../hooks/useObservable.js';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics.js';
 import EngineSourceChip from './EngineSourceChip.js';
 
-function StatusText({ color = 'secondary', ...typographyProps }) {
-  return (
-    <Typography
-      variant="detail"
-      color={color}
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      {...typographyProps}
-    />
-  );
-}
-
-function SearchStatus({ engine, state }) {
+/** The engine's switch and buttons. `readout` is shown while it is on. */
+export default memo(function EngineStrip({
+  isOn,
+  isThreatShown,
+  readout,
+  onChangeIsOn,
+  onChangeIsThreatShown,
+  onOpenReview,
+}) {
   const { t } = useTranslation();
-  const { targetDepth } = engine;
-  const { depth, lines, nodesPerSecond, isSearching } = state;
-  if (lines.length === 0) return isSearching && <StatusText>{t('engine.searching')}</StatusText>;
-  if (lines[0].pv.length === 0) {
-    return (
-      <StatusText>{lines[0].mate === 0 ? t('engine.checkmate') : t('engine.stalemate')}</StatusText>
-    );
-  }
-
-  const progress = isSearching && depth < targetDepth ? `${depth}/${targetDepth}` : String(depth);
-  const depthText = (
-    <StatusText testID="engine-depth">{t('engine.depth', { progress })}</StatusText>
-  );
-  if (!isSearching && targetDepth) {
-    return (
-      <Touchable onPress={engine.removeDepthLimit} style={styles.statusButton}>
-        {depthText}
-        <StatusText color="accent" weight={700}>
-          {t('engine.goDeeper')}
-        </StatusText>
-      </Touchable>
-    );
-  }
-  return (
-    <>
-      {depthText}
-      {nodesPerSecond > 0 && (
-        <StatusText color="muted">
-          {t('engine.speed', { speed: Math.round(nodesPerSecond / 1000) })}
-        </StatusText>
-      )}
-    </>
-  );
-}
-
-/** The only part of the strip that re-renders with the engine's output. */
-function EngineReadout({ engine }) {
-  const state = useObservable(engine.analysis);
-  const [bestLine] = state.lines;
-  return (
-    <>
-      <Typography
-        testID="engine-score"
-        isLtr
-        variant="figure"
-        align="center"
-        color={bestLine ? 'text' : 'muted'}
-        maxFontSizeMultiplier={1}
-        style={styles.score}
-      >
-        {bestLine ? formatScore(bestLine) : '–'}
-      </Typography>
-      <View style={styles.status}>
-        <SearchStatus engine={engine} state={state} />
-      </View>
-    </>
-  );
-}
-
-export default function EngineStrip({ engine, onOpenReview }) {
-  const { t } = useTranslation();
-  const { isOn, isThreatShown } = engine;
-  const startEngine = useLatestCallback(() => engine.setIsOn(true));
+  const startEngine = useLatestCallback(() => onChangeIsOn(true));
   return (
     <View style={styles.strip}>
-      <Toggle label={t('engine.title')} value={isOn} onValueChange={engine.setIsOn} />
+      <Toggle label={t('engine.title')} value={isOn} onValueChange={onChangeIsOn} />
       <View style={styles.readout}>
         {isOn ? (
-          <EngineReadout engine={engine} />
+          readout
         ) : (
           <Typography
             variant="row"
             color="secondary"
             numberOfLines={1}
             adjustsFontSizeToFit
-            style={styles.status}
+            style={styles.title}
           >
             {t('engine.title')}
           </Typography>
@@ -113,7 +45,7 @@ export default function EngineStrip({ engine, onOpenReview }) {
           label={t('engine.showThreat')}
           role="checkbox"
           aria-checked={isThreatShown}
-          onPress={() => engine.setIsThreatShown(!isThreatShown)}
+          onPress={() => onChangeIsThreatShown(!isThreatShown)}
         />
       )}
       {!isOn && onOpenReview && (
@@ -122,7 +54,7 @@ export default function EngineStrip({ engine, onOpenReview }) {
       <EngineSourceChip onCloudStarted={startEngine} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: {
@@ -140,7 +72,5 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     marginStart: SPACING.tight,
   },
-  score: { minWidth: 58, fontVariant: ['tabular-nums'] },
-  status: { flex: 1 },
-  statusButton: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  title: { flex: 1 },
 });

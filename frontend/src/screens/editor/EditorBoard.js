@@ -70,7 +70,7 @@ export default function EditorBoard({ ref, fen, pieces, tool, size, orientation,
         size={size}
         orientation={orientation}
         input={input}
-        squareStates={selectedSquare ? { [selectedSquare]: 'selected' } : {}}
+        squareStates={selectedSquare ? { [selectedSquare]: 'selected' } : undefined}
       />
     </View>
   );

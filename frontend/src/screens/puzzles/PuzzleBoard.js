@@ -82,7 +82,8 @@ export default function PuzzleBoard({ header, puzzle, initialProgress, onNext })
           fen={lastMove?.fen ?? puzzle.previousFen}
           lastMove={lastMove}
           orientation={solverColor}
-          onMove={play.canMove ? play.playMove : undefined}
+          isLocked={!play.canMove}
+          onMove={play.playMove}
         />
       )}
       toolbar={<PuzzleToolbar play={play} onAnalyse={analysePuzzle} onNext={onNext} />}

@@ -101,7 +101,8 @@ export default function Exercise({ game, exercise, header, onFinish }) {
       fen={move?.fen ?? exercise.fenBefore}
       lastMove={move ?? getNode(game, exercise.node.parentId)}
       arrows={listArrows({ exercise, move, result, isFinished })}
-      onMove={move ? undefined : playMove}
+      isLocked={Boolean(move)}
+      onMove={playMove}
     />
   );
   return (

@@ -69,7 +69,8 @@ export default function EndingBoard({ header, startFen, userColor, goal }) {
           lastMove={play.moves.at(-1)}
           orientation={userColor}
           arrows={showsHint ? [toArrow(play.hintMove.uci, 'best')] : undefined}
-          onMove={play.canMove ? play.playMove : undefined}
+          isLocked={!play.canMove}
+          onMove={play.playMove}
         />
       )}
       toolbar={toolbar}
