@@ -2,8 +2,32 @@ import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics.js';
 import { MAX_DENSE_FONT_SCALE } from '../theme/TextScaleContext.js';
+import { memoizeControl } from './memoizeControl.js';
 import Touchable from './Touchable.js';
 import Typography from './Typography.js';
+
+const Tab = memoizeControl(function Tab({ label, isSelected, onPress }) {
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.tab, isSelected && styles.selected]}
+    >
+      <Typography
+        weight={600}
+        color={isSelected ? 'accent' : 'muted'}
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+      >
+        {label}
+      </Typography>
+    </Touchable>
+  );
+});
 
 /** Switches between the panels of one screen. Each of `tabs` is `{ value, label }`. */
 export default function UnderlineTabs({ tabs, value, onChange }) {
@@ -11,24 +35,12 @@ export default function UnderlineTabs({ tabs, value, onChange }) {
   return (
     <View role="tablist" style={styles.bar}>
       {tabs.map((tab) => (
-        <Touchable
+        <Tab
           key={tab.value}
-          role="tab"
-          aria-selected={tab.value === value}
+          label={tab.label}
+          isSelected={tab.value === value}
           onPress={() => onChange(tab.value)}
-          style={[styles.tab, tab.value === value && styles.selected]}
-        >
-          <Typography
-            weight={600}
-            color={tab.value === value ? 'accent' : 'muted'}
-            align="center"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
-          >
-            {tab.label}
-          </Typography>
-        </Touchable>
+        />
       ))}
     </View>
   );

@@ -1,5 +1,5 @@
 import { playUci } from '@rookscout/core/chess/rules.js';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -84,7 +84,7 @@ export default function MasterStatistics({
   const playMove = useLatestCallback((tableMove) => {
     if (!currentData?.moves.includes(tableMove)) return;
     const move = playUci(fen, tableMove.uci);
-    setChosenFen(move.fen);
+    startTransition(() => setChosenFen(move.fen));
     onPlayMove(move);
   });
 

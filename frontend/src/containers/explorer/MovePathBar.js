@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import Notation from '../../components/board/Notation.js';
+import DeferredUpdate from '../../components/DeferredUpdate.js';
 import DirectionView from '../../components/DirectionView.js';
 import IconButton from '../../components/IconButton.js';
 import { useScreenReader } from '../../components/ScreenReaderContext.js';
@@ -38,10 +39,10 @@ const PathMove = memo(function PathMove({ nodeId, text, isCurrent, onLayout, onS
   );
 });
 
-export default function MovePathBar({ line, currentNode, onSelectNode }) {
+/** The moves of `line`, scrolled to `currentNode`. */
+function PathMoves({ line, currentNode, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const selectNode = useLatestCallback(onSelectNode);
   const scrollRef = useRef(null);
   const offsetsByNodeId = useRef(new Map());
 
@@ -60,30 +61,44 @@ export default function MovePathBar({ line, currentNode, onSelectNode }) {
   }, [currentNode.id]);
 
   return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.moves}
+      onLayout={() => scrollToNode(currentNode.id)}
+    >
+      {line.length === 0 && (
+        <Typography variant="detail" color="muted" style={styles.hint}>
+          {t('database.playHint')}
+        </Typography>
+      )}
+      {line.map((node) => (
+        <PathMove
+          key={node.id}
+          nodeId={node.id}
+          text={formatPathMove(node)}
+          isCurrent={node.id === currentNode.id}
+          onLayout={recordOffset}
+          onSelect={onSelect}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+export default function MovePathBar({ line, currentNode, onSelectNode }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  // The deferred moves may still show a line that has been reset.
+  const selectNode = useLatestCallback(
+    (nodeId) => line.some(({ id }) => id === nodeId) && onSelectNode(nodeId),
+  );
+  return (
     <DirectionView style={styles.bar}>
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.moves}
-        onLayout={() => scrollToNode(currentNode.id)}
-      >
-        {line.length === 0 && (
-          <Typography variant="detail" color="muted" style={styles.hint}>
-            {t('database.playHint')}
-          </Typography>
-        )}
-        {line.map((node) => (
-          <PathMove
-            key={node.id}
-            nodeId={node.id}
-            text={formatPathMove(node)}
-            isCurrent={node.id === currentNode.id}
-            onLayout={recordOffset}
-            onSelect={selectNode}
-          />
-        ))}
-      </ScrollView>
+      <DeferredUpdate>
+        <PathMoves line={line} currentNode={currentNode} onSelect={selectNode} />
+      </DeferredUpdate>
       <IconButton
         icon="chevron-left"
         label={t('board.previousMove')}

@@ -32,11 +32,10 @@ export default function EventContent({ broadcast, connection, searchText }) {
   const timing = useClockTiming(round, connection);
   const hasSideColumn = width >= MIN_WIDTH_FOR_SIDE_COLUMN;
 
-  function showRound(selectedId) {
+  const showRound = useLatestCallback((selectedId) => {
     setRoundId(selectedId);
     setTab('boards');
-  }
-
+  });
   const openGame = useLatestCallback((gameId) => {
     navigation.navigate('LiveGame', { broadcastId: broadcast.id, roundId: round.id, gameId });
   });

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import Chip from '../../components/Chip.js';
@@ -40,7 +40,7 @@ function useCenteredChip() {
   };
 }
 
-export default function RoundChips({ rounds, selectedId, onSelect }) {
+export default memo(function RoundChips({ rounds, selectedId, onSelect }) {
   const { t } = useTranslation();
   const formatRoundName = useRoundName();
   const { rowProps, measureChip } = useCenteredChip();
@@ -59,4 +59,4 @@ export default function RoundChips({ rounds, selectedId, onSelect }) {
       ))}
     </ChipRow>
   );
-}
+});

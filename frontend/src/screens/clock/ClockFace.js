@@ -3,11 +3,12 @@ import {
   getRemainingMs,
   isLowOnTime,
 } from '@rookscout/core/clock/chessClock.js';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import ColorDisc from '../../components/ColorDisc.js';
+import { memoizeControl } from '../../components/memoizeControl.js';
 import { useAnnouncement } from '../../components/ScreenReaderContext.js';
 import Typography from '../../components/Typography.js';
 import { DEFAULT_LOCALE } from '../../i18n/locales.js';
@@ -40,7 +41,14 @@ function getFaceColors({ isTurn, isLow, status }) {
 }
 
 /** One player's half of the clock. */
-export default function ClockFace({ clock, color, status, nowMs, isUpsideDown, onPress }) {
+export default memoizeControl(function ClockFace({
+  clock,
+  color,
+  status,
+  nowMs,
+  isUpsideDown,
+  onPress,
+}) {
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const [size, setSize] = useState(null);
@@ -71,7 +79,7 @@ export default function ClockFace({ clock, color, status, nowMs, isUpsideDown, o
   }
 
   // It switches on touch-down, and unlike a Pressable also while the other half is still touched.
-  const pressGesture = Gesture.Tap().runOnJS(true).onBegin(onPress);
+  const pressGesture = useMemo(() => Gesture.Tap().runOnJS(true).onBegin(onPress), [onPress]);
   const labelProps = {
     variant: 'row',
     color: foreground,
@@ -112,7 +120,7 @@ export default function ClockFace({ clock, color, status, nowMs, isUpsideDown, o
       </View>
     </GestureDetector>
   );
-}
+});
 
 const styles = StyleSheet.create({
   face: {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import ActionMenu from '../../components/ActionMenu.js';
 import BoardLayout from '../../components/board/BoardLayout.js';
+import DeferredUpdate from '../../components/DeferredUpdate.js';
 import IconButton from '../../components/IconButton.js';
 import TopBar from '../../components/TopBar.js';
 import ConnectedBoard from '../../containers/board/ConnectedBoard.js';
@@ -70,7 +71,7 @@ export default function DatabaseScreen({ navigation }) {
   return (
     <>
       <BoardLayout
-        header={header}
+        header={<DeferredUpdate>{header}</DeferredUpdate>}
         maxBoardHeightRatio={BOARD_HEIGHT_RATIO}
         renderBoard={(size) => (
           <ConnectedBoard

@@ -4,6 +4,7 @@ import {
   MAX_SEARCH_TEXT_LENGTH,
 } from '@rookscout/core/contracts/gameSearch.js';
 import { toLatinDigits } from '@rookscout/core/numbers.js';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -40,9 +41,31 @@ const toFormValues = ({ fromYear = '', toYear = '', ...criteria }) => ({
   toYear: String(toYear),
 });
 
+/** Subscribes to the errors itself, so that a submission does not render the whole form. */
+function YearFields({ control, getFieldProps }) {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control });
+  const getYearProps = (name) => ({
+    ...getFieldProps(name),
+    maxLength: 4,
+    inputMode: 'numeric',
+    style: styles.year,
+    errorText:
+      errors[name]?.message === 'year_order'
+        ? t('gameSearch.yearOrder')
+        : t('gameSearch.invalidYear'),
+  });
+  return (
+    <View style={styles.years}>
+      <FormField {...getYearProps('fromYear')} />
+      <FormField {...getYearProps('toYear')} />
+    </View>
+  );
+}
+
 export default function GameSearchForm({ initialCriteria = {}, orientation, onSearch }) {
   const { t } = useTranslation();
-  const { control, handleSubmit, watch, setValue, formState } = useDraftForm('gameSearch', {
+  const { control, handleSubmit, watch, setValue } = useDraftForm('gameSearch', {
     resolver: zodResolver(FormSchema),
     defaultValues: toFormValues(initialCriteria),
   });
@@ -61,16 +84,6 @@ export default function GameSearchForm({ initialCriteria = {}, orientation, onSe
     autoCorrect: false,
     returnKeyType: 'search',
     onSubmitEditing: submitForm,
-  });
-  const getYearProps = (name) => ({
-    ...getFieldProps(name),
-    maxLength: 4,
-    inputMode: 'numeric',
-    style: styles.year,
-    errorText:
-      formState.errors[name]?.message === 'year_order'
-        ? t('gameSearch.yearOrder')
-        : t('gameSearch.invalidYear'),
   });
   const colorOptions = [
     { value: '', label: t('gameSearch.eitherColor') },
@@ -103,10 +116,7 @@ export default function GameSearchForm({ initialCriteria = {}, orientation, onSe
         )}
       </View>
       <FormField {...getFieldProps('event')} />
-      <View style={styles.years}>
-        <FormField {...getYearProps('fromYear')} />
-        <FormField {...getYearProps('toYear')} />
-      </View>
+      <YearFields control={control} getFieldProps={getFieldProps} />
       <View style={styles.chips}>
         <SearchFilters criteria={values} onChange={changeValues} />
       </View>

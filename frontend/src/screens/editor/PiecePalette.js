@@ -36,6 +36,18 @@ function ToolButton({ tool, label, isSelected, faceStyle, onSelectTool, children
   );
 }
 
+const IconTool = memo(function IconTool({ icon, ...buttonProps }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.cell}>
+      <ToolButton {...buttonProps} label={t(`editor.tools.${buttonProps.tool}`)}>
+        <Icon name={icon} color="secondary" />
+      </ToolButton>
+    </View>
+  );
+});
+
 const PalettePiece = memo(function PalettePiece({
   letter,
   drag,
@@ -90,11 +102,7 @@ export default memo(function PiecePalette({ tool, onSelectTool, ...dragProps }) 
           {Array.from(row.letters, (letter) => (
             <PalettePiece key={letter} letter={letter} {...dragProps} {...getButtonProps(letter)} />
           ))}
-          <View style={styles.cell}>
-            <ToolButton label={t(`editor.tools.${row.tool}`)} {...getButtonProps(row.tool)}>
-              <Icon name={row.icon} color="secondary" />
-            </ToolButton>
-          </View>
+          <IconTool icon={row.icon} {...getButtonProps(row.tool)} />
         </View>
       ))}
     </DirectionView>

@@ -11,6 +11,7 @@ import Button from '../../components/Button.js';
 import IconButton from '../../components/IconButton.js';
 import Notice from '../../components/Notice.js';
 import TopBar from '../../components/TopBar.js';
+import { useTransitionValue } from '../../components/useTransitionValue.js';
 import LeaveGuard from '../../containers/LeaveGuard.js';
 import { useDraftState } from '../../hooks/useDraftState.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
@@ -42,6 +43,7 @@ export default function PositionEditorScreen({ navigation, route: { params = {} 
   const [isEnteringFen, setIsEnteringFen] = useState(false);
   const [wasRejected, setWasRejected] = useState(false);
   const position = useMemo(() => describePosition(state), [state]);
+  const deferredPosition = useTransitionValue(position);
   const [submittedFen, setSubmittedFen] = useState(null);
   const hasUnusedEdits = Boolean(state.previous) && position.fen !== submittedFen;
   const { fen, variant, problems } = validateFen(position.fen, state.variant);
@@ -144,8 +146,9 @@ export default function PositionEditorScreen({ navigation, route: { params = {} 
           />
         )}
         <PositionOptions
-          state={state}
-          position={position}
+          turn={state.setup.turn}
+          variant={state.variant}
+          position={deferredPosition}
           onEdit={applyEdit}
           onEnterFen={openFenDialog}
         />

@@ -48,7 +48,7 @@ function CastlingChips({ color, options, onEdit }) {
 }
 
 /** The parts of a position that are not pieces. `position` is what describePosition returns. */
-export default memo(function PositionOptions({ state, position, onEdit, onEnterFen }) {
+export default memo(function PositionOptions({ turn, variant, position, onEdit, onEnterFen }) {
   const { t } = useTranslation();
   const copyText = useCopyText();
   const { fen, castlingOptions, enPassantSquares, enPassant } = position;
@@ -60,8 +60,8 @@ export default memo(function PositionOptions({ state, position, onEdit, onEnterF
           value: color,
           label: t(`editor.toMove.${color}`),
         }))}
-        value={state.setup.turn}
-        onChange={(turn) => onEdit(editorActions.setTurn(turn))}
+        value={turn}
+        onChange={(color) => onEdit(editorActions.setTurn(color))}
       />
       {castlingOptions.length > 0 && (
         <View style={styles.castling}>
@@ -102,7 +102,7 @@ export default memo(function PositionOptions({ state, position, onEdit, onEnterF
         />
         <ToggleRow
           label={t('editor.chess960Castling')}
-          value={state.variant === 'chess960'}
+          value={variant === 'chess960'}
           onValueChange={(isOn) => onEdit(editorActions.setVariant(isOn ? 'chess960' : 'standard'))}
         />
       </Card>

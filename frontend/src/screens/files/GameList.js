@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { memoizeControl } from '../../components/memoizeControl.js';
@@ -20,6 +20,16 @@ const SelectableGameRow = memoizeControl(function SelectableGameRow({ hasMark, .
   const mark = hasMark && <SelectionMark isSelected={rowProps.isSelected} />;
   return <LibraryGameRow {...rowProps} leading={mark} />;
 });
+
+// Rows read the selection from here, since a new `renderItem` would render every cell of the list.
+const RowPropsContext = createContext(null);
+
+function GameListRow({ summary }) {
+  const getRowProps = useContext(RowPropsContext);
+  return <SelectableGameRow summary={summary} {...getRowProps(summary.id)} />;
+}
+
+const renderRow = ({ item }) => <GameListRow summary={item} />;
 
 /** The rows of `games` (from useFileGames) under `controls`, with a preview on a wide tablet. */
 export default function GameList({ file, games, selection, controls }) {
@@ -66,29 +76,28 @@ export default function GameList({ file, games, selection, controls }) {
         message={t('files.noMatchMessage')}
       />
     );
-  const renderRow = ({ item }) => (
-    <SelectableGameRow
-      summary={item}
-      hasMark={selection.isActive}
-      isSelected={item.id === previewId}
-      {...getSelectableRowProps(selection, item.id, () => handleTap(item.id))}
-    />
-  );
+  const getRowProps = (gameId) => ({
+    hasMark: selection.isActive,
+    isSelected: gameId === previewId,
+    ...getSelectableRowProps(selection, gameId, () => handleTap(gameId)),
+  });
 
   return (
     <View style={styles.columns}>
       <View style={styles.list}>
         {file.gameCount > 0 && controls}
-        <LibraryList
-          key={games.criteriaKey}
-          query={games.query}
-          data={summaries}
-          renderItem={renderRow}
-          emptyState={emptyState}
-          bottomClearance={ADD_BUTTON_CLEARANCE}
-          onEndReached={games.loadMore}
-          onEndReachedThreshold={2}
-        />
+        <RowPropsContext value={getRowProps}>
+          <LibraryList
+            key={games.criteriaKey}
+            query={games.query}
+            data={summaries}
+            renderItem={renderRow}
+            emptyState={emptyState}
+            bottomClearance={ADD_BUTTON_CLEARANCE}
+            onEndReached={games.loadMore}
+            onEndReachedThreshold={2}
+          />
+        </RowPropsContext>
         {!selection.isActive && (
           <AddButton
             actions={[{ icon: 'plus', label: t('tools.newGame'), onPress: addGame }, importAction]}

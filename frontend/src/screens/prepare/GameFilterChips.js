@@ -1,10 +1,10 @@
 import { SPEEDS } from '@rookscout/core/masters/facets.js';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import FilterChip from './FilterChip.js';
 
 /** The chips for years, speed and source. The last appears only if `games` come from both sources. */
-export default function GameFilterChips({ games, filter, onChange }) {
+export default memo(function GameFilterChips({ games, filter, onChange }) {
   const { t } = useTranslation();
   const { years, speeds, sources } = useMemo(() => {
     const collectValues = (field) => [...new Set(games.map((game) => game[field]))].filter(Boolean);
@@ -33,4 +33,4 @@ export default function GameFilterChips({ games, filter, onChange }) {
         onChange={onChange}
       />
     ));
-}
+});

@@ -2,20 +2,16 @@ import { createClubPlayer, toClubPlayerId } from '@rookscout/core/players/player
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import Button from '../../../components/Button.js';
 import Dialog from '../../../components/Dialog.js';
-import Icon from '../../../components/Icon.js';
-import IconButton from '../../../components/IconButton.js';
-import Notice from '../../../components/Notice.js';
-import Typography from '../../../components/Typography.js';
 import { useStyles } from '../../../theme/AppearanceContext.js';
 import { useContentInsets, useWindowLayout } from '../../../theme/layout.js';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../theme/metrics.js';
 import { TextScaleProvider } from '../../../theme/TextScaleContext.js';
 import { joinDetails } from '../../../utils/joinDetails.js';
-import PageList from '../../../components/PageList.js';
 import PlayerRow from '../PlayerRow.js';
-import { usePlayerSummary } from '../usePlayerSummary.js';
+import ChoiceList from './ChoiceList.js';
 import QuotaCost from './QuotaCost.js';
 
 const toClubPlayer = (entry) => createClubPlayer(toClubPlayerId(entry.name));
@@ -30,38 +26,6 @@ function createChoices(matches) {
       isSelected: match.isCertain,
     }))
     .sort((left, right) => left.isCertain - right.isCertain);
-}
-
-function ChoiceRow({ choice, onToggle, onOpenMenu }) {
-  const { t } = useTranslation();
-  const summarizePlayer = usePlayerSummary();
-  const { entry, player, candidates, isCertain, isSelected } = choice;
-  const listedAs = t('packs.review.listedAs', { name: joinDetails(entry.name, entry.rating) });
-  const doubt =
-    candidates.length > 0 ? `${summarizePlayer(player)}\n${listedAs}` : t('packs.review.notFound');
-  return (
-    <PlayerRow
-      role="checkbox"
-      aria-checked={isSelected}
-      player={player}
-      detail={isCertain ? undefined : doubt}
-      leading={
-        <Icon
-          name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          color={isSelected ? 'accent' : 'muted'}
-        />
-      }
-      action={
-        <IconButton
-          icon={isCertain ? 'account-switch-outline' : 'account-question'}
-          color={isCertain ? 'muted' : 'warning'}
-          label={t('packs.review.change', { name: entry.name })}
-          onPress={onOpenMenu}
-        />
-      }
-      onPress={onToggle}
-    />
-  );
 }
 
 function CandidateDialog({ choice, onSelect, onClose }) {
@@ -89,53 +53,24 @@ export default function MatchReview({ matches, isSaving, onSave }) {
   const [openChoice, setOpenChoice] = useState(null);
   const selectedChoices = choices.filter(({ isSelected }) => isSelected);
   const players = [...new Map(selectedChoices.map(({ player }) => [player.id, player])).values()];
-  const doubtCount = choices.filter(({ isCertain }) => !isCertain).length;
-  const isAllSelected = choices.every(({ isSelected, isCertain }) => isSelected || !isCertain);
 
-  const updateChoice = ({ key }, changes) =>
-    setChoices(choices.map((choice) => (choice.key === key ? { ...choice, ...changes } : choice)));
-  const toggleAll = () =>
-    setChoices(
-      choices.map((choice) => ({
-        ...choice,
-        isSelected: !isAllSelected && (choice.isCertain || choice.isSelected),
-      })),
-    );
+  const updateChoice = useLatestCallback(({ key }, changes) =>
+    setChoices(choices.map((choice) => (choice.key === key ? { ...choice, ...changes } : choice))),
+  );
 
   function selectCandidate(player) {
     updateChoice(openChoice, { player, isSelected: true, isCertain: true });
     setOpenChoice(null);
   }
 
-  const header = (
-    <View style={styles.header}>
-      {doubtCount > 0 && (
-        <Notice tone="warning" message={t('packs.review.doubts', { doubtCount })} />
-      )}
-      <View style={styles.selection}>
-        <Typography weight={600}>{t('packs.playerCount', { count: players.length })}</Typography>
-        <Button
-          variant="text"
-          label={isAllSelected ? t('packs.review.selectNone') : t('packs.review.selectAll')}
-          onPress={toggleAll}
-        />
-      </View>
-    </View>
-  );
   return (
     <>
-      <PageList
-        hasBottomInset={false}
-        data={choices}
-        keyExtractor={(choice) => choice.key}
-        ListHeaderComponent={header}
-        renderItem={({ item }) => (
-          <ChoiceRow
-            choice={item}
-            onToggle={() => updateChoice(item, { isSelected: !item.isSelected })}
-            onOpenMenu={() => setOpenChoice(item)}
-          />
-        )}
+      <ChoiceList
+        choices={choices}
+        playerCount={players.length}
+        onChange={setChoices}
+        onUpdateChoice={updateChoice}
+        onOpenMenu={setOpenChoice}
       />
       <View style={[styles.footer, { paddingBottom: bottom + SPACING.gap }]}>
         <TextScaleProvider isDense>
@@ -166,13 +101,6 @@ export default function MatchReview({ matches, isSaving, onSave }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    header: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap },
-    selection: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-    },
     footer: {
       paddingHorizontal: SPACING.gutter,
       paddingTop: SPACING.gap,

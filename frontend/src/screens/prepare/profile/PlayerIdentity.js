@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { buildRatingHistory } from '@rookscout/core/masters/preparation/ratingHistory.js';
 import { NO_TITLE } from '@rookscout/core/players/player.js';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Badge from '../../../components/Badge.js';
@@ -16,7 +16,7 @@ import { joinDetails } from '../../../utils/joinDetails.js';
 import { usePlayerSummary } from '../usePlayerSummary.js';
 import RatingGraph from './RatingGraph.js';
 
-export default function PlayerIdentity({ opponent: { player, games } }) {
+export default memo(function PlayerIdentity({ opponent: { player, games } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isWide } = useWindowLayout();
@@ -56,7 +56,7 @@ export default function PlayerIdentity({ opponent: { player, games } }) {
       {ratingHistory && <RatingGraph {...ratingHistory} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.gap, padding: SPACING.gutter },
