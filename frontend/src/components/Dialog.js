@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance, useStyles } from '../theme/AppearanceContext.js';
-import { useWindowLayout } from '../theme/layout.js';
+import { useContentInsets, useWindowLayout } from '../theme/layout.js';
 import { MAX_FORM_WIDTH, RADII, SPACING } from '../theme/metrics.js';
 import { TextScaleProvider } from '../theme/TextScaleContext.js';
 import Deferred from './Deferred.js';
@@ -19,20 +19,27 @@ const SUPPORTED_ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape']
 // Above the keyboard of a phone on its side, a fixed header and footer would hide the fields.
 const MIN_FIXED_LAYOUT_HEIGHT = 260;
 const MAX_CARD_HEIGHT = 760;
+const MAX_COLUMNS_WIDTH = 680;
 
-/** `isFlush` drops the body's padding, for rows. `hasUnsavedInput` asks before closing. */
+/**
+ * `footer` holds the main button, which stays in view while the body scrolls. `isFlush` drops the
+ * body's padding, for rows. `hasColumns` widens the card on a phone on its side. `hasUnsavedInput`
+ * asks before closing.
+ */
 export default function Dialog({
   title,
   onClose,
   footer,
   isFlush = false,
+  hasColumns = false,
   hasUnsavedInput = false,
   children,
   ...modalProps
 }) {
   const { t } = useTranslation();
   const { direction } = useAppearance();
-  const { isWide } = useWindowLayout();
+  const { isWide, isLandscape, isTablet } = useWindowLayout();
+  const { contentWidth } = useContentInsets();
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
   const scrollRef = useRef(null);
@@ -44,6 +51,8 @@ export default function Dialog({
     marginBottom: isWide ? insets.bottom + SPACING.small : 0,
     paddingBottom: isWide ? 0 : insets.bottom,
   };
+  const isWidened = hasColumns && isLandscape && !isTablet;
+  const widenedStyle = { maxWidth: Math.min(MAX_COLUMNS_WIDTH, contentWidth - SPACING.gutter) };
 
   function requestClose() {
     if (hasUnsavedInput) setWasCloseRequested(!wasCloseRequested);
@@ -63,7 +72,7 @@ export default function Dialog({
   ) : (
     footer
   );
-  const actionBar = actions && <View style={styles.body}>{actions}</View>;
+  const actionBar = actions && <View style={[styles.body, styles.actions]}>{actions}</View>;
   const hasFixedActions = !isShort || wasCloseRequested;
 
   return (
@@ -94,7 +103,7 @@ export default function Dialog({
               <SlideIn
                 offset={32}
                 onAccessibilityEscape={requestClose}
-                style={[styles.panel, isWide && styles.card, insetStyle]}
+                style={[styles.panel, isWide && styles.card, isWidened && widenedStyle, insetStyle]}
               >
                 <TextScaleProvider>
                   {!isShort && header}
@@ -106,7 +115,11 @@ export default function Dialog({
                     onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
                   >
                     {isShort && header}
-                    <View style={isFlush ? styles.flushBody : styles.body}>{children}</View>
+                    <View
+                      style={[!isFlush && styles.body, (isFlush || actions) && styles.tightEnd]}
+                    >
+                      {children}
+                    </View>
                     {!hasFixedActions && actionBar}
                   </ScrollView>
                   {hasFixedActions && actionBar}
@@ -153,5 +166,6 @@ const createStyles = (colors) =>
     },
     title: { flex: 1 },
     body: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
-    flushBody: { paddingBottom: SPACING.small },
+    tightEnd: { paddingBottom: SPACING.small },
+    actions: { paddingTop: SPACING.small },
   });

@@ -1,57 +1,38 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Button from '../../components/Button.js';
 import MinuteRing from '../../components/engine/MinuteRing.js';
-import Notice from '../../components/Notice.js';
 import Section from '../../components/Section.js';
 import SegmentPicker from '../../components/SegmentPicker.js';
 import Typography from '../../components/Typography.js';
 import { useCloudMeter } from '../../hooks/useCloudMeter.js';
-import { useErrorMessage } from '../../hooks/useErrorMessage.js';
-import { useServices } from '../../hooks/useServices.js';
-import { useSingleFlight } from '../../hooks/useSingleFlight.js';
 import { useFormatters } from '../../i18n/formatters.js';
-import { useStartCloudSessionMutation } from '../../store/cloudApi.js';
 import { SPACING } from '../../theme/metrics.js';
 import { useTextScale } from '../../theme/TextScaleContext.js';
 
 const CAP_MINUTES = [10, 30, 60];
 const MIN_FIGURES_WIDTH = 120;
+const MIN_CAP_PICKER_WIDTH = 240;
 
-function StartForm({ status, onStarted }) {
+function SpendingCapPicker({ status: { ratePerMinuteCents, currency }, value, onChange }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const getErrorMessage = useErrorMessage();
-  const [capMinutes, setCapMinutes] = useState(null);
-  const [startCloudSession, { isLoading, error }] = useStartCloudSessionMutation();
-  const { ratePerMinuteCents, currency } = status;
+  const { fontScale } = useTextScale();
   const capOptions = CAP_MINUTES.map((minutes) => ({
     value: minutes,
     label: formatMoney(minutes * ratePerMinuteCents, currency),
   }));
-
-  const handleStart = useSingleFlight(async () => {
-    const result = await startCloudSession({
-      capCents: capMinutes && capMinutes * ratePerMinuteCents,
-      acceptedRateCents: ratePerMinuteCents,
-    });
-    if (!result.error) onStarted?.();
-  });
-
   return (
-    <>
-      <Section title={t('cloud.spendingCap')}>
-        <SegmentPicker
-          label={t('cloud.spendingCap')}
-          options={[{ value: null, label: t('cloud.noCap') }, ...capOptions]}
-          value={capMinutes}
-          onChange={setCapMinutes}
-        />
-      </Section>
-      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
-      <Button icon="play" label={t('cloud.start')} isBusy={isLoading} onPress={handleStart} />
-    </>
+    <Section
+      title={t('cloud.spendingCap')}
+      style={[styles.capPicker, { flexBasis: MIN_CAP_PICKER_WIDTH * fontScale }]}
+    >
+      <SegmentPicker
+        label={t('cloud.spendingCap')}
+        options={[{ value: null, label: t('cloud.noCap') }, ...capOptions]}
+        value={value}
+        onChange={onChange}
+      />
+    </Section>
   );
 }
 
@@ -93,11 +74,10 @@ function EngineOffer({ engine }) {
   );
 }
 
-/** The minute ring, cost and rate, over the start form or the Stop button. */
-export default function CloudControls({ status, onStarted }) {
+/** The minute ring, cost and rate, the next session's cap, and the terms below `children`. */
+export default function CloudControls({ status, capMinutes, onChangeCap, children }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { cloudEngine } = useServices();
   const { fontScale } = useTextScale();
   const meter = useCloudMeter();
   const { ratePerMinuteCents, currency } = meter?.isBilled ? meter.session : status;
@@ -109,23 +89,17 @@ export default function CloudControls({ status, onStarted }) {
           billedMinutes={meter?.billedMinutes}
           isRunning={meter?.isBilled}
         />
-        <View style={[styles.figures, { minWidth: MIN_FIGURES_WIDTH * fontScale }]}>
+        <View style={[styles.figures, { flexBasis: MIN_FIGURES_WIDTH * fontScale }]}>
           {meter ? <SessionFigures meter={meter} /> : <EngineOffer engine={status.engine} />}
           <Typography variant="row">
             {t('cloud.rate', { rate: formatMoney(ratePerMinuteCents, currency) })}
           </Typography>
         </View>
+        {!meter?.isBilled && (
+          <SpendingCapPicker status={status} value={capMinutes} onChange={onChangeCap} />
+        )}
       </View>
-      {meter?.isBilled ? (
-        <Button
-          variant="danger"
-          icon="stop"
-          label={t('cloud.stop')}
-          onPress={() => cloudEngine.stopSession()}
-        />
-      ) : (
-        <StartForm status={status} onStarted={onStarted} />
-      )}
+      {children}
       <Typography variant="detail" color="muted">
         {t('cloud.terms')}
       </Typography>
@@ -136,5 +110,6 @@ export default function CloudControls({ status, onStarted }) {
 const styles = StyleSheet.create({
   controls: { gap: SPACING.gutter },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.gutter },
-  figures: { flex: 1, gap: 2 },
+  capPicker: { flexGrow: 1, flexShrink: 1 },
+  figures: { flexGrow: 2, flexShrink: 1, gap: 2 },
 });

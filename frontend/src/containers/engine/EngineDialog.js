@@ -12,10 +12,12 @@ import Typography from '../../components/Typography.js';
 import { useCloudStatus } from '../../hooks/useCloudStatus.js';
 import { useObservable } from '../../hooks/useObservable.js';
 import { useServices } from '../../hooks/useServices.js';
+import { selectIsSignedIn } from '../../store/sessionSlice.js';
 import { selectSettings, updateSettings } from '../../store/settingsSlice.js';
 import QueryBoundary from '../QueryBoundary.js';
 import SignInGate from '../SignInGate.js';
 import CloudControls from './CloudControls.js';
+import CloudSessionButton from './CloudSessionButton.js';
 
 const LINE_COUNT_OPTIONS = Array.from({ length: MAX_ENGINE_LINE_COUNT }, (_, index) => ({
   value: index + 1,
@@ -38,13 +40,18 @@ function LineCountPicker() {
   );
 }
 
-function CloudChoice({ onStarted }) {
+function CloudChoice(capProps) {
   const statusQuery = useCloudStatus();
   return (
     <QueryBoundary isCompact query={statusQuery} skeleton={<SkeletonRows isBlock rowCount={3} />}>
-      {(status) => <CloudControls status={status} onStarted={onStarted} />}
+      {(status) => <CloudControls status={status} {...capProps} />}
     </QueryBoundary>
   );
+}
+
+function CloudFooter(buttonProps) {
+  const status = useCloudStatus().currentData;
+  return status ? <CloudSessionButton status={status} {...buttonProps} /> : null;
 }
 
 /** The Local/Cloud switch. Choosing Local ends the cloud session, so that none runs unseen. */
@@ -54,7 +61,9 @@ export default function EngineDialog({ onCloudStarted, onClose }) {
   // A modal would cover the sign-in screen that it opens.
   const isFocused = useIsFocused();
   const isBilled = useObservable(cloudEngine, ({ session }) => isSessionBilled(session));
+  const isSignedIn = useSelector(selectIsSignedIn);
   const [source, setSource] = useState(isBilled ? 'cloud' : 'local');
+  const [capMinutes, setCapMinutes] = useState(null);
 
   function selectSource(nextSource) {
     setSource(nextSource);
@@ -69,8 +78,18 @@ export default function EngineDialog({ onCloudStarted, onClose }) {
     onCloudStarted?.();
   }
 
+  const footer = source === 'cloud' && isSignedIn && (
+    <CloudFooter capMinutes={capMinutes} onStarted={handleStarted} />
+  );
+
   return (
-    <Dialog title={t('engine.title')} visible={isFocused} onClose={onClose}>
+    <Dialog
+      title={t('engine.title')}
+      footer={footer}
+      hasColumns
+      visible={isFocused}
+      onClose={onClose}
+    >
       <SegmentPicker
         label={t('engine.title')}
         options={['local', 'cloud'].map((value) => ({
@@ -92,7 +111,7 @@ export default function EngineDialog({ onCloudStarted, onClose }) {
           title={t('cloud.title')}
           message={t('cloud.guestMessage')}
         >
-          <CloudChoice onStarted={handleStarted} />
+          <CloudChoice capMinutes={capMinutes} onChangeCap={setCapMinutes} />
         </SignInGate>
       )}
     </Dialog>

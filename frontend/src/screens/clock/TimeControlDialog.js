@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { formatTimeControl, PRESET_CONTROLS } from '@rookscout/core/clock/timeControls.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import IconButton from '../../components/IconButton.js';
 import ListRow from '../../components/ListRow.js';
 import Notice from '../../components/Notice.js';
 import Section from '../../components/Section.js';
+import { useDraftForm } from '../../hooks/useDraftForm.js';
 import {
   removeCustomControl,
   saveCustomControl,
@@ -18,6 +20,7 @@ import {
 } from '../../store/chessClockSlice.js';
 import { SPACING } from '../../theme/metrics.js';
 import TimeControlForm from './TimeControlForm.js';
+import { TimeControlFormSchema, toFormValues } from './timeControlSchema.js';
 
 function TimeControlList({ currentControl, onSelect }) {
   const { t } = useTranslation();
@@ -69,7 +72,11 @@ export default function TimeControlDialog({ currentControl, isGameInProgress, on
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [isEditing, setIsEditing] = useState(false);
-  const [isDirty, setIsDirty] = useState(false);
+  const form = useDraftForm('timeControl', {
+    resolver: zodResolver(TimeControlFormSchema),
+    defaultValues: toFormValues(currentControl),
+  });
+  const { isDirty } = form.formState;
 
   function selectControl(control) {
     onSelect(control);
@@ -81,25 +88,29 @@ export default function TimeControlDialog({ currentControl, isGameInProgress, on
     selectControl(control);
   }
 
+  const footer = isEditing ? (
+    <Button label={t('common.save')} onPress={form.handleSubmit(saveControl)} />
+  ) : (
+    <Button
+      variant="tonal"
+      icon="pencil-outline"
+      label={t('clock.custom')}
+      onPress={() => setIsEditing(true)}
+    />
+  );
+
   return (
-    <Dialog title={t('clock.timeControl')} hasUnsavedInput={isDirty} onClose={onClose}>
+    <Dialog
+      title={t('clock.timeControl')}
+      footer={footer}
+      hasUnsavedInput={isEditing && isDirty}
+      onClose={onClose}
+    >
       {isGameInProgress && <Notice tone="warning" message={t('clock.resetMessage')} />}
       {isEditing ? (
-        <TimeControlForm
-          initialControl={currentControl}
-          onSubmit={saveControl}
-          onDirtyChange={setIsDirty}
-        />
+        <TimeControlForm form={form} />
       ) : (
-        <>
-          <TimeControlList currentControl={currentControl} onSelect={selectControl} />
-          <Button
-            variant="tonal"
-            icon="pencil-outline"
-            label={t('clock.custom')}
-            onPress={() => setIsEditing(true)}
-          />
-        </>
+        <TimeControlList currentControl={currentControl} onSelect={selectControl} />
       )}
     </Dialog>
   );

@@ -1,23 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import FormField from '../../components/FormField.js';
 import Section from '../../components/Section.js';
 import ToggleRow from '../../components/ToggleRow.js';
-import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { SPACING } from '../../theme/metrics.js';
 import { useTextScale } from '../../theme/TextScaleContext.js';
-import {
-  FIELD_RANGES,
-  PERIOD_FIELDS,
-  SIDE_FIELDS,
-  TimeControlFormSchema,
-  toFormValues,
-} from './timeControlSchema.js';
+import { FIELD_RANGES, PERIOD_FIELDS, SIDE_FIELDS } from './timeControlSchema.js';
 
 function FieldGroup({ control, title, groupName, fieldNames }) {
   const { t } = useTranslation();
@@ -48,18 +38,13 @@ function FieldGroup({ control, title, groupName, fieldNames }) {
   );
 }
 
-export default function TimeControlForm({ initialControl, onSubmit, onDirtyChange }) {
+/** The fields of a custom control. `form` is a useForm result for TimeControlFormSchema. */
+export default function TimeControlForm({ form: { control, getValues, setValue } }) {
   const { t } = useTranslation();
-  const { control, handleSubmit, getValues, setValue, watch, formState } = useDraftForm(
-    'timeControl',
-    {
-      resolver: zodResolver(TimeControlFormSchema),
-      defaultValues: toFormValues(initialControl),
-    },
-  );
-  const { isDirty } = formState;
-  useEffect(() => onDirtyChange(isDirty), [onDirtyChange, isDirty]);
-  const [hasEqualSides, hasSecondPeriod] = watch(['hasEqualSides', 'hasSecondPeriod']);
+  const [hasEqualSides, hasSecondPeriod] = useWatch({
+    control,
+    name: ['hasEqualSides', 'hasSecondPeriod'],
+  });
 
   function setHasEqualSides(value) {
     setValue('black', { ...getValues('white') });
@@ -102,10 +87,6 @@ export default function TimeControlForm({ initialControl, onSubmit, onDirtyChang
           onValueChange={(value) => setValue('hasSecondPeriod', value)}
         />
       </Card>
-      <Button
-        label={t('common.save')}
-        onPress={handleSubmit((timeControl) => onSubmit(timeControl))}
-      />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
@@ -7,6 +8,7 @@ import SkeletonRows from '../../components/SkeletonRows.js';
 import TopBar from '../../components/TopBar.js';
 import TwoColumns from '../../components/TwoColumns.js';
 import CloudControls from '../../containers/engine/CloudControls.js';
+import CloudSessionButton from '../../containers/engine/CloudSessionButton.js';
 import OfflineBanner from '../../containers/OfflineBanner.js';
 import QueryBoundary from '../../containers/QueryBoundary.js';
 import SignInGate from '../../containers/SignInGate.js';
@@ -21,6 +23,7 @@ function CloudEngineContent() {
   const openAnalysis = useOpenAnalysis();
   const statusQuery = useCloudStatus();
   const isUsable = useObservable(useServices().cloudEngine, (state) => state.isUsable);
+  const [capMinutes, setCapMinutes] = useState(null);
   return (
     <>
       <OfflineBanner cachedAt={statusQuery.currentData?.cachedAt} />
@@ -33,7 +36,9 @@ function CloudEngineContent() {
           <ScrollContent>
             <TwoColumns splitIndex={isUsable ? 2 : 1}>
               <Card>
-                <CloudControls status={status} />
+                <CloudControls status={status} capMinutes={capMinutes} onChangeCap={setCapMinutes}>
+                  <CloudSessionButton status={status} capMinutes={capMinutes} />
+                </CloudControls>
               </Card>
               {isUsable && (
                 <Button
