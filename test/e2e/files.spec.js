@@ -164,8 +164,7 @@ test('Undo restores a deleted line after its board was closed', async ({ app }) 
   await getGameRows(page).last().click();
   await holdUntil(getButton(page, '1... e5'), () => page.getByRole('dialog').waitFor());
   await pressButton(page, 'Delete from here');
-  // The snackbar covers the top bar, so this stands for Android's back button.
-  await getButton(page, 'Back').press('Enter');
+  await pressButton(page, 'Back');
   await expect(page.getByTestId('move-tree')).toHaveCount(0);
   await page.getByRole('status').getByRole('button', { name: 'Undo' }).click();
   await getGameRows(page).last().click();

@@ -1,6 +1,6 @@
 // Quick checks of rotation and large text. `npm run tour` covers every screen.
 import { pasteAnalysis } from './support/analysis.js';
-import { pressButton } from './support/controls.js';
+import { getButton, holdUntil, listOverlappedControls, pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { inspectTextLayout } from './support/textLayout.js';
 
@@ -15,15 +15,44 @@ async function rotateToLandscape(page) {
   await getMovesTab(page).waitFor();
 }
 
-test('rotating keeps a dialog that a board panel opened', async ({ app }) => {
+test('rotating keeps a board panel’s dialog open, with its main button in view', async ({
+  app,
+  server,
+}) => {
   const { page } = app;
-  await app.open();
+  await app.open({ user: await server.createUser() });
   await pressButton(page, 'New analysis');
   await pressButton(page, 'Local');
+  await page.getByRole('radio', { name: 'Cloud' }).click();
 
   await rotateToLandscape(page);
 
-  await expect(page.getByRole('dialog', { name: 'Engine' })).toBeVisible();
+  await expect(getButton(page, 'Start cloud engine')).toBeInViewport({ ratio: 1 });
+});
+
+test('the time control dialog keeps its main button in view in landscape', async ({ app }) => {
+  const { page } = app;
+  await page.setViewportSize({ width: 640, height: 360 });
+  await app.open();
+  await pressButton(page, 'Clock');
+  await page.getByRole('button', { name: 'Time control' }).click();
+  await expect(getButton(page, 'Custom time control')).toBeInViewport({ ratio: 1 });
+
+  await pressButton(page, 'Custom time control');
+  await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 });
+});
+
+test('a snackbar with Undo covers no control in either orientation', async ({ app }) => {
+  const { page } = app;
+  await app.open();
+  await pasteAnalysis(page, '1. e4 e5 *');
+  await holdUntil(getButton(page, '1... e5'), () => page.getByRole('dialog').waitFor());
+  await pressButton(page, 'Delete from here');
+  const snackbar = page.getByRole('status').filter({ hasText: 'Undo' });
+  expect(await listOverlappedControls(snackbar)).toEqual([]);
+
+  await rotateToLandscape(page);
+  expect(await listOverlappedControls(snackbar)).toEqual([]);
 });
 
 test('rotating there and back keeps the explorer sheet open', async ({ app }) => {

@@ -15,3 +15,18 @@ export async function holdUntil(locator, waitForEffect) {
   await waitForEffect();
   await locator.page().mouse.up();
 }
+
+/** Returns the names of the other controls, board squares included, that `locator` overlaps. */
+export function listOverlappedControls(locator) {
+  return locator.evaluate((element) => {
+    const box = element.getBoundingClientRect();
+    const overlapsBox = ({ left, right, top, bottom }) =>
+      left < box.right && right > box.left && top < box.bottom && bottom > box.top;
+    return [...document.querySelectorAll('[role="button"], [role="tab"], [role="switch"]')]
+      .filter((control) => control.checkVisibility({ visibilityProperty: true }))
+      .filter(
+        (control) => !element.contains(control) && overlapsBox(control.getBoundingClientRect()),
+      )
+      .map((control) => control.ariaLabel ?? control.textContent);
+  });
+}
