@@ -1,7 +1,7 @@
 import { DAY_MS } from '@rookscout/core/time.js';
 import { chooseMenuAction, expectCurrentMove, pasteAnalysis } from './support/analysis.js';
 import { expectPiece, getSquare, playMoves } from './support/board.js';
-import { getButton, pressButton } from './support/controls.js';
+import { getButton, listOverlappedControls, pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 test.use({ serverOptions: { seed: ['games'] } });
@@ -119,4 +119,14 @@ test('moves on the Pro Board continue the open analysis', async ({ app, server }
   await pressButton(app.page, 'Close');
 
   await expectCurrentMove(app.page, /Nf6/);
+});
+
+test('the Pro Board’s hint covers only the background in landscape', async ({ app, server }) => {
+  await app.page.setViewportSize({ width: 844, height: 390 });
+  await app.open({ user: await server.createUser({ tier: 'subscriber' }) });
+  await openFromMore(app, 'Pro Board');
+  await getButton(app.page, 'e8, black king').waitFor();
+
+  const hint = app.page.getByText('Tap outside the board');
+  expect(await listOverlappedControls(hint)).toEqual(['Hide controls']);
 });

@@ -7,29 +7,59 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { snapBoardSize } from '../../components/board/boardGeometry.js';
 import DirectionView from '../../components/DirectionView.js';
 import IconButton from '../../components/IconButton.js';
-import { useSnackbar } from '../../components/Snackbar.js';
+import Typography from '../../components/Typography.js';
 import ConnectedBoard from '../../containers/board/ConnectedBoard.js';
 import { useKeepAwake } from '../../hooks/useKeepAwake.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { useWindowLayout } from '../../theme/layout.js';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics.js';
+import { MAX_DENSE_FONT_SCALE } from '../../theme/TextScaleContext.js';
 import { useAnalysisControls } from './useAnalysisControls.js';
 
 const CONTROL_STRIP_SIZE = MIN_TOUCH_SIZE + 2 * SPACING.gap;
+const HINT_DURATION_MS = 5000;
 
-/** The board fills the shorter side. The controls lie in the margin at the end of the longer. */
+/** The board fills the shorter side. The hint and the controls lie in the longer side's margins. */
 function useProBoardLayout() {
   const { width, height, isLandscape } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const safeWidth = width - 2 * Math.max(insets.left, insets.right);
   const safeHeight = height - 2 * Math.max(insets.top, insets.bottom);
   const [shortSide, longSide] = isLandscape ? [safeHeight, safeWidth] : [safeWidth, safeHeight];
+  const boardSize = snapBoardSize(Math.min(shortSide, longSide - 2 * CONTROL_STRIP_SIZE));
+  const marginSize = (longSide - boardSize) / 2;
   return {
-    boardSize: snapBoardSize(Math.min(shortSide, longSide - 2 * CONTROL_STRIP_SIZE)),
+    boardSize,
+    hintStyle: isLandscape
+      ? { left: (width - safeWidth) / 2, width: marginSize }
+      : { top: (height - safeHeight) / 2, height: marginSize },
     controlsStyle: isLandscape
       ? { right: insets.right + SPACING.gap }
       : { bottom: insets.bottom + SPACING.gap, flexDirection: 'row' },
   };
+}
+
+function ControlsHint({ style }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const [isShown, setIsShown] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsShown(false), HINT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!isShown) return null;
+  return (
+    <View style={[styles.hint, style]}>
+      <Typography
+        variant="detail"
+        color="secondary"
+        align="center"
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+      >
+        {t('proBoard.hint')}
+      </Typography>
+    </View>
+  );
 }
 
 function ProBoardControls({ node, controls, style }) {
@@ -65,16 +95,11 @@ export default function ProBoard({ analysis: { id, game, nodeId, orientation } }
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const controls = useAnalysisControls(id);
-  const { boardSize, controlsStyle } = useProBoardLayout();
+  const { boardSize, hintStyle, controlsStyle } = useProBoardLayout();
   const [areControlsShown, setAreControlsShown] = useState(true);
   const isFocused = useIsFocused();
-  const showSnackbar = useSnackbar();
   const node = getNode(game, nodeId);
   useKeepAwake();
-
-  useEffect(() => {
-    if (isFocused) showSnackbar({ message: t('proBoard.hint') });
-  }, [isFocused, showSnackbar, t]);
 
   function playMove(move) {
     controls.playMoves([move]);
@@ -90,6 +115,7 @@ export default function ProBoard({ analysis: { id, game, nodeId, orientation } }
         onPress={() => setAreControlsShown(!areControlsShown)}
         style={StyleSheet.absoluteFill}
       />
+      <ControlsHint style={hintStyle} />
       <ConnectedBoard
         size={boardSize}
         fen={node.fen}
@@ -112,6 +138,12 @@ const createStyles = (colors) =>
       alignItems: 'center',
       justifyContent: 'center',
       backgroundColor: colors.page,
+    },
+    hint: {
+      position: 'absolute',
+      justifyContent: 'center',
+      paddingHorizontal: SPACING.small,
+      pointerEvents: 'none',
     },
     controls: {
       position: 'absolute',
