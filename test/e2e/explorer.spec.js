@@ -123,3 +123,9 @@ test('signing in spends no query on a Database tab that is out of view', async (
   await expect(getButton(page, '1. e4')).toBeVisible();
   expect(await countQueries(user)).toBe(0);
 });
+
+test('result bars write percentages as the language does', async ({ app, server }) => {
+  await app.open({ user: await server.createUser(), settings: { locale: 'de' } });
+  await app.openTab('Datenbank');
+  await expect(app.page.getByTestId('result-bar').first()).toHaveText(/^(\d+\s%)+$/);
+});

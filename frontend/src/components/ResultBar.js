@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../i18n/formatters.js';
 import { useAppearance, useStyles } from '../theme/AppearanceContext.js';
 import DirectionView from './DirectionView.js';
 import Typography from './Typography.js';
@@ -7,6 +8,7 @@ import Typography from './Typography.js';
 /** White's wins, draws and Black's wins as whole percentages that total 100. */
 export default memo(function ResultBar({ white, draw, black }) {
   const { colors } = useAppearance();
+  const { formatPercent } = useFormatters();
   const styles = useStyles(createStyles);
   const segments = [
     { percent: white, background: 'whiteSide', text: 'blackSide' },
@@ -27,7 +29,7 @@ export default memo(function ResultBar({ white, draw, black }) {
             maxFontSizeMultiplier={1.2}
             isLtr
           >
-            {percent}%
+            {formatPercent(percent / 100)}
           </Typography>
         </View>
       ))}
@@ -46,5 +48,5 @@ const createStyles = (colors) =>
       borderColor: colors.muted,
       borderRadius: 6,
     },
-    segment: { flexBasis: 0, minWidth: 26, justifyContent: 'center' },
+    segment: { flexBasis: 0, minWidth: 29, justifyContent: 'center' },
   });
