@@ -22,6 +22,7 @@ const NAME_HEADER_PATTERN =
 const NAME_PART_HEADER_PATTERN =
   /^((first|given) name|vorname|prénom|apellidos?|фамилия|surname)$/i;
 const OTHER_HEADER_PATTERN = /\b(rtg\w?|rating|elo|fed|fide\w*|club|result|title)\b|рейт/i;
+const ROUND_HEADING_PATTERN = /^(round|runde|ronde|ronda|тур|الجولة) \d+:?$/i;
 // An empty line, a header cell on a line of its own, or the page's copyright notice.
 const IGNORED_LINE_PATTERN =
   /^(|no\.|nr\.|rk\.|name|fide ?id|fed|rtg\w?|rating|elo|title|sex|typ|club(\/city)?)$|©/i;
@@ -100,8 +101,8 @@ function readTableRow(line, { nameColumns, isSplitName }) {
   });
 }
 
-/** True for 'Berg, Anna - Lena' and 'Ruiz - Berg, Anna': a pairing names both players alike. */
-function isHyphenatedName(leftText, rightText) {
+/** True for 'Berg, Anna - Lena' and 'Ruiz - Berg, Anna', as the rating list writes some names. */
+function mayBeHyphenatedName(leftText, rightText) {
   const [leftName, rightName] = [
     leftText.split(CELL_SEPARATOR_PATTERN).at(-1),
     rightText.split(CELL_SEPARATOR_PATTERN)[0],
@@ -114,24 +115,51 @@ function isHyphenatedName(leftText, rightText) {
   );
 }
 
-function splitPairing(line) {
+/** Returns a row whose `entries` keep each possible hyphenated name whole. */
+function readPlainRow(line) {
   const [firstSide, ...parts] = line.split(PAIRING_RESULT_PATTERN);
   const sides = [firstSide];
+  let joinedSides = [];
   for (let index = 0; index < parts.length; index += 2) {
     const [separator, text] = parts.slice(index, index + 2);
-    const isSameSide = separator === SPACED_HYPHEN && isHyphenatedName(sides.at(-1), text);
-    sides.push(isSameSide ? `${sides.pop()}-${text}` : text);
+    if (separator === SPACED_HYPHEN && mayBeHyphenatedName(sides.at(-1), text)) {
+      joinedSides = [sides.pop(), text];
+      sides.push(joinedSides.join('-'));
+    } else {
+      sides.push(text);
+    }
   }
-  return sides.slice(0, 2);
+  const entries = sides.slice(0, 2).flatMap((side) => readEntry(side));
+  const pairing = joinedSides.flatMap((side) => readEntry(side));
+  return entries.length === 1 && pairing.length === 2 ? { entries, pairing } : { entries };
 }
 
+/** Returns `{ entries, pairing }`. Only an ambiguous row has `pairing`, its reading as two players. */
 function readRow(line, header) {
   // Below a table's header, a line without cells is the page's footer.
-  if (header?.hasTabs) return line.includes('\t') ? readTableRow(line, header) : [];
+  if (header?.hasTabs) return { entries: line.includes('\t') ? readTableRow(line, header) : [] };
   if (NAME_SERIES_PATTERN.test(line.trim())) {
-    return line.split(',').flatMap((name) => readEntry(name));
+    return { entries: line.split(',').flatMap((name) => readEntry(name)) };
   }
-  return splitPairing(line).flatMap((side) => readEntry(side));
+  return readPlainRow(line);
+}
+
+const hasDetails = ({ fideId, federation, rating }) => Boolean(fideId || federation || rating);
+
+/**
+ * 'Berg, Magnus - Tejas' is a pairing and 'Nowak, Anna - Lena' one player, so an ambiguous row is
+ * read like most other rows. On a tie, an id, federation or rating means one player, since a pairing
+ * would give it for both.
+ */
+function resolveEntries(rows) {
+  const countRows = (entryCount) =>
+    rows.filter(({ entries, pairing }) => !pairing && entries.length === entryCount).length;
+  const [playerRowCount, pairingRowCount] = [countRows(1), countRows(2)];
+  return rows.flatMap(({ entries, pairing }) => {
+    if (!pairing) return entries;
+    if (pairingRowCount === playerRowCount) return hasDetails(entries[0]) ? entries : pairing;
+    return pairingRowCount > playerRowCount ? pairing : entries;
+  });
 }
 
 /** Writes every cell separator as a tab. Commas separate cells only below a CSV header. */
@@ -141,9 +169,11 @@ function normalizeLine(line, isCsv) {
   return cells.replace(/[|;]/g, '\t').replace(GROUPED_RATING_PATTERN, '$1$2$3');
 }
 
+const isIgnoredLine = (line) => IGNORED_LINE_PATTERN.test(line) || ROUND_HEADING_PATTERN.test(line);
+
 /** Some browsers copy a table with one cell on each line. This joins a name with the cells after it. */
 function splitRows(text) {
-  const lines = text.split(/\r\n?|\n/).filter((line) => !IGNORED_LINE_PATTERN.test(line.trim()));
+  const lines = text.split(/\r\n?|\n/).filter((line) => !isIgnoredLine(line.trim()));
   const rows = [];
   for (const line of lines) {
     const isDetailCell = /^\d+$/.test(line.trim()) || isFederation(line.trim());
@@ -154,7 +184,7 @@ function splitRows(text) {
 
 /** Returns `[{ name, fideId, federation, rating }]`, with null for what a row does not give. */
 export function parseEntryList(text) {
-  const entries = new Map();
+  let rows = [];
   let header = null;
   let isCsv = false;
   for (const wholeLine of splitRows(text)) {
@@ -162,11 +192,10 @@ export function parseEntryList(text) {
     const line = normalizeLine(wholeLine, isCsv);
     const lineHeader = readHeader(line.replace(/"/g, ''));
     // The lines above the first header are the page's title.
-    if (lineHeader && !header) entries.clear();
+    if (lineHeader && !header) rows = [];
     header = lineHeader ?? header;
-    for (const entry of lineHeader ? [] : readRow(line, header)) {
-      entries.set(JSON.stringify(entry), entry);
-    }
+    if (!lineHeader) rows.push(readRow(line, header));
   }
-  return [...entries.values()];
+  const entriesByKey = new Map(resolveEntries(rows).map((entry) => [JSON.stringify(entry), entry]));
+  return [...entriesByKey.values()];
 }

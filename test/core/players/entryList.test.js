@@ -120,6 +120,34 @@ test.each([
   expect(listNames([text])).toEqual(expectedNames);
 });
 
+test.each([
+  ['Berg, Magnus - Tejas', ['Berg, Magnus', 'Tejas']],
+  ['Tejas - Berg, Magnus', ['Tejas', 'Berg, Magnus']],
+  ['Nowak, Anna - Lena - Tejas', ['Nowak, Anna-Lena', 'Tejas']],
+])('the single row %j without ratings is a pairing', (text, expectedNames) => {
+  expect(listNames([text])).toEqual(expectedNames);
+});
+
+test('an ambiguous row among pairings is a pairing', () => {
+  expect(listNames(['Ashby, Tom 2100 - Nowak, Anna 2204', 'Berg, Magnus - Tejas 2300'])).toEqual([
+    'Ashby, Tom',
+    'Nowak, Anna',
+    'Berg, Magnus',
+    'Tejas',
+  ]);
+});
+
+test('an ambiguous row among single players is one hyphenated name', () => {
+  expect(listNames(['Nowak, Anna - Lena', 'Berg, Magnus'])).toEqual([
+    'Nowak, Anna-Lena',
+    'Berg, Magnus',
+  ]);
+});
+
+test('a round heading is not a player', () => {
+  expect(listNames(['Round 3', 'Berg, Magnus - Tejas'])).toEqual(['Berg, Magnus', 'Tejas']);
+});
+
 test('a quoted header is not a player', () => {
   expect(listNames(['"No.";"Name"', '"1";"Berg, Magnus"'])).toEqual(['Berg, Magnus']);
 });
