@@ -56,6 +56,18 @@ test('Acceptance 10: Broadcast', async ({ app, server }) => {
   await expect(getGameRows(page)).toHaveText([/Brandt, Boris.*Live/, /Dahl, David.*Round 1/]);
 });
 
+test('players who share a surname have initials on their cards', async ({ app, server }) => {
+  await round.pushGames({ moves: OPENING }, SECOND_BOARD, {
+    White: 'Adler, Tom',
+    Black: 'Evans, Eve',
+    moves: '',
+  });
+  await openEvent(app, await server.createUser());
+
+  await expect(getButton(app.page, 'Games of Adler, Anna')).toContainText('A. Adler');
+  await expect(getButton(app.page, 'Games of Adler, Tom')).toContainText('T. Adler');
+});
+
 test("a player's finished game is among their games in the database", async ({ app, server }) => {
   const { page } = app;
   const user = await server.createUser({ tier: 'subscriber' });

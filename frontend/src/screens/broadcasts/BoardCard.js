@@ -1,5 +1,4 @@
 import { parseResult } from '@rookscout/core/chess/result.js';
-import { getSurname } from '@rookscout/core/players/names.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,7 +19,7 @@ const BAR_WIDTH = 6;
 const BAR_GAP = 2;
 const MIN_PADDING = 5;
 
-function PlayerRow({ board, color, timing, isFollowed, onOpenPlayer }) {
+function PlayerRow({ board, color, timing, shortNames, isFollowed, onOpenPlayer }) {
   const { t } = useTranslation();
   const player = board[color];
   const details = player.team ? joinDetails(player.rating, player.team) : formatStrength(player);
@@ -34,7 +33,7 @@ function PlayerRow({ board, color, timing, isFollowed, onOpenPlayer }) {
         <View style={styles.row}>
           {isFollowed(player) && <Icon name="star" size={12} color="accent" />}
           <Typography variant="detail" weight={600} numberOfLines={1} style={styles.name}>
-            {getSurname(player.name)}
+            {shortNames.get(player.name)}
           </Typography>
         </View>
         {details !== '' && (

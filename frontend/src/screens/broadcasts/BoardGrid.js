@@ -13,6 +13,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics.js';
 import BoardCard from './BoardCard.js';
 import { createNameFilter } from './createNameFilter.js';
 import NoMatchMessage from './NoMatchMessage.js';
+import { useShortNames } from './useShortNames.js';
 
 const MIN_TABLET_CARD_WIDTH = 200;
 const PHONE_COLUMN_COUNTS = { portrait: 2, landscape: 4 };
@@ -78,18 +79,20 @@ function BoardList({
   const { bottom } = useContentInsets();
   const { isFollowed } = useFollowedPlayers();
   const arrangedBoards = useArrangedBoards(boards, searchText, isFollowed);
+  const shortNames = useShortNames(boards);
   const renderCard = useCallback(
     ({ item }) => (
       <BoardCard
         board={item}
         width={cardWidth}
         timing={timing}
+        shortNames={shortNames}
         isFollowed={isFollowed}
         onOpenGame={onOpenGame}
         onOpenPlayer={onOpenPlayer}
       />
     ),
-    [cardWidth, timing, isFollowed, onOpenGame, onOpenPlayer],
+    [cardWidth, timing, shortNames, isFollowed, onOpenGame, onOpenPlayer],
   );
   return (
     <VirtualList

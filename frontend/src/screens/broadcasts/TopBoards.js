@@ -1,5 +1,4 @@
 import { COLORS } from '@rookscout/core/chess/fen.js';
-import { getSurname } from '@rookscout/core/players/names.js';
 import { StyleSheet, View } from 'react-native';
 import { snapBoardSize } from '../../components/board/boardGeometry.js';
 import MiniBoard from '../../components/board/MiniBoard.js';
@@ -8,6 +7,7 @@ import Typography from '../../components/Typography.js';
 import { usePolledBoards } from '../../hooks/useLiveBroadcast.js';
 import { useContentInsets, useWindowLayout } from '../../theme/layout.js';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/metrics.js';
+import { useShortNames } from './useShortNames.js';
 
 const BOARD_COUNTS = { narrow: 3, wide: 4 };
 // The page's gutter, and the card's padding and border, on both sides.
@@ -16,6 +16,7 @@ const HORIZONTAL_INSET = 2 * (2 * SPACING.gutter + 1);
 /** A preview of a round's first boards, inside a card as wide as the page's column. */
 export default function TopBoards({ roundId }) {
   const boards = usePolledBoards(roundId).currentData?.boards;
+  const shortNames = useShortNames(boards);
   const { contentWidth } = useContentInsets();
   const boardCount = useWindowLayout().isWide ? BOARD_COUNTS.wide : BOARD_COUNTS.narrow;
   if (!boards?.length) return null;
@@ -31,7 +32,7 @@ export default function TopBoards({ roundId }) {
             <View key={color} style={styles.player}>
               <ColorDisc color={color} />
               <Typography variant="detail" color="secondary" numberOfLines={1} style={styles.name}>
-                {getSurname(board[color].name)}
+                {shortNames.get(board[color].name)}
               </Typography>
             </View>
           ))}
