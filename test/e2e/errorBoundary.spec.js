@@ -110,6 +110,45 @@ test('a file name is there again after a crash', async ({ app: { page } }) => {
   );
 });
 
+test.describe('after a crash in an account form', () => {
+  const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+  async function fillCredentials(page) {
+    await fillField(page, 'Email', 'anna@example.test');
+    await fillField(page, 'Password', 'a long passphrase');
+  }
+
+  test.beforeEach(async ({ app: { page, openTab } }) => {
+    await openTab('Broadcasts');
+    await pressButton(page, 'Sign in');
+  });
+
+  test('Retry restores the address but not the password', async ({ app: { page } }) => {
+    await fillCredentials(page);
+    await runWithFailingText(page, 'account.welcomeTitle', async () => {
+      await pressButton(page, 'Sign in');
+      await expect(getCrashHeading(page)).toBeVisible();
+    });
+    await pressButton(page, 'Retry');
+    await expect(getField(page, 'Email')).toHaveValue('anna@example.test');
+    await expect(getField(page, 'Password')).toHaveValue('');
+  });
+
+  test('Retry restores the address that a code was sent to', async ({ app: { page } }) => {
+    await pressButton(page, 'Create account');
+    await getButton(page, 'Email me a code').waitFor();
+    await fillCredentials(page);
+    await pressButton(page, 'Email me a code');
+    await getButton(page, 'Confirm').waitFor();
+    await runWithFailingText(page, 'account.codeHeading', async () => {
+      await pressButton(page, 'Confirm');
+      await expect(getCrashHeading(page)).toBeVisible();
+    });
+    await pressButton(page, 'Retry');
+    await expect(getField(page, 'Email')).toHaveValue('anna@example.test');
+  });
+});
+
 test('the paste dialog keeps no draft of text that it opened', async ({ app: { page } }) => {
   await pasteAnalysis(page, '1. e4 e5');
   await pressButton(page, 'Back');

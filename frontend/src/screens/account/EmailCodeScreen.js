@@ -7,18 +7,21 @@ import ScrollContent from '../../components/ScrollContent.js';
 import { useSnackbar } from '../../components/Snackbar.js';
 import TopBar from '../../components/TopBar.js';
 import OfflineBanner from '../../containers/OfflineBanner.js';
+import { useDraftState } from '../../hooks/useDraftState.js';
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import { useServices } from '../../hooks/useServices.js';
 import CodeEntryForm from './CodeEntryForm.js';
 import CodeRequestForm from './CodeRequestForm.js';
 
 export default function EmailCodeScreen({ navigation, route }) {
-  const { flow, email } = route.params;
+  const { flow } = route.params;
   const { t, i18n } = useTranslation();
   const { account } = useServices();
   const showSnackbar = useSnackbar();
-  const [fields, setFields] = useState({ email, password: '' });
+  const [email, setEmail] = useDraftState('codeEmail', route.params.email);
+  const [password, setPassword] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
+  const fields = flow === 'signIn' ? { email } : { email, password };
   const locale = i18n.language;
   const isAboveSignIn = navigation.getState().routes.some(({ name }) => name === 'SignIn');
   useHardwareBack(isCodeSent, () => setIsCodeSent(false));
@@ -26,7 +29,8 @@ export default function EmailCodeScreen({ navigation, route }) {
   async function requestCode(values) {
     const purpose = flow === 'signIn' ? 'sign_in' : 'set_password';
     await account.requestCode({ email: values.email, purpose, locale });
-    setFields(values);
+    setEmail(values.email);
+    setPassword(values.password);
     setIsCodeSent(true);
   }
 

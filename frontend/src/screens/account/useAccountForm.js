@@ -1,12 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useSingleFlight } from '../../hooks/useSingleFlight.js';
+
+// A password or a code must not outlive its form.
+const selectEmail = ({ email }) => (email === undefined ? {} : { email });
 
 /** A form validated by `schema`, in which a rejection of `onSubmit` becomes `errorMessage`. */
 export function useAccountForm({ schema, defaultValues, onSubmit }) {
   const getErrorMessage = useErrorMessage();
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const form = useDraftForm(
+    'account',
+    { resolver: zodResolver(schema), defaultValues },
+    selectEmail,
+  );
   const { errors, isSubmitting } = form.formState;
 
   const submitForm = useSingleFlight(
