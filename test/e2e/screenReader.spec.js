@@ -67,3 +67,22 @@ test('the editor announces each placement and the reason for a refusal', async (
   await activate(page, 'e1', 'Done');
   await expectAnnouncements(page, ['e1, white king', /king/]);
 });
+
+test.describe('in drawing mode', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.open();
+    await activate(app.page, 'New analysis', 'Draw arrows');
+  });
+
+  test('two squares give an arrow, and one square twice a mark', async ({ app: { page } }) => {
+    await activate(page, 'e2, white pawn', 'e4', 'd5', 'd5');
+    await expect(page.getByTestId('arrow-green-e2e4')).toBeAttached();
+    await expect(page.getByTestId(/^mark-/)).toHaveAttribute('data-testid', 'mark-green-d5');
+    await expect(page.getByRole('log')).toHaveText(/From e2.*Arrow from e2 to e4.*Mark on d5$/);
+  });
+
+  test('Done discards an unfinished arrow', async ({ app: { page } }) => {
+    await activate(page, 'a3', 'Done', 'Draw arrows', 'e4', 'd5');
+    await expect(page.getByTestId(/^arrow-/)).toHaveAttribute('data-testid', 'arrow-green-e4d5');
+  });
+});
