@@ -81,6 +81,11 @@ test.describe('in drawing mode', () => {
     await expect(page.getByRole('log')).toHaveText(/From e2.*Arrow from e2 to e4.*Mark on d5$/);
   });
 
+  test('drawing an arrow again announces its removal', async ({ app: { page } }) => {
+    await activate(page, 'a3', 'a5', 'a3', 'a5');
+    await expect(page.getByRole('log')).toHaveText(/Removed from the board$/);
+  });
+
   test('Done discards an unfinished arrow', async ({ app: { page } }) => {
     await activate(page, 'a3', 'Done', 'Draw arrows', 'e4', 'd5');
     await expect(page.getByTestId(/^arrow-/)).toHaveAttribute('data-testid', 'arrow-green-e4d5');

@@ -41,7 +41,7 @@ export default function Board({
   const screenReader = useScreenReader();
   const canMove = Boolean(onMove) && !isLocked && !drawing;
   const moves = useMoveInput({ fen, variant, isEnabled: canMove, onMove });
-  const shapes = useShapeInput({ ...drawing });
+  const shapes = useShapeInput({ fen, arrows, markedSquares, ...drawing });
   const checkSquare = useMemo(() => getCheckSquare(fen), [fen]);
   const squareStates = useMemo(
     () => getSquareStates(lastMove, moves.selection),

@@ -1,37 +1,53 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { useScreenReader } from '../ScreenReaderContext.js';
 
 /**
  * Turns touches on a BoardView into shapes: a drag is an arrow, and a tap marks a square. A screen
  * reader cannot drag, so with one on, two taps give a shape's start and end.
  */
-export function useShapeInput({ color, onDrawArrow, onMarkSquare }) {
+export function useShapeInput({
+  fen,
+  arrows,
+  markedSquares = [],
+  color,
+  onDrawArrow,
+  onMarkSquare,
+}) {
   const { t } = useTranslation();
   const screenReader = useScreenReader();
   const [draftArrow, setDraftArrow] = useState(null);
-  const [startSquare, setStartSquare] = useState(null);
+  const [start, setStart] = useState(null);
   const needsTwoTaps = screenReader.isEnabled && Boolean(color);
-  if (startSquare !== null && !needsTwoTaps) setStartSquare(null);
+  if (start !== null && (!needsTwoTaps || start.fen !== fen)) setStart(null);
   const clearDraft = () => setDraftArrow(null);
 
+  // Drawing a shape that is already there removes it.
+  function announceShape(shape, existingShapes, drawnText) {
+    const isRemoved = existingShapes.some((existingShape) => shallowEqual(existingShape, shape));
+    screenReader.announce(isRemoved ? t('spoken.shapeRemoved') : drawnText);
+  }
+
   function drawShape(from, to) {
-    setStartSquare(null);
+    setStart(null);
     if (to === from) {
-      onMarkSquare({ square: from, color });
-      screenReader.announce(t('spoken.mark', { square: from }));
+      const mark = { square: from, color };
+      onMarkSquare(mark);
+      announceShape(mark, markedSquares, t('spoken.mark', { square: from }));
     } else {
-      onDrawArrow({ from, to, color });
-      screenReader.announce(t('spoken.arrow', { from, to }));
+      const arrow = { from, to, color };
+      onDrawArrow(arrow);
+      announceShape(arrow, arrows, t('spoken.arrow', { from, to }));
     }
   }
 
   function handleTap(square) {
-    if (needsTwoTaps && startSquare === null) {
-      setStartSquare(square);
+    if (needsTwoTaps && start === null) {
+      setStart({ fen, square });
       screenReader.announce(t('spoken.shapeStart', { square }));
     } else {
-      drawShape(startSquare ?? square, square);
+      drawShape(start?.square ?? square, square);
     }
   }
 
