@@ -1,6 +1,7 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
+import { isolateLeftToRight } from '../utils/isolateLeftToRight.js';
 import ar from './ar.json';
 import de from './de.json';
 import en from './en.json';
@@ -40,7 +41,7 @@ export async function createI18n(locale) {
   );
   // `{{move, ltr}}` keeps notation and scores in reading order inside an Arabic sentence.
   i18n.services.formatter.add('ltr', (value, language) =>
-    i18n.dir(language) === 'rtl' ? `\u2066${value}\u2069` : value,
+    i18n.dir(language) === 'rtl' ? isolateLeftToRight(value) : value,
   );
   return i18n;
 }

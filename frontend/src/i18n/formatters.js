@@ -10,8 +10,6 @@ import { fr } from 'date-fns/locale/fr';
 import { ru } from 'date-fns/locale/ru';
 import { zhCN } from 'date-fns/locale/zh-CN';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../utils/joinDetails.js';
-import { getLayoutDirection } from './locales.js';
 
 const DATE_LOCALES = { en: enGB, de, es, fr, ru, zh: zhCN, ar };
 const DATE_PATTERNS = { date: 'PP', dateTime: 'PPp' };
@@ -22,7 +20,6 @@ const BYTE_UNITS = [
   { key: 'units.megabytes', byteCount: 2 ** 20 },
   { key: 'units.kilobytes', byteCount: 2 ** 10 },
 ];
-const RIGHT_TO_LEFT_MARK = '\u200f';
 
 // Constructing an Intl formatter is slow on Hermes, so each locale's are built once.
 const formattersByLocale = new Map();
@@ -42,12 +39,6 @@ function createFormatters(locale, translate) {
     return translate(unit.key, { value: decimalFormat.format(byteCount / unit.byteCount) });
   }
 
-  /** joinDetails in the language's direction, even if a part starts with a Latin letter. */
-  function formatDetails(...parts) {
-    const mark = getLayoutDirection(locale) === 'rtl' ? RIGHT_TO_LEFT_MARK : '';
-    return joinDetails(...parts.map((part) => part && `${mark}${part}`));
-  }
-
   return {
     formatNumber: (value) => decimalFormat.format(value),
     formatUngroupedNumber: (value) => ungroupedFormat.format(value),
@@ -55,7 +46,6 @@ function createFormatters(locale, translate) {
     formatMoney: (cents, currency) =>
       new Intl.NumberFormat(numberLocale, { style: 'currency', currency }).format(cents / 100),
     formatBytes,
-    formatDetails,
     formatDate: (date) => format(date, patterns.date, dateOptions),
     // The Chinese locale's own pattern writes midnight as 12:00.
     formatTime: (date) => format(date, 'HH:mm'),

@@ -17,9 +17,9 @@ import StatusMessage from '../../../components/StatusMessage.js';
 import TopBar from '../../../components/TopBar.js';
 import QueryBoundary from '../../../containers/QueryBoundary.js';
 import SignInGate from '../../../containers/SignInGate.js';
-import { useFormatters } from '../../../i18n/formatters.js';
 import { useWindowLayout } from '../../../theme/layout.js';
 import { SPACING } from '../../../theme/metrics.js';
+import { joinDetails } from '../../../utils/joinDetails.js';
 import FollowButton from '../../../containers/FollowButton.js';
 import GameFilterChips from '../GameFilterChips.js';
 import NoGamesMessage from '../NoGamesMessage.js';
@@ -157,7 +157,6 @@ const DossierContent = memo(function DossierContent({ opponent }) {
 export default function DossierScreen({ navigation, route }) {
   const { playerId, name } = route.params;
   const { t } = useTranslation();
-  const { formatDetails } = useFormatters();
   const summarizePlayer = usePlayerSummary();
   const query = useOpponent(playerId);
   const player = query.currentData?.player;
@@ -167,7 +166,7 @@ export default function DossierScreen({ navigation, route }) {
         title={name}
         subtitle={
           player &&
-          formatDetails(
+          joinDetails(
             player.title !== NO_TITLE && player.title,
             getMainRating(player),
             summarizePlayer(player),
