@@ -41,6 +41,7 @@ test('a game', async () => {
 test.each([
   { player: PLAYER.name, color: 'white' },
   { event: 'nordhavn', result: '0-1' },
+  { opening: 'Najdorf' },
   { fen: getFenAfter('1. e4'), fromYear: 2021 },
 ])('the game search %j', async (query) => {
   const { games } = await readServer('/master-games', query);

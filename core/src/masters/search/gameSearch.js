@@ -18,9 +18,9 @@ function parseEcoRange(text) {
 }
 
 /** A typed name stands for all the openings that it fits, and a game has one: the last it reaches. */
-async function loadOpeningResolver() {
+async function loadOpeningResolver(openingIndex) {
   const findOpenings = await loadOpeningSearch();
-  const findGameOpening = createOpeningClassifier(await buildOpeningIndex());
+  const findGameOpening = createOpeningClassifier(openingIndex);
   return function resolveOpeningName(text) {
     const openings = findOpenings(text);
     if (openings.length === 0) return null;
@@ -34,7 +34,8 @@ async function loadOpeningResolver() {
   };
 }
 
-export function createGameSearch({ masters, players }) {
+/** The app passes its own `loadOpeningIndex`, since its profiles need the same index. */
+export function createGameSearch({ masters, players, loadOpeningIndex = buildOpeningIndex }) {
   let resolveOpeningName = null;
 
   /** Takes the best match among the players who have games. */
@@ -48,7 +49,7 @@ export function createGameSearch({ masters, players }) {
   async function resolveOpening(text) {
     const ecoOpening = parseEcoRange(text);
     if (ecoOpening) return ecoOpening;
-    resolveOpeningName ??= await loadOpeningResolver();
+    resolveOpeningName ??= await loadOpeningResolver(await loadOpeningIndex());
     return resolveOpeningName(text);
   }
 

@@ -7,6 +7,7 @@ import { buildDossier } from '@rookscout/core/masters/preparation/dossier.js';
 import { createGameSearch } from '@rookscout/core/masters/search/gameSearch.js';
 import { isClubPlayerId } from '@rookscout/core/players/player.js';
 import { createPlayerDirectory } from '@rookscout/core/players/playerDirectory.js';
+import { loadOpeningIndex } from '../openingIndex.js';
 import { createSqliteMasterStore, createSqlitePlayerStore } from './sqliteStores.js';
 
 export const isPackCursor = (cursor) => /^\d+$/.test(cursor);
@@ -18,7 +19,7 @@ export function createPackReader(database) {
   const masters = createMasterReader(createSqliteMasterStore(database));
   const playerStore = createSqlitePlayerStore(database);
   const players = createPlayerDirectory(playerStore);
-  const gameSearch = createGameSearch({ masters, players });
+  const gameSearch = createGameSearch({ masters, players, loadOpeningIndex });
 
   return {
     explore: (params) => masters.explore(ExplorerQuerySchema.parse(params)),

@@ -1,6 +1,5 @@
 // An opponent is a dossier opened and merged with that player's games from the user's files.
 import { AppError } from '@rookscout/core/contracts/errors.js';
-import { buildOpeningIndex } from '@rookscout/core/masters/openingClassifier.js';
 import { openDossier } from '@rookscout/core/masters/preparation/dossier.js';
 import {
   addImportedGames,
@@ -9,7 +8,7 @@ import {
 import { unpackGame } from '@rookscout/core/masters/unpackGame.js';
 import { isNameOfPlayer, listNamesakes } from '@rookscout/core/players/nameIdentity.js';
 import { lruMemoize } from '@reduxjs/toolkit';
-import { createWorkSlicer } from '../library/workSlicer.js';
+import { loadOpeningIndex } from '../openingIndex.js';
 
 /** Resolves to the PGN of the games in `library` that the dossier's player may have played. */
 export async function exportOpponentGames(library, dossier) {
@@ -60,8 +59,6 @@ export function createOpponents({ dossiers, libraries, sessionStore }) {
     lastOpponent = null;
     openOpponent.clearCache();
   });
-
-  const loadOpeningIndex = lruMemoize(() => buildOpeningIndex(createWorkSlicer()));
 
   return { openOpponent, loadGame, loadOpeningIndex };
 }
