@@ -76,14 +76,10 @@ export function createMasterReader(store) {
     },
 
     /** Returns a page of `{ games, nextBeforeId }`; see search/searchGames.js. */
-    async searchGames({ fen, openingFens, ...criteria }) {
+    async searchGames({ fen, ...criteria }) {
       const position = fen && parsePosition(fen);
       if (position === null) return { games: [], nextBeforeId: null };
-      return searchGames(database, {
-        ...criteria,
-        position,
-        openingPositions: openingFens?.map(parseBoard),
-      });
+      return searchGames(database, { ...criteria, position });
     },
 
     readLabels,

@@ -1,8 +1,10 @@
 // The conditions of a game search. Each has `matchesGame(bytes)`, which decides, and may have lists in
 // the index that narrow the candidates first:
 //   listKeys(segment, window) → keys of id lists whose union holds every match, or null
+import { parseBoard } from '../../board/boardFen.js';
 import { BAND_COUNT, createFacetFilter, makeFacet, SPEEDS } from '../facets.js';
 import { FIELDS, getYear, readFacet, readField, RESULTS } from '../gameHeader.js';
+import { lookUpPositions } from '../index/positionLookup.js';
 import { makeCategoryTerm, makeListKey, makeRowKey, ROW_KINDS } from '../index/rowKeys.js';
 import { findOccurrences } from '../positionGames.js';
 
@@ -64,8 +66,8 @@ export function createCategoryCondition({ result, ...filters }) {
   return createTermCondition(ROW_KINDS.categoryGames, terms, matchesGame);
 }
 
-/** Matches the games that reach any of `positions`. Its `candidateIds` add to its lists. */
-export function createPositionCondition(positions, lookups) {
+/** Selects the games that may reach any position of `lookups`. `candidateIds` add to the lists. */
+function listPositionCandidates(lookups) {
   const isHotIn = (segment, { hotSegments }) => hotSegments.some((hot) => hot.segment === segment);
   return {
     candidateIds: lookups.flatMap((lookup) => lookup.candidateIds),
@@ -73,7 +75,22 @@ export function createPositionCondition(positions, lookups) {
       lookups
         .filter((lookup) => isHotIn(segment, lookup))
         .map(({ exactKey }) => makeRowKey(segment.id, exactKey, ROW_KINDS.hotGames, window)),
-    matchesGame: (bytes) =>
-      positions.some((position) => findOccurrences([{ bytes }], position).length > 0),
+  };
+}
+
+export async function createPositionCondition(index, position) {
+  return {
+    ...listPositionCandidates(await lookUpPositions(index, [position])),
+    matchesGame: (bytes) => findOccurrences([{ bytes }], position).length > 0,
+  };
+}
+
+/** `positions` are `{ name, fenKey }`. A game has one opening: the last that it reaches. */
+export async function createOpeningCondition(index, { positions, findGameOpening }) {
+  const boards = positions.map(({ fenKey }) => parseBoard(fenKey));
+  const fullNames = new Set(positions.map(({ name }) => name));
+  return {
+    ...listPositionCandidates(await lookUpPositions(index, boards)),
+    matchesGame: (bytes) => fullNames.has(findGameOpening(bytes)?.fullName),
   };
 }

@@ -14,10 +14,10 @@ function parseEcoRange(text) {
   const first = volume + digits.padEnd(2, '0');
   const last = lastDigits ? (lastVolume || volume) + lastDigits : volume + digits.padEnd(2, '9');
   const codes = [first, last].sort();
-  return { name: [...new Set(codes)].join('–'), ecoRange: codes.map(packEco) };
+  return { name: [...new Set(codes)].join('–'), criteria: { ecoRange: codes.map(packEco) } };
 }
 
-/** A typed name stands for all the openings that it fits, and a game has one: the last it reaches. */
+/** A typed name stands for all the openings that it fits. */
 async function loadOpeningResolver(openingIndex) {
   const findOpenings = await loadOpeningSearch();
   const findGameOpening = createOpeningClassifier(openingIndex);
@@ -25,11 +25,9 @@ async function loadOpeningResolver(openingIndex) {
     const openings = findOpenings(text);
     if (openings.length === 0) return null;
     const positions = openings.flatMap((opening) => opening.positions);
-    const fullNames = new Set(positions.map(({ name }) => name));
     return {
       name: openings.length === 1 ? openings[0].name : text,
-      fenKeys: positions.map(({ fenKey }) => fenKey),
-      matchesGame: (bytes) => fullNames.has(findGameOpening(bytes)?.fullName),
+      criteria: { opening: { positions, findGameOpening } },
     };
   };
 }
@@ -68,9 +66,7 @@ export function createGameSearch({ masters, players, loadOpeningIndex = buildOpe
       ...criteria,
       playerNameIds: resolved.player?.nameIds,
       opponentNameIds: resolved.opponent?.nameIds,
-      openingFens: resolved.opening?.fenKeys,
-      matchesOpening: resolved.opening?.matchesGame,
-      ecoRange: resolved.opening?.ecoRange,
+      ...resolved.opening?.criteria,
     });
     return { ...page, matches };
   }

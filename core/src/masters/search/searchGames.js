@@ -1,13 +1,13 @@
 import { getOppositeColor } from '../../chess/fen.js';
 import { MAX_SEARCHED_YEAR, MIN_SEARCHED_YEAR } from '../../contracts/gameSearch.js';
 import { summarizeGame } from '../gameSummary.js';
-import { lookUpPositions } from '../index/positionLookup.js';
 import { findOccurrences, summarizeOccurrence } from '../positionGames.js';
 import {
   createCategoryCondition,
   createEcoCondition,
   createEventCondition,
   createNameCondition,
+  createOpeningCondition,
   createPositionCondition,
   createYearCondition,
 } from './conditions.js';
@@ -17,11 +17,9 @@ import { findGames } from './findGames.js';
 const PAGE_SIZE = 40;
 
 async function buildConditions(store, index, criteria) {
-  const { playerNameIds, opponentNameIds, color, event, position, openingPositions } = criteria;
+  const { playerNameIds, opponentNameIds, color, event, position, opening } = criteria;
   const { fromYear, toYear, ecoRange, minRating, maxRating, speeds, result } = criteria;
   const category = { minRating, maxRating, speeds, result };
-  const matchPositions = async (positions) =>
-    createPositionCondition(positions, await lookUpPositions(index, positions));
 
   return [
     playerNameIds && createNameCondition(playerNameIds, color),
@@ -29,11 +27,8 @@ async function buildConditions(store, index, criteria) {
     event && createEventCondition(await store.findEventIds(listEventSearchPatterns(event))),
     (fromYear || toYear) &&
       createYearCondition([fromYear ?? MIN_SEARCHED_YEAR, toYear ?? MAX_SEARCHED_YEAR]),
-    position && (await matchPositions([position])),
-    openingPositions && {
-      ...(await matchPositions(openingPositions)),
-      matchesGame: criteria.matchesOpening,
-    },
+    position && (await createPositionCondition(index, position)),
+    opening && (await createOpeningCondition(index, opening)),
     ecoRange && createEcoCondition(ecoRange),
     Object.values(category).some((value) => value !== undefined) &&
       createCategoryCondition(category),
