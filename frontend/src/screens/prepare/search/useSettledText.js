@@ -1,22 +1,25 @@
+import { clampNumber } from '@rookscout/core/numbers.js';
 import { useEffect, useRef, useState } from 'react';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue.js';
 
 const MIN_DELAY_MS = 600;
 const MAX_DELAY_MS = 2000;
 
+function adaptDelay(delayMs, intervalMs) {
+  const isFirstKey = intervalMs > MAX_DELAY_MS;
+  return isFirstKey ? MIN_DELAY_MS : clampNumber(2 * intervalMs, delayMs, MAX_DELAY_MS);
+}
+
 /** Returns `text` once typing has paused for twice this typist's longest interval between keys. */
 export function useSettledText(text) {
-  const [settledText, setSettledText] = useState(text);
-  const typingRef = useRef({ keyTime: 0, delayMs: MIN_DELAY_MS });
+  const [delayMs, setDelayMs] = useState(MIN_DELAY_MS);
+  const keyTimeRef = useRef(0);
 
   useEffect(() => {
-    const intervalMs = Date.now() - typingRef.current.keyTime;
-    const slowestDelayMs = Math.max(typingRef.current.delayMs, 2 * intervalMs);
-    const isFirstKey = intervalMs > MAX_DELAY_MS;
-    const delayMs = isFirstKey ? MIN_DELAY_MS : Math.min(slowestDelayMs, MAX_DELAY_MS);
-    typingRef.current = { keyTime: text === '' ? 0 : Date.now(), delayMs };
-    const timer = setTimeout(() => setSettledText(text), delayMs);
-    return () => clearTimeout(timer);
+    const intervalMs = Date.now() - keyTimeRef.current;
+    keyTimeRef.current = text === '' ? 0 : Date.now();
+    setDelayMs((previousDelayMs) => adaptDelay(previousDelayMs, intervalMs));
   }, [text]);
 
-  return settledText;
+  return useDebouncedValue(text, delayMs);
 }
