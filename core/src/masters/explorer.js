@@ -2,12 +2,19 @@
 // games are fetched and replayed.
 import { formatUci, NO_MOVE } from '../board/moves.js';
 import { createFacetFilter } from './facets.js';
-import { FIELDS, readFacet, readField, readRatingSum } from './gameHeader.js';
-import { addHotGroups } from './index/hotStatistics.js';
+import {
+  FIELDS,
+  isCountedInStatistics,
+  readFacet,
+  readField,
+  readRatingSum,
+} from './gameHeader.js';
+import { addHotCounts, addHotGroups } from './index/hotStatistics.js';
 import { countGames } from './index/manifest.js';
 import { lookUpPositions } from './index/positionLookup.js';
 import { formatStoredMove } from './moveCodec.js';
 import { toWholePercentages } from './percentages.js';
+import { createPositionFinder } from './positionFinder.js';
 import { findOccurrences, summarizeOccurrence } from './positionGames.js';
 import { PositionStatistics } from './PositionStatistics.js';
 
@@ -98,18 +105,38 @@ export async function explorePosition(database, position, filters) {
   };
 }
 
-/** Returns the unfiltered move table of each of `positions`, in two round trips for all. */
-export async function listMovesOfPositions({ store, readIndex }, positions) {
+/** Like collectStatistics, without a filter and without ranking any game. */
+function countAllMoves(position, hotSegments, candidates) {
+  const statistics = new PositionStatistics();
+  for (const { groups } of hotSegments) addHotCounts(statistics, groups);
+  const findPosition = createPositionFinder(position);
+  for (const bytes of candidates) {
+    const found = findPosition(bytes);
+    if (found) {
+      statistics.countGame(found.move, readField(bytes, FIELDS.result), readRatingSum(bytes));
+    }
+  }
+  return [...statistics.moves.values()];
+}
+
+/**
+ * Returns the unfiltered move table of each of `positions`, in two round trips for all.
+ * `yieldIfBusy` is awaited between positions.
+ */
+export async function listMovesOfPositions({ store, readIndex }, positions, yieldIfBusy) {
   const lookups = await readIndex((index) => lookUpPositions(index, positions));
   const games = await store.readGames([
     ...new Set(lookups.flatMap((lookup) => lookup.candidateIds)),
   ]);
-  const gameById = new Map(games.map((game) => [game.id, game]));
-  const acceptsFacet = createFacetFilter({});
-  return positions.map((position, index) => {
+  const bytesById = new Map(
+    games.filter(({ bytes }) => isCountedInStatistics(bytes)).map(({ id, bytes }) => [id, bytes]),
+  );
+  const moveTables = [];
+  for (const [index, position] of positions.entries()) {
+    await yieldIfBusy?.();
     const { hotSegments, candidateIds } = lookups[index];
-    const candidates = candidateIds.map((id) => gameById.get(id)).filter(Boolean);
-    const { statistics } = collectStatistics({ position, hotSegments, candidates, acceptsFacet });
-    return listMoves([...statistics.moves.values()], position);
-  });
+    const candidates = candidateIds.map((id) => bytesById.get(id)).filter(Boolean);
+    moveTables.push(listMoves(countAllMoves(position, hotSegments, candidates), position));
+  }
+  return moveTables;
 }

@@ -59,7 +59,8 @@ export function createMasterReader(store) {
     },
 
     /** Returns the explorer's unfiltered `moves` for each of `fens`, which come from real games. */
-    countMoves: (fens) => listMovesOfPositions(database, fens.map(parseBoard)),
+    countMoves: (fens, yieldIfBusy) =>
+      listMovesOfPositions(database, fens.map(parseBoard), yieldIfBusy),
 
     /** Answers as MasterGameReplySchema. */
     async readGame(id) {

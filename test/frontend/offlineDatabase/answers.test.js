@@ -68,6 +68,13 @@ test('a dossier', async () => {
   expect(await reader.readLargerDossier(PLAYER.fideId)).toEqual(dossier);
 });
 
+test('timers run while a dossier is built', async () => {
+  const timer = new Promise((resolve) => setTimeout(resolve, 0, 'timer'));
+  const dossier = reader.readLargerDossier(PLAYER.fideId);
+  expect(await Promise.race([dossier, timer])).toBe('timer');
+  await dossier;
+});
+
 test('a saved dossier with as many games is not replaced', async () => {
   const { dossier } = await readServer(`/players/${PLAYER.fideId}/dossier`);
   expect(await reader.readLargerDossier(PLAYER.fideId, dossier)).toBeNull();

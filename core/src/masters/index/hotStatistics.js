@@ -49,7 +49,7 @@ export function findHotPosition(row, checkValue) {
   return null;
 }
 
-function addGroup(statistics, reader, endOffset, band, firstId) {
+function addGroupCounts(statistics, reader, band) {
   const minRatingSum = getMinRatingSum(band);
   const isRated = isRatedBand(band);
   for (let moveCount = reader.readVarint(); moveCount > 0; moveCount--) {
@@ -64,6 +64,10 @@ function addGroup(statistics, reader, endOffset, band, firstId) {
     counts.ratingSum += minRatingSum * gameCount + reader.readVarint();
     if (isRated) counts.ratedCount += gameCount;
   }
+}
+
+function rankGroupGames(statistics, reader, endOffset, band, firstId) {
+  const minRatingSum = getMinRatingSum(band);
   while (reader.offset < endOffset) {
     const gameId = firstId + reader.readUint24();
     const ratingSum = minRatingSum + reader.readUint8();
@@ -78,8 +82,20 @@ export function addHotGroups(statistics, groups, segment, acceptsFacet) {
     const facet = reader.readUint16();
     const endOffset = reader.readBlockEnd();
     if (acceptsFacet(facet)) {
-      addGroup(statistics, reader, endOffset, getFacetBand(facet), segment.firstId);
+      addGroupCounts(statistics, reader, getFacetBand(facet));
+      rankGroupGames(statistics, reader, endOffset, getFacetBand(facet), segment.firstId);
     }
+    reader.offset = endOffset;
+  }
+}
+
+/** Adds the move counts of all groups to `statistics`, and skips their top and newest games. */
+export function addHotCounts(statistics, groups) {
+  const reader = new ByteReader(groups);
+  while (reader.hasMore()) {
+    const band = getFacetBand(reader.readUint16());
+    const endOffset = reader.readBlockEnd();
+    addGroupCounts(statistics, reader, band);
     reader.offset = endOffset;
   }
 }

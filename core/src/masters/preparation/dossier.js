@@ -42,14 +42,17 @@ function decodeGames(bytes) {
   return packedGames;
 }
 
-/** `nameIds` are the master database's names of `player`, and `masters` is its reader. */
-export async function buildDossier({ player, links, nameIds }, masters) {
+/**
+ * `nameIds` are the master database's names of `player`, and `masters` is its reader.
+ * `yieldIfBusy` is awaited between the positions of the master book.
+ */
+export async function buildDossier({ player, links, nameIds }, masters, yieldIfBusy) {
   const allGames = toPlayerGames(await masters.readGamesOfNames(nameIds), null, nameIds);
   const games = allGames.slice(0, MAX_DOSSIER_GAMES);
   const packedGames = [...games].sort((left, right) => left.id - right.id);
   const labels = await masters.readLabels(packedGames);
   for (const { bytes } of packedGames) requireLabels(bytes, labels);
-  const masterBook = await encodeMasterBook(games, masters);
+  const masterBook = await encodeMasterBook(games, masters, yieldIfBusy);
   const nameIndexes = mapIdsToIndexes(labels.names);
   return {
     player,

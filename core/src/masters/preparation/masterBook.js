@@ -55,10 +55,11 @@ function writeEntry(writer, { position, playedMoves }, masterMoves) {
 }
 
 /** `games` are player games, and `masters` is the master database's reader. */
-export async function encodeMasterBook(games, masters) {
+export async function encodeMasterBook(games, masters, yieldIfBusy) {
   const entries = selectPositions(games);
   const moveLists = await masters.countMoves(
     entries.map(({ position }) => formatFenKey(position.board)),
+    yieldIfBusy,
   );
   const writer = new ByteWriter();
   entries.forEach((entry, index) => {

@@ -7,6 +7,7 @@ import { buildDossier } from '@rookscout/core/masters/preparation/dossier.js';
 import { createGameSearch } from '@rookscout/core/masters/search/gameSearch.js';
 import { isClubPlayerId } from '@rookscout/core/players/player.js';
 import { createPlayerDirectory } from '@rookscout/core/players/playerDirectory.js';
+import { createWorkSlicer } from '../library/workSlicer.js';
 import { loadOpeningIndex } from '../openingIndex.js';
 import { createSqliteMasterStore, createSqlitePlayerStore } from './sqliteStores.js';
 
@@ -53,7 +54,8 @@ export function createPackReader(database) {
       const publicLinks = await playerStore.readPublicLinks(Number(playerId));
       const links =
         savedDossier?.links ?? publicLinks.map((link) => ({ playerId, ...link, isPrivate: false }));
-      return buildDossier({ player, links, nameIds: await players.readNameIds(playerId) }, masters);
+      const nameIds = await players.readNameIds(playerId);
+      return buildDossier({ player, links, nameIds }, masters, createWorkSlicer());
     },
   };
 }
