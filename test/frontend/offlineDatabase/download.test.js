@@ -8,8 +8,8 @@ import { useTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { createDevice } from './testDevice.js';
 
-const CHUNK_IDS = [1, 3, 4, 2, 5];
-const IDS_WITH_THIRD_REPEATED = [1, 3, 4, 4, 2, 5];
+const CHUNK_IDS = [1, 5, 2, 3, 4];
+const IDS_WITH_THIRD_REPEATED = [1, 5, 2, 2, 3, 4];
 
 const server = useTestServer();
 

@@ -32,11 +32,11 @@ export function openPackDatabase(openDatabase, baseId) {
       return pack.chunks.filter(({ id }) => !appliedIds.has(id));
     },
 
-    /** The rows and the record of the chunk commit together, so a killed app resumes exactly. */
-    applyChunk: ({ id, kind }, bytes) =>
+    /** Takes chunks of one kind. Their rows and ids commit together, so a killed app resumes exactly. */
+    applyChunks: (chunks) =>
       database.executeBatch([
-        ...CHUNK_STATEMENTS[kind](bytes),
-        ['INSERT INTO applied_chunks VALUES (?)', [id]],
+        ...CHUNK_STATEMENTS[chunks[0].kind](chunks),
+        ...chunks.map(({ id }) => ['INSERT INTO applied_chunks VALUES (?)', [id]]),
       ]),
 
     activateVersion: ({ manifest }) =>

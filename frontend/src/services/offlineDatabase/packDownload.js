@@ -69,28 +69,54 @@ async function requireFreeSpace(fileSystem, downloadBytes) {
   }
 }
 
-/** Calls `onProgress(remainingBytes)` as it goes. */
-export async function downloadChunks(
+/** Resolves to `{ chunks, error }`: those that arrived before any failure, with their `bytes`. */
+async function fetchBatch(services, { batch, signal, onProgress }) {
+  const chunks = [];
+  const onChunkProgress = (receivedBytes) => onProgress(sumChunkBytes(chunks) + receivedBytes);
+  try {
+    for (const chunk of batch) {
+      const bytes = await fetchChunk(services, { chunk, signal, onProgress: onChunkProgress });
+      onChunkProgress(chunk.sizeBytes);
+      chunks.push({ ...chunk, bytes });
+    }
+    return { chunks, error: null };
+  } catch (error) {
+    return { chunks, error };
+  }
+}
+
+/** Calls `onProgress(remainingBytes)` as bytes arrive, and `onStored(chunks)` after each commit. */
+export async function downloadBatches(
   services,
-  { packDatabase, chunks, signal, onProgress, onChunkFetched },
+  { packDatabase, batches, signal, onProgress, onStored },
 ) {
-  let remainingBytes = sumChunkBytes(chunks);
+  let remainingBytes = sumChunkBytes(batches.flat());
   await requireFreeSpace(services.fileSystem, remainingBytes);
+
+  async function storeChunks(chunks) {
+    if (chunks.length === 0) return;
+    await packDatabase.applyChunks(chunks);
+    onStored(chunks);
+  }
+
   let pendingWrite = null;
-  for (const chunk of chunks) {
+  for (const batch of batches) {
     const request = {
-      chunk,
+      batch,
       signal,
       onProgress: (receivedBytes) => onProgress(remainingBytes - receivedBytes),
     };
-    // The previous chunk is written while this one downloads. Both end before either's failure counts.
-    const download = fetchChunk(services, request);
+    // The previous batch is written while this one downloads. Both end before either's failure counts.
+    const download = fetchBatch(services, request);
     await Promise.allSettled([download, pendingWrite]);
     await pendingWrite;
-    pendingWrite = packDatabase.applyChunk(chunk, await download);
-    remainingBytes -= chunk.sizeBytes;
-    onProgress(remainingBytes);
-    onChunkFetched();
+    const { chunks, error } = await download;
+    if (error) {
+      await storeChunks(chunks);
+      throw error;
+    }
+    pendingWrite = storeChunks(chunks);
+    remainingBytes -= sumChunkBytes(chunks);
   }
   await pendingWrite;
 }

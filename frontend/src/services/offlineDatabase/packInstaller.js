@@ -2,13 +2,13 @@
 import { FORMAT_VERSION } from '@rookscout/core/masters/index/manifest.js';
 import { sumChunkBytes } from '@rookscout/core/masters/pack/packFormat.js';
 import { ApiError, isUnreachableError } from '../apiError.js';
-import { interleaveChunks } from './chunkOrder.js';
+import { filterBatches, groupIntoBatches, interleaveBatches } from './chunkBatches.js';
 import { describeVersion, getWaitReason, toOfflineDb } from './offlineState.js';
-import { downloadChunks, fetchPack } from './packDownload.js';
+import { downloadBatches, fetchPack } from './packDownload.js';
+import { createTimeEstimator } from './timeEstimator.js';
 
 const FIRST_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 30_000;
-const MIN_RATE_SAMPLE_MS = 1000;
 
 const shouldDownload = (state) =>
   toOfflineDb(state).state === 'downloading' && !getWaitReason(state);
@@ -25,21 +25,44 @@ function waitUnlessAborted(delayMs, signal) {
   });
 }
 
-/** Returns `estimateSeconds(remainingBytes)`, from the average rate since this call. */
-function createTimeEstimator(initialBytes) {
-  const startedAt = Date.now();
-  return (remainingBytes) => {
-    const elapsedMs = Date.now() - startedAt;
-    if (elapsedMs < MIN_RATE_SAMPLE_MS || remainingBytes >= initialBytes) return null;
-    return Math.ceil((elapsedMs / 1000) * (remainingBytes / (initialBytes - remainingBytes)));
-  };
-}
-
 export function createPackInstaller(services, { state, packFiles }) {
   let run = null;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
 
-  async function installLatestVersion(signal) {
+  async function downloadMissingChunks({ pack, packDatabase, timeEstimator, signal }) {
+    // The installed version sees an update's players at once, so they must not precede their games.
+    const isUpdate = state.getState().installed?.baseId === pack.baseId;
+    const packBatches = groupIntoBatches(pack.chunks);
+    const batches = filterBatches(
+      isUpdate ? packBatches : interleaveBatches(packBatches),
+      await packDatabase.listMissingChunks(pack),
+    );
+    let remainingChunks = batches.flat();
+    let batchStartTime = Date.now();
+    const totalBytes = Math.max(
+      state.getState().pending.totalBytes,
+      sumChunkBytes(remainingChunks),
+    );
+
+    function onProgress(remainingBytes) {
+      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      const pending = { ...describeVersion(pack), totalBytes, remainingBytes };
+      state.updateState({ pending, isRetrying: false });
+    }
+
+    function onStored(chunks) {
+      timeEstimator.recordBatch(chunks, Date.now() - batchStartTime);
+      batchStartTime = Date.now();
+      remainingChunks = remainingChunks.slice(chunks.length);
+      const secondsLeft = timeEstimator.estimateSeconds(remainingChunks);
+      // Progress is saved only for display after a restart: the pack database knows its chunks.
+      state.saveState({ secondsLeft }).catch(console.warn);
+    }
+
+    await downloadBatches(services, { packDatabase, batches, signal, onProgress, onStored });
+  }
+
+  async function installLatestVersion(signal, timeEstimator) {
     const pack = await fetchPack(services.apiClient, signal);
     if (!pack) throw new ApiError('not_found', 'The server has no pack.');
     if (pack.formatVersion !== FORMAT_VERSION) {
@@ -49,35 +72,17 @@ export function createPackInstaller(services, { state, packFiles }) {
       );
     }
     const packDatabase = await packFiles.prepareBase(pack.baseId);
-    // The installed version sees an update's players at once, so they must not precede their games.
-    const isUpdate = state.getState().installed?.baseId === pack.baseId;
-    const chunks = await packDatabase.listMissingChunks({
-      chunks: isUpdate ? pack.chunks : interleaveChunks(pack.chunks),
-    });
-    const estimateSeconds = createTimeEstimator(sumChunkBytes(chunks));
-    const totalBytes = Math.max(state.getState().pending.totalBytes, sumChunkBytes(chunks));
-
-    function onProgress(remainingBytes) {
-      retryDelayMs = FIRST_RETRY_DELAY_MS;
-      const pending = { ...describeVersion(pack), totalBytes, remainingBytes };
-      state.updateState({
-        pending,
-        secondsLeft: estimateSeconds(remainingBytes),
-        isRetrying: false,
-      });
-    }
-    // Only for display after a restart: the pack database knows which chunks it has.
-    const onChunkFetched = () => state.saveState().catch(console.warn);
-    await downloadChunks(services, { packDatabase, chunks, signal, onProgress, onChunkFetched });
+    await downloadMissingChunks({ pack, packDatabase, timeEstimator, signal });
     await packDatabase.activateVersion(pack);
     await state.saveState({ installed: describeVersion(pack), pending: null });
     await packFiles.deleteUnusedBases();
   }
 
   async function installWithRetries(signal) {
+    const timeEstimator = createTimeEstimator();
     while (!signal.aborted) {
       try {
-        return await installLatestVersion(signal);
+        return await installLatestVersion(signal, timeEstimator);
       } catch (error) {
         if (signal.aborted) return;
         if (!isUnreachableError(error) && error.code !== 'pack_replaced') throw error;

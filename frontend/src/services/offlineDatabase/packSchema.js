@@ -7,6 +7,8 @@ export const PACK_SCHEMA = [
   'PRAGMA page_size = 32768',
   // 16 MB. op-sqlite's default would hold only 62 of these pages.
   'PRAGMA cache_size = -16000',
+  // SQLite may find no writable temporary directory on Android.
+  'PRAGMA temp_store = MEMORY',
   'CREATE TABLE IF NOT EXISTS applied_chunks (id INTEGER PRIMARY KEY)',
   'CREATE TABLE IF NOT EXISTS game_blocks (id INTEGER PRIMARY KEY, data BLOB NOT NULL)',
   'CREATE TABLE IF NOT EXISTS index_rows (id INTEGER PRIMARY KEY, data BLOB NOT NULL)',
@@ -30,41 +32,51 @@ export const PACK_SCHEMA = [
 
 const SEARCH_TERMS_COLUMN = 11;
 
-// SQLite parses the JSON chunks itself, off the JavaScript thread.
-const JSON_ROWS = 'json_each(CAST(? AS TEXT)) AS entry';
+const selectJsonColumn = (index) => `json_rows.data ->> '$[${index}]'`;
 
 // The keys are the lower-case search terms. A key left over from an earlier name only adds a
-// candidate that the ranking rejects. In key order, a chunk writes each page once, whatever the
+// candidate that the ranking rejects. In key order, a batch writes each page once, whatever the
 // size of the cache.
 const INSERT_PLAYER_KEYS = `
   INSERT OR IGNORE INTO player_keys
-  SELECT term.value, entry.value ->> 0
-  FROM ${JSON_ROWS},
-    json_each('["' || replace(trim(entry.value ->> ${SEARCH_TERMS_COLUMN}), ' ', '","') || '"]') AS term
+  SELECT term.value, ${selectJsonColumn(0)}
+  FROM json_rows,
+    json_each('["' || replace(trim(${selectJsonColumn(SEARCH_TERMS_COLUMN)}), ' ', '","') || '"]') AS term
   WHERE term.value NOT GLOB '*[^a-z0-9]*'
   ORDER BY 1, 2`;
 
-function insertBlobRows(tableName, bytes) {
+const DELETE_PLAYERS = `DELETE FROM players WHERE id IN (SELECT ${selectJsonColumn(0)} FROM json_rows)`;
+
+function insertBlobRows(tableName, chunks) {
   const statement = `INSERT OR REPLACE INTO ${tableName} VALUES (?, ?)`;
-  return readChunkRows(bytes).map((row) => [statement, row]);
+  return chunks.flatMap(({ bytes }) => readChunkRows(bytes)).map((row) => [statement, row]);
 }
 
-function insertJsonRows(tableName, columnCount, bytes) {
-  const columns = Array.from({ length: columnCount }, (_, index) => `entry.value ->> ${index}`);
+function insertJsonRows(tableName, columnCount) {
+  const columns = Array.from({ length: columnCount }, (_, index) => selectJsonColumn(index));
+  return `INSERT OR REPLACE INTO ${tableName} SELECT ${columns.join()} FROM json_rows`;
+}
+
+/**
+ * Runs `statements` with the rows of `chunks` in the table json_rows. SQLite parses them off the
+ * JavaScript thread, and once: json_each would serialise a row again for each column read.
+ */
+function withJsonRows(chunks, ...statements) {
+  const insertChunk = 'INSERT INTO json_rows SELECT jsonb(value) FROM json_each(CAST(? AS TEXT))';
   return [
-    `INSERT OR REPLACE INTO ${tableName} SELECT ${columns.join()} FROM ${JSON_ROWS}`,
-    [bytes],
+    ['CREATE TEMP TABLE json_rows (data BLOB)'],
+    ...chunks.map(({ bytes }) => [insertChunk, [bytes]]),
+    ...statements.map((statement) => [statement]),
+    ['DROP TABLE json_rows'],
   ];
 }
 
-/** For each kind of chunk, `(bytes) => statements`. */
+/** For each kind of chunk, `(chunks) => statements`. Each chunk has its `bytes`. */
 export const CHUNK_STATEMENTS = {
-  games: (bytes) => insertBlobRows('game_blocks', bytes),
-  index: (bytes) => insertBlobRows('index_rows', bytes),
-  names: (bytes) => [insertJsonRows('names', 3, bytes)],
-  events: (bytes) => [insertJsonRows('events', 4, bytes)],
-  players: (bytes) => [insertJsonRows('players', 14, bytes), [INSERT_PLAYER_KEYS, [bytes]]],
-  removedPlayers: (bytes) => [
-    [`DELETE FROM players WHERE id IN (SELECT entry.value ->> 0 FROM ${JSON_ROWS})`, [bytes]],
-  ],
+  games: (chunks) => insertBlobRows('game_blocks', chunks),
+  index: (chunks) => insertBlobRows('index_rows', chunks),
+  names: (chunks) => withJsonRows(chunks, insertJsonRows('names', 3)),
+  events: (chunks) => withJsonRows(chunks, insertJsonRows('events', 4)),
+  players: (chunks) => withJsonRows(chunks, insertJsonRows('players', 14), INSERT_PLAYER_KEYS),
+  removedPlayers: (chunks) => withJsonRows(chunks, DELETE_PLAYERS),
 };
