@@ -23,7 +23,10 @@ function acquirePoolLock() {
 
 async function openPool() {
   const [sqlite] = await Promise.all([initializeSqlite(), acquirePoolLock()]);
-  return sqlite.installOpfsSAHPoolVfs({ initialCapacity: POOL_FILE_COUNT });
+  const pool = await sqlite.installOpfsSAHPoolVfs();
+  // Unlike `initialCapacity`, this also completes a pool whose creation a reload interrupted.
+  await pool.reserveMinimumCapacity(POOL_FILE_COUNT);
+  return pool;
 }
 
 const poolPromise = openPool();
