@@ -5,6 +5,12 @@
  */
 import { Mutex } from 'async-mutex';
 
+async function configureConnection({ execute }) {
+  await execute('PRAGMA foreign_keys = ON');
+  // On Android, SQLite may find no writable directory for the temporary file of a large sort.
+  await execute('PRAGMA temp_store = MEMORY');
+}
+
 async function runTransaction({ execute }, callback) {
   async function executeBatch(statements) {
     for (const [sql, params] of statements) await execute(sql, params);
@@ -32,7 +38,7 @@ export function createDatabaseHandle(connection) {
 
   function runExclusive(operation) {
     return mutex.runExclusive(async () => {
-      if (!isConfigured) await connection.execute('PRAGMA foreign_keys = ON');
+      if (!isConfigured) await configureConnection(connection);
       isConfigured = true;
       return operation();
     });

@@ -7,8 +7,6 @@ export const PACK_SCHEMA = [
   'PRAGMA page_size = 32768',
   // 16 MB. op-sqlite's default would hold only 62 of these pages.
   'PRAGMA cache_size = -16000',
-  // SQLite may find no writable temporary directory on Android.
-  'PRAGMA temp_store = MEMORY',
   'CREATE TABLE IF NOT EXISTS applied_chunks (id INTEGER PRIMARY KEY)',
   'CREATE TABLE IF NOT EXISTS game_blocks (id INTEGER PRIMARY KEY, data BLOB NOT NULL)',
   'CREATE TABLE IF NOT EXISTS index_rows (id INTEGER PRIMARY KEY, data BLOB NOT NULL)',
