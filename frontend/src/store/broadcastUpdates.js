@@ -1,4 +1,5 @@
 // Thunks that keep the cached replies of broadcastsApi up to date from the socket's events.
+import { original } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { createEventSequencer } from '../services/eventSequencer.js';
 import { broadcastsApi, RESULTS_TAG } from './broadcastsApi.js';
@@ -39,10 +40,16 @@ export function followBroadcast(broadcastId, { onServerTime, onDisconnect }) {
     });
 }
 
+/** Searches the original boards, since each one that is read through a draft gets a proxy. */
+function findBoardDraft(roundDraft, gameId) {
+  const index = original(roundDraft).boards.findIndex((board) => board.gameId === gameId);
+  return roundDraft.boards[index];
+}
+
 function applyBoardEvent({ roundId, sequence, ...position }) {
   return updateQueryData('getBoards', roundId, (round) => {
     round.sequence = sequence;
-    const board = round.boards.find(({ gameId }) => gameId === position.gameId);
+    const board = findBoardDraft(round, position.gameId);
     if (board) Object.assign(board, position);
   });
 }
@@ -58,7 +65,7 @@ function applyEvaluationsEvent({ roundId, sequence, evaluations }) {
   const storeBoardScores = updateQueryData('getBoards', roundId, (round) => {
     round.sequence = sequence;
     for (const { gameId, revision, ply, ...score } of evaluations) {
-      const board = round.boards.find((candidate) => candidate.gameId === gameId);
+      const board = findBoardDraft(round, gameId);
       const isNewest = board?.revision === revision && ply >= (board.evalPly ?? board.ply);
       if (isNewest) Object.assign(board, score, { evalPly: ply });
     }

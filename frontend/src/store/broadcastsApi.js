@@ -1,4 +1,4 @@
-import { original } from '@reduxjs/toolkit';
+import { isDraft, original } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import {
   BoardsReplySchema,
@@ -14,10 +14,13 @@ export const RESULTS_TAG = 'BroadcastResults';
 
 const requestWithOfflineCopy = (url, schema) => ({ url, schema, maxAgeMs: 0 });
 
+// `merge` gets a draft of a draft, and comparing through either would create a proxy for each field.
+const unwrapDraft = (value) => (isDraft(value) ? unwrapDraft(original(value)) : value);
+
 /** Socket events may have advanced an entry past a slow reply, and always past the offline copy. */
 function keepNewerReply(isOlder = () => false) {
   return (draft, reply) => {
-    const current = original(draft);
+    const current = unwrapDraft(draft);
     if (reply.cachedAt || isOlder(reply, current)) return current;
     return copyWithStructuralSharing(current, reply);
   };
