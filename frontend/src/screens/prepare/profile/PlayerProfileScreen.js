@@ -1,4 +1,5 @@
-import { memo, useRef, useState } from 'react';
+import { classifyGames } from '@rookscout/core/masters/preparation/topOpenings.js';
+import { memo, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import DeferredUpdate from '../../../components/DeferredUpdate.js';
@@ -21,11 +22,15 @@ import LinkedAccounts from './LinkedAccounts.js';
 import PlayerIdentity from './PlayerIdentity.js';
 import PlayerResolver from './PlayerResolver.js';
 import TopOpenings from './TopOpenings.js';
-import { useClassifiedGames } from './useClassifiedGames.js';
+import { useOpeningIndex } from './useOpeningIndex.js';
 
 const TAB_NAMES = ['openings', 'games', 'accounts'];
 
-const ProfileContent = memo(function ProfileContent({ opponent, initialTab = 'openings' }) {
+const ProfileContent = memo(function ProfileContent({
+  opponent,
+  openingIndex,
+  initialTab = 'openings',
+}) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { isWide, isTablet, isLandscape } = useWindowLayout();
@@ -33,7 +38,10 @@ const ProfileContent = memo(function ProfileContent({ opponent, initialTab = 'op
   const [selectedTab, setSelectedTab] = useState(initialTab);
   const [filter, setFilter] = useState({});
   const [isAddingLink, setIsAddingLink] = useState(false);
-  const games = useClassifiedGames(opponent.games);
+  const games = useMemo(
+    () => openingIndex && classifyGames(opponent.games, openingIndex),
+    [opponent.games, openingIndex],
+  );
   const scrollRef = useRef(null);
   const heightsRef = useRef({ identity: 0, openings: 0 });
   // A wide tablet shows both repertoires above the games, with no tabs.
@@ -128,6 +136,8 @@ export default function PlayerProfileScreen({ navigation, route }) {
   const { playerId, name, tab } = route.params;
   const { t } = useTranslation();
   const query = useOpponent(playerId);
+  // Built while the games download.
+  const openingIndex = useOpeningIndex();
   const isUnidentified = !playerId || (query.error?.code === 'not_found' && Boolean(name));
   return (
     <ScreenFrame>
@@ -142,7 +152,9 @@ export default function PlayerProfileScreen({ navigation, route }) {
           <PlayerResolver name={name} onResolve={(id) => navigation.setParams({ playerId: id })} />
         ) : (
           <QueryBoundary query={query}>
-            {(opponent) => <ProfileContent opponent={opponent} initialTab={tab} />}
+            {(opponent) => (
+              <ProfileContent opponent={opponent} openingIndex={openingIndex} initialTab={tab} />
+            )}
           </QueryBoundary>
         )}
       </SignInGate>
