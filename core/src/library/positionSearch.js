@@ -11,12 +11,12 @@ import { readStoredGame } from './storedGame.js';
 const PAGE_SIZE = 50;
 
 /** Parses `rows`, and returns `{ row, game, nodes }` for those that have the canonical `fen`. */
-export function findMatchesInRows(rows, fen) {
+export function findMatchesInRows(rows, fen, readGame = readStoredGame) {
   const keyPrefix = `${toFenKey(fen)} `;
   return rows
     .sort((left, right) => right.indexEntry - left.indexEntry)
     .map((row) => {
-      const game = readStoredGame(row.pgn);
+      const game = readGame(row.pgn);
       return { row, game, nodes: listNodes(game).filter((node) => node.fen.startsWith(keyPrefix)) };
     })
     .filter(({ nodes }) => nodes.length > 0);
@@ -73,16 +73,16 @@ export function listPositionNotes({ game, nodes }) {
 /** Lists the moves played from the position in `matches`, most frequent first. */
 export function summarizeMoves(matches) {
   const occurrencesBySan = new Map();
-  for (const { game, nodes } of matches) {
+  for (const { row, game, nodes } of matches) {
     for (const childId of nodes.flatMap((node) => node.children)) {
       const node = getNode(game, childId);
-      occurrencesBySan.set(node.san, [...(occurrencesBySan.get(node.san) ?? []), { game, node }]);
+      occurrencesBySan.set(node.san, [...(occurrencesBySan.get(node.san) ?? []), { row, node }]);
     }
   }
   return Array.from(occurrencesBySan, ([san, occurrences]) => ({
     san,
     uci: occurrences[0].node.uci,
-    gameCount: listDistinct(occurrences.map(({ game }) => game)).length,
+    gameCount: listDistinct(occurrences.map(({ row }) => row)).length,
     nags: listDistinct(occurrences.flatMap(({ node }) => node.nags)),
     comments: listDistinct(occurrences.map(({ node }) => getNoteText(node)).filter(Boolean)),
   })).sort((left, right) => right.gameCount - left.gameCount);

@@ -7,8 +7,12 @@ import {
   summarizeMoves,
 } from '@rookscout/core/library/positionSearch.js';
 import { IS_LISTED_GAME, toGameSummary } from './gameRows.js';
+import { matchRows } from './matchRows.js';
 import { createPositionStore } from './positionStore.js';
 import { IN_JSON_LIST, selectRows } from './rows.js';
+
+const findMatches = (database, fen, options) =>
+  findPositionMatches(createPositionStore(database), fen, { ...options, matchRows });
 
 const identifyGame = ({ row }) => ({ gameId: row.id, fileName: row.fileName ?? '' });
 
@@ -27,9 +31,7 @@ function toHit(match) {
 }
 
 export async function searchPosition(database, fen, { cursor } = {}) {
-  const { matches, nextCursor } = await findPositionMatches(createPositionStore(database), fen, {
-    cursor,
-  });
+  const { matches, nextCursor } = await findMatches(database, fen, { cursor });
   return { hits: matches.map(toHit), nextCursor };
 }
 
@@ -37,7 +39,7 @@ async function findMatchesAmong(database, rows, { fen, cursor }) {
   if (rows.length === 0) return [];
   const entries = new Set(rows.map((row) => row.indexEntry));
   const options = { cursor, isEntryIncluded: (entry) => entries.has(entry) };
-  return (await findPositionMatches(createPositionStore(database), fen, options)).matches;
+  return (await findMatches(database, fen, options)).matches;
 }
 
 /** Returns the hits among `gameIds`, which are at most a page. */
@@ -61,10 +63,7 @@ async function findRepertoireMatches(database, fen, cursor) {
  * Repertoire files get a page of their own, so that a bulk import cannot displace them.
  */
 export async function summarizePosition(database, fen) {
-  const { matches: newestMatches, nextCursor } = await findPositionMatches(
-    createPositionStore(database),
-    fen,
-  );
+  const { matches: newestMatches, nextCursor } = await findMatches(database, fen);
   const isPartial = nextCursor !== null;
   const repertoireMatches = isPartial ? await findRepertoireMatches(database, fen, nextCursor) : [];
   const matches = [...repertoireMatches, ...newestMatches];
