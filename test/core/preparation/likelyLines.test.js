@@ -80,6 +80,14 @@ test('of two repeated lines, the recent one comes first', () => {
   expect(listLines(opponent)).toMatchObject([{ moves: 'e4 c6' }, { moves: 'e4 e6' }]);
 });
 
+test('the likeliest move comes first, although an abandoned one has more games', () => {
+  const opponent = createOpponent(
+    formatGame('1. e4 e6', OLD).repeat(100),
+    formatGame('1. e4 c6').repeat(5),
+  );
+  expect(listLines(opponent)).toMatchObject([{ moves: 'e4 c6' }, { moves: 'e4 e6' }]);
+});
+
 test('a line counts no game that began with another move order', () => {
   const opponent = createOpponent(formatGame('1. d4 e6 2. c4 d5'), formatGame('1. c4 e6 2. d4 d5'));
   expect(listLines(opponent)[0]).toMatchObject({ results: { gameCount: 1 }, lineGameCount: 1 });

@@ -14,6 +14,8 @@ const MIN_ALTERNATIVE_SHARE = 0.15;
 const EARLY_PLY = 6;
 const MIN_EARLY_GAMES = 2;
 const MIN_LATE_GAMES = 3;
+/** With fewer games of the likeliest move, two recent games could outrank a dozen older ones. */
+const MIN_PREDICTED_GAMES = 5;
 
 const isRepeated = ({ games }) => games.length > 1;
 const byEvidence = (left, right) =>
@@ -26,11 +28,16 @@ function extendPath({ moves, weight }, { move, child, games }, share) {
 /** Their usual move, then its frequent alternatives. */
 function listTheirBranches(opponent, path) {
   const { id, edges, games } = path.node;
-  const branches = predictMoves(opponent, id).map(({ move, probability }) => {
+  const predictions = predictMoves(opponent, id);
+  const isPredictionReliable = predictions[0]?.games.length >= MIN_PREDICTED_GAMES;
+  const branches = predictions.map(({ move, probability }) => {
     const edge = edges.find((candidate) => candidate.move === move);
-    // The prediction alone would rank two recent games above a dozen older ones.
     const share = (probability + edge.games.length / games.length) / 2;
-    return { ...extendPath(path, edge, share), share, probability };
+    return {
+      ...extendPath(path, edge, isPredictionReliable ? probability : share),
+      share,
+      probability,
+    };
   });
   return (branches.some(isRepeated) ? branches.filter(isRepeated) : branches)
     .sort(byEvidence)
