@@ -1,28 +1,28 @@
 // Reads an entry list or pairings as copied from a results page: tab- or space-separated rows in
 // which names stand between ranks, titles, FIDE ids, federations, ratings and clubs.
-import { MAX_NAME_LENGTH } from '../contracts/players.js';
+import {
+  BYE_PATTERN,
+  CELL_SEPARATOR_PATTERN,
+  findNameTokens,
+  readEntry,
+  splitTokens,
+} from './entryFields.js';
 import { isFederation } from './federations.js';
-import { transliterate } from './names.js';
 
-const CELL_SEPARATOR_PATTERN = /\t|\s{2,}/;
-const TOKEN_PATTERN = /[^\s,()[\]"]+,?/g;
-// FIDE and national titles (French lists write them in lower case), categories, and the marker for women.
-const TITLE_PATTERN = /^(W?[GIFCN]M|w?[gfc]m|A[GIFC]M|[gmf]f?|I{1,3}|IV|MK|К?МС|[wW])$/;
 const PAIRING_RESULT_PATTERN = /(\s(?:[01½+-] ?[-–:] ?[01½+-]|1\/2 ?- ?1\/2|[-–—]|vs?\.?)\s)/;
 const SPACED_HYPHEN = ' - ';
-// One digit may number a namesake: 'Vladimir1'. Categories such as U8 and Sen65 do not fit.
-const NAME_WORD_PATTERN = /^(\D+|\D{2,}\d,?)$/;
-const NUMBERED_INITIAL_PATTERN = /^[A-Z]\d$/;
+const INITIALS_PAIRING_PATTERN = /^[^,]+, ?[A-Z]\.?-[^,]+, ?[A-Z]\.?$/;
 const FLAG_EMOJI_PATTERN = /\ud83c[\udde6-\uddff]/g;
 // Three or more names of several words each: 'Magnus Berg, Anna Nowak, Tom Ashby'.
 const NAME_SERIES_PATTERN = /^[^\s\d,]+( [^\s\d,]+)+(, [^\s\d,]+( [^\s\d,]+)+){2,}$/;
-const BYE_PATTERN = /^(bye|not paired|spielfrei|nicht ausgelost|exempt|libre)$/i;
 const NAME_HEADER_PATTERN =
   /^((player('s)?|full|family|last|first|given) )?(name|nome|naam|navn|namn|nazwisko|surname|players?|white|black|nachname|vorname|teilnehmer|spieler|weiß|schwarz|nombre|apellidos?|jugador|blancas|negras|nom|prénom|joueur|blancs|noirs|имя|фамилия|фио|игрок|участник|белые|черные|姓名|棋手|白方|黑方|الاسم|اللاعب)$/i;
 const NAME_PART_HEADER_PATTERN =
   /^((first|given) name|vorname|prénom|apellidos?|фамилия|surname)$/i;
 const OTHER_HEADER_PATTERN = /\b(rtg\w?|rating|elo|fed|fide\w*|club|result|title)\b|рейт/i;
-const ROUND_HEADING_PATTERN = /^(round|runde|ronde|ronda|тур|الجولة) \d+:?$/i;
+// 'Round 3', or '3. Runde am 10.01.2027' with a date or time.
+const ROUND_HEADING_PATTERN =
+  /^((round|runde|ronde|ronda|тур|الجولة) \d+|\d+\. ?(runde|ronde|ronda|тур)|第\d+轮)(:?$|\D{1,12}\d+[/.:-]\d\d)/i;
 // An empty line, a header cell on a line of its own, or the page's copyright notice.
 const IGNORED_LINE_PATTERN =
   /^(|no\.|nr\.|rk\.|name|fide ?id|fed|rtg\w?|rating|elo|title|sex|typ|club(\/city)?)$|©/i;
@@ -30,52 +30,6 @@ const CSV_HEADER_PATTERN = /(^|,)"?name"?,|,"?name"?$/i;
 const GROUPED_RATING_PATTERN = /(^|\t)([12])[.,\u00a0\u202f ](\d{3})(?=\t|$)/g;
 
 const MAX_LINE_LENGTH = 500;
-const MIN_RATING = 1000;
-const MAX_RATING = 2999;
-
-const hasLetter = (text) => /[a-z]/.test(transliterate(text));
-const isNameToken = (token) =>
-  hasLetter(token) && NAME_WORD_PATTERN.test(token) && !TITLE_PATTERN.test(token.replace(/,$/, ''));
-
-/** Fills in the first FIDE id, federation and rating among `tokens`. */
-function buildEntry(name, tokens) {
-  const values = tokens.map((token) => token.replace(/,$/, ''));
-  const isRating = (value) => /^\d{4}$/.test(value) && value >= MIN_RATING && value <= MAX_RATING;
-  return {
-    name: name.replace(/,$/, '').slice(0, MAX_NAME_LENGTH),
-    fideId: values.find((value) => /^\d{6,9}$/.test(value)) ?? null,
-    federation: values.find(isFederation) ?? null,
-    rating: Number(values.find(isRating)) || null,
-  };
-}
-
-const splitTokens = (text) => text.match(TOKEN_PATTERN) ?? [];
-
-/** Returns the first run of name words in a cell. In 'TAN Zhongyi CHN' only CHN is a federation. */
-function findNameTokens(cell) {
-  const tokens = splitTokens(cell);
-  const start = tokens.findIndex(isNameToken);
-  if (start < 0) return [];
-  const isCode = (token) => isFederation(token.replace(/,$/, ''));
-  const isNumberedInitial = (token, index) =>
-    index === start + 1 && tokens[start].endsWith(',') && NUMBERED_INITIAL_PATTERN.test(token);
-  // The second word of 'Zhongyi TAN CHN' is a surname, and that of 'Harikrishna IND' a federation.
-  const endsName = (token, index) =>
-    !(isNameToken(token) || isNumberedInitial(token, index)) ||
-    (isCode(token) && (index > start + 1 || !isCode(tokens[index + 1] ?? '')));
-  const end = tokens.findIndex((token, index) => index > start && endsName(token, index));
-  const nameTokens = tokens.slice(start, end < 0 ? undefined : end);
-  return nameTokens.length === 1 && (isCode(nameTokens[0]) || nameTokens[0].length === 1)
-    ? []
-    : nameTokens;
-}
-
-function readEntry(text, nameCells = text.split(CELL_SEPARATOR_PATTERN)) {
-  const nameTokens = nameCells.map(findNameTokens).find((tokens) => tokens.length > 0);
-  if (!nameTokens || BYE_PATTERN.test(nameTokens.join(' '))) return [];
-  const otherTokens = splitTokens(text).filter((token) => !nameTokens.includes(token));
-  return [buildEntry(nameTokens.join(' '), otherTokens)];
-}
 
 /** Returns `{ nameColumns, hasTabs, isSplitName }` for a header row, and null for any other line. */
 function readHeader(line) {
@@ -115,9 +69,22 @@ function mayBeHyphenatedName(leftText, rightText) {
   );
 }
 
+/** 'Berg-Nowak' is one surname or a pairing. A pairing names both players alike. */
+function readUnspacedRow(line) {
+  const entries = readEntry(line);
+  const pairing = line.split('-').flatMap((side) => readEntry(side));
+  const [leftForm, rightForm] = pairing.map(({ name }) => name.replace(/[^ ,]/g, ''));
+  if (pairing.length !== 2 || leftForm !== rightForm) return { entries };
+  if (INITIALS_PAIRING_PATTERN.test(entries[0]?.name)) return { entries: pairing };
+  return { entries, pairing, isPlayerOnTie: true };
+}
+
+const hasDetails = ({ fideId, federation, rating }) => Boolean(fideId || federation || rating);
+
 /** Returns a row whose `entries` keep each possible hyphenated name whole. */
 function readPlainRow(line) {
   const [firstSide, ...parts] = line.split(PAIRING_RESULT_PATTERN);
+  if (parts.length === 0) return readUnspacedRow(line);
   const sides = [firstSide];
   let joinedSides = [];
   for (let index = 0; index < parts.length; index += 2) {
@@ -131,7 +98,9 @@ function readPlainRow(line) {
   }
   const entries = sides.slice(0, 2).flatMap((side) => readEntry(side));
   const pairing = joinedSides.flatMap((side) => readEntry(side));
-  return entries.length === 1 && pairing.length === 2 ? { entries, pairing } : { entries };
+  if (entries.length !== 1 || pairing.length !== 2) return { entries };
+  // A pairing would give an id, federation or rating for both players.
+  return { entries, pairing, isPlayerOnTie: hasDetails(entries[0]) };
 }
 
 /** Returns `{ entries, pairing }`. Only an ambiguous row has `pairing`, its reading as two players. */
@@ -144,20 +113,17 @@ function readRow(line, header) {
   return readPlainRow(line);
 }
 
-const hasDetails = ({ fideId, federation, rating }) => Boolean(fideId || federation || rating);
-
 /**
  * 'Berg, Magnus - Tejas' is a pairing and 'Nowak, Anna - Lena' one player, so an ambiguous row is
- * read like most other rows. On a tie, an id, federation or rating means one player, since a pairing
- * would give it for both.
+ * read like most other rows.
  */
 function resolveEntries(rows) {
   const countRows = (entryCount) =>
     rows.filter(({ entries, pairing }) => !pairing && entries.length === entryCount).length;
   const [playerRowCount, pairingRowCount] = [countRows(1), countRows(2)];
-  return rows.flatMap(({ entries, pairing }) => {
+  return rows.flatMap(({ entries, pairing, isPlayerOnTie }) => {
     if (!pairing) return entries;
-    if (pairingRowCount === playerRowCount) return hasDetails(entries[0]) ? entries : pairing;
+    if (pairingRowCount === playerRowCount) return isPlayerOnTie ? entries : pairing;
     return pairingRowCount > playerRowCount ? pairing : entries;
   });
 }

@@ -144,9 +144,27 @@ test('an ambiguous row among single players is one hyphenated name', () => {
   ]);
 });
 
-test('a round heading is not a player', () => {
-  expect(listNames(['Round 3', 'Berg, Magnus - Tejas'])).toEqual(['Berg, Magnus', 'Tejas']);
+test.each([
+  [['Berg,M-Nowak,A'], ['Berg, M', 'Nowak, A']],
+  [['Berg-Nowak'], ['Berg-Nowak']],
+  [
+    ['Ashby - Ruiz', 'Berg-Nowak'],
+    ['Ashby', 'Ruiz', 'Berg', 'Nowak'],
+  ],
+  [
+    ['Ashby - Ruiz', 'Berg-Nowak, Anna'],
+    ['Ashby', 'Ruiz', 'Berg-Nowak, Anna'],
+  ],
+])('a hyphen without spaces in %j', (lines, expectedNames) => {
+  expect(listNames(lines)).toEqual(expectedNames);
 });
+
+test.each(['Round 3', 'Round 3 on 2027/01/10 at 15:00', '3. Runde am 10.01.2027', '第3轮'])(
+  'the heading %j is not a player',
+  (heading) => {
+    expect(listNames([heading, 'Berg, Magnus - Tejas'])).toEqual(['Berg, Magnus', 'Tejas']);
+  },
+);
 
 test('a quoted header is not a player', () => {
   expect(listNames(['"No.";"Name"', '"1";"Berg, Magnus"'])).toEqual(['Berg, Magnus']);
