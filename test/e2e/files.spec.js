@@ -159,6 +159,13 @@ test('deletes selected games, and restores them with Undo', async ({ app }) => {
   await expect(getGameRows(page)).toHaveCount(3);
 });
 
+test('a new filter clears the selection', async ({ app }) => {
+  const page = await openImportedFile(app);
+  await holdUntil(getGameRows(page).first(), () => page.getByText('1 selected').waitFor());
+  await fillField(page, 'Player, event or opening', 'riga sicilian');
+  await expect(page.getByText('0 selected')).toBeVisible();
+});
+
 test('Undo restores a deleted line after its board was closed', async ({ app }) => {
   const page = await openImportedFile(app);
   await getGameRows(page).last().click();

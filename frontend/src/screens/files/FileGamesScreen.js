@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import IconButton from '../../components/IconButton.js';
 import SearchField from '../../components/SearchField.js';
 import StatusMessage from '../../components/StatusMessage.js';
@@ -80,6 +81,11 @@ export default function FileGamesScreen({ navigation, route }) {
   const [filterText, setFilterText] = useState('');
   const [sort, setSort] = useState(GAME_SORTS[0]);
   const games = useFileGames({ fileId, sort, filterText });
+  // Delete must not reach games that the new filter hides.
+  const changeFilter = useLatestCallback((text) => {
+    if (selection.isActive && text !== filterText) selection.selectIds([]);
+    setFilterText(text);
+  });
   const { folders, files } = treeQuery.data ?? {};
   const file = files?.find(({ id }) => id === fileId);
   const frameProps = {
@@ -108,7 +114,7 @@ export default function FileGamesScreen({ navigation, route }) {
   );
   const controls = (
     <View style={styles.controls}>
-      <FilterField onSettled={setFilterText} />
+      <FilterField onSettled={changeFilter} />
       <SortButton sorts={GAME_SORTS} value={sort} onChange={setSort} />
     </View>
   );
