@@ -37,3 +37,17 @@ test('the games of a position load page by page', async ({ app, server }) => {
   await page.mouse.wheel(0, 5000);
   expect((await (await nextPage).json()).games).toHaveLength(40);
 });
+
+test('correcting the first year clears the error of the last', async ({ app, server }) => {
+  const { page } = app;
+  await app.open({ user: await server.createUser() });
+  await app.openTab('Database');
+  await pressButton(page, 'Search games');
+  await fillField(page, 'From year', '2020');
+  await fillField(page, 'To year', '2010');
+  await pressButton(page, 'Search');
+  await expect(page.getByRole('alert')).toHaveText('This is before the first year.');
+
+  await fillField(page, 'From year', '2005');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});

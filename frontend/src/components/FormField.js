@@ -2,8 +2,8 @@ import { useController } from 'react-hook-form';
 import TextField from './TextField.js';
 
 /** A TextField bound to react-hook-form. `errorText` is shown while the field's rules fail. */
-export default function FormField({ control, name, errorText, ...textFieldProps }) {
-  const { field, fieldState } = useController({ control, name });
+export default function FormField({ control, name, rules, errorText, ...textFieldProps }) {
+  const { field, fieldState } = useController({ control, name, rules });
   const { ref, value, onChange, onBlur } = field;
   return (
     <TextField

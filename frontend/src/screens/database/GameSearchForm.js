@@ -57,7 +57,7 @@ function YearFields({ control, getFieldProps }) {
   });
   return (
     <View style={styles.years}>
-      <FormField {...getYearProps('fromYear')} />
+      <FormField {...getYearProps('fromYear')} rules={{ deps: 'toYear' }} />
       <FormField {...getYearProps('toYear')} />
     </View>
   );
