@@ -1,6 +1,6 @@
 import { pasteAnalysis } from './support/analysis.js';
 import { playMoves } from './support/board.js';
-import { fillField, getButton, pressButton } from './support/controls.js';
+import { fillField, getButton, holdUntil, pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 test.use({ serverOptions: { seed: ['games'] } });
@@ -128,4 +128,13 @@ test('result bars write percentages as the language does', async ({ app, server 
   await app.open({ user: await server.createUser(), settings: { locale: 'de' } });
   await app.openTab('Datenbank');
   await expect(app.page.getByTestId('result-bar').first()).toHaveText(/^(\d+\s%)+$/);
+});
+
+test('holding Previous runs back through the line', async ({ app, server }) => {
+  const { page } = app;
+  await openDatabase(app, server);
+  await playMoves(page, ['e2e4', 'c7c5', 'g1f3']);
+  const previousButton = getButton(page, 'Previous move');
+  await holdUntil(previousButton, () => expect(previousButton).toBeDisabled());
+  await expect(getMoveRow(page, 'e4')).toBeEnabled();
 });

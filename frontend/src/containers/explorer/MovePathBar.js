@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import Notation from '../../components/board/Notation.js';
+import StepButton from '../../components/board/StepButton.js';
 import DeferredUpdate from '../../components/DeferredUpdate.js';
 import DirectionView from '../../components/DirectionView.js';
-import IconButton from '../../components/IconButton.js';
 import { useScreenReader } from '../../components/ScreenReaderContext.js';
 import Touchable from '../../components/Touchable.js';
 import Typography from '../../components/Typography.js';
@@ -99,16 +99,18 @@ export default function MovePathBar({ line, currentNode, onSelectNode }) {
       <DeferredUpdate>
         <PathMoves line={line} currentNode={currentNode} onSelect={selectNode} />
       </DeferredUpdate>
-      <IconButton
+      <StepButton
+        isCompact
         icon="chevron-left"
         label={t('board.previousMove')}
-        disabled={currentNode.parentId === null}
+        isEnabled={currentNode.parentId !== null}
         onPress={() => onSelectNode(currentNode.parentId)}
       />
-      <IconButton
+      <StepButton
+        isCompact
         icon="chevron-right"
         label={t('board.nextMove')}
-        disabled={currentNode.children.length === 0}
+        isEnabled={currentNode.children.length > 0}
         onPress={() => onSelectNode(currentNode.children[0])}
       />
     </DirectionView>
