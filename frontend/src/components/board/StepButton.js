@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics.js';
@@ -22,7 +22,8 @@ export default memoizeControl(function StepButton({
   // A button that becomes disabled while held may get no press-out event.
   if (isHeld && !isEnabled) setIsHeld(false);
 
-  useEffect(() => {
+  // A layout effect, so that the timer cannot fire after the render that disables the button.
+  useLayoutEffect(() => {
     if (!isHeld) return undefined;
     onPress();
     const timer = setInterval(onPress, REPEAT_INTERVAL_MS);
