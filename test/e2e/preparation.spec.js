@@ -74,7 +74,7 @@ test('one tap saves the preparation as an annotated game', async ({ app, server 
   await pressButton(page, 'Prepare');
   await pressButton(page, 'Save as annotated game');
   await pressButton(page, 'Open');
-  await expect(getVisibleText(page, /^Meets 1\.e4 with 1\.\.\.c6 /)).toBeVisible();
+  await expect(getVisibleText(page, /^Meets 1\.d4 with 1\.\.\.Nf6 /)).toBeVisible();
 });
 
 test("a misspelt name leads to the player's filtered games, which open on the board", async ({
