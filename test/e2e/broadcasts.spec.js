@@ -249,3 +249,21 @@ test('in Arabic, the first board is on the right', async ({ app, server }) => {
     .poll(async () => (await readLeftEdge('Adler')) - (await readLeftEdge('Costa')))
     .toBeGreaterThan(0);
 });
+
+test('rotating keeps the grid at the same board', async ({ app, server }) => {
+  const { page } = app;
+  const otherBoards = Array.from({ length: 60 }, (_, index) => ({
+    White: `White${index}`,
+    Black: `Black${index}`,
+  }));
+  await round.pushGames({ moves: OPENING }, SECOND_BOARD, ...otherBoards);
+  await openEvent(app, await server.createUser());
+  await getCards(page).first().hover();
+  await page.mouse.wheel(0, 2100);
+  const visibleCard = getButton(page, 'Open White14 against Black14');
+  await expect(visibleCard).toBeInViewport();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect(visibleCard).toBeInViewport();
+});

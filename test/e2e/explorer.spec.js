@@ -138,3 +138,23 @@ test('holding Previous runs back through the line', async ({ app, server }) => {
   await holdUntil(previousButton, () => expect(previousButton).toBeDisabled());
   await expect(getMoveRow(page, 'e4')).toBeEnabled();
 });
+
+test('rotating the analysis screen keeps the explorer’s open filter dialog and game list', async ({
+  app,
+  server,
+}) => {
+  const { page } = app;
+  const recentGamesTab = page.getByRole('tab', { name: 'Recent games' });
+  await app.open({ user: await server.createUser() });
+  await pressButton(page, 'New analysis');
+  await pressButton(page, 'Explorer');
+  await recentGamesTab.click();
+  await pressButton(page, 'Rating');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.getByText('Moves', { exact: true }).waitFor();
+  await page.getByRole('checkbox', { name: '2000–2200' }).click();
+
+  await expect(page.getByRole('button', { name: /^Rating: .*2000–2200/ })).toBeVisible();
+  await expect(recentGamesTab).toHaveAttribute('aria-selected', 'true');
+});

@@ -20,6 +20,8 @@ test('analysis board', async ({ tour, app: { page } }) => {
   await tour.getControl('switch', 'engine.title').click();
   await tour.pressButton('analysis.panels.explorer');
   await tour.captureStop('analysis-explorer', tour.getElement('explorer-move'));
+  await tour.pressButton('explorer.rating.name');
+  await tour.captureDialog('analysis-explorer-rating');
   await tour.pressButton('analysis.panels.explorer');
   await tour.pressButton('analysis.drawing.start');
   await tour.captureStop('analysis-drawing');

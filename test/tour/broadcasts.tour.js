@@ -16,6 +16,8 @@ test('broadcasts', async ({ tour, app, server }) => {
   await tour.captureStop('broadcast-team-boards', tour.getElement('board-card'));
   await tour.openTab('broadcasts.standings');
   await tour.captureStop('broadcast-team-standings', tour.getElement('standing'));
+  await tour.getControl('radio', 'broadcasts.players').click();
+  await tour.captureStop('broadcast-team-players', tour.getElement('standing'));
   await tour.goBack();
 
   await tour.getElement('top-boards').click();

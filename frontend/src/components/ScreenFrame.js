@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../theme/AppearanceContext.js';
 import { useContentInsets } from '../theme/layout.js';
+import DialogHost from './DialogHost.js';
 
 /**
  * The root of every screen: the page colour and the top and side safe areas. Scrolling content
@@ -26,7 +27,7 @@ export default function ScreenFrame({ hasBottomInset = false, children }) {
       onAccessibilityEscape={handleEscape}
       style={[styles.screen, insetStyle]}
     >
-      {children}
+      <DialogHost>{children}</DialogHost>
     </View>
   );
 }

@@ -1,18 +1,21 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
 import Notation from '../../components/board/Notation.js';
 import GameRow from '../../components/GameRow.js';
 import ListRow from '../../components/ListRow.js';
 import UnderlineTabs from '../../components/UnderlineTabs.js';
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
 import { useOpenPositionGames } from '../../hooks/useOpenPositionGames.js';
+import { selectExplorerGameList, setExplorerGameList } from '../../store/explorerGameListSlice.js';
 
 /** The top and recent games of an explorer reply. Each opens on the board at `fen`. */
 export default memo(function ExplorerGames({ fen, position, orientation, disabled }) {
   const { t } = useTranslation();
   const openAllGames = useOpenPositionGames(fen, orientation);
   const openAnalysis = useOpenAnalysis();
-  const [listName, setListName] = useState('topGames');
+  const dispatch = useDispatch();
+  const listName = useSelector(selectExplorerGameList);
   const games = position[listName];
 
   function openGame(index) {
@@ -28,7 +31,7 @@ export default memo(function ExplorerGames({ fen, position, orientation, disable
           { value: 'recentGames', label: t('explorer.recentGames') },
         ]}
         value={listName}
-        onChange={setListName}
+        onChange={(name) => dispatch(setExplorerGameList(name))}
       />
       {games.map(({ white, black, result, year, event, san }, index) => (
         <GameRow

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.js';
 import Chip from '../../components/Chip.js';
 import Dialog from '../../components/Dialog.js';
+import { useOpenDialog } from '../../components/DialogHost.js';
 import Section from '../../components/Section.js';
 import Stepper from '../../components/Stepper.js';
 import { SPACING } from '../../theme/metrics.js';
@@ -94,26 +95,17 @@ function RatingRangeDialog({ range, onChange, onClose }) {
 /** `range` is `{ minRating, maxRating }`, either of which may be undefined. */
 export default function RatingFilterChip({ range, onChange }) {
   const { t } = useTranslation();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const openDialog = useOpenDialog();
   const isActive = Boolean(range.minRating || range.maxRating);
   const name = t('explorer.rating.name');
   return (
-    <>
-      <Chip
-        hasMenu
-        label={isActive ? formatRange(t, range) : name}
-        aria-label={isActive ? `${name}: ${formatRange(t, range)}` : name}
-        isSelected={isActive}
-        onPress={() => setIsDialogOpen(true)}
-      />
-      {isDialogOpen && (
-        <RatingRangeDialog
-          range={range}
-          onChange={onChange}
-          onClose={() => setIsDialogOpen(false)}
-        />
-      )}
-    </>
+    <Chip
+      hasMenu
+      label={isActive ? formatRange(t, range) : name}
+      aria-label={isActive ? `${name}: ${formatRange(t, range)}` : name}
+      isSelected={isActive}
+      onPress={() => openDialog(RatingRangeDialog, { range, onChange })}
+    />
   );
 }
 

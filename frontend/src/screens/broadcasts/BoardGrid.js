@@ -13,21 +13,21 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics.js';
 import BoardCard from './BoardCard.js';
 import { createNameFilter } from './createNameFilter.js';
 import NoMatchMessage from './NoMatchMessage.js';
+import { useRetainedScrollIndex } from './useRetainedScrollIndex.js';
 import { useShortNames } from './useShortNames.js';
 
-const MIN_TABLET_CARD_WIDTH = 200;
-const PHONE_COLUMN_COUNTS = { portrait: 2, landscape: 4 };
+const MIN_CARD_WIDTHS = { phone: 150, tablet: 200 };
+const MIN_COLUMN_COUNT = 2;
 // Each cell adds half a gap on both sides of its card.
 const SIDE_PADDING = SPACING.gutter - SPACING.gap / 2;
 
 const getBoardKey = (board) => board.gameId;
 
 function useGridMetrics(width) {
-  const { isTablet, isLandscape } = useWindowLayout();
+  const { isTablet } = useWindowLayout();
   const innerWidth = width - 2 * SIDE_PADDING;
-  const columnCount = isTablet
-    ? Math.floor(innerWidth / (MIN_TABLET_CARD_WIDTH + SPACING.gap))
-    : PHONE_COLUMN_COUNTS[isLandscape ? 'landscape' : 'portrait'];
+  const minCellWidth = MIN_CARD_WIDTHS[isTablet ? 'tablet' : 'phone'] + SPACING.gap;
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(innerWidth / minCellWidth));
   return { columnCount, cardWidth: Math.floor(innerWidth / columnCount) - SPACING.gap };
 }
 
@@ -80,6 +80,7 @@ function BoardList({
   const { isFollowed } = useFollowedPlayers();
   const arrangedBoards = useArrangedBoards(boards, searchText, isFollowed);
   const shortNames = useShortNames(boards);
+  const scrollProps = useRetainedScrollIndex();
   const renderCard = useCallback(
     ({ item }) => (
       <BoardCard
@@ -96,7 +97,8 @@ function BoardList({
   );
   return (
     <VirtualList
-      key={`${round.id}:${columnCount}`}
+      key={columnCount}
+      {...scrollProps}
       data={arrangedBoards}
       numColumns={columnCount}
       renderItem={renderCard}
@@ -124,7 +126,9 @@ export default function BoardGrid({ query, width, ...listProps }) {
   );
   return (
     <QueryBoundary query={query} skeleton={skeleton} hasBanner={false}>
-      {({ boards }) => <BoardList boards={boards} {...metrics} {...listProps} />}
+      {({ boards }) => (
+        <BoardList key={listProps.round.id} boards={boards} {...metrics} {...listProps} />
+      )}
     </QueryBoundary>
   );
 }

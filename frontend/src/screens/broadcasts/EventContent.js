@@ -42,14 +42,6 @@ export default function EventContent({ broadcast, connection, searchText }) {
   const openPlayer = useLatestCallback((player) => {
     navigation.navigate('BroadcastPlayer', { broadcastId: broadcast.id, playerId: player.id });
   });
-  const renderStandings = (panelWidth) => (
-    <StandingsPanel
-      broadcastId={broadcast.id}
-      width={panelWidth}
-      searchText={searchText}
-      onOpenPlayer={openPlayer}
-    />
-  );
 
   return (
     <TextScaleProvider isDense>
@@ -74,11 +66,9 @@ export default function EventContent({ broadcast, connection, searchText }) {
         cachedAt={boardsQuery.currentData?.cachedAt}
       />
       <View style={styles.columns}>
-        <View style={styles.mainColumn}>
-          <DeferredUpdate>
-            {tab === 'standings' && !hasSideColumn ? (
-              renderStandings(contentWidth)
-            ) : (
+        <DeferredUpdate>
+          {(hasSideColumn || tab === 'boards') && (
+            <View style={styles.mainColumn}>
               <BoardGrid
                 query={boardsQuery}
                 round={round}
@@ -88,12 +78,19 @@ export default function EventContent({ broadcast, connection, searchText }) {
                 onOpenGame={openGame}
                 onOpenPlayer={openPlayer}
               />
-            )}
-          </DeferredUpdate>
-        </View>
-        {hasSideColumn && (
-          <View style={styles.sideColumn}>{renderStandings(SIDE_COLUMN_WIDTH)}</View>
-        )}
+            </View>
+          )}
+          {(hasSideColumn || tab === 'standings') && (
+            <View style={hasSideColumn ? styles.sideColumn : styles.mainColumn}>
+              <StandingsPanel
+                broadcastId={broadcast.id}
+                width={hasSideColumn ? SIDE_COLUMN_WIDTH : contentWidth}
+                searchText={searchText}
+                onOpenPlayer={openPlayer}
+              />
+            </View>
+          )}
+        </DeferredUpdate>
       </View>
     </TextScaleProvider>
   );

@@ -65,22 +65,24 @@ const ProfileContent = memo(function ProfileContent({
   function renderGamePanels() {
     if (opponent.games.length === 0) return <NoGamesMessage />;
     if (!games) return <SkeletonRows />;
-    const openings = <TopOpenings games={games} isSideBySide={isSinglePage} onSelect={showGames} />;
-    const history = (
-      <GameHistory
-        playerId={opponent.player.id}
-        games={games}
-        filter={filter}
-        onChangeFilter={setFilter}
-      />
-    );
-    if (!isSinglePage) return tab === 'openings' ? openings : history;
     return (
       <>
-        <View style={styles.openings} onLayout={(event) => recordHeight('openings', event)}>
-          {openings}
-        </View>
-        {history}
+        {(isSinglePage || tab === 'openings') && (
+          <View
+            style={isSinglePage && styles.openings}
+            onLayout={(event) => recordHeight('openings', event)}
+          >
+            <TopOpenings games={games} isSideBySide={isSinglePage} onSelect={showGames} />
+          </View>
+        )}
+        {(isSinglePage || tab === 'games') && (
+          <GameHistory
+            playerId={opponent.player.id}
+            games={games}
+            filter={filter}
+            onChangeFilter={setFilter}
+          />
+        )}
       </>
     );
   }

@@ -62,29 +62,27 @@ function OpeningList({ games, color, collapsedCount, onSelect }) {
 export default function TopOpenings({ isSideBySide, ...listProps }) {
   const { t } = useTranslation();
   const [selectedColor, setSelectedColor] = useState('white');
-
-  if (isSideBySide) {
-    return (
+  const shownColors = isSideBySide ? COLORS : [selectedColor];
+  const collapsedCount = isSideBySide ? SIDE_BY_SIDE_FAMILY_COUNT : COLLAPSED_FAMILY_COUNT;
+  return (
+    <>
+      {!isSideBySide && (
+        <SegmentPicker
+          label={t('players.filterNames.color')}
+          options={COLORS.map((color) => ({ value: color, label: t(`profile.as.${color}`) }))}
+          value={selectedColor}
+          onChange={setSelectedColor}
+          style={styles.picker}
+        />
+      )}
       <View style={styles.columns}>
-        {COLORS.map((color) => (
+        {shownColors.map((color) => (
           <View key={color} style={styles.fill}>
-            <OpeningList {...listProps} color={color} collapsedCount={SIDE_BY_SIDE_FAMILY_COUNT} />
+            <OpeningList {...listProps} color={color} collapsedCount={collapsedCount} />
           </View>
         ))}
       </View>
-    );
-  }
-  return (
-    <View>
-      <SegmentPicker
-        label={t('players.filterNames.color')}
-        options={COLORS.map((color) => ({ value: color, label: t(`profile.as.${color}`) }))}
-        value={selectedColor}
-        onChange={setSelectedColor}
-        style={styles.picker}
-      />
-      <OpeningList {...listProps} color={selectedColor} collapsedCount={COLLAPSED_FAMILY_COUNT} />
-    </View>
+    </>
   );
 }
 
