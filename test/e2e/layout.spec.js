@@ -1,5 +1,6 @@
 // Quick checks of rotation and large text. `npm run tour` covers every screen.
 import { pasteAnalysis } from './support/analysis.js';
+import { playMoves } from './support/board.js';
 import { getButton, holdUntil, listOverlappedControls, pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { inspectTextLayout } from './support/textLayout.js';
@@ -66,6 +67,20 @@ test('rotating there and back keeps the explorer sheet open', async ({ app }) =>
   await getMovesTab(page).waitFor({ state: 'detached' });
 
   await expect(page.getByText('See what masters play')).toBeInViewport();
+});
+
+test.describe('with text at 130% on a small phone in landscape', () => {
+  test.use({ isMobile: true, viewport: { width: 640, height: 360 } });
+
+  test('the analysis panel cuts no German label', async ({ app }) => {
+    const { page } = app;
+    await app.open({ fontScale: 1.3, settings: { locale: 'de' } });
+    await pressButton(page, 'Neue Analyse');
+    await playMoves(page, ['e2e4']);
+
+    await expect(getButton(page, 'Partieanalyse')).toBeVisible();
+    expect(await listLayoutFaults(page)).toEqual([]);
+  });
 });
 
 test.describe('with text at 200% on a small phone', () => {

@@ -8,6 +8,7 @@ import Typography from './Typography.js';
 /**
  * A 56-high row: an `icon` or a `leading` element, a label over a detail, then a `value` and
  * a `trailing` element. `action` is a control of its own, outside the pressable area.
+ * `isExpanded` shows a long label and detail in full.
  * With large text, the value goes under the label; very large text takes the icon's room too.
  */
 export default function ListRow({
@@ -21,10 +22,12 @@ export default function ListRow({
   hasChevron = false,
   isDestructive = false,
   isSelected = false,
+  isExpanded = false,
   ...pressableProps
 }) {
   const styles = useStyles(createStyles);
   const { hasLargeText, hasVeryLargeText } = useTextScale();
+  const hasLineLimit = !isExpanded && !hasLargeText;
   const hasValue = value !== undefined;
   const content = (
     <>
@@ -36,12 +39,12 @@ export default function ListRow({
         <Typography
           variant="row"
           color={isDestructive ? 'danger' : 'text'}
-          numberOfLines={hasLargeText ? undefined : 2}
+          numberOfLines={hasLineLimit ? 2 : undefined}
         >
           {label}
         </Typography>
         {Boolean(detail) && (
-          <Typography variant="detail" color="muted" numberOfLines={hasLargeText ? undefined : 3}>
+          <Typography variant="detail" color="muted" numberOfLines={hasLineLimit ? 3 : undefined}>
             {detail}
           </Typography>
         )}

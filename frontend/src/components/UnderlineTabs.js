@@ -54,7 +54,7 @@ const createStyles = (colors) =>
       flexShrink: 1,
       minHeight: MIN_TOUCH_SIZE,
       justifyContent: 'center',
-      paddingHorizontal: SPACING.gap,
+      paddingHorizontal: SPACING.small,
       borderBottomWidth: 2,
       borderBottomColor: 'transparent',
     },

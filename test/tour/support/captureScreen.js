@@ -1,4 +1,4 @@
-// Resizes the open screen through the five window sizes, saving a picture and checking each.
+// Resizes the open screen through the six window sizes, saving a picture and checking each.
 import path from 'node:path';
 import { expect } from '@playwright/test';
 import { inspectTextLayout } from '../../e2e/support/textLayout.js';
@@ -6,6 +6,7 @@ import { inspectTextLayout } from '../../e2e/support/textLayout.js';
 // `insets` are the system bars and the notch. The last size is the one that the tour navigates in.
 const VIEWPORTS = [
   { width: 360, height: 640, insets: { top: 24 } },
+  { width: 640, height: 360, insets: { top: 24 } },
   { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } },
   { width: 1180, height: 820, insets: { top: 24, bottom: 20 } },
   { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },

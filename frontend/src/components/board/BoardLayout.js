@@ -68,7 +68,7 @@ export default function BoardLayout({
   const mode = useBoardLayoutMode();
   const insets = useContentInsets();
   const { height } = useWindowDimensions();
-  const { fontScale } = useTextScale();
+  const { fontScale, hasLargeText } = useTextScale();
   const hasTabBar = useContext(HasTabBarContext);
   const hasToolbar = Boolean(slots.toolbar);
   const size = computeBoardSize({
@@ -78,6 +78,7 @@ export default function BoardLayout({
     hasEvaluationBar: Boolean(renderEvaluationBar),
     hasToolbar,
     hasSecondary: Boolean(slots.secondary),
+    hasLargeText,
     playerRowCount: [aboveBoard, belowBoard].filter(Boolean).length,
     boardFooterHeight,
     maxBoardHeightRatio,

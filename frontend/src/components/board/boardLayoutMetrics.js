@@ -7,7 +7,7 @@ export const PLAYER_ROW_HEIGHT = 36;
 
 export const HEADER_HEIGHT = 48;
 export const EVALUATION_BAR_THICKNESS = 8;
-const MIN_SIDE_PANEL_WIDTH = 300;
+const MIN_SIDE_PANEL_WIDTHS = { normalText: 300, largeText: 360 };
 const MIN_BOARD_SIZE = 192;
 const TABLET_WIDE_WIDTH_RATIO = 0.58;
 const TABLET_UPRIGHT_HEIGHT_RATIOS = { onePanel: 0.66, twoPanels: 0.55 };
@@ -20,6 +20,7 @@ export function computeBoardSize({
   hasEvaluationBar,
   hasToolbar,
   hasSecondary,
+  hasLargeText,
   playerRowCount,
   boardFooterHeight,
   maxBoardHeightRatio,
@@ -29,7 +30,8 @@ export function computeBoardSize({
   const playerRowsHeight = playerRowCount * PLAYER_ROW_HEIGHT;
   const toolbarHeight = hasToolbar ? TOOLBAR_HEIGHT : 0;
   const freeHeight = height - HEADER_HEIGHT - playerRowsHeight - boardFooterHeight;
-  const widthBesidePanel = width - barThickness - MIN_SIDE_PANEL_WIDTH;
+  const minPanelWidth = MIN_SIDE_PANEL_WIDTHS[hasLargeText ? 'largeText' : 'normalText'];
+  const widthBesidePanel = width - barThickness - minPanelWidth;
   const uprightHeightRatio = TABLET_UPRIGHT_HEIGHT_RATIOS[hasSecondary ? 'twoPanels' : 'onePanel'];
 
   const limitsByMode = {

@@ -2,6 +2,7 @@ import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import ScreenFrame from '../../components/ScreenFrame.js';
+import ScrollContent from '../../components/ScrollContent.js';
 import StatusMessage from '../../components/StatusMessage.js';
 import TopBar from '../../components/TopBar.js';
 import SignInGate from '../../containers/SignInGate.js';
@@ -41,11 +42,13 @@ export default function GameSearchScreen({ navigation, route }) {
               {criteria ? (
                 <MasterGameList criteria={criteria} orientation={orientation} hasPosition={false} />
               ) : (
-                <StatusMessage
-                  icon="database-search-outline"
-                  title={t('gameSearch.gamesTitle')}
-                  message={t('gameSearch.hint')}
-                />
+                <ScrollContent>
+                  <StatusMessage
+                    icon="database-search-outline"
+                    title={t('gameSearch.gamesTitle')}
+                    message={t('gameSearch.hint')}
+                  />
+                </ScrollContent>
               )}
             </View>
           )}

@@ -65,6 +65,7 @@ export const MistakeRow = memo(function MistakeRow({ mistake, variant, isSelecte
       detail={t('review.bestWas', { move: formatNotation(betterText) })}
       trailing={<ScoreChange before={mistake.before} after={mistake.after} />}
       isSelected={isSelected}
+      isExpanded={isSelected}
       onPress={() => onSelectPly(ply)}
     />
   );

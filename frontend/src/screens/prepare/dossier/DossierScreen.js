@@ -17,7 +17,7 @@ import StatusMessage from '../../../components/StatusMessage.js';
 import TopBar from '../../../components/TopBar.js';
 import QueryBoundary from '../../../containers/QueryBoundary.js';
 import SignInGate from '../../../containers/SignInGate.js';
-import { useWindowLayout } from '../../../theme/layout.js';
+import { useHasRoomForColumns, useWindowLayout } from '../../../theme/layout.js';
 import { SPACING } from '../../../theme/metrics.js';
 import { joinDetails } from '../../../utils/joinDetails.js';
 import FollowButton from '../../../containers/FollowButton.js';
@@ -31,6 +31,7 @@ import SavePreparationButton from './SavePreparationButton.js';
 import SummaryCards from './SummaryCards.js';
 import { useFindings } from './useFindings.js';
 
+const MIN_BUTTON_ROW_WIDTH = 480;
 const SECTION_NAMES = [
   'gaps',
   'preparedLines',
@@ -43,7 +44,7 @@ const SECTION_NAMES = [
 function Findings({ opponent, userColor, filter, onClearFilter }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isWide } = useWindowLayout();
+  const hasButtonRow = useHasRoomForColumns(MIN_BUTTON_ROW_WIDTH);
   const [isChoosingRepertoire, setIsChoosingRepertoire] = useState(false);
   const findings = useFindings(opponent, userColor, filter);
   const { player } = opponent;
@@ -79,20 +80,20 @@ function Findings({ opponent, userColor, filter, onClearFilter }) {
           onOpen={openTree}
           onChooseRepertoire={() => setIsChoosingRepertoire(true)}
         />
-        <View style={[styles.actions, isWide && styles.row]}>
+        <View style={[styles.actions, hasButtonRow && styles.row]}>
           <Button
             icon="file-tree"
             label={t('dossier.walkTree', {
               games: t('common.gameCount', { count: findings.gameCount }),
             })}
             onPress={() => openTree([])}
-            style={isWide && styles.fill}
+            style={hasButtonRow && styles.fill}
           />
           <SavePreparationButton
             player={player}
             userColor={userColor}
             findings={findings}
-            style={isWide && styles.fill}
+            style={hasButtonRow && styles.fill}
           />
         </View>
       </View>
