@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { puzzleAttempts, puzzles } from '../../backend/db/schema/puzzles.js';
 import { createPuzzleRow } from '../support/puzzleRows.js';
-import { dragPiece, expectPiece, playMoves } from './support/board.js';
+import { dragPiece, expectPiece, getSquare, playMoves } from './support/board.js';
 import { pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -40,6 +40,25 @@ test('an illegal drop is not an attempt', async ({ app, server }) => {
   await dragPiece(app.page, 'a1', 'c3');
   await playMoves(app.page, ['b1b8']);
   await expect.poll(readAttempts).toEqual([{ puzzleId: 'first', solved: true }]);
+});
+
+test('a drag that begins during the opponent’s move is played', async ({ app, server }) => {
+  const { page } = app;
+  await openPuzzle(app, server);
+  await playMoves(page, ['a1a8']);
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 1000);
+  await pressButton(page, 'Retry');
+  await expectPiece(page, 'h8', null);
+  await getSquare(page, 'b1').hover();
+  await page.mouse.down();
+
+  await page.clock.resume();
+  await expectPiece(page, 'h8', 'bk');
+  await getSquare(page, 'b8').hover();
+  await page.mouse.up();
+
+  await expectPiece(page, 'b8', 'wr');
 });
 
 test('a solution found on retry is not rated', async ({ app, server }) => {

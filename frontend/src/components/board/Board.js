@@ -21,7 +21,7 @@ function getSquareStates(lastMove, selection) {
 
 /**
  * With `drawing`, `{ color, onDrawArrow, onMarkSquare }`, touches draw shapes instead of moving.
- * `isLocked` ignores them for a while, as on the opponent's turn.
+ * `isLocked` prevents moves for a while, as on the opponent's turn.
  */
 export default function Board({
   fen,

@@ -54,16 +54,17 @@ export function useBoardGesture({
           if (event.pointerType === PointerType.KEY) return;
           const square = getCellSquare(getPointCell(event, squareSize), orientation);
           if (square === null) return;
-          const isDraggable = sharedDraggableSquares.value.includes(square);
-          touch.value = { from: square, to: square, isDraggable, isDragging: false };
+          touch.value = { from: square, to: square, isDragging: false };
           scheduleOnRN(handlePress, square);
         })
         .onUpdate(({ x, y, translationX, translationY }) => {
           if (touch.value === null) return;
-          const { from, to: previousTo, isDraggable, isDragging } = touch.value;
+          const { from, to: previousTo, isDragging } = touch.value;
           if (!isDragging && Math.hypot(translationX, translationY) < DRAG_START_DISTANCE) return;
           const to = getCellSquare(getPointCell({ x, y }, squareSize), orientation);
-          touch.value = { from, to, isDraggable, isDragging: true };
+          touch.value = { from, to, isDragging: true };
+          // Checked on each update, since a locked board can be unlocked during the touch.
+          const isDraggable = drag.value?.isLifted || sharedDraggableSquares.value.includes(from);
           if (isDraggable) drag.value = { square: from, x, y, isLifted: true };
           if (to !== previousTo) scheduleOnRN(handleDrag, from, to);
         })

@@ -16,6 +16,7 @@ export function useMoveInput({ fen, variant, isEnabled, onMove }) {
   const [selection, setSelection] = useState(null);
   const selectionRef = useRef(null);
   const isSecondPressRef = useRef(false);
+  const isPressPendingRef = useRef(false);
   const draggableSquares = useMemo(
     () => (isEnabled ? listMovableSquares(fen) : []),
     [fen, isEnabled],
@@ -43,20 +44,32 @@ export function useMoveInput({ fen, variant, isEnabled, onMove }) {
   }
 
   function handlePress(square) {
+    isPressPendingRef.current = !isEnabled;
     isSecondPressRef.current = selectionRef.current?.square === square;
     if (selectionRef.current?.targets.has(square)) moveSelectedPiece(square);
     else if (!draggableSquares.includes(square)) updateSelection(null);
     else updateSelection({ square, targets: mapMoveTargets(fen, variant, square) });
   }
 
+  /** A touch that began while `isEnabled` was false selects its piece once it is true. */
+  function applyPendingPress(square) {
+    if (isPressPendingRef.current && isEnabled) handlePress(square);
+  }
+
   function handleRelease(fromSquare, toSquare) {
+    applyPendingPress(fromSquare);
     if (selectionRef.current?.square !== fromSquare) return;
     if (toSquare !== fromSquare) moveSelectedPiece(toSquare);
     else if (isSecondPressRef.current) updateSelection(null);
   }
 
   return {
-    input: { draggableSquares, onPress: handlePress, onRelease: handleRelease },
+    input: {
+      draggableSquares,
+      onPress: handlePress,
+      onDrag: applyPendingPress,
+      onRelease: handleRelease,
+    },
     selection,
     promoteTo: (type) => submitMove(selection.square + selection.promotionSquare + type),
     cancelPromotion: () => updateSelection(null),
