@@ -8,7 +8,6 @@ import {
 import { unpackGame } from '@rookscout/core/masters/unpackGame.js';
 import { isNameOfPlayer, listNamesakes } from '@rookscout/core/players/nameIdentity.js';
 import { lruMemoize } from '@reduxjs/toolkit';
-import { loadOpeningIndex } from '../openingIndex.js';
 
 /** Resolves to the PGN of the games in `library` that the dossier's player may have played. */
 export async function exportOpponentGames(library, dossier) {
@@ -60,5 +59,5 @@ export function createOpponents({ dossiers, libraries, sessionStore }) {
     openOpponent.clearCache();
   });
 
-  return { openOpponent, loadGame, loadOpeningIndex };
+  return { openOpponent, loadGame };
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useNotationFormatter } from '../../../components/board/useNotationFormatter.js';
 import { useRepertoire } from '../../../hooks/useRepertoires.js';
 import { useFormatters } from '../../../i18n/formatters.js';
-import { useOpponentTree } from '../useOpponentTree.js';
+import { getOpponentTree } from '../getOpponentTree.js';
 import { describeFindings } from './describeFindings.js';
 
 /**
@@ -19,7 +19,7 @@ export function useFindings(opponent, userColor, filter) {
   const { formatPercent } = useFormatters();
   const formatNotation = useNotationFormatter();
   const repertoire = useRepertoire(userColor);
-  const opponentTree = useOpponentTree(opponent, userColor, filter);
+  const opponentTree = getOpponentTree(opponent, userColor, filter);
   const { tree } = opponentTree;
 
   const findings = useMemo(() => {

@@ -1,12 +1,14 @@
 import { useEffect, useState } from 'react';
-import { useServices } from '../../../hooks/useServices.js';
+import { useSelector } from 'react-redux';
+import { loadOpeningIndex } from '../../../services/openingIndex.js';
+import { selectIsSignedIn } from '../../../store/sessionSlice.js';
 
-/** Returns the index that names games' openings, or null while it is built. */
+/** Returns the index that names games' openings, or null while it is built and for a guest. */
 export function useOpeningIndex() {
-  const { opponents } = useServices();
+  const isSignedIn = useSelector(selectIsSignedIn);
   const [openingIndex, setOpeningIndex] = useState(null);
   useEffect(() => {
-    opponents.loadOpeningIndex().then(setOpeningIndex, console.warn);
-  }, [opponents]);
+    if (isSignedIn) loadOpeningIndex().then(setOpeningIndex, console.warn);
+  }, [isSignedIn]);
   return openingIndex;
 }

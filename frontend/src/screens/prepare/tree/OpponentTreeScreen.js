@@ -29,7 +29,7 @@ import { joinDetails } from '../../../utils/joinDetails.js';
 import { shortenOpeningName } from '../../../utils/shortenOpeningName.js';
 import GameFilterChips from '../GameFilterChips.js';
 import { useOpponent } from '../useOpponent.js';
-import { useOpponentTree } from '../useOpponentTree.js';
+import { getOpponentTree } from '../getOpponentTree.js';
 import MastersPanel from './MastersPanel.js';
 import OpponentMoveTable from './OpponentMoveTable.js';
 import PositionGames from './PositionGames.js';
@@ -51,7 +51,7 @@ const OpponentTree = memo(function OpponentTree({ opponent, params, onBack }) {
   const { fen } = node;
   const opening = useOpeningName(game, node.id);
   const repertoire = useRepertoire(userColor);
-  const opponentTree = useOpponentTree(opponent, userColor, filter);
+  const opponentTree = getOpponentTree(opponent, userColor, filter);
   const report = useMemo(
     () => describePosition(opponentTree, fen, repertoire),
     [opponentTree, fen, repertoire],
