@@ -1,14 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../theme/AppearanceContext.js';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics.js';
-import { useTextScale } from '../theme/TextScaleContext.js';
-import Button from './Button.js';
 import Icon from './Icon.js';
+import MessageRow from './MessageRow.js';
 import { useAnnouncement } from './ScreenReaderContext.js';
-import Typography from './Typography.js';
-
-// An action that would leave the message less than this goes under it.
-const MIN_MESSAGE_WIDTH = 120;
 
 const TONE_ICONS = {
   accent: 'information-outline',
@@ -25,7 +20,6 @@ export default function Notice({
   style,
 }) {
   const { colors } = useAppearance();
-  const { fontScale } = useTextScale();
   useAnnouncement(message);
   return (
     <View
@@ -33,12 +27,7 @@ export default function Notice({
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, style]}
     >
       <Icon name={icon} size={20} color={tone} />
-      <View style={styles.content}>
-        <Typography style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
-          {message}
-        </Typography>
-        {action && <Button variant="text" style={styles.action} {...action} />}
-      </View>
+      <MessageRow message={message} action={action} />
     </View>
   );
 }
@@ -52,14 +41,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gap,
     borderRadius: RADII.input,
   },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: SPACING.small,
-  },
-  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.small },
-  action: { flexShrink: 1 },
 });

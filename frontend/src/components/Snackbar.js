@@ -7,12 +7,11 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useAppearance, useStyles } from '../theme/AppearanceContext.js';
 import { TAB_BAR, useContentInsets, useWindowLayout } from '../theme/layout.js';
 import { MAX_FORM_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../theme/metrics.js';
-import { TextScaleProvider, useTextScale } from '../theme/TextScaleContext.js';
+import { TextScaleProvider } from '../theme/TextScaleContext.js';
 import { joinDetails } from '../utils/joinDetails.js';
-import Button from './Button.js';
+import MessageRow from './MessageRow.js';
 import { useScreenReader } from './ScreenReaderContext.js';
 import SlideIn from './SlideIn.js';
-import Typography from './Typography.js';
 
 const SHORT_DURATION_MS = 2600;
 // Errors and messages with an action need time to be read and answered.
@@ -26,7 +25,6 @@ const FLOATING_BUTTON_CLEARANCE = 80;
 const TOP_BAR_ACTIONS_CLEARANCE = 4 * MIN_TOUCH_SIZE + SPACING.small;
 // Fits the narrowest panel beside a board.
 const CORNER_WIDTH = 284;
-const MIN_MESSAGE_WIDTH = 120;
 
 const SnackbarContext = createContext(null);
 
@@ -48,7 +46,6 @@ function Snackbar({ snackbar, onChange }) {
   const { colors } = useAppearance();
   const styles = useStyles(createStyles);
   const positionStyle = usePositionStyle(Boolean(action));
-  const { fontScale } = useTextScale();
   const screenReader = useScreenReader();
   const longDurationMs = screenReader.isEnabled ? SCREEN_READER_DURATION_MS : LONG_DURATION_MS;
   const durationMs = action || tone === 'danger' ? longDurationMs : SHORT_DURATION_MS;
@@ -75,16 +72,12 @@ function Snackbar({ snackbar, onChange }) {
         style={styles.snackbar}
       >
         <View style={[styles.edge, { backgroundColor: colors[tone] }]} />
-        <View style={styles.content}>
-          <Typography
-            weight={600}
-            style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
-            onPress={() => onChange(null)}
-          >
-            {message}
-          </Typography>
-          {action && <Button variant="text" label={action.label} onPress={handleAction} />}
-        </View>
+        <MessageRow
+          message={message}
+          action={action && { label: action.label, onPress: handleAction }}
+          weight={600}
+          onPress={() => onChange(null)}
+        />
       </SlideIn>
     </View>
   );
@@ -135,12 +128,4 @@ const createStyles = (colors) =>
       boxShadow: `0 6px 20px ${colors.shadow}`,
     },
     edge: { width: 5, alignSelf: 'stretch' },
-    content: {
-      flex: 1,
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'flex-end',
-    },
-    message: { flexGrow: 1, paddingVertical: SPACING.small },
   });
