@@ -28,7 +28,8 @@ const FormSchema = z.preprocess(
     fromYear: toLatinDigits(values.fromYear),
     toYear: toLatinDigits(values.toYear),
   }),
-  GameSearchQuerySchema,
+  // The schema splits `speeds`, which a request must send comma-separated.
+  GameSearchQuerySchema.transform((query) => ({ ...query, speeds: query.speeds?.join(',') })),
 );
 
 const omitEmptyValues = (values) =>
