@@ -55,6 +55,7 @@ test('a drag that begins during the opponent’s move is played', async ({ app, 
 
   await page.clock.resume();
   await expectPiece(page, 'h8', 'bk');
+  await expect(getSquare(page, 'b1')).toHaveAttribute('aria-label', /selected/);
   await getSquare(page, 'b8').hover();
   await page.mouse.up();
 

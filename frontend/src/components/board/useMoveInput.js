@@ -2,6 +2,7 @@
 import { getTurn } from '@rookscout/core/chess/fen.js';
 import { playUci } from '@rookscout/core/chess/rules.js';
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { mapPiecesBySquare } from './boardPieces.js';
 import { mapMoveTargets } from './moveTargets.js';
 
@@ -16,7 +17,8 @@ export function useMoveInput({ fen, variant, isEnabled, onMove }) {
   const [selection, setSelection] = useState(null);
   const selectionRef = useRef(null);
   const isSecondPressRef = useRef(false);
-  const isPressPendingRef = useRef(false);
+  // The square of a touch that began while `isEnabled` was false and has not ended.
+  const heldSquareRef = useRef(null);
   const draggableSquares = useMemo(
     () => (isEnabled ? listMovableSquares(fen) : []),
     [fen, isEnabled],
@@ -26,10 +28,6 @@ export function useMoveInput({ fen, variant, isEnabled, onMove }) {
     selectionRef.current = nextSelection;
     setSelection(nextSelection);
   }
-
-  useLayoutEffect(() => {
-    if (selectionRef.current !== null) updateSelection(null);
-  }, [fen, isEnabled]);
 
   function submitMove(uci) {
     updateSelection(null);
@@ -44,31 +42,36 @@ export function useMoveInput({ fen, variant, isEnabled, onMove }) {
   }
 
   function handlePress(square) {
-    isPressPendingRef.current = !isEnabled;
+    heldSquareRef.current = isEnabled ? null : square;
     isSecondPressRef.current = selectionRef.current?.square === square;
     if (selectionRef.current?.targets.has(square)) moveSelectedPiece(square);
     else if (!draggableSquares.includes(square)) updateSelection(null);
     else updateSelection({ square, targets: mapMoveTargets(fen, variant, square) });
   }
 
-  /** A touch that began while `isEnabled` was false selects its piece once it is true. */
-  function applyPendingPress(square) {
-    if (isPressPendingRef.current && isEnabled) handlePress(square);
+  function clearHeldSquare() {
+    heldSquareRef.current = null;
   }
 
   function handleRelease(fromSquare, toSquare) {
-    applyPendingPress(fromSquare);
+    clearHeldSquare();
     if (selectionRef.current?.square !== fromSquare) return;
     if (toSquare !== fromSquare) moveSelectedPiece(toSquare);
     else if (isSecondPressRef.current) updateSelection(null);
   }
 
+  const resetSelection = useLatestCallback(() => {
+    if (selectionRef.current !== null) updateSelection(null);
+    if (heldSquareRef.current !== null) handlePress(heldSquareRef.current);
+  });
+  useLayoutEffect(() => resetSelection(), [fen, isEnabled, resetSelection]);
+
   return {
     input: {
       draggableSquares,
       onPress: handlePress,
-      onDrag: applyPendingPress,
       onRelease: handleRelease,
+      onCancel: clearHeldSquare,
     },
     selection,
     promoteTo: (type) => submitMove(selection.square + selection.promotionSquare + type),
