@@ -21,7 +21,21 @@ function clearFocus(event) {
   getSelection().removeAllRanges();
 }
 
+/** After a tap, the browser clicks whatever has since appeared under the finger. A phone does not. */
+function ignoreClicksOnNewElements() {
+  let pressedElement = null;
+  const recordPress = ({ target }) => (pressedElement = target);
+  const filterClick = (event) => {
+    const isRelated =
+      event.target.contains(pressedElement) || pressedElement?.contains(event.target);
+    if (event.pointerType === 'touch' && !isRelated) event.stopPropagation();
+  };
+  window.addEventListener('pointerdown', recordPress, true);
+  window.addEventListener('click', filterClick, true);
+}
+
 export function emulateTouchScreen() {
   for (const type of HOVER_EVENT_TYPES) window.addEventListener(type, ignoreHover, true);
   window.addEventListener('mousedown', clearFocus);
+  ignoreClicksOnNewElements();
 }
