@@ -22,12 +22,13 @@ const TABLET_BOARD_SIZE = 272;
 
 function PhoneCard({ preview, actions }) {
   const { boardProps, ...rowProps } = preview ?? {};
-  const boardSize = useTextScale().hasVeryLargeText ? SMALL_BOARD_SIZE : PHONE_BOARD_SIZE;
+  const { hasLargeText, hasVeryLargeText } = useTextScale();
+  const boardSize = hasLargeText ? SMALL_BOARD_SIZE : PHONE_BOARD_SIZE;
   return (
     <Card isFlush>
       {preview ? (
         <ListRow
-          leading={<MiniBoard {...boardProps} size={boardSize} />}
+          leading={!hasVeryLargeText && <MiniBoard {...boardProps} size={boardSize} />}
           hasChevron
           {...rowProps}
         />

@@ -20,13 +20,13 @@ export default memo(function PlayerIdentity({ opponent: { player, games } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isWide } = useWindowLayout();
-  const { hasVeryLargeText } = useTextScale();
+  const { hasLargeText } = useTextScale();
   const summarizePlayer = usePlayerSummary();
   const ratingHistory = useMemo(() => buildRatingHistory(games), [games]);
   return (
     <View style={styles.container}>
       <View style={styles.header}>
-        {!hasVeryLargeText && <PlayerAvatar name={player.name} size={isWide ? 56 : 72} />}
+        {!hasLargeText && <PlayerAvatar name={player.name} size={isWide ? 56 : 72} />}
         <View style={styles.names}>
           <Typography variant={isWide ? 'heading' : 'title'}>{player.name}</Typography>
           <View style={styles.details}>
