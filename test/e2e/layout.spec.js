@@ -69,6 +69,25 @@ test('rotating there and back keeps the explorer sheet open', async ({ app }) =>
   await expect(page.getByText('See what masters play')).toBeInViewport();
 });
 
+test('rotating keeps the scroll position of a tab’s screen', async ({ app }) => {
+  const { page } = app;
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open();
+  await app.openTab('More');
+  await pressButton(page, 'Settings');
+  const firstRow = page.getByRole('button', { name: 'Language' });
+  await firstRow.hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(firstRow).not.toBeInViewport();
+
+  await page.setViewportSize({ width: 640, height: 360 });
+  // The tab bar has become the rail once its last tab is at the left edge.
+  const lastTab = page.getByRole('tab', { name: 'More' });
+  await expect.poll(async () => (await lastTab.boundingBox()).x).toBe(0);
+
+  await expect(firstRow).not.toBeInViewport();
+});
+
 test.describe('with text at 130% on a small phone in landscape', () => {
   test.use({ isMobile: true, viewport: { width: 640, height: 360 } });
 

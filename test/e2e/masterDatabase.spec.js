@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { fillField, pressButton } from './support/controls.js';
+import { fillField, getButton, pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 test.use({ serverOptions: { seed: ['players', 'games'] } });
@@ -23,6 +23,46 @@ test('a game found by player and year opens on the board', async ({ app, server 
   await expect(getGameRows(page).first()).toContainText('2020');
   await getGameRows(page).first().click();
   await expect(page.getByText(/1 of \d+/).filter({ visible: true })).toBeVisible();
+});
+
+test('the form’s filter chips reach the search request', async ({ app, server }) => {
+  const { page } = app;
+  await app.open({ user: await server.createUser() });
+  await app.openTab('Database');
+  await pressButton(page, 'Search games');
+  await pressButton(page, 'Result');
+  await pressButton(page, 'Draw');
+  await pressButton(page, 'Rating');
+  await page.getByRole('checkbox', { name: '2000–2200' }).click();
+  await pressButton(page, 'Time control');
+  await pressButton(page, 'Rapid + Blitz');
+  await getButton(page, 'Time control: Rapid + Blitz').waitFor();
+
+  const request = page.waitForRequest(/\/master-games\?/);
+  await pressButton(page, 'Search');
+
+  expect(Object.fromEntries(new URL((await request).url()).searchParams)).toEqual({
+    result: '1/2-1/2',
+    minRating: '2000',
+    maxRating: '2200',
+    speeds: 'rapid,blitz',
+  });
+});
+
+test('rotating to portrait keeps the found games in view', async ({ app, server }) => {
+  const { page } = app;
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.open({ user: await server.createUser() });
+  await app.openTab('Database');
+  await pressButton(page, 'Search games');
+  await fillField(page, 'Player', PLAYER.name);
+  await pressButton(page, 'Search');
+  await expect(getGameRows(page).first()).toContainText(PLAYER.name);
+
+  await page.setViewportSize({ width: 390, height: 844 });
+
+  await expect(getButton(page, 'Search')).toBeHidden();
+  await expect(getGameRows(page).first()).toContainText(PLAYER.name);
 });
 
 test('the games of a position load page by page', async ({ app, server }) => {

@@ -4,10 +4,11 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import Deferred from '../components/Deferred.js';
+import { RetainedStateProvider } from '../hooks/useRetainedState.js';
 import { useServices } from '../hooks/useServices.js';
 import { selectHasSessionExpired, selectUserId } from '../store/sessionSlice.js';
 import { useAppearance } from '../theme/AppearanceContext.js';
-import { HasTabBarContext, useWindowLayout } from '../theme/layout.js';
+import { HasTabBarContext } from '../theme/layout.js';
 import { ignoreRepeatedActions } from './ignoreRepeatedActions.js';
 import { ACCOUNT_SCOPED_SCREEN_NAMES, FULL_SCREENS, TAB_STACK_SCREENS, TABS } from './routes.js';
 import ScreenErrorBoundary from './ScreenErrorBoundary.js';
@@ -21,6 +22,9 @@ import {
 const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 // Boards reach the screen's edge, where iOS's back swipe would take an a-file piece's drag.
 const FULL_SCREEN_OPTIONS = { ...STACK_OPTIONS, gestureEnabled: false };
+// TabBar floats over the screens in every layout. Changing `tabBarPosition` would reorder the
+// navigator's views on rotation, which resets their focus and scroll positions.
+const TAB_OPTIONS = { headerShown: false };
 
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -28,7 +32,9 @@ const Tab = createBottomTabNavigator();
 function renderScreenLayout({ navigation, children }) {
   return (
     <ScreenErrorBoundary navigation={navigation}>
-      <Deferred>{children}</Deferred>
+      <RetainedStateProvider>
+        <Deferred>{children}</Deferred>
+      </RetainedStateProvider>
     </ScreenErrorBoundary>
   );
 }
@@ -59,12 +65,11 @@ function MainTabs({ navigation }) {
   useIncomingFiles(navigation);
   useImportAnnouncement(navigation);
   useConflictAnnouncement(navigation);
-  const { isWide } = useWindowLayout();
   return (
     <HasTabBarContext value>
       <Tab.Navigator
         tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
-        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+        screenOptions={TAB_OPTIONS}
       >
         {TABS.map((tab) => (
           <Tab.Screen key={tab.id} name={`${tab.name}Tab`}>

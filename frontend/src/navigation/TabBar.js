@@ -96,6 +96,10 @@ const createStyles = (colors) =>
       boxShadow: `0 6px 20px ${colors.shadow}, 0 56px 24px 32px ${colors.page}`,
     },
     rail: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      start: 0,
       justifyContent: 'center',
       borderEndWidth: 1,
       borderColor: colors.border,

@@ -3,7 +3,6 @@ import { analysisSlice } from './analysisSlice.js';
 import { chessClockSlice, startChessClock } from './chessClockSlice.js';
 import { deviceSlice } from './deviceSlice.js';
 import { explorerFilterSlice } from './explorerFilterSlice.js';
-import { explorerGameListSlice } from './explorerGameListSlice.js';
 import { librarySlice } from './librarySlice.js';
 import { startOfflineDatabase } from './offlineDatabaseApi.js';
 import { startPuzzleSync } from './puzzleApi.js';
@@ -21,7 +20,6 @@ const rootReducer = combineSlices(
   chessClockSlice,
   deviceSlice,
   explorerFilterSlice,
-  explorerGameListSlice,
   sessionSlice,
   settingsSlice,
   librarySlice,

@@ -26,14 +26,14 @@ export function useContentInsets() {
   const { width, isWide } = useWindowLayout();
   // The larger side is used for both, so that mirroring cannot put content under a notch.
   const side = Math.max(insets.left, insets.right);
-  const hasRail = hasTabBar && isWide;
+  const railWidth = hasTabBar && isWide ? TAB_BAR.railWidth : 0;
   const dockHeight = hasTabBar && !isWide ? TAB_BAR.height + TAB_BAR.margin : 0;
   return {
     top: insets.top,
     bottom: insets.bottom + dockHeight,
-    start: hasRail ? 0 : side,
+    start: side + railWidth,
     end: side,
-    contentWidth: width - 2 * side - (hasRail ? TAB_BAR.railWidth : 0),
+    contentWidth: width - 2 * side - railWidth,
   };
 }
 

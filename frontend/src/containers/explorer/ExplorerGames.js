@@ -1,21 +1,19 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
 import Notation from '../../components/board/Notation.js';
 import GameRow from '../../components/GameRow.js';
 import ListRow from '../../components/ListRow.js';
 import UnderlineTabs from '../../components/UnderlineTabs.js';
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
 import { useOpenPositionGames } from '../../hooks/useOpenPositionGames.js';
-import { selectExplorerGameList, setExplorerGameList } from '../../store/explorerGameListSlice.js';
+import { useRetainedState } from '../../hooks/useRetainedState.js';
 
 /** The top and recent games of an explorer reply. Each opens on the board at `fen`. */
 export default memo(function ExplorerGames({ fen, position, orientation, disabled }) {
   const { t } = useTranslation();
   const openAllGames = useOpenPositionGames(fen, orientation);
   const openAnalysis = useOpenAnalysis();
-  const dispatch = useDispatch();
-  const listName = useSelector(selectExplorerGameList);
+  const [listName, setListName] = useRetainedState('explorerGameList', 'topGames');
   const games = position[listName];
 
   function openGame(index) {
@@ -31,7 +29,7 @@ export default memo(function ExplorerGames({ fen, position, orientation, disable
           { value: 'recentGames', label: t('explorer.recentGames') },
         ]}
         value={listName}
-        onChange={(name) => dispatch(setExplorerGameList(name))}
+        onChange={setListName}
       />
       {games.map(({ white, black, result, year, event, san }, index) => (
         <GameRow

@@ -80,7 +80,7 @@ function BoardList({
   const { isFollowed } = useFollowedPlayers();
   const arrangedBoards = useArrangedBoards(boards, searchText, isFollowed);
   const shortNames = useShortNames(boards);
-  const scrollProps = useRetainedScrollIndex();
+  const scrollProps = useRetainedScrollIndex(`boards:${round.id}`, arrangedBoards.length);
   const renderCard = useCallback(
     ({ item }) => (
       <BoardCard
@@ -97,7 +97,6 @@ function BoardList({
   );
   return (
     <VirtualList
-      key={columnCount}
       {...scrollProps}
       data={arrangedBoards}
       numColumns={columnCount}
@@ -127,7 +126,12 @@ export default function BoardGrid({ query, width, ...listProps }) {
   return (
     <QueryBoundary query={query} skeleton={skeleton} hasBanner={false}>
       {({ boards }) => (
-        <BoardList key={listProps.round.id} boards={boards} {...metrics} {...listProps} />
+        <BoardList
+          key={`${listProps.round.id}:${metrics.columnCount}`}
+          boards={boards}
+          {...metrics}
+          {...listProps}
+        />
       )}
     </QueryBoundary>
   );

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import SegmentPicker from '../../components/SegmentPicker.js';
@@ -8,6 +8,7 @@ import Typography from '../../components/Typography.js';
 import VirtualList from '../../components/VirtualList.js';
 import QueryBoundary from '../../containers/QueryBoundary.js';
 import { useFollowedPlayers } from '../../hooks/useFollowedPlayers.js';
+import { useRetainedState } from '../../hooks/useRetainedState.js';
 import { useGetStandingsQuery } from '../../store/broadcastsApi.js';
 import { useContentInsets } from '../../theme/layout.js';
 import { SPACING } from '../../theme/metrics.js';
@@ -79,7 +80,7 @@ function StandingsTable({ standings, tieBreaks, isTeamTable, width, searchText, 
 
 function StandingsTables({ reply: { players, tieBreaks, teams, teamTieBreaks }, ...tableProps }) {
   const { t } = useTranslation();
-  const [table, setTable] = useState('teams');
+  const [table, setTable] = useRetainedState('standingsTable', 'teams');
   const isTeamTable = teams.length > 0 && table === 'teams';
   if (players.length === 0) {
     return (

@@ -1,20 +1,24 @@
-import { useMemo, useRef } from 'react';
+import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import { useRetainedValues } from '../../hooks/useRetainedState.js';
 
-/** Returns VirtualList props that scroll a remounted list back to its first visible item. */
-export function useRetainedScrollIndex() {
-  const listRef = useRef(null);
-  const firstVisibleIndexRef = useRef(0);
-  return useMemo(
-    () => ({
-      ref: listRef,
-      onScroll() {
-        firstVisibleIndexRef.current = listRef.current.getFirstVisibleIndex();
-      },
-      onLoad() {
-        const index = firstVisibleIndexRef.current;
-        if (index > 0) listRef.current.scrollToIndex({ index });
-      },
-    }),
-    [],
-  );
+// Only the user's scrolling counts: restoring rounds the index down to the start of its row.
+const VIEWABILITY_CONFIG = {
+  waitForInteraction: true,
+  itemVisiblePercentThreshold: 50,
+  minimumViewTime: 0,
+};
+
+/** Returns VirtualList props that mount the list at the item where `listName` was last scrolled to. */
+export function useRetainedScrollIndex(listName, itemCount) {
+  const retainedValues = useRetainedValues();
+  const [retainedIndex] = useState(retainedValues.get(listName));
+  const onViewableItemsChanged = useLatestCallback(({ viewableItems: [firstItem] }) => {
+    if (firstItem) retainedValues.set(listName, firstItem.index);
+  });
+  return {
+    initialScrollIndex: retainedIndex > 0 && retainedIndex < itemCount ? retainedIndex : undefined,
+    viewabilityConfig: VIEWABILITY_CONFIG,
+    onViewableItemsChanged,
+  };
 }

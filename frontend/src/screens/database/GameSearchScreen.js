@@ -1,6 +1,7 @@
-import { startTransition, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import ScrollContent from '../../components/ScrollContent.js';
 import StatusMessage from '../../components/StatusMessage.js';
@@ -19,10 +20,23 @@ export default function GameSearchScreen({ navigation, route }) {
   const { criteria: initialCriteria, orientation } = route.params ?? {};
   const [criteria, setCriteria] = useState(initialCriteria);
 
+  const openResults = (searchedCriteria) =>
+    navigation.navigate('MasterGames', { criteria: searchedCriteria, orientation });
+
+  // Rotating to portrait keeps the games in view, unless the user is typing in the form.
+  const handleNarrowing = useLatestCallback(() => {
+    if (criteria && navigation.isFocused() && !Keyboard.isVisible()) openResults(criteria);
+  });
+  const wasWideRef = useRef(isWide);
+  useEffect(() => {
+    if (wasWideRef.current && !isWide) handleNarrowing();
+    wasWideRef.current = isWide;
+  }, [isWide, handleNarrowing]);
+
   function searchGames(nextCriteria) {
     Keyboard.dismiss();
     startTransition(() => setCriteria(nextCriteria));
-    if (!isWide) navigation.navigate('MasterGames', { criteria: nextCriteria, orientation });
+    if (!isWide) openResults(nextCriteria);
   }
 
   return (

@@ -51,15 +51,24 @@ const ProfileContent = memo(function ProfileContent({
   const tab = tabNames.includes(selectedTab) ? selectedTab : tabNames[0];
   const scrollStyle = { paddingBottom: bottom + SPACING.section };
 
-  function showGames(gameFilter) {
+  function filterHistory(gameFilter) {
     setFilter(gameFilter);
     setSelectedTab('games');
+  }
+
+  function showGames(gameFilter) {
+    filterHistory(gameFilter);
     const { identity, openings } = heightsRef.current;
     scrollRef.current.scrollTo({ y: isSinglePage ? openings : identity, animated: isSinglePage });
   }
 
   function recordHeight(part, { nativeEvent }) {
     heightsRef.current[part] = nativeEvent.layout.height;
+  }
+
+  // Rotating to portrait then shows the tab of the part that was in view.
+  function selectTabByOffset({ nativeEvent: { contentOffset } }) {
+    setSelectedTab(contentOffset.y > heightsRef.current.openings / 2 ? 'games' : 'openings');
   }
 
   function renderGamePanels() {
@@ -80,7 +89,7 @@ const ProfileContent = memo(function ProfileContent({
             playerId={opponent.player.id}
             games={games}
             filter={filter}
-            onChangeFilter={setFilter}
+            onChangeFilter={filterHistory}
           />
         )}
       </>
@@ -111,6 +120,7 @@ const ProfileContent = memo(function ProfileContent({
         ref={scrollRef}
         style={styles.mainColumn}
         contentContainerStyle={scrollStyle}
+        onScroll={isSinglePage ? selectTabByOffset : undefined}
         stickyHeaderIndices={[1]}
         keyboardShouldPersistTaps="handled"
       >

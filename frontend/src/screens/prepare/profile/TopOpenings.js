@@ -5,13 +5,14 @@ import {
   summarizeResults,
 } from '@rookscout/core/masters/preparation/playerGames.js';
 import { listTopOpenings } from '@rookscout/core/masters/preparation/topOpenings.js';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button.js';
 import Section from '../../../components/Section.js';
 import SegmentPicker from '../../../components/SegmentPicker.js';
 import StatusMessage from '../../../components/StatusMessage.js';
+import { useRetainedState } from '../../../hooks/useRetainedState.js';
 import { useFormatters } from '../../../i18n/formatters.js';
 import { SPACING } from '../../../theme/metrics.js';
 import OpeningRows from './OpeningRows.js';
@@ -23,7 +24,7 @@ const SIDE_BY_SIDE_FAMILY_COUNT = 3;
 function OpeningList({ games, color, collapsedCount, onSelect }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useRetainedState(`openingsExpanded:${color}`, false);
   const colorGames = useMemo(
     () => filterGames(games, { color }).filter(isCountedGame),
     [games, color],
@@ -61,7 +62,7 @@ function OpeningList({ games, color, collapsedCount, onSelect }) {
 /** `games` are classified. `onSelect({ color, opening })` shows the games of an opening. */
 export default function TopOpenings({ isSideBySide, ...listProps }) {
   const { t } = useTranslation();
-  const [selectedColor, setSelectedColor] = useState('white');
+  const [selectedColor, setSelectedColor] = useRetainedState('openingsColor', 'white');
   const shownColors = isSideBySide ? COLORS : [selectedColor];
   const collapsedCount = isSideBySide ? SIDE_BY_SIDE_FAMILY_COUNT : COLLAPSED_FAMILY_COUNT;
   return (
