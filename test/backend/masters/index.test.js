@@ -140,6 +140,10 @@ test.each([
   expect(found.sort()).toEqual(expected.sort());
 });
 
+test('no game has a player as their own opponent', async () => {
+  expect(await searchAllPages({ player: PLAYER, opponent: PLAYER })).toEqual([]);
+});
+
 test('search results come newest first', async () => {
   const dates = (await searchAllPages({ player: PLAYER })).map(({ date }) => date);
   expect(dates).toEqual([...dates].sort().reverse());

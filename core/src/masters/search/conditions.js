@@ -36,6 +36,17 @@ export function createNameCondition(nameIds, color) {
   return createTermCondition(ROW_KINDS.nameGames, nameIds, matchesGame);
 }
 
+/** Matches the games with the two on opposite sides, even if their name ids overlap. */
+export function createPairingCondition(playerNameIds, opponentNameIds) {
+  const matchesSides = (bytes, playerField, opponentField) =>
+    playerNameIds.includes(readField(bytes, playerField)) &&
+    opponentNameIds.includes(readField(bytes, opponentField));
+  const matchesGame = (bytes) =>
+    matchesSides(bytes, FIELDS.whiteNameId, FIELDS.blackNameId) ||
+    matchesSides(bytes, FIELDS.blackNameId, FIELDS.whiteNameId);
+  return { listKeys: () => null, matchesGame };
+}
+
 export function createEventCondition(eventIds) {
   const idSet = new Set(eventIds);
   return createTermCondition(ROW_KINDS.eventGames, eventIds, (bytes) =>

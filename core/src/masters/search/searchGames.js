@@ -8,6 +8,7 @@ import {
   createEventCondition,
   createNameCondition,
   createOpeningCondition,
+  createPairingCondition,
   createPositionCondition,
   createYearCondition,
 } from './conditions.js';
@@ -24,6 +25,7 @@ async function buildConditions(store, index, criteria) {
   return [
     playerNameIds && createNameCondition(playerNameIds, color),
     opponentNameIds && createNameCondition(opponentNameIds, color && getOppositeColor(color)),
+    playerNameIds && opponentNameIds && createPairingCondition(playerNameIds, opponentNameIds),
     event && createEventCondition(await store.findEventIds(listEventSearchPatterns(event))),
     (fromYear || toYear) &&
       createYearCondition([fromYear ?? MIN_SEARCHED_YEAR, toYear ?? MAX_SEARCHED_YEAR]),
