@@ -8,8 +8,6 @@ export function useOpenPositionGames(fen, orientation) {
   const { sinceYear, ...filter } = useSelector(selectExplorerFilter);
   return () => {
     const criteria = { fen, ...filter, fromYear: sinceYear };
-    navigation.dispatch(
-      StackActions.push('MasterGames', { criteria, orientation, canRefine: true }),
-    );
+    navigation.dispatch(StackActions.push('GameSearch', { criteria, orientation }));
   };
 }

@@ -16,7 +16,6 @@ import ClockScreen from '../screens/clock/ClockScreen.js';
 import CloudEngineScreen from '../screens/cloud/CloudEngineScreen.js';
 import DatabaseScreen from '../screens/database/DatabaseScreen.js';
 import GameSearchScreen from '../screens/database/GameSearchScreen.js';
-import MasterGamesScreen from '../screens/database/MasterGamesScreen.js';
 import PositionEditorScreen from '../screens/editor/PositionEditorScreen.js';
 import FileGamesScreen from '../screens/files/FileGamesScreen.js';
 import FilesScreen from '../screens/files/FilesScreen.js';
@@ -56,7 +55,6 @@ const SHARED_SCREENS = {
   PlayerProfile: () => PlayerProfileScreen,
   Dossier: () => DossierScreen,
   GameSearch: () => GameSearchScreen,
-  MasterGames: () => MasterGamesScreen,
 };
 
 /** Opened inside the current tab, with the tab bar visible. */

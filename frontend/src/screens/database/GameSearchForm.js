@@ -1,46 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  GameSearchQuerySchema,
-  MAX_SEARCH_TEXT_LENGTH,
-} from '@rookscout/core/contracts/gameSearch.js';
-import { toLatinDigits } from '@rookscout/core/numbers.js';
-import { useFormState } from 'react-hook-form';
+import { MAX_SEARCH_TEXT_LENGTH } from '@rookscout/core/contracts/gameSearch.js';
+import { memo } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
-import { z } from 'zod';
 import Button from '../../components/Button.js';
 import FormField from '../../components/FormField.js';
 import ScrollContent from '../../components/ScrollContent.js';
 import SegmentPicker from '../../components/SegmentPicker.js';
-import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { SPACING } from '../../theme/metrics.js';
 import OpeningSuggestions from './OpeningSuggestions.js';
 import PositionSummary from './PositionSummary.js';
 import SearchFilters from './SearchFilters.js';
 
-const EMPTY_VALUES = { player: '', opponent: '', color: '', event: '', opening: '' };
 const MIN_SUGGESTION_LENGTH = 3;
-
-const FormSchema = z.preprocess(
-  (values) => ({
-    ...values,
-    fromYear: toLatinDigits(values.fromYear),
-    toYear: toLatinDigits(values.toYear),
-  }),
-  // The schema splits `speeds`, which a request must send comma-separated.
-  GameSearchQuerySchema.transform((query) => ({ ...query, speeds: query.speeds?.join(',') })),
-);
-
-const omitEmptyValues = (values) =>
-  Object.fromEntries(Object.entries(values).filter(([, value]) => value));
-
-const toFormValues = ({ fromYear = '', toYear = '', ...criteria }) => ({
-  ...EMPTY_VALUES,
-  ...criteria,
-  fromYear: String(fromYear),
-  toYear: String(toYear),
-});
 
 /** Subscribes to the errors itself, so that a submission does not render the whole form. */
 function YearFields({ control, getFieldProps }) {
@@ -64,18 +36,10 @@ function YearFields({ control, getFieldProps }) {
   );
 }
 
-export default function GameSearchForm({ initialCriteria = {}, orientation, onSearch }) {
+/** Takes the result of useGameSearchForm as props. */
+export default memo(function GameSearchForm({ control, changeValues, submitForm, orientation }) {
   const { t } = useTranslation();
-  const { control, handleSubmit, watch, setValue } = useDraftForm('gameSearch', {
-    resolver: zodResolver(FormSchema),
-    defaultValues: toFormValues(initialCriteria),
-  });
-  const values = watch();
-  const submitForm = useLatestCallback(
-    handleSubmit((criteria) => onSearch(omitEmptyValues(criteria))),
-  );
-  const changeValues = (changes) =>
-    Object.entries(changes).forEach(([name, value]) => setValue(name, value));
+  const values = useWatch({ control });
 
   const getFieldProps = (name) => ({
     control,
@@ -124,7 +88,7 @@ export default function GameSearchForm({ initialCriteria = {}, orientation, onSe
       <Button icon="magnify" label={t('gameSearch.search')} onPress={submitForm} />
     </ScrollContent>
   );
-}
+});
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.small },
