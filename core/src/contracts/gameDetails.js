@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { toLatinDigits } from '../numbers.js';
 
 const MAX_HEADER_LENGTH = 255;
+// Stands for an unknown year, in which February 29 may exist.
+const LEAP_YEAR = 2000;
 const DATE_PATTERN = /^(\d{4}|\?{4})\.(0[1-9]|1[0-2]|\?\?)\.(0[1-9]|[12]\d|3[01]|\?\?)$/;
 
 /** Completes "2026-3" to PGN's "2026.03.??". */
@@ -12,6 +14,13 @@ function normalizeDate(text) {
   return [year, month.padStart(2, '0'), day.padStart(2, '0'), ...extraParts].join('.');
 }
 
+function isPossibleDate(date) {
+  if (!DATE_PATTERN.test(date)) return false;
+  const [year, month, day] = date.split('.').map(Number);
+  if (Number.isNaN(month) || Number.isNaN(day)) return true;
+  return new Date(Date.UTC(year || LEAP_YEAR, month - 1, day)).getUTCDate() === day;
+}
+
 const TextSchema = z.string().trim().max(MAX_HEADER_LENGTH);
 const RatingSchema = z
   .string()
@@ -19,7 +28,7 @@ const RatingSchema = z
   .overwrite(toLatinDigits)
   .regex(/^\d{0,4}$/);
 const DateSchema = TextSchema.transform(normalizeDate).refine(
-  (date) => date === '' || DATE_PATTERN.test(date),
+  (date) => date === '' || isPossibleDate(date),
 );
 
 const SCHEMAS_BY_HEADER = {

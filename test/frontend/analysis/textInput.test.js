@@ -41,6 +41,10 @@ describe('game details', () => {
     ['2026-3-4', '2026.03.04'],
     ['1959', '1959.??.??'],
     ['2026.13.01', undefined],
+    ['2026.02.29', undefined],
+    ['2027-4-31', undefined],
+    ['2028.02.29', '2028.02.29'],
+    ['????.02.29', '????.02.29'],
     ['14.03.2026', undefined],
   ])('the date %s is stored as %s', (text, expectedDate) => {
     expect(parseDetails({ Date: text }).data?.Date).toBe(expectedDate);
