@@ -50,6 +50,19 @@ test('each side can have its own time', async ({ app: { page } }) => {
   await expect(getFace(page, 'Black')).toContainText('1:00');
 });
 
+test('Black’s own time survives switching “Same time for both” on and off', async ({
+  app: { page },
+}) => {
+  const equalSidesSwitch = page.getByRole('switch', { name: 'Same time for both' });
+  const blackMinutes = page.getByRole('group', { name: 'Black' }).getByLabel('Minutes');
+  await openCustomForm(page);
+  await equalSidesSwitch.click();
+  await blackMinutes.fill('7');
+  await equalSidesSwitch.click();
+  await equalSidesSwitch.click();
+  await expect(blackMinutes).toHaveValue('7');
+});
+
 test('a base time of zero is refused beside its field', async ({ app: { page } }) => {
   await saveCustomControl(page, { Minutes: '0' });
   await expect(page.getByRole('alert')).toHaveText('Set at least one second.');

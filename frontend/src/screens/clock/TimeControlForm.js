@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -46,9 +47,13 @@ export default function TimeControlForm({ form: { control, getValues, setValue }
     name: ['hasEqualSides', 'hasSecondPeriod'],
   });
 
+  const wereBlackFieldsShownRef = useRef(!hasEqualSides);
+  const changeValue = (name, value) => setValue(name, value, { shouldDirty: true });
+
   function setHasEqualSides(value) {
-    setValue('black', { ...getValues('white') });
-    setValue('hasEqualSides', value);
+    if (!wereBlackFieldsShownRef.current) changeValue('black', { ...getValues('white') });
+    wereBlackFieldsShownRef.current = true;
+    changeValue('hasEqualSides', value);
   }
 
   return (
@@ -84,7 +89,7 @@ export default function TimeControlForm({ form: { control, getValues, setValue }
         <ToggleRow
           label={t('clock.secondPeriod')}
           value={hasSecondPeriod}
-          onValueChange={(value) => setValue('hasSecondPeriod', value)}
+          onValueChange={(value) => changeValue('hasSecondPeriod', value)}
         />
       </Card>
     </>
