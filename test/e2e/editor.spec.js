@@ -38,6 +38,18 @@ test('sets up a position by tapping and dragging, and opens it', async ({ app })
   await expect(page.getByTestId('position-caption')).toHaveText('Draw: insufficient material');
 });
 
+test('the start position is standard chess, also after a Chess960 FEN', async ({ app }) => {
+  const page = await openEditor(app);
+  await page.getByTestId('editor-fen').click();
+  await fillField(page, 'FEN', 'nrbkqbrn/pppppppp/8/8/8/8/PPPPPPPP/NRBKQBRN w GBgb - 0 1');
+  await pressButton(page, 'Set up position');
+  await expect(page.getByRole('switch', { name: 'Chess960' })).toBeChecked();
+
+  await pressButton(page, 'Start position');
+
+  await expect(page.getByRole('switch', { name: 'Chess960' })).not.toBeChecked();
+});
+
 test('offers only the castling rights and en passant squares that a FEN allows', async ({
   app,
 }) => {

@@ -101,7 +101,7 @@ export default function PositionEditorScreen({ navigation, route: { params = {} 
       <ToolbarButton
         icon="checkerboard"
         label={t('analysis.startPosition')}
-        onPress={() => loadFen({ fen: START_FEN })}
+        onPress={() => loadFen({ fen: START_FEN, variant: 'standard' })}
       />
       <ToolbarButton
         icon="delete-outline"
