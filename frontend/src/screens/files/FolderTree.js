@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon.js';
 import IconButton from '../../components/IconButton.js';
 import Typography from '../../components/Typography.js';
+import { useRetainedState } from '../../hooks/useRetainedState.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics.js';
 import { flattenFolderTree, getFolderPath } from '../../utils/folderTree.js';
@@ -38,7 +38,10 @@ function FolderRow({ icon, name, depth, isCurrent, onPress, children }) {
 /** All folders, expanded down to the current one. The top level has the id null. */
 export default function FolderTree({ folders, currentFolderId, onSelectFolder }) {
   const { t } = useTranslation();
-  const [expansionOverrides, setExpansionOverrides] = useState(new Map());
+  const [expansionOverrides, setExpansionOverrides] = useRetainedState(
+    'folderExpansion',
+    new Map(),
+  );
   const currentPath = getFolderPath(folders, currentFolderId);
   const isExpanded = (folder) => expansionOverrides.get(folder.id) ?? currentPath.includes(folder);
   const toggleFolder = (folder) =>

@@ -78,12 +78,19 @@ export default function ReviewPanel({
   // The review opens on its summary, whichever move the analysis board was on.
   const [initialPly, setInitialPly] = useState(ply);
   if (initialPly !== null && ply !== initialPly) setInitialPly(null);
+  const selectedIndex = rows.findIndex((row) => row.ply === ply);
   const revealSelectedRow = useLatestCallback(() => {
-    const index = rows.findIndex((row) => row.ply === ply);
-    if (index < 0 || ply === initialPly) return;
-    listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+    if (selectedIndex < 0 || ply === initialPly) return;
+    listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5, animated: true });
   });
   useEffect(revealSelectedRow, [revealSelectedRow, ply]);
+
+  // A resize keeps the selected row in view, unless the user has scrolled away from it.
+  const isSelectedRowVisibleRef = useRef(true);
+  function recordVisibility() {
+    const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+    isSelectedRowVisibleRef.current = startIndex <= selectedIndex && selectedIndex <= endIndex;
+  }
 
   function renderRow({ item }) {
     const rowProps = { isSelected: item.ply === ply, onSelectPly };
@@ -103,7 +110,8 @@ export default function ReviewPanel({
       getItemType={(row) => (row.severity ? 'mistake' : 'exit')}
       ListHeaderComponent={<ReviewSummary {...summaryProps} hasMistakes={mistakes.length > 0} />}
       renderItem={renderRow}
-      onLayout={revealSelectedRow}
+      onScroll={recordVisibility}
+      onLayout={() => isSelectedRowVisibleRef.current && revealSelectedRow()}
     />
   );
 }
