@@ -8,7 +8,13 @@ import {
 } from './support/analysis.js';
 import { dragPiece, playMoves } from './support/board.js';
 import { fillField, getButton, holdUntil, pressButton } from './support/controls.js';
-import { createUserWithFile, getEntryRow, getGameRows, importIntoFile } from './support/files.js';
+import {
+  createUserWithFile,
+  getEntryRow,
+  getGameRows,
+  importIntoFile,
+  submitImport,
+} from './support/files.js';
 import { expect, test } from './support/fixtures.js';
 
 const ONE_GAME = '[White "Adler"] [Black "Brandt"] 1. e4 e5 *';
@@ -188,6 +194,39 @@ test('exports a file through the share sheet', async ({ app }) => {
   expect(download.suggestedFilename()).toBe('Games.pgn');
   const pgn = await readFile(await download.path(), 'utf8');
   expect(pgn.match(/(?<=\[White ")\w+/g)).toEqual(['Costa', 'Adler', 'Evans']);
+});
+
+test('exports selected games in the order of their list', async ({ app }) => {
+  const page = await openImportedFile(app);
+  await holdUntil(getGameRows(page).last(), () => page.getByText('1 selected').waitFor());
+  await getGameRows(page).first().click();
+  const downloadPromise = page.waitForEvent('download');
+  await pressButton(page, 'Export as PGN');
+
+  const pgn = await readFile(await (await downloadPromise).path(), 'utf8');
+  expect(pgn.match(/(?<=\[White ")\w+/g)).toEqual(['Costa', 'Evans']);
+});
+
+test('a new file from “Import more” goes into the folder of the first', async ({ app }) => {
+  const { page } = app;
+  await openFilesTab(app);
+  await pressButton(page, 'Add');
+  await pressButton(page, 'New folder');
+  await submitName(page, 'Open');
+  await getEntryRow(page, 'Open').click();
+  await pressButton(page, 'Import games');
+  await fillField(page, 'PGN text', ONE_GAME);
+  await submitImport(page);
+
+  await pressButton(page, 'Import more');
+  await fillField(page, 'PGN text', ONE_GAME);
+  await page.getByRole('button', { name: /^Import into/ }).click();
+  await pressButton(page, 'New file');
+  await submitImport(page);
+  await getButton(page, 'Import more').waitFor();
+  await pressButton(page, 'Back');
+
+  await expect(getEntryRow(page, 'Imported games')).toHaveCount(2);
 });
 
 test('a swipe beside the board changes game, and a drag on it moves a piece', async ({ app }) => {

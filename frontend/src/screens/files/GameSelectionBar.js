@@ -16,8 +16,13 @@ export default function GameSelectionBar({ selection, file, listAllIds }) {
   const { deleteItems, exportItems } = useItemActions();
   const [isMoving, setIsMoving] = useState(false);
 
+  // In the order of the list, and not that of the taps.
+  const listSelectedIds = async () => (await listAllIds()).filter(selection.hasId);
+  const exportSelection = () =>
+    listSelectedIds().then((gameIds) => exportItems({ gameIds }, file.name), showError);
+
   async function moveSelection(targetFile) {
-    await library.moveGames(selection.listIds(), targetFile.id);
+    await library.moveGames(await listSelectedIds(), targetFile.id);
     selection.end();
     showSnackbar({ message: t('files.movedTo', { name: targetFile.name }) });
   }
@@ -36,7 +41,7 @@ export default function GameSelectionBar({ selection, file, listAllIds }) {
         selection={selection}
         onSelectAll={() => listAllIds().then(selection.selectIds, showError)}
         onMove={() => setIsMoving(true)}
-        onExport={() => exportItems({ gameIds: selection.listIds() }, file.name)}
+        onExport={exportSelection}
         onDelete={deleteSelection}
       />
       {isMoving && (

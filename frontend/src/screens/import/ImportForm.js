@@ -29,13 +29,16 @@ function findUnusedName(baseName, files) {
 
 /** The file that the games go to: an existing one, or a new one named after `sourceName`. */
 function useImportTarget(
-  { fileId: initialFileId, folderId = null, name: initialName },
+  { fileId: initialFileId, folderId: initialFolderId, name: initialName },
   sourceName,
 ) {
   const { t } = useTranslation();
   const [fileId, setFileId] = useState(initialFileId);
   const files = useFileTree().data?.files ?? [];
   const file = files.find(({ id }) => id === fileId);
+  // A new file goes beside the one that the import started from.
+  const folderId =
+    initialFolderId ?? files.find(({ id }) => id === initialFileId)?.folderId ?? null;
   const suggestedName =
     sourceName?.replace(/\.\w+$/, '').slice(0, MAX_NAME_LENGTH) ||
     findUnusedName(t('import.defaultFileName'), files);
