@@ -69,7 +69,7 @@ export function buildOpenApiDocument(routes) {
 
   return {
     openapi: '3.1.0',
-    info: { title: 'Rookscout API', version: '1.2.0' },
+    info: { title: 'Rookscout API', version: '1.3.0' },
     paths,
     components: {
       securitySchemes: { accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },

@@ -36,6 +36,29 @@ describe('folders and files', () => {
     expect(await library.listFiles()).toMatchObject([{ name: 'Games', gameCount: 1, sizeBytes }]);
   });
 
+  test('a file’s updatedAt follows the changes of its games', async () => {
+    const { fileId } = await importText(library, '1. e4 *');
+    const [gameId] = await library.listGameIds({ fileId });
+    const [fileBefore] = await library.listFiles();
+
+    await saveMovetext(library, gameId, '1. e4 e5 *');
+
+    const [fileAfter] = await library.listFiles();
+    expect(fileAfter.updatedAt).toBeGreaterThan(fileBefore.updatedAt);
+  });
+
+  test.each([
+    ['white', 'White'],
+    ['black', 'Black'],
+    ['event', 'Event'],
+  ])('sorting by %s puts accented letters with their base letters', async (sort, tag) => {
+    const names = ['Ādams', 'Łukasz', 'meyer', 'Şahin', 'Zhou', 'Волков', 'Галкин'];
+    const pgns = names.toReversed().map((name) => `[${tag} "${name}"]\n\n1. e4 *\n\n`);
+    const { fileId } = await importText(library, pgns.join(''));
+
+    expect(listField(await library.listGames({ fileId, sort }), sort)).toEqual(names);
+  });
+
   test('a folder cannot move into its own subfolder', async () => {
     const parent = await library.createFolder({ name: 'Parent' });
     const child = await library.createFolder({ name: 'Child', parentId: parent.id });

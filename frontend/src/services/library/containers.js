@@ -22,12 +22,16 @@ export async function listFolders(connection) {
   });
 }
 
+// The expression is that of the index gamesByChange, so this reads one row of each file.
+const LATEST_GAME_CHANGE = `SELECT MAX(games.updatedAt, games.fieldsUpdatedAt) AS changeTime
+  FROM games WHERE games.fileId = files.id ORDER BY changeTime DESC LIMIT 1`;
+
 /** A file that another device deleted stays listed for as long as it has games here. */
 export function listFiles(connection) {
   return selectRows(
     connection,
     `SELECT files.id, folders.id AS folderId, files.name, repertoireColor,
-       files.fieldsUpdatedAt AS updatedAt,
+       MAX(files.fieldsUpdatedAt, IFNULL((${LATEST_GAME_CHANGE}), 0)) AS updatedAt,
        IFNULL(gameCount, 0) AS gameCount, IFNULL(sizeBytes, 0) AS sizeBytes
      FROM files
      LEFT JOIN fileTotals ON fileTotals.fileId = files.id

@@ -5,21 +5,14 @@ import { IS_LISTED_GAME, SUMMARY_COLUMNS, toGameSummary } from './gameRows.js';
 import { IN_JSON_LIST, selectRow, selectRows } from './rows.js';
 
 const DEFAULT_PAGE_SIZE = 100;
-const SORT_COLUMNS = {
-  file: [],
-  date: ["replace(date, '?', '0')"],
-  white: ['white COLLATE NOCASE'],
-  black: ['black COLLATE NOCASE'],
-  event: ['event COLLATE NOCASE'],
-  updated: ['updatedAt'],
-};
+const SORT_EXPRESSIONS = { file: [], date: ["replace(date, '?', '0')"], updated: ['updatedAt'] };
+const TEXT_SORT_COLUMNS = ['white', 'black', 'event'];
+const ACCENTED_TEXT_GLOB = '*[À-ɏḀ-ỿ]*';
+const NO_LIMIT = -1;
 
 const listNameKeys = (playerNames) => playerNames.map(normalizeName).filter(Boolean);
 
-function buildGameQuery(
-  columns,
-  { fileId, filterText = '', playerNames, sort = 'file', isDescending },
-) {
+function buildCondition({ fileId, filterText = '', playerNames }) {
   const conditions = [[IS_LISTED_GAME]];
   if (fileId) conditions.push(['fileId = ?', fileId]);
   for (const word of transliterate(filterText).match(/[a-z0-9]+/g) ?? []) {
@@ -29,19 +22,50 @@ function buildGameQuery(
     const keys = JSON.stringify(listNameKeys(playerNames));
     conditions.push([`(whiteKey ${IN_JSON_LIST} OR blackKey ${IN_JSON_LIST})`, keys, keys]);
   }
-  const order = [...SORT_COLUMNS[sort], 'sortKey', 'id'].map((column) =>
-    isDescending ? `${column} DESC` : column,
-  );
-  const where = conditions.map(([condition]) => condition).join(' AND ');
   return {
-    sql: `SELECT ${columns} FROM games WHERE ${where} ORDER BY ${order.join()}`,
+    where: conditions.map(([condition]) => condition).join(' AND '),
     params: conditions.flatMap(([, ...params]) => params),
   };
 }
 
-export async function listGames(database, { offset = 0, limit = DEFAULT_PAGE_SIZE, ...criteria }) {
-  const { sql, params } = buildGameQuery(`${SUMMARY_COLUMNS}, whiteKey`, criteria);
-  const rows = await selectRows(database, `${sql} LIMIT ? OFFSET ?`, [...params, limit, offset]);
+/**
+ * Builds a query that adds the column `sortText`. SQLite would sort accented Latin letters after Z,
+ * so the rows that have any get their text transliterated here.
+ */
+async function buildTextSortQuery(database, columns, textColumn, { where, params }) {
+  const accentedRows = await selectRows(
+    database,
+    `SELECT id, ${textColumn} AS text FROM games WHERE ${where} AND ${textColumn} GLOB ?`,
+    [...params, ACCENTED_TEXT_GLOB],
+  );
+  const sortTexts = accentedRows.map(({ id, text }) => [id, transliterate(text)]);
+  return {
+    sql: `SELECT ${columns}, sortKey, ${textColumn} AS sortText FROM games
+      WHERE ${where} AND ${textColumn} NOT GLOB ?
+      UNION ALL SELECT ${columns}, sortKey, sortText
+      FROM (SELECT value ->> 0 AS gameId, value ->> 1 AS sortText FROM json_each(?))
+      CROSS JOIN games ON id = gameId`,
+    params: [...params, ACCENTED_TEXT_GLOB, JSON.stringify(sortTexts)],
+  };
+}
+
+async function selectGames(database, columns, criteria) {
+  const { sort = 'file', isDescending, offset = 0, limit = NO_LIMIT } = criteria;
+  const condition = buildCondition(criteria);
+  const isTextSort = TEXT_SORT_COLUMNS.includes(sort);
+  const { sql, params } = isTextSort
+    ? await buildTextSortQuery(database, columns, sort, condition)
+    : { sql: `SELECT ${columns} FROM games WHERE ${condition.where}`, params: condition.params };
+  const expressions = isTextSort ? ['sortText COLLATE NOCASE'] : SORT_EXPRESSIONS[sort];
+  const order = [...expressions, 'sortKey', 'id'].map((expression) =>
+    isDescending ? `${expression} DESC` : expression,
+  );
+  const pageSql = `${sql} ORDER BY ${order.join()} LIMIT ? OFFSET ?`;
+  return selectRows(database, pageSql, [...params, limit, offset]);
+}
+
+export async function listGames(database, { limit = DEFAULT_PAGE_SIZE, ...criteria }) {
+  const rows = await selectGames(database, `${SUMMARY_COLUMNS}, whiteKey`, { ...criteria, limit });
   if (!criteria.playerNames) return rows.map(toGameSummary);
 
   const nameKeys = listNameKeys(criteria.playerNames);
@@ -52,8 +76,7 @@ export async function listGames(database, { offset = 0, limit = DEFAULT_PAGE_SIZ
 }
 
 export async function listGameIds(database, criteria) {
-  const { sql, params } = buildGameQuery('id', criteria);
-  return (await selectRows(database, sql, params)).map((row) => row.id);
+  return (await selectGames(database, 'id', criteria)).map((row) => row.id);
 }
 
 /** Lists the players of real games. A repertoire's "players" are the names of its lines. */

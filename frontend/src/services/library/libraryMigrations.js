@@ -99,4 +99,8 @@ export const LIBRARY_MIGRATIONS = [
       'CREATE TABLE unsavedImports (importId TEXT PRIMARY KEY, isAbandoned INTEGER NOT NULL)',
     ],
   },
+  {
+    id: 'gameChangeIndex',
+    statements: ['CREATE INDEX gamesByChange ON games (fileId, MAX(updatedAt, fieldsUpdatedAt))'],
+  },
 ];
