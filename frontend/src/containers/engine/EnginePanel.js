@@ -1,10 +1,8 @@
 import { playNullMove } from '@rookscout/core/chess/rules.js';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DeferredUpdate from '../../components/DeferredUpdate.js';
 import DirectionView from '../../components/DirectionView.js';
 import EngineLine, { ENGINE_LINE_HEIGHT } from '../../components/engine/EngineLine.js';
-import { useTransitionValue } from '../../components/useTransitionValue.js';
 import { useObservable } from '../../hooks/useObservable.js';
 import { usePanelMoveHandler } from '../../hooks/usePanelMoveHandler.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
@@ -51,14 +49,12 @@ export default function EnginePanel({ engine, lineCount, onPlayMoves, onOpenRevi
   const styles = useStyles(createStyles);
   const rowCount = Math.min(lineCount, engine.multiPv + Number(engine.isThreatShown));
   const playMoves = usePanelMoveHandler(engine.fen, onPlayMoves);
-  // Deferred like the lines, so that a move does not render the strip before the board is drawn.
-  const readout = useTransitionValue(useMemo(() => <EngineReadout engine={engine} />, [engine]));
   return (
     <View style={styles.panel}>
       <EngineStrip
         isOn={engine.isOn}
         isThreatShown={engine.isThreatShown}
-        readout={engine.isOn && readout}
+        readout={engine.isOn && <EngineReadout engine={engine} />}
         onChangeIsOn={engine.setIsOn}
         onChangeIsThreatShown={engine.setIsThreatShown}
         onOpenReview={onOpenReview}

@@ -124,15 +124,13 @@ function Review({ analysis, navigation }) {
     <BoardLayout
       maxBoardHeightRatio={0.4}
       header={
-        <DeferredUpdate>
-          <TopBar
-            title={t('review.title')}
-            subtitle={(ply === 0 && formatGameTitle(game.headers)) || positionText}
-            onBack={navigation.goBack}
-          >
-            <EngineSourceChip />
-          </TopBar>
-        </DeferredUpdate>
+        <TopBar
+          title={t('review.title')}
+          subtitle={(ply === 0 && formatGameTitle(game.headers)) || positionText}
+          onBack={navigation.goBack}
+        >
+          <EngineSourceChip />
+        </TopBar>
       }
       renderBoard={(size) => (
         <ReviewBoard
