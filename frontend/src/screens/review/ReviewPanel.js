@@ -88,6 +88,8 @@ export default function ReviewPanel({
   // A resize keeps the selected row in view, unless the user has scrolled away from it.
   const isSelectedRowVisibleRef = useRef(true);
   function recordVisibility() {
+    // A trailing scroll event can arrive after the list has unmounted.
+    if (!listRef.current) return;
     const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
     isSelectedRowVisibleRef.current = startIndex <= selectedIndex && selectedIndex <= endIndex;
   }
