@@ -34,6 +34,7 @@ function decodeText(text) {
 /** Returns the lines of `text` as they are written inside a comment. */
 export function encodeTextLines(text) {
   return text
+    .replace(/[^\r\n -\uffff]/g, ' ')
     .trim()
     .replace(/\{/g, '｛')
     .replace(/\}/g, '｝')

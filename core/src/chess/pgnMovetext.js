@@ -195,7 +195,9 @@ class MovetextReader {
     this.position.redoMove(replacedMove);
     this.node = replacedNode;
     this.flushPendingComment();
-    this.isBeforeMove = true;
+    // Written PGN has variations only after a main move. Elsewhere two comments would merge.
+    const { children } = branchNode;
+    this.isBeforeMove = children.length > 1 && children[0] === replacedNode.id;
   }
 
   flushPendingComment() {

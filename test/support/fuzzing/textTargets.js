@@ -38,7 +38,13 @@ export const TEXT_TARGETS = [
   {
     name: 'PGN is written in a form that reads back the same',
     inputs: mutateAnyText(PGNS, PGN_FRAGMENTS),
-    examples: ['[Site "A"][1 "x"] *', '{[%k { 2]} 1. e4 *'],
+    examples: [
+      '[Site "A"][1 "x"] *',
+      '{[%k { 2]} 1. e4 *',
+      '1. e4 {a} () {b} e5 *',
+      '1. e4 e5 (c5 {a} (d5) {b} d4) *',
+      '1. e4 {[%c]\0\n\na} *',
+    ],
     check(text) {
       const pgns = rewritePgn(text).filter(Boolean);
       assert.deepEqual(rewritePgn(pgns.join('')), pgns);
