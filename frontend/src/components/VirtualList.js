@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { memo } from 'react';
+import { memo, useLayoutEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import ListCell from './ListCell.js';
 import { useTransitionValue } from './useTransitionValue.js';
@@ -32,5 +32,9 @@ const List = memo(function List({ isCovered, ...listProps }) {
  */
 export default function VirtualList(listProps) {
   const isCovered = !useTransitionValue(useIsFocused());
-  return <List {...listProps} isCovered={isCovered} />;
+  // FlashList changes its layouts while it renders, so an interrupted transition would leave them
+  // out of step with `data`. An update from a layout effect cannot be interrupted.
+  const [committedProps, setCommittedProps] = useState(listProps);
+  useLayoutEffect(() => setCommittedProps(listProps), [listProps]);
+  return <List {...committedProps} isCovered={isCovered} />;
 }
