@@ -9,7 +9,13 @@ import {
   writeComment,
 } from './support/analysis.js';
 import { dragPiece, expectPiece, getSquare, playMoves, tapSquare } from './support/board.js';
-import { fillField, getButton, holdUntil, pressButton } from './support/controls.js';
+import {
+  chooseMenuItem,
+  fillField,
+  getButton,
+  holdUntil,
+  pressButton,
+} from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 async function openGame(app, text) {
@@ -22,7 +28,7 @@ async function chooseMoveAction(page, moveLabel, actionName) {
   await holdUntil(getButton(page.getByTestId('move-tree'), moveLabel), () =>
     page.getByRole('dialog').waitFor(),
   );
-  await page.getByRole('button', { name: actionName }).click();
+  await chooseMenuItem(page, actionName);
 }
 
 test('plays moves by tap and by drag, refuses an illegal drop, and names the opening', async ({

@@ -7,7 +7,13 @@ import {
   writeComment,
 } from './support/analysis.js';
 import { dragPiece, playMoves } from './support/board.js';
-import { fillField, getButton, holdUntil, pressButton } from './support/controls.js';
+import {
+  chooseMenuItem,
+  fillField,
+  getButton,
+  holdUntil,
+  pressButton,
+} from './support/controls.js';
 import {
   createUserWithFile,
   getEntryRow,
@@ -176,7 +182,7 @@ test('Undo restores a deleted line after its board was closed', async ({ app }) 
   const page = await openImportedFile(app);
   await getGameRows(page).last().click();
   await holdUntil(getButton(page, '1... e5'), () => page.getByRole('dialog').waitFor());
-  await pressButton(page, 'Delete from here');
+  await chooseMenuItem(page, 'Delete from here');
   await pressButton(page, 'Back');
   await expect(page.getByTestId('move-tree')).toHaveCount(0);
   await page.getByRole('status').getByRole('button', { name: 'Undo' }).click();

@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { leaveFreeBytes } from '../support/serverLibrary.js';
 import { copyMovetext, expectCurrentMove, writeClipboard } from './support/analysis.js';
 import { playMoves } from './support/board.js';
-import { fillField, getButton, pressButton } from './support/controls.js';
+import { chooseMenuItem, fillField, getButton, pressButton } from './support/controls.js';
 import { getGameRows, submitImport } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -52,7 +52,7 @@ test('repairs a flagged game from the report', async ({ app }) => {
   await page.getByRole('button', { name: 'Game 2: flagged' }).click();
   await expectCurrentMove(page, '1... d5');
   await pressButton(page, 'Repair');
-  await page.getByRole('button', { name: 'Correct the illegal move' }).click();
+  await chooseMenuItem(page, 'Correct the illegal move');
   await playMoves(page, ['e2e3']);
 
   expect(await copyMovetext(page)).toBe('1. d4 d5 2. e3 Nf6 1-0');

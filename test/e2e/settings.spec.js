@@ -1,3 +1,4 @@
+import { chooseMenuItem } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 async function openSettings(app) {
@@ -7,7 +8,7 @@ async function openSettings(app) {
 
 async function chooseSetting(page, settingName, choice) {
   await page.getByRole('button', { name: settingName }).click();
-  await page.getByRole('dialog').getByRole('button', { name: choice, exact: true }).click();
+  await chooseMenuItem(page, choice);
 }
 
 test.beforeEach(async ({ app }) => {

@@ -112,6 +112,8 @@ test('moves on the Pro Board continue the open analysis', async ({ app, server }
   await app.open({ user: await server.createUser({ tier: 'subscriber' }) });
   await pasteAnalysis(app.page, '1. d4 *');
   await chooseMenuAction(app.page, 'Pro Board');
+  // The analysis screen has a Next button too, and is visible until the Pro Board covers it.
+  await app.page.getByTestId('pro-board').waitFor();
 
   await pressButton(app.page, 'Next move');
   await playMoves(app.page, ['g8f6']);

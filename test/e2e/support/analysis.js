@@ -1,6 +1,6 @@
 // Drives the analysis screen.
 import { expect } from '@playwright/test';
-import { fillField, pressButton } from './controls.js';
+import { chooseMenuItem, fillField, pressButton } from './controls.js';
 
 export const getCurrentMove = (page) => page.getByTestId('current-move').filter({ visible: true });
 
@@ -18,7 +18,7 @@ export async function pasteAnalysis(page, text) {
 
 export async function chooseMenuAction(page, name) {
   await pressButton(page, 'More actions');
-  await page.getByRole('dialog').getByRole('button', { name }).click();
+  await chooseMenuItem(page, name);
 }
 
 export async function writeComment(page, text) {

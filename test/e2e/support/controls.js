@@ -5,6 +5,12 @@ export const getButton = (page, name) =>
 
 export const pressButton = (page, name) => getButton(page, name).click();
 
+/** Chooses from the open menu. A menu runs the action from a timer, so this waits for a later one. */
+export async function chooseMenuItem(page, name) {
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+}
+
 export const fillField = (page, name, text) =>
   page.getByRole('textbox', { name, exact: true }).fill(text);
 
