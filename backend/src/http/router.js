@@ -30,6 +30,8 @@ function createRequestHandler(route, services) {
   if (!ACCESS_LEVELS.includes(route.access)) {
     throw new Error(`${name} has access "${route.access}"; expected one of ${ACCESS_LEVELS}`);
   }
+  // Strict, because a misspelt filter would otherwise return unfiltered results.
+  const querySchema = route.query?.strict();
   const readBody = createBodyReader(route);
   const rateLimiter = route.rateLimit && createRateLimiter(services, { name, ...route.rateLimit });
 
@@ -38,7 +40,7 @@ function createRequestHandler(route, services) {
     const user = await authorizeRequest(request, route.access, services.sessions);
     await rateLimiter?.consume(user?.id ?? request.ip);
     const params = route.params && parseInput(route.params, request.params, 'params');
-    const query = route.query && parseInput(route.query, request.query, 'query');
+    const query = querySchema && parseInput(querySchema, request.query, 'query');
     const body = await readBody(request, response);
     const requestKey = route.hasIdempotencyKey && computeRequestKey(request, body);
     const reply = await route.handler({ user, params, query, body, requestKey, request, response });

@@ -114,6 +114,13 @@ test('a path with broken percent-encoding is refused', async () => {
   expect((await ownerData.owner.get('/players/%E0%A4%A')).body.error).toBe('invalid_request');
 });
 
+test('a misspelt query parameter is refused by name', async () => {
+  expect((await ownerData.owner.get('/master-games?fromyear=2020')).body).toEqual({
+    error: 'invalid_request',
+    message: 'query: Unrecognized key: "fromyear"',
+  });
+});
+
 test.each(EVENT_NAMES)('the event %s refuses a deeply nested payload', async (event) => {
   const socket = await ownerData.owner.connectSocket();
 
