@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useLayoutEffect, useState } from 'react';
+import { memo } from 'react';
 import { shallowEqual } from 'react-redux';
 import ListCell from './ListCell.js';
+import { useCommittedValue } from './useCommittedValue.js';
 import { useTransitionValue } from './useTransitionValue.js';
 
 // With anchoring, a new sort order or a row inserted at the top would scroll the list.
@@ -32,9 +33,6 @@ const List = memo(function List({ isCovered, ...listProps }) {
  */
 export default function VirtualList(listProps) {
   const isCovered = !useTransitionValue(useIsFocused());
-  // FlashList changes its layouts while it renders, so an interrupted transition would leave them
-  // out of step with `data`. An update from a layout effect cannot be interrupted.
-  const [committedProps, setCommittedProps] = useState(listProps);
-  useLayoutEffect(() => setCommittedProps(listProps), [listProps]);
+  const committedProps = useCommittedValue(listProps);
   return <List {...committedProps} isCovered={isCovered} />;
 }

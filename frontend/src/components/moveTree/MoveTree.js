@@ -8,6 +8,7 @@ import useLatestCallback from 'use-latest-callback';
 import { SPACING } from '../../theme/metrics.js';
 import { useTextScale } from '../../theme/TextScaleContext.js';
 import ListCell from '../ListCell.js';
+import { useCommittedValue } from '../useCommittedValue.js';
 import MoveTreeRow from './MoveTreeRow.js';
 import { createRowBuilder, findRowIndex, unfoldLineTo } from './moveTreeRows.js';
 import { useCurrentMoveInView } from './useCurrentMoveInView.js';
@@ -122,7 +123,8 @@ function MeasuredMoveTree({
 }
 
 /** `emptyState` is shown for a game without moves. */
-export default function MoveTree(treeProps) {
+export default function MoveTree(props) {
+  const treeProps = useCommittedValue(props);
   const [listWidth, setListWidth] = useState(0);
   const [foldOverrides, setFolded] = useFoldOverrides(treeProps.game, treeProps.currentNodeId);
 
