@@ -71,7 +71,7 @@ class MovetextWriter {
         // A non-zero length indents the next word, so that it cannot be read as a tag or an escape.
         this.lineLength = 1;
       }
-      for (const word of line.match(/[^\0- ]+/g) ?? []) this.writeWord(word, !/^[%[]/.test(word));
+      for (const word of line.match(/[^ ]+/g) ?? []) this.writeWord(word, !/^[%[]/.test(word));
     });
   }
 

@@ -1,4 +1,5 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect } from 'react';
+import { useMapBackedState } from './useMapBackedState.js';
 
 /** `{ drafts, releaseDraft(name) }` of the screen's error boundary, whose Map outlives a crash. */
 export const ScreenDraftsContext = createContext(null);
@@ -12,10 +13,5 @@ export function useScreenDrafts(draftName) {
 
 /** useState for unsaved input. After a crash, Retry restores the last value that rendered. */
 export function useDraftState(draftName, initialState) {
-  const drafts = useScreenDrafts(draftName);
-  const [draft, setDraft] = useState(drafts.get(draftName) ?? initialState);
-  useEffect(() => {
-    drafts.set(draftName, draft);
-  }, [drafts, draftName, draft]);
-  return [draft, setDraft];
+  return useMapBackedState(useScreenDrafts(draftName), draftName, initialState);
 }

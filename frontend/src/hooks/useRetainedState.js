@@ -1,5 +1,6 @@
 // View state of components that a rotation or a change of tab unmounts, kept as long as their screen.
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useState } from 'react';
+import { useMapBackedState } from './useMapBackedState.js';
 
 const RetainedValuesContext = createContext(null);
 
@@ -15,10 +16,5 @@ export function useRetainedValues() {
 
 /** useState that starts from the last value that `stateName` had on this screen. */
 export function useRetainedState(stateName, initialState) {
-  const retainedValues = useRetainedValues();
-  const [state, setState] = useState(retainedValues.get(stateName) ?? initialState);
-  useEffect(() => {
-    retainedValues.set(stateName, state);
-  }, [retainedValues, stateName, state]);
-  return [state, setState];
+  return useMapBackedState(useRetainedValues(), stateName, initialState);
 }
