@@ -158,3 +158,35 @@ test('rotating the analysis screen keeps the explorer’s open filter dialog and
   await expect(page.getByRole('button', { name: /^Rating: .*2000–2200/ })).toBeVisible();
   await expect(recentGamesTab).toHaveAttribute('aria-selected', 'true');
 });
+
+/** Opens the analysis screen's explorer on a phone on its side, and scrolls to its games. */
+async function scrollLandscapeExplorer(app, server) {
+  const { page } = app;
+  const recentGamesTab = page.getByRole('tab', { name: 'Recent games' });
+  await page.setViewportSize({ width: 640, height: 360 });
+  await app.open({ user: await server.createUser() });
+  await pressButton(page, 'New analysis');
+  await page.getByRole('tab', { name: 'Explorer' }).click();
+  await recentGamesTab.waitFor();
+  await recentGamesTab.evaluate((tab) => tab.scrollIntoView());
+  await expect(getMoveRow(page, 'e4')).not.toBeInViewport();
+  return recentGamesTab;
+}
+
+test('rotating the analysis screen keeps the explorer’s scroll offset', async ({ app, server }) => {
+  const recentGamesTab = await scrollLandscapeExplorer(app, server);
+
+  await app.page.setViewportSize({ width: 360, height: 640 });
+  await app.page.getByRole('tab', { name: 'Moves' }).waitFor({ state: 'detached' });
+
+  await expect(recentGamesTab).toBeInViewport();
+  await expect(getMoveRow(app.page, 'e4')).not.toBeInViewport();
+});
+
+test('a move scrolls the explorer to its top', async ({ app, server }) => {
+  await scrollLandscapeExplorer(app, server);
+
+  await playMoves(app.page, ['e2e4']);
+
+  await expect(getMoveRow(app.page, 'c5')).toBeInViewport();
+});

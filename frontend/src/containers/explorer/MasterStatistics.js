@@ -10,8 +10,8 @@ import SkeletonRows from '../../components/SkeletonRows.js';
 import StatusMessage from '../../components/StatusMessage.js';
 import Typography from '../../components/Typography.js';
 import { useExplorerQuery } from '../../hooks/useExplorerQuery.js';
+import { usePanelScroll } from '../../hooks/usePanelScroll.js';
 import { countRemaining, useQuota } from '../../hooks/useQuota.js';
-import { useScrollReset } from '../../hooks/useScrollReset.js';
 import { clearExplorerFilter, selectHasExplorerFilter } from '../../store/explorerFilterSlice.js';
 import { useAppearance } from '../../theme/AppearanceContext.js';
 import { SPACING } from '../../theme/metrics.js';
@@ -79,7 +79,7 @@ export default function MasterStatistics({
   const position = hasFailed ? undefined : data;
   const isStale = Boolean(position) && !currentData;
 
-  const scrollRef = useScrollReset(fen);
+  const scrollProps = usePanelScroll('explorer', fen);
 
   const playMove = useLatestCallback((tableMove) => {
     if (!currentData?.moves.includes(tableMove)) return;
@@ -119,7 +119,7 @@ export default function MasterStatistics({
     <View style={styles.panel}>
       <OfflineBanner usesPack query={query} />
       <ExplorerFilters />
-      <ScrollComponent ref={scrollRef} contentContainerStyle={{ paddingBottom: bottomInset }}>
+      <ScrollComponent {...scrollProps} contentContainerStyle={{ paddingBottom: bottomInset }}>
         {position?.games > 0 && <MoveTableHeader />}
         <DeferredUpdate>{renderContent()}</DeferredUpdate>
       </ScrollComponent>

@@ -13,6 +13,7 @@ import StatusMessage from '../../components/StatusMessage.js';
 import Typography from '../../components/Typography.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
 import { useLibraryQuery } from '../../hooks/useLibraryQuery.js';
+import { usePanelScroll } from '../../hooks/usePanelScroll.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics.js';
 import QueryError from '../QueryError.js';
@@ -135,9 +136,10 @@ export default function MyFilesPanel({
     ),
   );
   const serverSearch = useServerSearch(settledFen);
+  const scrollProps = usePanelScroll('files', fen);
   const isCurrent = summary?.fen === fen;
   return (
-    <ScrollComponent testID="my-files-panel">
+    <ScrollComponent {...scrollProps} testID="my-files-panel">
       {error && <QueryError error={error} isCompact onRetry={reload} />}
       {!error && !isCurrent && <SkeletonRows isBlock rowCount={3} rowHeight={32} />}
       {isCurrent && <ServerSearchNotice search={serverSearch} />}

@@ -9,7 +9,7 @@ import ListRow from '../../components/ListRow.js';
 import Notice from '../../components/Notice.js';
 import SkeletonRows from '../../components/SkeletonRows.js';
 import { useOpenPositionGames } from '../../hooks/useOpenPositionGames.js';
-import { useScrollReset } from '../../hooks/useScrollReset.js';
+import { usePanelScroll } from '../../hooks/usePanelScroll.js';
 import { useTablebaseQuery } from '../../hooks/useTablebaseQuery.js';
 import { SPACING } from '../../theme/metrics.js';
 import { hasQueryFailed } from '../../utils/hasQueryFailed.js';
@@ -72,7 +72,7 @@ export default function TablebasePanel({
   if (currentData && currentData !== shown?.answer) setShown({ fen, answer: currentData });
   const isUnknown = shown?.answer.category === null;
 
-  const scrollRef = useScrollReset(fen);
+  const scrollProps = usePanelScroll('tablebase', fen);
 
   function renderContent() {
     if (hasFailed) return <QueryError isCompact error={error} onRetry={refetch} />;
@@ -93,7 +93,7 @@ export default function TablebasePanel({
   return (
     <View style={styles.panel}>
       <OfflineBanner cachedAt={currentData?.cachedAt} />
-      <ScrollComponent ref={scrollRef} contentContainerStyle={{ paddingBottom: bottomInset }}>
+      <ScrollComponent {...scrollProps} contentContainerStyle={{ paddingBottom: bottomInset }}>
         {renderContent()}
         {(hasFailed || isUnknown) && (
           <ListRow

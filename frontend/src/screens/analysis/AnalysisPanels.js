@@ -69,7 +69,11 @@ export default function AnalysisPanels({ workspace, referenceProps, children, ..
   const renderSheet = ({ panelHeight }) => (
     <Deferred>
       <DeferredUpdate>
-        <ReferenceSheet restingHeight={panelHeight} onClose={() => setPanel('moves')}>
+        <ReferenceSheet
+          fen={referenceProps.fen}
+          restingHeight={panelHeight}
+          onClose={() => setPanel('moves')}
+        >
           {renderReference(BottomSheetScrollView)}
         </ReferenceSheet>
       </DeferredUpdate>

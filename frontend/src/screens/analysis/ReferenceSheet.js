@@ -1,6 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsPanelScrolled } from '../../hooks/usePanelScroll.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { RADII } from '../../theme/metrics.js';
 
@@ -16,7 +17,9 @@ function SheetBackground({ style }) {
 }
 
 /** A sheet that rests under the board, drags to full height, and closes when dragged down. */
-export default function ReferenceSheet({ restingHeight, onClose, children }) {
+export default function ReferenceSheet({ fen, restingHeight, onClose, children }) {
+  // The sheet's content scrolls only at full height.
+  const [startsExpanded] = useState(useIsPanelScrolled(fen));
   const snapPoints = useMemo(() => [restingHeight, '100%'], [restingHeight]);
   return (
     <BottomSheet
@@ -24,6 +27,8 @@ export default function ReferenceSheet({ restingHeight, onClose, children }) {
       accessibilityRole={null}
       accessibilityLabel={null}
       snapPoints={snapPoints}
+      index={startsExpanded ? 1 : 0}
+      animateOnMount={!startsExpanded}
       enableDynamicSizing={false}
       enablePanDownToClose
       // Leaves horizontal drags to the filter chips and the pager.
