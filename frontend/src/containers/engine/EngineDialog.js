@@ -100,10 +100,7 @@ export default function EngineDialog({ onCloudStarted, onClose }) {
         onChange={selectSource}
       />
       {source === 'local' ? (
-        <>
-          <Typography color="secondary">{t('engine.localDescription')}</Typography>
-          <LineCountPicker />
-        </>
+        <Typography color="secondary">{t('engine.localDescription')}</Typography>
       ) : (
         <SignInGate
           isInline
@@ -114,6 +111,7 @@ export default function EngineDialog({ onCloudStarted, onClose }) {
           <CloudChoice capMinutes={capMinutes} onChangeCap={setCapMinutes} />
         </SignInGate>
       )}
+      {(source === 'local' || isBilled) && <LineCountPicker />}
     </Dialog>
   );
 }
