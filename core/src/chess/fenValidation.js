@@ -37,13 +37,31 @@ function isOpponentInCheck(setup) {
   return createPosition(fen).isCheck();
 }
 
+function hasChess960Rights(setup) {
+  return findCastlingRooks(setup, 'chess960').length > findCastlingRooks(setup, 'standard').length;
+}
+
 // KQkq with a displaced king is more often a stale field than Chess960, so more evidence is needed.
 function inferVariant(setup) {
-  const hasChess960Rights =
-    findCastlingRooks(setup, 'chess960').length > findCastlingRooks(setup, 'standard').length;
-  if (!hasChess960Rights) return 'standard';
+  if (!hasChess960Rights(setup)) return 'standard';
   const isStartPosition = findChess960Number(formatFen(setup)) !== null;
   return isStartPosition || /[a-h]/i.test(setup.castling) ? 'chess960' : 'standard';
+}
+
+/** Tells whether the well-formed `fen` is read as standard chess, but has more rights in Chess960. */
+export function isVariantAmbiguous(fen) {
+  const setup = parseFen(fen);
+  return hasChess960Rights(setup) && inferVariant(setup) === 'standard';
+}
+
+/** Returns `fen` for use without its game. If KQkq is ambiguous, the rooks' files replace it. */
+export function formatStandaloneFen(fen) {
+  if (!isVariantAmbiguous(fen)) return fen;
+  const setup = parseFen(fen);
+  const castling = findCastlingRooks(setup, 'chess960')
+    .map(([file, rank]) => (rank === '1' ? file.toUpperCase() : file))
+    .join('');
+  return formatFen({ ...setup, castling });
 }
 
 /** Lists which of K, Q, k and q the placement of the kings and rooks allows. */

@@ -1,4 +1,4 @@
-import { validateFen } from '@rookscout/core/chess/fenValidation.js';
+import { isVariantAmbiguous, validateFen } from '@rookscout/core/chess/fenValidation.js';
 import { createGame } from '@rookscout/core/chess/game.js';
 import { readPgnGames } from '@rookscout/core/chess/pgnReader.js';
 
@@ -12,16 +12,20 @@ export function unwrapFen(text) {
   return text.trimStart().slice(0, MAX_FEN_TEXT_LENGTH).replace(FEN_WRAPPING_PATTERN, '');
 }
 
-function readFenText(text) {
-  const { fen, variant, problems } = validateFen(text);
+function readFenText(text, chosenVariant) {
+  const { fen, variant, problems } = validateFen(text, chosenVariant);
   if (fen === null) return { problem: { key: `fenProblems.${problems[0]}` } };
+  if (!chosenVariant && isVariantAmbiguous(text)) return { needsVariant: true };
   return { game: createGame({ startFen: fen, variant }), hasMoreGames: false };
 }
 
-/** Reads a FEN or a PGN as `{ game, hasMoreGames }`, or `{ problem: { key, text } }` to translate. */
-export function readPastedText(text) {
+/**
+ * Reads a FEN or a PGN as `{ game, hasMoreGames }`, or `{ problem: { key, text } }` to translate.
+ * `{ needsVariant }` asks for another call with the FEN's `variant`.
+ */
+export function readPastedText(text, variant) {
   const fenText = unwrapFen(text);
-  if (FEN_START_PATTERN.test(fenText)) return readFenText(fenText);
+  if (FEN_START_PATTERN.test(fenText)) return readFenText(fenText, variant);
 
   const [first, second] = readPgnGames(text);
   if (first?.game) return { game: first.game, hasMoreGames: second !== undefined };

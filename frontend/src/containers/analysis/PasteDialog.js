@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.js';
 import Dialog from '../../components/Dialog.js';
+import Notice from '../../components/Notice.js';
 import { useSnackbar } from '../../components/Snackbar.js';
 import TextField from '../../components/TextField.js';
 import { useDraftState } from '../../hooks/useDraftState.js';
@@ -10,7 +12,27 @@ import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSingleFlight } from '../../hooks/useSingleFlight.js';
+import { SPACING } from '../../theme/metrics.js';
 import { readPastedText } from '../../utils/readPastedText.js';
+
+const VARIANT_LABEL_KEYS = { standard: 'newGame.standard', chess960: 'tools.chess960' };
+
+function VariantButtons({ onSelect }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.buttons}>
+      {Object.entries(VARIANT_LABEL_KEYS).map(([variant, labelKey]) => (
+        <Button
+          key={variant}
+          variant="outline"
+          label={t(labelKey)}
+          onPress={() => onSelect(variant)}
+          style={styles.button}
+        />
+      ))}
+    </View>
+  );
+}
 
 /** Takes a PGN or a FEN, and opens it as a new analysis. */
 export default function PasteDialog({ onClose }) {
@@ -22,9 +44,15 @@ export default function PasteDialog({ onClose }) {
   const openAnalysis = useOpenAnalysis();
   const [text, setText] = useDraftState('pastedText', '');
   const [errorText, setErrorText] = useState(null);
+  const [isAskingVariant, setIsAskingVariant] = useState(false);
 
-  function openText(pastedText) {
-    const { game, hasMoreGames, problem } = readPastedText(pastedText);
+  function openText(pastedText, variant) {
+    const { game, hasMoreGames, problem, needsVariant } = readPastedText(pastedText, variant);
+    if (needsVariant) {
+      handleChangeText(pastedText);
+      setIsAskingVariant(true);
+      return;
+    }
     if (problem) {
       setErrorText(t(problem.key, { text: problem.text }));
       return;
@@ -43,27 +71,32 @@ export default function PasteDialog({ onClose }) {
   function handleChangeText(nextText) {
     setText(nextText);
     setErrorText(null);
+    setIsAskingVariant(false);
   }
 
   const openClipboard = useSingleFlight(() =>
     clipboard.readText().then(openText, (error) => setErrorText(getErrorMessage(error))),
   );
 
-  const footer =
-    text === '' ? (
+  function renderFooter() {
+    if (isAskingVariant) return <VariantButtons onSelect={(variant) => openText(text, variant)} />;
+    if (text !== '') {
+      return <Button label={t('analysis.paste.open')} onPress={() => openText(text)} />;
+    }
+    return (
       <Button
         icon="content-paste"
         label={t('analysis.paste.fromClipboard')}
         onPress={openClipboard}
       />
-    ) : (
-      <Button label={t('analysis.paste.open')} onPress={() => openText(text)} />
     );
+  }
+
   return (
     <Dialog
       title={t('analysis.paste.title')}
       hasUnsavedInput={text !== ''}
-      footer={footer}
+      footer={renderFooter()}
       onClose={onClose}
     >
       <TextField
@@ -77,6 +110,12 @@ export default function PasteDialog({ onClose }) {
         error={errorText}
         onChangeText={handleChangeText}
       />
+      {isAskingVariant && <Notice tone="warning" message={t('analysis.paste.variantQuestion')} />}
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.gap },
+  button: { flex: 1 },
+});

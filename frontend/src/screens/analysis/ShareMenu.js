@@ -1,3 +1,4 @@
+import { formatStandaloneFen } from '@rookscout/core/chess/fenValidation.js';
 import { getNode } from '@rookscout/core/chess/game.js';
 import { writePortablePgn } from '@rookscout/core/chess/pgnWriter.js';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +26,7 @@ export default function ShareMenu({ analysis, game, nodeId, onOpenDialog, onClos
     {
       icon: 'checkerboard',
       label: t('analysis.copyFen'),
-      onPress: () => copyText(getNode(game, nodeId).fen),
+      onPress: () => copyText(formatStandaloneFen(getNode(game, nodeId).fen)),
     },
     analysis.libraryGame && {
       icon: 'content-save-plus-outline',

@@ -1,5 +1,5 @@
 import { parseFen } from '@rookscout/core/chess/fen.js';
-import { validateFen } from '@rookscout/core/chess/fenValidation.js';
+import { isVariantAmbiguous, validateFen } from '@rookscout/core/chess/fenValidation.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
@@ -25,7 +25,12 @@ export default function FenDialog({ fen, onLoad, onClose }) {
       setRejectedText(text);
       return;
     }
-    if (enteredFen !== fen) onLoad({ fen: enteredFen, variant: validateFen(enteredFen).variant });
+    const { variant } = validateFen(enteredFen);
+    // An ambiguous FEN leaves the variant to the editor's switch.
+    const position = isVariantAmbiguous(enteredFen)
+      ? { fen: enteredFen }
+      : { fen: enteredFen, variant };
+    if (enteredFen !== fen) onLoad(position);
     onClose();
   }
 

@@ -1,4 +1,5 @@
 import { COLORS } from '@rookscout/core/chess/fen.js';
+import { formatStandaloneFen } from '@rookscout/core/chess/fenValidation.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -96,7 +97,7 @@ export default memo(function PositionOptions({ turn, variant, position, onEdit, 
               icon="content-copy"
               color="accent"
               label={t('analysis.copyFen')}
-              onPress={() => copyText(fen)}
+              onPress={() => copyText(formatStandaloneFen(fen))}
             />
           }
         />
