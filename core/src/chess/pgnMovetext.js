@@ -24,12 +24,9 @@ class MovetextReader {
     this.parseMove = parseMove;
     this.position = createPosition(startFen, variant);
     this.node = createRootNode(startFen);
-    for (const comment of comments) {
-      this.node.comment = joinComments(this.node.comment, extractCommands(comment, this.node));
-    }
     this.nodes = [this.node];
     this.openVariations = [];
-    // Between a parenthesis and the next move, comments belong to that move.
+    // Between a parenthesis or an empty comment and the next move, comments belong to that move.
     this.isBeforeMove = false;
     this.pendingComment = '';
     this.pendingNags = [];
@@ -37,6 +34,7 @@ class MovetextReader {
     this.resultText = undefined;
     this.problem = null;
     this.limitProblem = null;
+    for (const comment of comments) this.addComment(comment);
   }
 
   readTokens(firstType, movetextStart) {
@@ -141,7 +139,7 @@ class MovetextReader {
     }
     this.nodes.push(node);
     this.node = node;
-    if (this.isBeforeMove) {
+    if (this.isBeforeMove || this.pendingNags.length > 0) {
       node.commentBefore = this.pendingComment;
       node.nags = this.pendingNags;
       this.clearPendingAnnotations();
@@ -149,13 +147,17 @@ class MovetextReader {
     return undefined;
   }
 
-  readComment() {
-    const { tokenizer, node } = this;
-    const text = extractCommands(tokenizer.getCommentText(), node);
-    // PGN cannot tell a comment before the game's first move from the game's own.
-    const belongsToNextMove = this.isBeforeMove && this.nodes.length > 1;
-    if (belongsToNextMove) this.pendingComment = joinComments(this.pendingComment, text);
+  addComment(commentText) {
+    const { node } = this;
+    const text = extractCommands(commentText, node);
+    if (this.isBeforeMove) this.pendingComment = joinComments(this.pendingComment, text);
     else node.comment = joinComments(node.comment, text);
+    if (commentText === '') this.isBeforeMove = true;
+  }
+
+  readComment() {
+    const { tokenizer } = this;
+    this.addComment(tokenizer.getCommentText());
     if (tokenizer.isCommentUnterminated) {
       this.problem ??= createProblem('unterminated_comment', tokenizer.getTokenText());
     }
@@ -168,7 +170,6 @@ class MovetextReader {
       this.node.nags = addNag(this.node.nags);
     } else {
       this.pendingNags = addNag(this.pendingNags);
-      this.isBeforeMove = true;
     }
   }
 

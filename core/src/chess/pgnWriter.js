@@ -9,6 +9,8 @@ const MAX_LINE_LENGTH = 79;
 const TAG_NAME_PATTERN = /^[A-Za-z0-9][\w+#=:-]*$/;
 const UNSAFE_TAG_CHARACTER_PATTERN = /["\\]|[^ -\u2027\u202a-\uffff]/g;
 
+const hasVisibleText = (text) => /[^\0- \s]/.test(text);
+
 function escapeTagCharacter(character) {
   return character === '"' || character === '\\' ? `\\${character}` : ' ';
 }
@@ -77,7 +79,7 @@ class MovetextWriter {
 
   /** Returns whether there was anything to write. */
   writeComment(text, commands) {
-    if (commands.length === 0 && !/[^\0- \s]/.test(text)) return false;
+    if (commands.length === 0 && !hasVisibleText(text)) return false;
     this.prefix += '{';
     for (const command of commands) this.writeWord(command, this.prefix !== '');
     this.writeCommentText(text);
@@ -85,9 +87,18 @@ class MovetextWriter {
     return true;
   }
 
+  /** Returns whether there was anything to write. */
+  writeCommentBefore(text) {
+    if (!hasVisibleText(text)) return false;
+    // Except beside a parenthesis, only an empty comment tells it from the previous move's.
+    if (this.prefix === '' && !this.text.endsWith(')')) this.writeWord('{}');
+    return this.writeComment(text, []);
+  }
+
   /** Returns whether a comment follows the move, after which Black's move repeats its number. */
   writeMove(node, isNumberRequired) {
-    const hasCommentBefore = node.commentBefore !== '' && this.writeComment(node.commentBefore, []);
+    const hasCommentBefore =
+      node.commentBefore !== '' && this.writeCommentBefore(node.commentBefore);
     const ply = this.plyOffset + node.ply;
     const moveNumber = (ply + 1) >> 1;
     if (ply % 2 === 1) this.writeWord(`${moveNumber}. ${node.san}`);

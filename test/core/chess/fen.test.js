@@ -1,6 +1,7 @@
 import { parseFen, START_FEN, toFenKey } from '@rookscout/core/chess/fen.js';
 import {
   findEngineProblem,
+  formatStandaloneFen,
   listCastlingRights,
   listEnPassantSquares,
   validateFen,
@@ -75,4 +76,13 @@ test.each([
   ['4k3/8/5N2/1B6/8/8/8/K3R3 b - - 0 1', 'impossible_check'],
 ])('%s opens on the board, but is %s for an engine', (fen, problem) => {
   expect([validateFen(fen).fen, findEngineProblem(fen)]).toEqual([fen, problem]);
+});
+
+test('a standalone FEN keeps the castling rights of a Chess960 game in progress', () => {
+  const fen = 'bqnnrkrb/pppp1ppp/8/4p3/4P3/8/PPPP1PPP/BQNNRKRB w KQkq - 0 2';
+  expect(validateFen(formatStandaloneFen(fen))).toMatchObject({ fen, variant: 'chess960' });
+});
+
+test('a standalone FEN of standard chess keeps KQkq', () => {
+  expect(formatStandaloneFen(START_FEN)).toBe(START_FEN);
 });

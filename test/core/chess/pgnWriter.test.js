@@ -1,6 +1,6 @@
 import { getChess960Fen } from '@rookscout/core/chess/chess960.js';
-import { countMoves, createGame, getNode } from '@rookscout/core/chess/game.js';
-import { annotateNode, setHeaders } from '@rookscout/core/chess/gameEdits.js';
+import { countMoves, createGame, getNode, listNodes } from '@rookscout/core/chess/game.js';
+import { annotateNode, promoteVariation, setHeaders } from '@rookscout/core/chess/gameEdits.js';
 import { readPgnGames } from '@rookscout/core/chess/pgnReader.js';
 import { writePgn } from '@rookscout/core/chess/pgnWriter.js';
 import fc from 'fast-check';
@@ -35,6 +35,29 @@ test('editing a comment keeps the clock', () => {
     comment: 'English',
   });
   expect(formatMovetext(game)).toBe('1. c4 {[%clk 1:29:50.3] English} *');
+});
+
+test("a promoted variation's introduction stays with its move", () => {
+  const promoted = promoteVariation(parseGame('1. e4 e5 ({Better is} 1... c5) *'), 3);
+  expect(formatMovetext(promoted)).toBe('1. e4 {} {Better is} 1... c5 (1... e5) *');
+});
+
+test('comments before and after any move come back on that move', () => {
+  const game = parseGame('1. e4 (1. d4 d5 (1... f5) 2. c4) 1... e5 2. Nf3 (2. f4) (2. d4) Nc6 *');
+  const listComments = (someGame) =>
+    listNodes(someGame).map(({ comment, commentBefore }) => [comment, commentBefore]);
+  const annotations = fc.record({
+    nodeId: fc.integer({ min: 1, max: countMoves(game) }),
+    field: fc.constantFrom('comment', 'commentBefore'),
+  });
+  const property = fc.property(fc.array(annotations), (choices) => {
+    const annotated = choices.reduce(
+      (result, { nodeId, field }) => annotateNode(result, nodeId, { [field]: field + nodeId }),
+      game,
+    );
+    expect(listComments(parseGame(writePgn(annotated)))).toEqual(listComments(annotated));
+  });
+  fc.assert(property, { seed: 6, numRuns: 200 });
 });
 
 test('a large tree survives a round trip', () => {
