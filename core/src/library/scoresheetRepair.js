@@ -1,7 +1,7 @@
 // Corrects a mistyped or missing move and keeps the rest of the line as far as it is legal.
 // The line is written as movetext, edited and read again, so what is no longer legal ends up in a
 // flagged comment, as on import. Each function returns `{ game, nodeId, unreadMoves }`.
-import { getMainLine, getNode } from '../chess/game.js';
+import { getMainLine, getNode, listNodes } from '../chess/game.js';
 import { annotateNode, setChildren } from '../chess/gameEdits.js';
 import { splitFlaggedComment } from '../chess/pgnComment.js';
 import { readPgnGame } from '../chess/pgnReader.js';
@@ -19,6 +19,14 @@ function removeFlagAtLineEnd(game, nodeId) {
   return removeFlag(game, getMainLine(game, nodeId).pop()?.id ?? nodeId);
 }
 
+/** Returns the flagged text of the main line, or else of a sideline, or null. */
+function findUnreadMoves(game) {
+  const unreadTexts = [getMainLine(game).pop(), ...listNodes(game)].map(
+    ({ comment }) => splitFlaggedComment(comment).unreadMoves,
+  );
+  return unreadTexts.find((text) => text !== null) ?? null;
+}
+
 /** Replaces the children `replacedIds` of `parentId` by `moves` followed by `movetext`. */
 function rewriteLine(game, { parentId, replacedIds, moves, movetext }) {
   const { fen, children } = getNode(game, parentId);
@@ -34,7 +42,7 @@ function rewriteLine(game, { parentId, replacedIds, moves, movetext }) {
   return {
     game: setChildren(gameWithLine, parentId, orderedIds),
     nodeId: lineNodes[moves.length - 1].id,
-    unreadMoves: splitFlaggedComment(lineNodes[lineNodes.length - 1].comment).unreadMoves,
+    unreadMoves: findUnreadMoves(line),
   };
 }
 

@@ -26,6 +26,11 @@ test('moves that a replacement makes illegal stay in a flagged comment', () => {
   ]);
 });
 
+test('a sideline that a replacement makes illegal is reported', () => {
+  const { unreadMoves } = replaceBySan('1. e4 e5 2. Nc3 Nc6 3. Bb5 (3. Nd5) a6 *', 3, 'Nf3');
+  expect(unreadMoves).toBe('3. Nd5');
+});
+
 test('replacing an earlier move mends a flagged import', () => {
   const { game, unreadMoves } = replaceBySan('1. d4 e5 2. Bc4 {Italian} Nc6 *', 1, 'e4');
   expect([formatMovetext(game), unreadMoves]).toEqual([
