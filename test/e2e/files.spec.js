@@ -6,7 +6,7 @@ import {
   pasteAnalysis,
   writeComment,
 } from './support/analysis.js';
-import { dragPiece, playMoves } from './support/board.js';
+import { dragPiece, getSquare, playMoves } from './support/board.js';
 import {
   chooseMenuItem,
   fillField,
@@ -250,6 +250,36 @@ test('a swipe beside the board changes game, and a drag on it moves a piece', as
   await dragPiece(page, 'a1', 'd1');
   await expectCurrentMove(page, '1. Rd1');
   await expect(page.getByRole('heading', { name: 'Adler – Brandt' })).toBeVisible();
+});
+
+async function changeGame(page, actionName, expectedMoveLabel) {
+  await chooseMenuAction(page, actionName);
+  await getButton(page, expectedMoveLabel).waitFor();
+}
+
+test('an edit can be undone after a visit to a distant game', async ({ app }) => {
+  const page = await openImportedFile(app);
+  await getGameRows(page).first().click();
+  await playMoves(page, ['a2a3']);
+  await changeGame(page, 'Next game', '1. Ra2');
+  await changeGame(page, 'Next game', '1. c4');
+  await changeGame(page, 'Previous game', '1. Ra2');
+  await changeGame(page, 'Previous game', '1. a3');
+
+  await pressButton(page, 'Undo last change');
+
+  expect(await copyMovetext(page)).not.toContain('a3');
+});
+
+test('a flipped board stays flipped in the next game', async ({ app }) => {
+  const page = await openImportedFile(app);
+  await getGameRows(page).first().click();
+  await pressButton(page, 'Flip board');
+
+  await changeGame(page, 'Next game', '1. Ra2');
+
+  const getSquareTop = async (square) => (await getSquare(page, square).boundingBox()).y;
+  expect(await getSquareTop('a1')).toBeLessThan(await getSquareTop('a8'));
 });
 
 test('finds a transposition in a sideline, and opens that very move', async ({ app }) => {

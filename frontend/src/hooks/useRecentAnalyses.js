@@ -1,14 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { selectOpenAnalysisCount, selectRecentAnalyses } from '../store/analysisSlice.js';
+import { selectOpenAnalysisIds, selectRecentAnalyses } from '../store/analysisSlice.js';
 import { loadRecentAnalyses } from '../store/analysisStorage.js';
 import { selectUserId } from '../store/sessionSlice.js';
 import { watchSelector } from '../store/watchSelector.js';
 import { useShowError } from './useErrorMessage.js';
 
 // An analysis is saved for the last time when it closes, which is after this screen's focus.
-const selectReloadKey = (state) => `${selectUserId(state)}:${selectOpenAnalysisCount(state)}`;
+const selectReloadKey = (state) => `${selectUserId(state)}:${selectOpenAnalysisIds(state).length}`;
 
 /** Returns the summaries of recent analyses, newest first, or null until they are loaded. */
 export function useRecentAnalyses() {

@@ -93,13 +93,13 @@ export const analysisSlice = createSlice({
   },
   selectors: {
     selectAnalysis: (state, analysisId) => state.byId[analysisId],
-    selectOpenAnalysisCount: (state) => Object.keys(state.byId).length,
+    selectOpenAnalysisIds: (state) => Object.keys(state.byId),
     selectRecentAnalyses: (state) => state.recent,
   },
 });
 
 export const analysisActions = analysisSlice.actions;
-export const { selectAnalysis, selectOpenAnalysisCount, selectRecentAnalyses } =
+export const { selectAnalysis, selectOpenAnalysisIds, selectRecentAnalyses } =
   analysisSlice.selectors;
 
 /** A board stays open while an expired session is replaced, perhaps by another account's. */

@@ -6,7 +6,7 @@ import { splitFlaggedComment } from '@rookscout/core/chess/pgnComment.js';
 import { readPgnGame } from '@rookscout/core/chess/pgnReader.js';
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { GAME_SOURCES } from '../services/gameSources.js';
-import { analysisActions, selectAnalysis } from './analysisSlice.js';
+import { analysisActions, selectAnalysis, selectOpenAnalysisIds } from './analysisSlice.js';
 import { selectUserId } from './sessionSlice.js';
 
 /** The node at `nodePath`, or else the first with `positionFen`, or else the first to repair. */
@@ -130,6 +130,10 @@ function isBlank({ game, isEdited }) {
   return !isEdited && !hasMoves && game.startFen === START_FEN;
 }
 
+function hasEditHistory(analysis) {
+  return analysis !== undefined && analysis.undoStack.length + analysis.redoStack.length > 0;
+}
+
 export function saveAnalysis(analysisId) {
   return (dispatch, getState, { analysisHistory }) =>
     analysisHistory.runExclusive(async () => {
@@ -141,8 +145,11 @@ export function saveAnalysis(analysisId) {
     });
 }
 
-/** Frees an analysis's memory, after saving it unless it was only loaded ahead. */
-export function releaseAnalysis(analysisId) {
+/**
+ * Frees an analysis's memory, after saving it unless it was only loaded ahead. With
+ * `keepsEditHistory`, one that has edits to undo or redo stays open.
+ */
+export function releaseAnalysis(analysisId, { keepsEditHistory = false } = {}) {
   return async (dispatch, getState) => {
     const getAnalysis = () => selectAnalysis(getState(), analysisId);
     let savedGame = null;
@@ -151,7 +158,15 @@ export function releaseAnalysis(analysisId) {
       savedGame = getAnalysis().game;
       await dispatch(saveAnalysis(analysisId));
     }
+    if (keepsEditHistory && hasEditHistory(getAnalysis())) return;
     dispatch(analysisActions.removeAnalysis({ analysisId }));
+  };
+}
+
+export function releaseAnalysesByPrefix(idPrefix) {
+  return (dispatch, getState) => {
+    const analysisIds = selectOpenAnalysisIds(getState()).filter((id) => id.startsWith(idPrefix));
+    return Promise.all(analysisIds.map((analysisId) => dispatch(releaseAnalysis(analysisId))));
   };
 }
 

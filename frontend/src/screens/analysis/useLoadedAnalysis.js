@@ -6,7 +6,7 @@ import { selectAnalysis, selectHasOtherOwner } from '../../store/analysisSlice.j
 import { loadAnalysis, releaseAnalysis } from '../../store/analysisStorage.js';
 
 /** Keeps an analysis in the store while the caller is mounted, loading it if need be. */
-export function useLoadedAnalysis(analysisId, origin) {
+export function useLoadedAnalysis(analysisId, origin, { keepsEditHistory } = {}) {
   const dispatch = useDispatch();
   const showError = useLatestCallback(useShowError());
   const analysis = useSelector((state) => selectAnalysis(state, analysisId));
@@ -21,9 +21,9 @@ export function useLoadedAnalysis(analysisId, origin) {
 
   useEffect(
     () => () => {
-      dispatch(releaseAnalysis(analysisId)).catch(showError);
+      dispatch(releaseAnalysis(analysisId, { keepsEditHistory })).catch(showError);
     },
-    [dispatch, showError, analysisId],
+    [dispatch, showError, analysisId, keepsEditHistory],
   );
 
   const retry = () => setError(null);
