@@ -1,3 +1,5 @@
+import { writePgn } from '@rookscout/core/chess/pgnWriter.js';
+import { generateRepertoire } from '../support/generateRepertoire.js';
 import {
   chooseMenuAction,
   copyMovetext,
@@ -55,6 +57,19 @@ test('dragging the graph moves through the game, and the analysis board follows'
   await expectCurrentMove(page, '4. Qxf7#');
 });
 
+test('a review that is only looked at leaves the board in its sideline', async ({
+  app: { page },
+}) => {
+  await pasteAnalysis(page, '1. e4 e5 (1... c5 2. Nf3) *');
+  await pressButton(page, '2. Nf3');
+  await pressButton(page, 'Review');
+  await page.getByRole('slider', { name: 'Evaluation graph' }).waitFor();
+
+  await pressButton(page, 'Back');
+
+  await expectCurrentMove(page, '2. Nf3');
+});
+
 test("Write into the game adds the symbol and a line, and keeps the user's note", async ({
   app: { page },
 }) => {
@@ -95,6 +110,20 @@ test('a whole file is reviewed, and a game opens on its review', async ({ app: {
     .filter({ hasText: /Adler.*Accuracy/ })
     .click();
   await expect(getBlunderRow(page)).toBeVisible();
+});
+
+test("Home stops a file's review that outlives its screen", async ({ app: { page } }) => {
+  const longGames = [300, 350, 400].map((plyCount) => generateRepertoire(plyCount, plyCount));
+  await importIntoFile(page, longGames.map((game) => writePgn(game)).join(''));
+  await chooseMenuAction(page, 'Review all games');
+  await getButton(page, 'Stop').waitFor();
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Analyse' }).click();
+  await expect(page.getByTestId('background-review')).toContainText(/Reviewing game \d of 3/);
+
+  await pressButton(page, 'Stop');
+
+  await expect(page.getByTestId('background-review')).toBeHidden();
 });
 
 test('the review marks where the game left the repertoire', async ({ app }) => {

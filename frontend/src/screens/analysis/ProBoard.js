@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { getNode } from '@rookscout/core/chess/game.js';
+import { isSessionBilled } from '@rookscout/core/engine/cloudBilling.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StatusBar, StyleSheet, View } from 'react-native';
@@ -9,7 +10,10 @@ import DirectionView from '../../components/DirectionView.js';
 import IconButton from '../../components/IconButton.js';
 import Typography from '../../components/Typography.js';
 import ConnectedBoard from '../../containers/board/ConnectedBoard.js';
+import EngineSourceChip from '../../containers/engine/EngineSourceChip.js';
 import { useKeepAwake } from '../../hooks/useKeepAwake.js';
+import { useObservable } from '../../hooks/useObservable.js';
+import { useServices } from '../../hooks/useServices.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { useWindowLayout } from '../../theme/layout.js';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics.js';
@@ -62,7 +66,20 @@ function ControlsHint({ style }) {
   );
 }
 
-function ProBoardControls({ node, controls, style }) {
+/** A cloud session is billed under the Pro Board too, so its cost replaces the hint. */
+function MarginContent({ style }) {
+  const { cloudEngine } = useServices();
+  const styles = useStyles(createStyles);
+  const isBilled = useObservable(cloudEngine, ({ session }) => isSessionBilled(session));
+  if (!isBilled) return <ControlsHint style={style} />;
+  return (
+    <View style={[styles.cloudMeter, style]}>
+      <EngineSourceChip />
+    </View>
+  );
+}
+
+function ProBoardControls({ node, canUndo, controls, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
@@ -74,6 +91,12 @@ function ProBoardControls({ node, controls, style }) {
         onPress={() => navigation.goBack()}
       />
       <IconButton icon="swap-vertical" label={t('board.flip')} onPress={controls.flipBoard} />
+      <IconButton
+        icon="undo"
+        label={t('analysis.undo')}
+        disabled={!canUndo}
+        onPress={controls.undoEdit}
+      />
       <IconButton
         icon="chevron-left"
         label={t('board.previousMove')}
@@ -91,7 +114,7 @@ function ProBoardControls({ node, controls, style }) {
 }
 
 /** The board alone. A tap outside it shows or hides the controls, and a move hides them. */
-export default function ProBoard({ analysis: { id, game, nodeId, orientation } }) {
+export default function ProBoard({ analysis: { id, game, nodeId, orientation, undoStack } }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const controls = useAnalysisControls(id);
@@ -115,7 +138,7 @@ export default function ProBoard({ analysis: { id, game, nodeId, orientation } }
         onPress={() => setAreControlsShown(!areControlsShown)}
         style={StyleSheet.absoluteFill}
       />
-      <ControlsHint style={hintStyle} />
+      <MarginContent style={hintStyle} />
       <ConnectedBoard
         size={boardSize}
         fen={node.fen}
@@ -125,7 +148,12 @@ export default function ProBoard({ analysis: { id, game, nodeId, orientation } }
         onMove={playMove}
       />
       {areControlsShown && (
-        <ProBoardControls node={node} controls={controls} style={controlsStyle} />
+        <ProBoardControls
+          node={node}
+          canUndo={undoStack.length > 0}
+          controls={controls}
+          style={controlsStyle}
+        />
       )}
     </DirectionView>
   );
@@ -144,6 +172,12 @@ const createStyles = (colors) =>
       justifyContent: 'center',
       paddingHorizontal: SPACING.small,
       pointerEvents: 'none',
+    },
+    cloudMeter: {
+      position: 'absolute',
+      alignItems: 'center',
+      justifyContent: 'center',
+      pointerEvents: 'box-none',
     },
     controls: {
       position: 'absolute',

@@ -7,6 +7,7 @@ import Section from '../../components/Section.js';
 import TopBar from '../../components/TopBar.js';
 import { APP_NAME } from '../../config/appName.js';
 import CloudSessionCard from '../../containers/engine/CloudSessionCard.js';
+import FileReviewCards from '../../containers/engine/FileReviewCards.js';
 import AdoptionCard from '../../containers/files/AdoptionCard.js';
 import BackgroundImports from '../../containers/files/BackgroundImports.js';
 import OfflineBanner from '../../containers/OfflineBanner.js';
@@ -31,6 +32,7 @@ export default function HomeScreen() {
       <OfflineBanner />
       <ScrollContent>
         <CloudSessionCard />
+        <FileReviewCards />
         <AdoptionCard />
         <BackgroundImports />
         <View style={[styles.overview, isSideBySide && styles.row]}>

@@ -18,6 +18,7 @@ import { useServices } from '../../hooks/useServices.js';
 import { useSingleFlight } from '../../hooks/useSingleFlight.js';
 import { loadAnalysis } from '../../store/analysisStorage.js';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/metrics.js';
+import { formatFileReviewStatus } from '../../utils/formatFileReviewStatus.js';
 import ReviewedGameRow from './ReviewedGameRow.js';
 import ReviewProgress from './ReviewProgress.js';
 
@@ -30,14 +31,9 @@ function FileProgress({ fileId, progress }) {
   if (status === 'complete') {
     return <Notice icon="check-decagram-outline" message={t('review.fileComplete')} />;
   }
-  const labels = {
-    queued: t('review.queued'),
-    running: t('review.fileProgress', { number: finishedCount + 1, total: gameCount }),
-    stopped: t('review.stopped'),
-  };
   return (
     <ReviewProgress
-      label={labels[status]}
+      label={formatFileReviewStatus(t, progress)}
       fraction={finishedCount && finishedCount / gameCount}
       isRunning={status !== 'stopped'}
       onStop={() => fileReviews.stopFile(fileId)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import StatusMessage from '../../components/StatusMessage.js';
 import TopBar from '../../components/TopBar.js';
+import EngineSourceChip from '../../containers/engine/EngineSourceChip.js';
 import { useRequiredAnalysis } from '../../hooks/useRequiredAnalysis.js';
 import Exercise from './Exercise.js';
 
@@ -23,7 +24,9 @@ export default function RetryMistakesScreen({ navigation, route }) {
       title={t('review.retryMistakes')}
       subtitle={index < total && t('retry.progress', { number: index + 1, total })}
       onBack={navigation.goBack}
-    />
+    >
+      <EngineSourceChip />
+    </TopBar>
   );
 
   if (index < total) {

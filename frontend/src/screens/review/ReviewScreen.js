@@ -40,7 +40,7 @@ function useGraphHeight() {
   return height < MIN_TALL_WINDOW_HEIGHT ? GRAPH_HEIGHTS.short : GRAPH_HEIGHTS.phone;
 }
 
-/** The main line and the ply on the board, which the analysis board takes over on the way back. */
+/** The main line and the ply on the board. The analysis board takes over a ply that was chosen. */
 function useReviewedLine(analysis, navigation) {
   const dispatch = useDispatch();
   // Writing the review into the game changes the game, but not the main line under review.
@@ -50,11 +50,12 @@ function useReviewedLine(analysis, navigation) {
     [game],
   );
   const analysisPly = nodes.findIndex(({ id }) => id === analysis.nodeId);
-  const [ply, setPly] = useState(Math.max(analysisPly, 0));
+  const [chosenPly, setPly] = useState(null);
+  const ply = chosenPly ?? Math.max(analysisPly, 0);
   const node = nodes[ply];
 
   const handleLeave = useLatestCallback(() => {
-    if (!hasNode(analysis.game, node.id)) return;
+    if (chosenPly === null || !hasNode(analysis.game, node.id)) return;
     dispatch(analysisActions.goToNode({ analysisId: analysis.id, nodeId: node.id }));
   });
   useEffect(() => navigation.addListener('beforeRemove', handleLeave), [navigation, handleLeave]);

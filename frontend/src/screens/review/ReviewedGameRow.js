@@ -1,4 +1,5 @@
 import { COLORS } from '@rookscout/core/chess/fen.js';
+import { findEngineProblem } from '@rookscout/core/chess/fenValidation.js';
 import { isReviewComplete } from '@rookscout/core/engine/review/reviewPlan.js';
 import { createReview } from '@rookscout/core/engine/review/reviewRecord.js';
 import { summarizeSide } from '@rookscout/core/engine/review/reviewSummary.js';
@@ -20,7 +21,8 @@ async function loadReviewedGame(library, gameId) {
   const review = createReview(libraryGame.game, libraryGame.review);
   const getAccuracy = (color) => summarizeSide(review, color).accuracy;
   const accuracies = isReviewComplete(review) ? COLORS.map(getAccuracy) : null;
-  return { summary: libraryGame, accuracies };
+  const engineProblem = accuracies ? null : findEngineProblem(libraryGame.game.startFen);
+  return { summary: libraryGame, accuracies, engineProblem };
 }
 
 /** A file's game, with both sides' accuracy once it has been reviewed. */
@@ -34,7 +36,7 @@ export default memo(function ReviewedGameRow({ gameId, isRunning, onOpen }) {
   // A recycled row holds the previous game's data until its own has loaded.
   if (data?.summary.id !== gameId) return <SkeletonRows rowCount={1} />;
 
-  const { summary, accuracies } = data;
+  const { summary, accuracies, engineProblem } = data;
   const [white, black] = (accuracies ?? []).map((accuracy) =>
     accuracy === null ? '–' : formatPercent(accuracy / 100),
   );
@@ -46,7 +48,8 @@ export default memo(function ReviewedGameRow({ gameId, isRunning, onOpen }) {
     />
   );
   const hasMoves = summary.plyCount > 0;
-  const unreviewedText = hasMoves ? t('review.notReviewed') : t('files.moveCount', { count: 0 });
+  const reasonText = engineProblem ? t(`fenProblems.${engineProblem}`) : t('review.notReviewed');
+  const unreviewedText = hasMoves ? reasonText : t('files.moveCount', { count: 0 });
   return (
     <LibraryGameRow
       summary={summary}
