@@ -203,6 +203,15 @@ test('names the cause when a pasted position is illegal', async ({ app }) => {
   await expect(page.getByRole('alert')).toHaveText('The side that is not to move is in check.');
 });
 
+test('asks for the variant of a FEN whose castling rights need Chess960', async ({ app }) => {
+  const page = await openGame(app, '1r2k2r/pppppppp/8/8/8/8/PPPPPPPP/1R2K2R w KQkq - 0 1');
+
+  await pressButton(page.getByRole('dialog'), 'Chess960');
+  await playMoves(page, ['e1b1']);
+
+  await expectCurrentMove(page, '1. O-O-O');
+});
+
 test('keeps a1 at the bottom left in Arabic', async ({ app }) => {
   const { page } = app;
   await app.open({ settings: { locale: 'ar' } });

@@ -32,6 +32,16 @@ test('a position with one legal move shows one line', async ({ app }) => {
   await expect(getEngineLines(app.page)).toHaveText([/1\.\.\.Kh7/]);
 });
 
+test('a small phone shows one line until the others are asked for', async ({ app }) => {
+  await app.page.setViewportSize({ width: 360, height: 640 });
+  await startEngineOn(app, MATE_IN_ONE_FEN);
+  await expect(getEngineLines(app.page)).toHaveCount(1);
+
+  await pressButton(app.page, 'Show all lines');
+
+  await expect(getEngineLines(app.page)).toHaveCount(3);
+});
+
 test('tapping a line plays its first move, and no line stays on the mate', async ({ app }) => {
   await startEngineOn(app, MATE_IN_ONE_FEN);
   await getEngineLines(app.page).filter({ hasText: '1.Ra8#' }).click();

@@ -99,6 +99,7 @@ export default function PasteDialog({ onClose }) {
       footer={renderFooter()}
       onClose={onClose}
     >
+      {isAskingVariant && <Notice tone="warning" message={t('analysis.paste.variantQuestion')} />}
       <TextField
         label={t('analysis.paste.label')}
         placeholder="1. e4 e5 2. Nf3"
@@ -110,7 +111,6 @@ export default function PasteDialog({ onClose }) {
         error={errorText}
         onChangeText={handleChangeText}
       />
-      {isAskingVariant && <Notice tone="warning" message={t('analysis.paste.variantQuestion')} />}
     </Dialog>
   );
 }
