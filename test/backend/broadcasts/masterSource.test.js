@@ -29,7 +29,7 @@ test('only games played to a result join the master database', async () => {
 
 test('a correction replaces the game in the master database', async () => {
   await server.runQueuedJobs();
-  await round.pushGames({ moves: '1. e3 e5', Result: '0-1' });
+  await round.pushGames({ moves: '1. e3 e5 2. Nf3 Nc6', Result: '0-1' });
   expect(await readFirstMoves()).toEqual([{ san: 'e3', games: 1, white: 0 }]);
 });
 

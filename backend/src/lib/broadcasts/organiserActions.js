@@ -7,6 +7,7 @@ import {
   broadcasts,
 } from '../../../db/schema/broadcasts.js';
 import { readBroadcastReply } from './broadcastList.js';
+import { forgetDigests } from './feed/delayedPushes.js';
 import { summarizeRound } from './feed/reconcileRound.js';
 import { queueMasterUpdate } from './masterSource.js';
 import { createNotFoundError, formatRound, lockOwnRound, updateRound } from './rounds.js';
@@ -101,7 +102,15 @@ export function createOrganiserActions(services) {
     if (!game) throw createNotFoundError('game', gameId);
     await commitRoundChange(async (transaction) => {
       const round = await lockOwnRound(transaction, user, game.roundId);
-      await transaction.delete(games).where(eq(games.id, gameId));
+      const deletedGames = await transaction
+        .delete(games)
+        .where(eq(games.id, gameId))
+        .returning({ digest: games.digest });
+      await forgetDigests(
+        transaction,
+        round.id,
+        deletedGames.map(({ digest }) => digest),
+      );
       await queueMasterUpdate(jobs, transaction, round.id);
       const remainingGames = await transaction
         .select({ id: games.id, ply: games.ply, result: games.result })

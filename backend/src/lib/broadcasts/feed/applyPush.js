@@ -2,16 +2,9 @@
 import { readPositions } from '../boards.js';
 import { queueMasterUpdate } from '../masterSource.js';
 import { updateRound } from '../rounds.js';
-import { readPlayers, saveGameChanges, savePlayers } from './feedRows.js';
+import { listChangedGames, readPlayers, saveGameChanges, savePlayers } from './feedRows.js';
 import { reconcileRound, summarizeRound } from './reconcileRound.js';
 import { assertRoundSize } from './splitFeed.js';
-
-function listChangedGames(entries, storedGames) {
-  const storedDigests = new Set(storedGames.map((game) => game.digest));
-  return entries
-    .filter(({ digest, game }) => game && !storedDigests.has(digest))
-    .map(({ digest, game }) => ({ ...game, digest }));
-}
 
 async function createBoardEvents(transaction, round, games) {
   const gameIds = games.map((game) => game.id);

@@ -1,7 +1,7 @@
 // Receives the organisers' pushes. With a delay, a push is parsed at once, so that its sender
 // learns of problems, and then waits in a table of its own until it is due.
 import { AppError } from '@rookscout/core/contracts/errors.js';
-import { asc, desc, eq, lte, sql } from 'drizzle-orm';
+import { asc, eq, lte, sql } from 'drizzle-orm';
 import {
   broadcastDelayedPushes as delayedPushes,
   broadcastRounds as rounds,
@@ -9,8 +9,11 @@ import {
 } from '../../../../db/schema/broadcasts.js';
 import { lockOwnRound, lockRound, updateRound } from '../rounds.js';
 import { applyPush } from './applyPush.js';
+import { forgetDigests, readLastDelayedPush } from './delayedPushes.js';
 import { readStoredGames } from './feedRows.js';
+import { findLeftoverBoards } from './leftoverBoards.js';
 import { parseFeed } from './parseFeed.js';
+import { dropRepeatedGames } from './repeatedGames.js';
 import { splitFeed } from './splitFeed.js';
 
 // A game with an illegal move is parsed on every push, so that every reply reports it.
@@ -19,16 +22,19 @@ function collectKnownDigests(games) {
 }
 
 async function readLastDelayedGames(transaction, roundId) {
-  const [{ entries }] = await transaction
-    .select({ entries: delayedPushes.entries })
-    .from(delayedPushes)
-    .where(eq(delayedPushes.roundId, roundId))
-    .orderBy(desc(delayedPushes.id))
-    .limit(1);
+  const { entries } = await readLastDelayedPush(transaction, roundId);
   return entries.map(({ digest, game }) => ({ ...game, digest }));
 }
 
 const listDigests = (entries) => entries.map((entry) => entry.digest);
+
+function numberProblems(problems, feed) {
+  const digests = listDigests(feed.sections);
+  return problems.map(({ digest, ...problem }) => ({
+    game: digests.indexOf(digest) + 1,
+    ...problem,
+  }));
+}
 
 export function createBroadcastFeed(services) {
   const { db, clock, logger, broadcastEvents } = services;
@@ -40,13 +46,30 @@ export function createBroadcastFeed(services) {
     await updateRound(transaction, round.id, { delayedPushCount: round.delayedPushCount + 1 });
   }
 
+  async function checkBoards(transaction, { feed, ...push }) {
+    const now = clock.now();
+    const problems = await findLeftoverBoards(transaction, { ...push, now });
+    if (problems.length === 0 || push.round.delayedPushCount === 0) return problems;
+    // A board also looks missing while its game waits in an earlier push and was not parsed.
+    const parsed = await parseFeed(feed, collectKnownDigests(push.storedGames));
+    const { entries } = await dropRepeatedGames(transaction, push.round, parsed.entries);
+    return findLeftoverBoards(transaction, { ...push, entries, now });
+  }
+
   async function receivePush(transaction, round, feed) {
     const hasDelayedPushes = round.delayedPushCount > 0;
     const storedGames = await readStoredGames(transaction, round.id, listDigests(feed.sections));
     const previousGames = hasDelayedPushes
       ? await readLastDelayedGames(transaction, round.id)
       : storedGames;
-    const { entries, problems } = await parseFeed(feed, collectKnownDigests(previousGames));
+    const parsed = await parseFeed(feed, collectKnownDigests(previousGames));
+    const { entries, problems: repeats } = await dropRepeatedGames(
+      transaction,
+      round,
+      parsed.entries,
+    );
+    const leftovers = await checkBoards(transaction, { round, feed, entries, storedGames });
+    const problems = [...parsed.problems, ...numberProblems([...repeats, ...leftovers], feed)];
     const reply = { gameCount: entries.length, delaySeconds: round.delaySeconds, problems };
 
     // A file with no usable game is no sign that the feed works.
@@ -83,9 +106,12 @@ export function createBroadcastFeed(services) {
 
     await transaction.delete(delayedPushes).where(eq(delayedPushes.id, pushId));
     await updateRound(transaction, roundId, { delayedPushCount: round.delayedPushCount - 1 });
-    const storedGames = await readStoredGames(transaction, roundId, listDigests(push.entries));
+    // The other round's game may itself have been waiting when this push arrived.
+    const { entries, problems } = await dropRepeatedGames(transaction, round, push.entries);
+    await forgetDigests(transaction, roundId, listDigests(problems));
+    const storedGames = await readStoredGames(transaction, roundId, listDigests(entries));
     try {
-      return await applyPush(services, transaction, { round, entries: push.entries, storedGames });
+      return await applyPush(services, transaction, { round, entries, storedGames });
     } catch (error) {
       // A refusal comes before any write. Dropping the push keeps it from blocking the queue.
       if (!(error instanceof AppError)) throw error;

@@ -30,6 +30,13 @@ export function readStoredGames(transaction, roundId, unchangedDigests) {
     .orderBy(games.ordinal);
 }
 
+export function listChangedGames(entries, storedGames) {
+  const storedDigests = new Set(storedGames.map((game) => game.digest));
+  return entries
+    .filter(({ digest, game }) => game && !storedDigests.has(digest))
+    .map(({ digest, game }) => ({ ...game, digest }));
+}
+
 export function readPlayers(transaction, broadcastId) {
   return transaction.select().from(players).where(eq(players.broadcastId, broadcastId));
 }

@@ -1,34 +1,26 @@
 // Decides which stored game each changed game of a push continues. Feeds carry no game ids, their
 // order is not stable, and operators correct names, colours and board numbers during play.
-import { parseResult } from '@rookscout/core/chess/result.js';
+import {
+  countCommonPlayers,
+  hasSameLabel,
+  hasSamePlayers,
+  isContinuation,
+  isCorrection,
+  isFinished,
+} from './compareGames.js';
 
-export function countCommonMoves(stored, feed) {
-  if (stored.startFen !== feed.startFen || stored.variant !== feed.variant) return 0;
-  const index = stored.moves.findIndex((move, ply) => move.uci !== feed.moves[ply]?.uci);
-  return index === -1 ? stored.moves.length : index;
-}
-
-export const isFinished = (game) => parseResult(game.result).points !== null;
 const isUnstarted = (game) => game.moves.length === 0 && !isFinished(game);
-
-function hasSamePlayers(stored, feed) {
-  return stored.whiteId === feed.whiteId && stored.blackId === feed.blackId;
-}
-
-function hasCommonPlayer(stored, feed) {
-  return [stored.whiteId, stored.blackId].some((id) => id === feed.whiteId || id === feed.blackId);
-}
-
-function hasSameLabel(stored, feed) {
-  return stored.headers.Round === feed.headers.Round && stored.headers.Board === feed.headers.Board;
-}
-
-function isContinuation(stored, feed) {
-  const { length } = stored.moves;
-  return length > 0 && countCommonMoves(stored, feed) === length;
-}
-
 const canReassign = (stored, feed) => isUnstarted(stored) || isContinuation(stored, feed);
+const hasCommonPlayer = (stored, feed) => countCommonPlayers(stored, feed) > 0;
+const isSameBoard = (stored, feed) => feed.boardNumber !== null && hasSameLabel(stored, feed);
+
+/** A game that was played to its end gives way only to a version of itself. */
+function canReplace(stored, feed) {
+  if (!isFinished(stored) || stored.moves.length === 0) return true;
+  if (!isFinished(feed) && !hasSamePlayers(stored, feed)) return false;
+  if (hasSameLabel(stored, feed)) return isCorrection(stored, feed);
+  return isContinuation(stored, feed) && stored.moves.length === feed.moves.length;
+}
 
 /** From the strongest evidence to the weakest. */
 const MATCH_RULES = [
@@ -36,9 +28,15 @@ const MATCH_RULES = [
   (stored, feed) => hasSamePlayers(stored, feed) && isContinuation(stored, feed),
   (stored, feed) => hasSamePlayers(stored, feed) && hasSameLabel(stored, feed),
   (stored, feed) => hasSamePlayers(stored, feed) && !isFinished(stored),
-  (stored, feed) =>
-    feed.boardNumber !== null && hasSameLabel(stored, feed) && canReassign(stored, feed),
+  (stored, feed) => isSameBoard(stored, feed) && canReassign(stored, feed),
   (stored, feed) => hasCommonPlayer(stored, feed) && canReassign(stored, feed),
+  (stored, feed) =>
+    hasCommonPlayer(stored, feed) && hasSameLabel(stored, feed) && isCorrection(stored, feed),
+  // The winner of a forfeit is paired again.
+  (stored, feed) =>
+    isSameBoard(stored, feed) &&
+    stored.moves.length === 0 &&
+    countCommonPlayers(stored, feed) === 1,
 ];
 
 /** Returns a Map from feed game to stored game. A feed game that is not in it is new. */
@@ -47,7 +45,9 @@ export function matchGames(feedGames, storedGames) {
   const unmatchedGames = [...storedGames];
   for (const isMatch of MATCH_RULES) {
     for (const feedGame of feedGames.filter((game) => !matches.has(game))) {
-      const index = unmatchedGames.findIndex((storedGame) => isMatch(storedGame, feedGame));
+      const index = unmatchedGames.findIndex(
+        (storedGame) => isMatch(storedGame, feedGame) && canReplace(storedGame, feedGame),
+      );
       if (index !== -1) matches.set(feedGame, unmatchedGames.splice(index, 1)[0]);
     }
   }

@@ -23,7 +23,7 @@ function isClosePlayer(player, feedPlayer) {
   );
 }
 
-const toNameKey = (name) => normalizeName(name) || name;
+export const toNameKey = (name) => normalizeName(name) || name;
 
 /** `players` are the event's rows, and `storedGames` the games that the round already has. */
 export function createPlayerRoster({ round, players, storedGames }) {

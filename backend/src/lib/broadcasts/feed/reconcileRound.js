@@ -1,13 +1,11 @@
 // Works out what a push changes in a round. Pure: applyPush.js reads and writes the rows.
 // A game that is missing from a push is left as it is, since the file may be half written.
 import { randomUUID } from 'node:crypto';
-import { playUciLine } from '@rookscout/core/chess/rules.js';
-import { countCommonMoves, isFinished, matchGames } from './matchGames.js';
+import { countCommonMoves, isFinished, isGlitch, isResultSignalWithdrawn } from './compareGames.js';
+import { matchGames } from './matchGames.js';
 import { createPlayerRoster } from './playerRoster.js';
 
 const BOARD_NUMBER_PATTERN = /^\d+\.(\d{1,4})\b/;
-const CENTRED_KING_PATTERN = /^K[de][45]/;
-const KING_COUNT = 2;
 
 function readBoardNumber({ Round: label }) {
   const match = BOARD_NUMBER_PATTERN.exec(label);
@@ -24,31 +22,15 @@ function describeNewGame(feedGame, now) {
   };
 }
 
-/** Arbiters signal the result by centring the kings, which the board may first record as moves. */
-function isResultSignalWithdrawn(storedGame, feedGame, commonCount) {
-  const ucis = storedGame.moves.slice(commonCount).map((move) => move.uci);
-  if (commonCount < feedGame.moves.length || ucis.length > KING_COUNT) return false;
-  const withdrawnMoves = playUciLine(feedGame.fen, ucis, feedGame.variant);
-  return (
-    withdrawnMoves.length > 0 && withdrawnMoves.every(({ san }) => CENTRED_KING_PATTERN.test(san))
-  );
-}
-
 function describeUpdate(storedGame, feedGame, now) {
-  const commonCount = countCommonMoves(storedGame, feedGame);
-  // An illegal move in place of a published one is a glitch of the feed, not a withdrawal.
-  const isGlitch =
-    feedGame.hasIllegalMove &&
-    feedGame.startFen === storedGame.startFen &&
-    commonCount === feedGame.moves.length;
-  const { moves, fen, variant } = isGlitch ? storedGame : feedGame;
-  const keptPlyCount = isGlitch ? moves.length : commonCount;
+  const keepsMoves = isGlitch(storedGame, feedGame);
+  const { moves, fen, variant } = keepsMoves ? storedGame : feedGame;
+  const keptPlyCount = keepsMoves ? moves.length : countCommonMoves(storedGame, feedGame);
   const isCorrected =
     feedGame.startFen !== storedGame.startFen ||
     keptPlyCount < storedGame.ply ||
     storedGame.moves.some((move, index) => move.clockSeconds !== moves[index].clockSeconds);
-  const keepsResult =
-    !isFinished(feedGame) && isResultSignalWithdrawn(storedGame, feedGame, commonCount);
+  const keepsResult = !isFinished(feedGame) && isResultSignalWithdrawn(storedGame, feedGame);
   const isPairingChanged = ['whiteId', 'blackId', 'boardNumber'].some(
     (field) => feedGame[field] !== storedGame[field],
   );
