@@ -1,19 +1,48 @@
 // An organiser's HTTP client. It signs in on first use and renews its session when that expires.
-import { AppError } from '@rookscout/core/contracts/errors.js';
+import { AppError, ERROR_STATUSES } from '@rookscout/core/contracts/errors.js';
 import { PGN_MIME_TYPE } from '@rookscout/core/contracts/library.js';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
+const getRoundPath = (id) => `/broadcast-rounds/${encodeURIComponent(id)}`;
 const toJsonContent = (value) => ({ type: 'application/json', body: JSON.stringify(value) });
+
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+function readReply({ ok, status, url }, text) {
+  const reply = parseJson(text);
+  if (ok && reply) return reply;
+  if (reply?.error === 'session_expired') {
+    throw new AppError(
+      reply.error,
+      'This session was signed out. Run the command again to sign in, with the new ROOKSCOUT_PASSWORD if that has changed.',
+    );
+  }
+  if (ERROR_STATUSES[reply?.error] === status) throw new AppError(reply.error, reply.message);
+  // Any other reply comes from a proxy or a wifi login page.
+  if (status === ERROR_STATUSES.payload_too_large) {
+    throw new AppError(
+      'payload_too_large',
+      "A proxy refused the file as too large (HTTP 413). Ask the server's operator to allow 4 MiB.",
+    );
+  }
+  throw new AppError('service_unavailable', `No Rookscout reply from ${url}: HTTP ${status}`);
+}
 
 /** Every method rejects with an AppError; an unreachable server is `service_unavailable`. */
 export function createOrganiserClient({ serverUrl, email, password }) {
   let session = null;
 
   async function sendRequest(method, path, { type, body } = {}) {
-    let reply;
+    let response, text;
     try {
-      const response = await fetch(serverUrl.replace(/\/$/, '') + path, {
+      response = await fetch(serverUrl.replace(/\/$/, '') + path, {
         method,
         body,
         headers: {
@@ -22,13 +51,12 @@ export function createOrganiserClient({ serverUrl, email, password }) {
         },
         signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
       });
-      reply = await response.json();
+      text = await response.text();
     } catch (error) {
       const reason = error.cause?.code ?? error.message;
       throw new AppError('service_unavailable', `No reply from ${serverUrl}: ${reason}`);
     }
-    if (reply.error) throw new AppError(reply.error, reply.message);
-    return reply;
+    return readReply(response, text);
   }
 
   async function renewSession() {
@@ -52,13 +80,16 @@ export function createOrganiserClient({ serverUrl, email, password }) {
   return {
     listBroadcasts: () => request('GET', '/broadcasts'),
     createBroadcast: (fields) => request('POST', '/broadcasts', toJsonContent(fields)),
+    changeBroadcast: (id, fields) =>
+      request('PATCH', `/broadcasts/${encodeURIComponent(id)}`, toJsonContent(fields)),
     deleteBroadcast: (id) => request('DELETE', `/broadcasts/${encodeURIComponent(id)}`),
     createRound: (id, fields) =>
       request('POST', `/broadcasts/${encodeURIComponent(id)}/rounds`, toJsonContent(fields)),
+    changeRound: (id, fields) => request('PATCH', getRoundPath(id), toJsonContent(fields)),
+    deleteRound: (id) => request('DELETE', getRoundPath(id)),
+    readBoards: (roundId) => request('GET', `${getRoundPath(roundId)}/boards`),
+    deleteGame: (id) => request('DELETE', `/broadcast-games/${encodeURIComponent(id)}`),
     pushPgn: (roundId, body) =>
-      request('POST', `/broadcast-rounds/${encodeURIComponent(roundId)}/pgn`, {
-        type: PGN_MIME_TYPE,
-        body,
-      }),
+      request('POST', `${getRoundPath(roundId)}/pgn`, { type: PGN_MIME_TYPE, body }),
   };
 }

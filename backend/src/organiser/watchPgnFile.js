@@ -14,8 +14,8 @@ const isTemporaryError = (error) =>
 
 export function describePush({ gameCount, delaySeconds, problems }) {
   const delayNote = delaySeconds > 0 ? `, shown after ${delaySeconds} s` : '';
-  const problemLines = problems.map(
-    ({ game, reason, text }) => `  game ${game}: ${reason}: ${text}`,
+  const problemLines = problems.map(({ game, reason, text }) =>
+    `  game ${game}: ${reason}: ${text}`.replace(/\p{Cc}/gu, ' '),
   );
   return [`Games pushed: ${gameCount}${delayNote}`, ...problemLines].join('\n');
 }

@@ -15,7 +15,7 @@ beforeEach(async () => {
   broadcast = await createTestBroadcast(server);
   round = await broadcast.addRound();
   await round.pushGames(
-    { moves: '1. e4 e5', Result: '1-0' },
+    { moves: '1. e4 e5 2. Nf3 Nc6', Result: '1-0' },
     { White: 'C', Black: 'D', moves: '1. d4 d5' },
     { White: 'E', Black: 'F', moves: '1. c4', Result: '+:-' },
   );
