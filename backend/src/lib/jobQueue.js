@@ -25,13 +25,5 @@ export function createJobQueue(db) {
         FROM graphile_worker.jobs
         WHERE attempts >= max_attempts AND locked_at IS NULL`);
     },
-
-    async measureDelaySeconds() {
-      const { rows } = await db.execute(sql`
-        SELECT coalesce(extract(epoch FROM now() - min(run_at)), 0)::float8 AS seconds
-        FROM graphile_worker.jobs
-        WHERE run_at <= now() AND locked_at IS NULL AND attempts < max_attempts`);
-      return rows[0].seconds;
-    },
   };
 }

@@ -1,5 +1,6 @@
 import { AppError } from '@rookscout/core/contracts/errors.js';
 import { z } from 'zod';
+import { queryWithTimeout } from '../../db/queryWithTimeout.js';
 import { buildOpenApiDocument } from '../http/openApi.js';
 import { readBearerToken } from '../http/router.js';
 import { areSecretsEqual } from '../lib/crypto.js';
@@ -15,7 +16,7 @@ export function createOperationsRoutes({ pool, metrics, settings }) {
       access: 'public',
       reply: z.object({ status: z.literal('ok') }),
       handler: async () => {
-        await pool.query('SELECT 1');
+        await queryWithTimeout(pool, 'SELECT 1');
         return { status: 'ok' };
       },
     },
