@@ -4,7 +4,12 @@ import { countGames } from '@rookscout/core/masters/index/manifest.js';
 import { Option } from 'commander';
 import { z } from 'zod';
 import { expandDirectories } from '../lib/files/expandDirectories.js';
-import { listSources, loadGameFiles, unloadSource } from '../lib/masters/sources.js';
+import {
+  getDefaultSource,
+  listSources,
+  loadGameFiles,
+  unloadSource,
+} from '../lib/masters/sources.js';
 import { readManifest } from '../lib/masters/updateDatabase.js';
 import { parseInput } from '../lib/validation.js';
 import { withProgressBar } from './progressBar.js';
@@ -24,11 +29,12 @@ async function printTotal(pool) {
   console.log(`Games in the database: ${formatCount(countGames(segments))}`);
 }
 
-function printLoadReport({ added, removed, duplicates, skipped, problems }) {
+function printLoadReport({ added, removed, duplicates, skipped, problems, emptyInputNames }) {
   console.log(`Added: ${formatCount(added)}`);
   if (removed > 0) console.log(`Removed: ${formatCount(removed)}`);
   console.log(`Duplicates dropped: ${formatCount(duplicates)}`);
   console.log(`Skipped: ${formatCount(skipped)}`);
+  for (const name of emptyInputNames) console.log(`No games in ${name}`);
   for (const [code, { count, examples }] of Object.entries(problems)) {
     console.log(`  ${code.replaceAll('_', ' ')}: ${formatCount(count)}`);
     for (const { fileName, gameNumber, text } of examples) {
@@ -40,13 +46,28 @@ function printLoadReport({ added, removed, duplicates, skipped, problems }) {
   }
 }
 
-async function loadGames({ pool }, inputPaths, { source, speed, replace, threads }) {
+function printSharedSources(filePaths, previousSources) {
+  const sourceNames = new Set(previousSources.map(({ name }) => name));
+  for (const filePath of filePaths) {
+    const name = getDefaultSource(filePath);
+    if (sourceNames.has(name)) {
+      console.log(
+        `${filePath} joined the existing source ${name}, which is unloaded as a whole. --source names a separate one.`,
+      );
+    }
+    sourceNames.add(name);
+  }
+}
+
+async function loadGames({ db, pool }, inputPaths, { source, speed, replace, threads }) {
   const filePaths = await expandDirectories(inputPaths, '.pgn');
   if (replace && !source) throw new AppError('invalid_request', '--replace requires --source');
   const options = { filePaths, source, speed, isReplacement: replace, threadCount: threads };
+  const previousSources = await listSources(db);
   printLoadReport(
     await withProgressBar((onProgress) => loadGameFiles(pool, { ...options, onProgress })),
   );
+  if (!source) printSharedSources(filePaths, previousSources);
   await printTotal(pool);
 }
 
@@ -70,8 +91,10 @@ export function registerGameCommands(program, withServices) {
   command
     .command('load <files...>')
     .description('add the games of .pgn, .zst, .gz or .zip files, without duplicates')
-    .option('--source <name>', "the games' source (default: each file's name)", (value) =>
-      parseInput(SourceNameSchema, value, '--source'),
+    .option(
+      '--source <name>',
+      "the games' source (default: each file's name, without its directory)",
+      (value) => parseInput(SourceNameSchema, value, '--source'),
     )
     .option('--replace', "remove the source's games that these files do not contain")
     .addOption(new Option('--speed <speed>', "override the games' speed").choices(SPEEDS))

@@ -20,6 +20,10 @@ async function buildNextVersion(services, { rebuild, maxGames, threads }) {
   const result = await withProgressBar((onProgress) =>
     buildPack(services, { ...options, onProgress }),
   );
+  if (!result.pack) {
+    console.log('The master database has no games, so the pack is withdrawn.');
+    return;
+  }
   const { version, gameCount, sizeBytes } = result.pack;
   console.log(`Version ${version}: ${formatCount(gameCount)} games, ${formatMegabytes(sizeBytes)}`);
   console.log(describeDownload(result));

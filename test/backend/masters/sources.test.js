@@ -10,6 +10,7 @@ import {
   replaceSource,
   unloadSource,
 } from '../../../backend/src/lib/masters/sources.js';
+import { buildPack } from '../../../backend/src/lib/offlinePack/buildPack.js';
 import { buildPgn } from '../../support/masterGames.js';
 import { runAdmin } from '../../support/runAdmin.js';
 import { useTestServer } from '../../support/testServer.js';
@@ -128,6 +129,46 @@ test('a truncated archive is refused by name', async () => {
 
 test('a file without games is refused', async () => {
   await expect(loadFile('notes.pgn', 'Dear arbiter')).rejects.toThrow('Found no game to load');
+});
+
+test.each([
+  ['empty.pgn', ''],
+  ['table.csv', 'id,name\n1,Adler\n'],
+])('a replacement is refused if %s has no game', async (fileName, content) => {
+  await replace('week', buildPgn('1. e4'), buildPgn('1. d4'));
+  const filePaths = [
+    await writeInput('a.pgn', buildPgn('1. e4')),
+    await writeInput(fileName, content),
+  ];
+  const options = { filePaths, source: 'week', isReplacement: true, threadCount: 1 };
+
+  await expect(loadGameFiles(server.services.pool, options)).rejects.toThrow(
+    `no game in ${fileName}`,
+  );
+  expect(await listFirstMoves()).toEqual(['d4', 'e4']);
+});
+
+test('the command says that a file joins the source of its name', async () => {
+  await replace('games.pgn', buildPgn('1. e4'));
+  const filePath = await writeInput('games.pgn', buildPgn('1. d4'));
+  const { stdout } = await runAdmin(server.databaseUrl, [
+    'games',
+    'load',
+    filePath,
+    '--threads',
+    '1',
+  ]);
+  expect(stdout).toContain(`${filePath} joined the existing source games.pgn`);
+});
+
+test('a build after the last source is unloaded withdraws the offline pack', async () => {
+  await replace('week', buildPgn('1. e4'));
+  await buildPack(server.services, { threadCount: 1 });
+  await unload('week');
+
+  await buildPack(server.services, { threadCount: 1 });
+
+  expect((await (await server.createUser()).get('/offline-pack')).body).toEqual({ pack: null });
 });
 
 test('a load is invisible while it runs, and leaves nothing if its connection dies', async () => {

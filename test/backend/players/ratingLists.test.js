@@ -1,4 +1,5 @@
 import { replaceSource } from '../../../backend/src/lib/masters/sources.js';
+import { loadRatingLists } from '../../../backend/src/lib/players/loadRatingLists.js';
 import { formatGame } from '../../support/opponentGames.js';
 import {
   formatRatingList,
@@ -52,6 +53,14 @@ describe('loading', () => {
       'rapid_rating_list.txt',
     );
     expect((await readPlayer(102)).ratings).toEqual({ standard: 1900, rapid: 1850, blitz: null });
+  });
+
+  test('the file name outranks --type', async () => {
+    const list = formatRatingList([{ id: 190, name: 'Ekdal, Siv', rating: 1850 }]);
+    await withTemporaryFile('fide-rapid.txt', list, (filePath) =>
+      loadRatingLists(server.db, { filePaths: [filePath], ratingType: 'blitz' }),
+    );
+    expect((await readPlayer(190)).ratings).toMatchObject({ rapid: 1850, blitz: null });
   });
 
   test("after next month's list, a renamed player is found under the new name only", async () => {

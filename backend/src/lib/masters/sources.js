@@ -9,6 +9,8 @@ import { removeGames } from './loading/segmentUpdates.js';
 import { detachSource } from './loading/sourceLists.js';
 import { updateDatabase } from './updateDatabase.js';
 
+export const getDefaultSource = (filePath) => path.basename(filePath);
+
 async function* openGameFiles({ filePaths, source, onProgress }) {
   const onBytesRead = await createReadProgress(filePaths, 'Reading games', onProgress);
   for (const filePath of filePaths) {
@@ -16,15 +18,15 @@ async function* openGameFiles({ filePaths, source, onProgress }) {
       entryPattern: /\.pgn$/i,
       onBytesRead,
     })) {
-      yield { ...input, source: source ?? path.basename(filePath) };
+      yield { ...input, source: source ?? getDefaultSource(filePath) };
     }
   }
 }
 
 /**
- * Each file is a source named after it, unless `source` names one for all. With `isReplacement`,
+ * A file's name is its source, unless `source` names one for all. With `isReplacement`,
  * that source loses the games that the files do not contain.
- * Resolves to `{ added, removed, duplicates, skipped, problems }`.
+ * Resolves to `{ added, removed, duplicates, skipped, problems, emptyInputNames }`.
  */
 export function loadGameFiles(pool, options) {
   const { filePaths, source, speed, isReplacement, threadCount = availableParallelism() } = options;
@@ -39,6 +41,12 @@ export function loadGameFiles(pool, options) {
       throw new AppError(
         'invalid_request',
         `Found no game to load in ${filePaths.join(', ')}: ${causes}`,
+      );
+    }
+    if (isReplacement && report.emptyInputNames.length > 0) {
+      throw new AppError(
+        'invalid_request',
+        `Found no game in ${report.emptyInputNames.join(', ')}, so ${source} was not replaced`,
       );
     }
     return report;

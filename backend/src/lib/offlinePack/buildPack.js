@@ -7,7 +7,7 @@ import { flagIdList } from '@rookscout/core/masters/idLists.js';
 import { countGames } from '@rookscout/core/masters/index/manifest.js';
 import { MAX_SEGMENT_ID } from '@rookscout/core/masters/index/rowKeys.js';
 import { masterSources } from '../../../db/schema/masters.js';
-import { offlinePacks } from '../../../db/schema/offlinePack.js';
+import { offlinePackChunks, offlinePacks } from '../../../db/schema/offlinePack.js';
 import { withClientTransaction } from '../masters/transaction.js';
 import { readManifest } from '../masters/updateDatabase.js';
 import { withWorkerPool } from '../masters/workerPool.js';
@@ -82,7 +82,19 @@ async function publishVersion({ client, db }, previous, { playerDigests, builtAt
   return newChunks;
 }
 
-/** Resolves to `{ pack, newChunks, isNewBase }`. `maxGames` applies to a new base. */
+async function withdrawPack(db, previous) {
+  if (!previous) {
+    throw new AppError('not_found', 'The master database has no games; run "games load" first');
+  }
+  await db.delete(offlinePacks);
+  await db.delete(offlinePackChunks);
+  return { pack: null, newChunks: [], isNewBase: false };
+}
+
+/**
+ * Resolves to `{ pack, newChunks, isNewBase }`. `maxGames` applies to a new base. A database
+ * without games withdraws the published version, and `pack` is then null.
+ */
 export function buildPack({ pool, clock }, options = {}) {
   const {
     maxGames = DEFAULT_MAX_GAMES,
@@ -91,10 +103,8 @@ export function buildPack({ pool, clock }, options = {}) {
   } = options;
   return withClientTransaction(pool, BEGIN_BUILD, async ({ client, db }) => {
     const manifest = await readManifest(client);
-    if (manifest.segments.length === 0) {
-      throw new AppError('not_found', 'The master database has no games; run "games load" first');
-    }
     const [previous] = await db.select().from(offlinePacks);
+    if (manifest.segments.length === 0) return withdrawPack(db, previous);
     const snapshot = {
       client,
       db,

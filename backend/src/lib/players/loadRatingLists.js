@@ -93,7 +93,7 @@ export async function loadRatingLists(db, { filePaths, ratingType, onBytesRead }
         onBytesRead,
       })) {
         const namedType = inferRatingType(list.name) ?? inferRatingType(path.basename(filePath));
-        reports.push(await loadList(transaction, { ...list, ratingType: ratingType ?? namedType }));
+        reports.push(await loadList(transaction, { ...list, ratingType: namedType ?? ratingType }));
       }
     }
     await relinkIdlessNames(transaction);

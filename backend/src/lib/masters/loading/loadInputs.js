@@ -6,12 +6,13 @@ import { detachSource } from './sourceLists.js';
 
 const MAX_EXAMPLES_PER_PROBLEM = 10;
 
-async function* listParseTasks(inputs, speed) {
+async function* listParseTasks(inputs, speed, inputTotals) {
   for await (const { source, name, stream } of inputs) {
+    const index = inputTotals.push({ name, gameCount: 0 }) - 1;
     let isFirstBatch = true;
     try {
       for await (const pgnBytes of splitIntoBatches(stream)) {
-        yield { pgnBytes, speed, input: { source, name, isFirstBatch } };
+        yield { pgnBytes, speed, input: { source, name, index, isFirstBatch } };
         isFirstBatch = false;
       }
     } catch (error) {
@@ -43,14 +44,16 @@ export async function loadInputs(update, inputs, { speed, replacedSource }) {
   const loader = await GameLoader.open(update, replacedFlags);
   const report = { added: 0, removed: 0, duplicates: 0, skipped: 0, problems: {} };
 
+  const inputTotals = [];
   let precedingGameCount = 0;
   for await (const batch of update.workers.mapInOrder(
     'parseBatch',
-    listParseTasks(inputs, speed),
+    listParseTasks(inputs, speed, inputTotals),
   )) {
     if (batch.input.isFirstBatch) precedingGameCount = 0;
     recordSkippedGames(report, batch, precedingGameCount);
     precedingGameCount += batch.fingerprints.length + batch.skipped.length;
+    inputTotals[batch.input.index].gameCount += batch.fingerprints.length;
 
     const addedCount = await loader.addBatch(batch.input.source, batch);
     report.added += addedCount;
@@ -59,5 +62,6 @@ export async function loadInputs(update, inputs, { speed, replacedSource }) {
 
   if (replacedFlags) report.removed = await removeGames(update, replacedFlags);
   await loader.flush();
-  return report;
+  const emptyInputs = inputTotals.filter(({ gameCount }) => gameCount === 0);
+  return { ...report, emptyInputNames: emptyInputs.map(({ name }) => name) };
 }
