@@ -6,6 +6,8 @@ import { z } from 'zod';
 const MIN_SECRET_LENGTH = 32;
 const MIN_DISTINCT_SECRET_CHARACTERS = 12;
 const SECRET_HINT = 'must be a random value, for example from `openssl rand -base64 32`';
+const SENDER_PATTERN = /^([^\s<>@]+@[^\s<>@]+|.*<[^\s<>@]+@[^\s<>@]+>)$/;
+const SENDER_HINT = 'must be the sender of sign-in codes, such as Rookscout <hello@example.org>';
 
 const SecretSchema = z
   .string(SECRET_HINT)
@@ -29,8 +31,7 @@ const ServerSettingsSchema = BaseSettingsSchema.extend({
   BROADCAST_DEEP_NODES: z.coerce.number().int().min(1).default(750_000),
   BROADCAST_QUICK_NODES: z.coerce.number().int().min(1).default(30_000),
   CLOUD_CURRENCY: z
-    .string()
-    .regex(/^[A-Z]{3}$/, 'must be an ISO 4217 code')
+    .enum(Intl.supportedValuesOf('currency'), 'must be an ISO 4217 code, such as EUR')
     .default('EUR'),
   CLOUD_ENGINE_HASH_MB: z.coerce.number().int().min(1).default(512),
   CLOUD_ENGINE_SLOTS: z.coerce.number().int().min(0).default(1),
@@ -43,7 +44,7 @@ const ServerSettingsSchema = BaseSettingsSchema.extend({
   CLOUD_RATE_CENTS: z.coerce.number().int().min(1).default(5),
   ENGINE_PATH: z.string().default('stockfish'),
   HOST: z.string().optional(),
-  MAIL_FROM: z.string('must be the sender of sign-in codes, such as Rookscout <hello@example.org>'),
+  MAIL_FROM: z.string(SENDER_HINT).trim().regex(SENDER_PATTERN, SENDER_HINT),
   METRICS_TOKEN: SecretSchema.optional(),
   OIDC_CLIENT_ID: z.string().optional(),
   OIDC_ISSUER: z.url({ protocol: /^https?$/ }).optional(),

@@ -5,6 +5,7 @@ import { queueMissingTables } from './lib/tablebases/dtm/buildQueue.js';
 import { runProductionProcess } from './runProductionProcess.js';
 
 await runProductionProcess('Worker', async (services) => {
+  await services.cloudWorker.verifyEngine();
   await queueMissingTables(services);
   return startWorker(services);
 });

@@ -30,6 +30,12 @@ async function setRole(services, email, role) {
 async function setSubscription(services, email, status, { until }) {
   const periodEnd =
     status === 'none' ? null : new Date(parseInput(PeriodEndSchema, until, '--until'));
+  if (status === 'active' && periodEnd <= services.clock.now()) {
+    throw new AppError(
+      'invalid_request',
+      `--until: ${periodEnd.toISOString()} has passed; a date alone means the start of that day`,
+    );
+  }
   await saveSubscription(services.db, await findUserId(services, email), { status, periodEnd });
   await printUser(services, email);
 }
@@ -46,6 +52,9 @@ export function registerUserCommands(program, withServices) {
     .command('set-subscription <email>')
     .description('set the subscription, and with it the tier')
     .addArgument(new Argument('<status>').choices(SUBSCRIPTION_STATUSES))
-    .option('--until <date>', 'the end of the paid period, in UTC; required unless status is none')
+    .option(
+      '--until <date>',
+      'when the paid period ends, at 00:00 UTC for a date alone; required unless status is none',
+    )
     .action(withServices(setSubscription));
 }

@@ -99,12 +99,19 @@ test('a server without a receipt verifier refuses receipts', async () => {
 
 test('the admin command changes the tier on a running server', async () => {
   const user = await server.createUser();
-  const command = ['users', 'set-subscription', user.email, 'active', '--until', '2026-04-01'];
+  const command = ['users', 'set-subscription', user.email, 'active', '--until', '2999-04-01'];
 
   await runAdmin(server.databaseUrl, command);
 
   expect((await user.get('/me')).body.user).toMatchObject({
     tier: 'subscriber',
-    subscription: { status: 'active', periodEnd: PERIOD_END },
+    subscription: { status: 'active', periodEnd: '2999-04-01T00:00:00.000Z' },
   });
+});
+
+test('the admin command refuses an active period that has ended', async () => {
+  const user = await server.createUser();
+  const command = ['users', 'set-subscription', user.email, 'active', '--until', '2020-01-01'];
+
+  expect((await runAdmin(server.databaseUrl, command)).stderr).toContain('has passed');
 });

@@ -74,6 +74,17 @@ export function createCloudWorker(services) {
   });
 
   return {
+    /** Call before the first cycle. A worker whose engine cannot start offers no slots. */
+    async verifyEngine() {
+      try {
+        const engineProcess = await services.startEngineProcess({ onLine() {}, onExit() {} });
+        engineProcess.terminate();
+      } catch (error) {
+        worker.slotCount = 0;
+        logger.error('Cannot start ENGINE_PATH, so this worker offers no cloud sessions', error);
+      }
+    },
+
     async runCycle() {
       await recordWorkerHeartbeat(db, worker, clock.now());
       // A worker that cannot reach the database loses its sessions, so its engines must not run on.
