@@ -40,6 +40,20 @@ test("a likely line ends with the user's answer", () => {
   expect(summarizeFindings(lines)).toEqual([['e2e4 c7c5 g1f3 d7d6 d2d4', 0.4]]);
 });
 
+test("a line's results count only the games in which the user's answer was played", () => {
+  const opponentPgns = [
+    formatGame('1. e4 e6 2. d4', { Result: '1-0' }).repeat(2),
+    formatGame('1. e4 e6 2. d3', { Result: '0-1' }),
+  ];
+  const { lines } = crossWithoutSmoothing(opponentPgns, '1. e4 e6 2. d4');
+  expect(lines).toMatchObject([{ results: { gameCount: 2, score: 0 } }]);
+});
+
+test('an answer that the opponent never faced has no results', () => {
+  const { lines } = crossWithoutSmoothing(SICILIAN_PLAYER, '1. e4 c5 2. Na3');
+  expect(lines).toMatchObject([{ results: { gameCount: 0, score: null }, precedingGameCount: 4 }]);
+});
+
 test('a move that transposes into the repertoire is answered', () => {
   const { gaps } = crossWithoutSmoothing(
     [formatGame('1. d4 e6 2. c4 Nf6')],

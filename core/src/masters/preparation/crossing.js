@@ -6,7 +6,7 @@ import {
   computeReachProbability,
   computeRelevance,
 } from './crossingGraph.js';
-import { listUcisTo } from './openingTree.js';
+import { listUcisTo, MAX_TREE_PLY } from './openingTree.js';
 import { summarizeResults } from './playerGames.js';
 import { findWeakSpots } from './weakSpots.js';
 
@@ -18,7 +18,11 @@ const byPathProbability = (left, right) => right.pathProbability - left.pathProb
 
 /** The opponent has had this position on the board, and the user has a move for it. */
 const isAnswered = (node) =>
-  !node.isOpponentTurn && node.ply > 0 && node.unseenPlies === 0 && node.repertoireMoves.length > 0;
+  !node.isOpponentTurn &&
+  node.ply > 0 &&
+  node.ply < MAX_TREE_PLY &&
+  node.unseenPlies === 0 &&
+  node.repertoireMoves.length > 0;
 
 /** Follows the likeliest moves to the last answered position, then the likeliest branch off them. */
 function findLineEnds({ root, nodes }) {
@@ -43,12 +47,16 @@ function findLineEnds({ root, nodes }) {
 
 function listLines(graph, tree) {
   return findLineEnds(graph)
-    .map((node) => ({
-      ucis: [...listUcisTo(node), formatUci(node.repertoireMoves[0].move)],
-      probability: computeReachProbability(graph.root, node),
-      relevance: computeRelevance(graph.root, node),
-      results: summarizeResults(tree.nodes.get(node.id).games),
-    }))
+    .map((node) => {
+      const [answer] = node.edges;
+      return {
+        ucis: [...listUcisTo(node), formatUci(answer.move)],
+        probability: computeReachProbability(graph.root, node),
+        relevance: computeRelevance(graph.root, node),
+        results: summarizeResults(tree.nodes.get(answer.child.id)?.games ?? []),
+        precedingGameCount: tree.nodes.get(node.id).games.length,
+      };
+    })
     .sort(byRelevance);
 }
 
@@ -74,7 +82,8 @@ function listGaps({ root, nodes }, tree) {
 
 /**
  * `opponent` is `{ tree, masterBook }`. Each finding has `ucis`, `probability` and `results`:
- *   lines: the likeliest lines that both sides know, ending with the user's move
+ *   lines: the likeliest lines that both sides know, ending with the user's move. If it is new
+ *     to the opponent, `results` is empty; `precedingGameCount` counts the games one ply earlier
  *   gaps: the likeliest of the opponent's moves to which the repertoire has no answer
  *   weakSpots: those that the repertoire can reach
  */

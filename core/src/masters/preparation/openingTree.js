@@ -7,7 +7,7 @@ import { PositionKeys } from '../PositionKeys.js';
 import { isCountedGame } from './playerGames.js';
 import { START_POSITION } from './positions.js';
 
-const MAX_TREE_PLY = 40;
+export const MAX_TREE_PLY = 40;
 
 function createNode(id, parent, move) {
   return { id, ply: parent ? parent.ply + 1 : 0, parent, move, games: [], edges: [] };

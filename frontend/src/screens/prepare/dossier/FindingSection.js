@@ -23,11 +23,11 @@ export default function FindingSection({ title, findings, note, onOpen }) {
   return (
     <Section title={title}>
       <Card isFlush role="group" aria-label={title}>
-        {shownFindings.map(({ ucis, moves, sentence, evidence }, index) => (
+        {shownFindings.map(({ ucis, treeUcis, moves, sentence, evidence }, index) => (
           <Pressable
             key={ucis.join()}
             role="button"
-            onPress={() => onOpen(ucis)}
+            onPress={() => onOpen(treeUcis)}
             style={({ pressed }) => [
               styles.row,
               index > 0 && styles.divided,

@@ -1,5 +1,6 @@
 // Describes each finding once, for the cards, the lists and the annotated game alike.
-//   description = { ucis, moves, sentence, evidence }
+//   description = { ucis, moves, sentence, evidence, treeUcis }
+// `treeUcis` leads to the last position of the line that the opponent's games have reached.
 import { START_FEN } from '@rookscout/core/chess/fen.js';
 import { playUciLine } from '@rookscout/core/chess/rules.js';
 import { formatMoves } from '../../../utils/formatMoves.js';
@@ -69,9 +70,16 @@ export function describeFindings(findings, { t, formatPercent, formatNotation })
   }
 
   function describePreparedLine(line, moves) {
+    const sentence = t('dossier.sentences.prepared', { move: formatMove(moves.at(-1)) });
+    const chance = describeChance(line);
+    if (line.results.gameCount > 0) {
+      return { sentence, evidence: joinDetails(chance, countGames(line), describeScore(line)) };
+    }
+    const games = t('common.gameCount', { count: line.precedingGameCount });
     return {
-      sentence: t('dossier.sentences.prepared', { move: formatMove(moves.at(-1)) }),
-      evidence: joinDetails(describeChance(line), countGames(line), describeScore(line)),
+      sentence,
+      evidence: joinDetails(chance, t('dossier.evidence.notFaced', { games })),
+      treeUcis: line.ucis.slice(0, -1),
     };
   }
 
@@ -88,8 +96,9 @@ export function describeFindings(findings, { t, formatPercent, formatNotation })
 
   function describeAll(list, describe) {
     return (list ?? []).map((finding) => {
-      const moves = playUciLine(START_FEN, finding.ucis);
-      return { ucis: finding.ucis, moves, ...describe(finding, moves) };
+      const { ucis } = finding;
+      const moves = playUciLine(START_FEN, ucis);
+      return { ucis, treeUcis: ucis, moves, ...describe(finding, moves) };
     });
   }
 
