@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { DAY_MS } from '@rookscout/core/time.js';
 import { createTestBroadcast } from '../support/broadcasts.js';
 import { formatGame } from '../support/opponentGames.js';
 import { fillField, pressButton } from './support/controls.js';
@@ -136,6 +137,35 @@ test('a pack that costs more than is left today is saved as far as the limit', a
   await pressButton(page, 'Save for offline');
   await expect(getVisibleText(page, 'Daily limit reached')).toBeVisible();
   await expect(getVisibleText(page, '3 players · 2 of 3 saved')).toBeVisible();
+});
+
+test('a pack that the limit stopped spends nothing of the next day', async ({ app, server }) => {
+  const { page } = app;
+  const user = await server.createUser();
+  for (let count = 0; count < 18; count++) {
+    await server.services.quotas.spend({ ...user, tier: 'free' }, 'prep', () => {});
+  }
+  await page.clock.install();
+  await app.open({ user });
+  await pasteEntryList(app);
+  await pressButton(page, 'Save for offline');
+  await getVisibleText(page, 'Daily limit reached').waitFor();
+
+  server.clock.advance(DAY_MS);
+  await page.clock.fastForward(DAY_MS);
+
+  await expect(getVisibleText(page, 'Uses 1 of today’s preparations (20 left)')).toBeVisible();
+  await page.clock.runFor(2000);
+  await expect(getVisibleText(page, 'Uses 1 of today’s preparations (20 left)')).toBeVisible();
+});
+
+test('a pack resumes after one dropped request', async ({ app, server }) => {
+  const { page } = app;
+  await app.open({ user: await server.createUser() });
+  await pasteEntryList(app);
+  await page.route(`**/players/${OPPONENT.fideId}/dossier`, (route) => route.abort(), { times: 1 });
+  await pressButton(page, 'Save for offline');
+  await expect(getVisibleText(page, '3 players · Saved for offline').first()).toBeVisible();
 });
 
 test('two letters start a search without Enter', async ({ app, server }) => {

@@ -11,7 +11,7 @@ import { createMemoryStorage } from '../../support/memoryStorage.js';
 import { openTestDatabase } from '../../support/openTestDatabase.js';
 
 /** A signed-in device whose server answers `allowedCount` dossier requests. */
-async function createDevice({ allowedCount = Infinity } = {}) {
+async function createDevice({ allowedCount = Infinity, packReader = null } = {}) {
   const sessionStore = createSessionStore({ storage: createMemoryStorage() });
   const preparationStores = createPreparationStores({
     openDatabase: () => openTestDatabase(),
@@ -28,13 +28,14 @@ async function createDevice({ allowedCount = Infinity } = {}) {
   await signIn('alice');
   return {
     ...createDossiers({
-      offlineDatabase: { getPackReader: () => null },
+      offlineDatabase: { getPackReader: () => packReader },
       playerSource,
       preparationStores,
     }),
     ...preparationStores,
     sessionStore,
     signIn,
+    getRequestCount: () => requestCount,
     listSavedIds: async () =>
       (await preparationStores.getStore().listDossiers()).map(({ player }) => player.id),
   };
@@ -57,6 +58,31 @@ test('an interrupted pack download keeps what has arrived', async () => {
   const device = await createDevice({ allowedCount: 2 });
   await expect(device.downloadDossiers(listIds(5))).rejects.toThrow('refused');
   expect((await device.listSavedIds()).sort()).toEqual(['1', '2']);
+});
+
+test('an interrupted pack download names the players that remain', async () => {
+  const device = await createDevice({ allowedCount: 2 });
+  const error = await device.downloadDossiers(listIds(5)).catch((reason) => reason);
+  expect(error.details.remainingIds.sort()).toEqual(['3', '4', '5']);
+});
+
+describe('with the offline database', () => {
+  const packReader = {
+    readLargerDossier: async (id) => createEmptyDossier(toPlayer({ id, name: 'From the pack' })),
+  };
+
+  test('new players are saved without a request', async () => {
+    const device = await createDevice({ packReader });
+    await device.downloadDossiers(listIds(5));
+    expect([(await device.listSavedIds()).length, device.getRequestCount()]).toEqual([5, 0]);
+  });
+
+  test('an update asks the server', async () => {
+    const device = await createDevice({ packReader });
+    await device.downloadDossiers(['1']);
+    await device.downloadDossiers(['1']);
+    expect((await device.getStore().readDossier('1')).dossier.player.name).toBe('Player 1');
+  });
 });
 
 test("a pack's dossiers are kept beside the 50 most recent others", async () => {

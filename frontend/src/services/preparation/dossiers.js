@@ -3,6 +3,7 @@ import { PlayerLinksReplySchema } from '@rookscout/core/contracts/players.js';
 import { createEmptyDossier } from '@rookscout/core/masters/preparation/dossier.js';
 import { createClubPlayer, isClubPlayerId } from '@rookscout/core/players/player.js';
 import { MINUTE_MS } from '@rookscout/core/time.js';
+import { ApiError } from '../apiError.js';
 import { getPlayerUrl } from './playerSource.js';
 
 const MAX_FRESH_AGE_MS = 10 * MINUTE_MS;
@@ -31,14 +32,16 @@ export function createDossiers({ apiClient, offlineDatabase, playerSource, prepa
     return record;
   }
 
-  /** Without the server, a player who is not saved yet comes from the offline database. */
-  async function saveForOffline(playerId, store) {
-    try {
-      await downloadDossier(playerId, store);
-    } catch (error) {
+  /** Saves the new players that the offline database has, and returns the ids of all others. */
+  async function saveFromOfflineDatabase(playerIds, store, onSaved) {
+    if (!offlineDatabase.getPackReader()) return [...playerIds];
+    const remainingIds = [];
+    for (const playerId of playerIds) {
       const wasSaved = Boolean(await store.readDossier(playerId));
-      if (wasSaved || !(await readLocalRecord(playerId, store))) throw error;
+      if (!wasSaved && (await readLocalRecord(playerId, store))) onSaved?.();
+      else remainingIds.push(playerId);
     }
+    return remainingIds;
   }
 
   /** A club opponent's games are on the device, so their links can arrive later. */
@@ -58,21 +61,27 @@ export function createDossiers({ apiClient, offlineDatabase, playerSource, prepa
     return record;
   }
 
-  /** Stops at the first failure and rejects with it. What was downloaded stays. */
+  /** Stops at the first failure, and rejects with it and `details.remainingIds`. Saved ones stay. */
   async function downloadDossiers(playerIds, onSaved) {
     const store = preparationStores.getStore();
-    const pendingIds = [...playerIds];
+    const pendingIds = await saveFromOfflineDatabase(playerIds, store, onSaved);
     let failure = null;
     async function downloadPending() {
       while (pendingIds.length > 0 && !failure) {
-        await saveForOffline(pendingIds.shift(), store).then(
-          onSaved,
-          (error) => (failure ??= error),
-        );
+        const playerId = pendingIds.shift();
+        await downloadDossier(playerId, store).then(onSaved, (error) => {
+          failure ??= error;
+          pendingIds.push(playerId);
+        });
       }
     }
     await Promise.all(Array.from({ length: DOWNLOAD_CONCURRENCY }, downloadPending));
-    if (failure) throw failure;
+    if (!failure) return;
+    const { code, message, status, details } = failure;
+    throw new ApiError(code, message, {
+      status,
+      details: { ...details, remainingIds: pendingIds },
+    });
   }
 
   async function changeLinks(playerId, config) {

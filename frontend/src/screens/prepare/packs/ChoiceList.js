@@ -7,7 +7,7 @@ import IconButton from '../../../components/IconButton.js';
 import Notice from '../../../components/Notice.js';
 import PageList from '../../../components/PageList.js';
 import Typography from '../../../components/Typography.js';
-import { SPACING } from '../../../theme/metrics.js';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics.js';
 import { joinDetails } from '../../../utils/joinDetails.js';
 import PlayerRow from '../PlayerRow.js';
 import { usePlayerSummary } from '../usePlayerSummary.js';
@@ -56,6 +56,7 @@ export default memo(function ChoiceList({
 }) {
   const { t } = useTranslation();
   const doubtCount = choices.filter(({ isCertain }) => !isCertain).length;
+  const canToggleAll = playerCount > 0 || doubtCount < choices.length;
   const isAllSelected = choices.every(({ isSelected, isCertain }) => isSelected || !isCertain);
   const toggleAll = () =>
     onChange(
@@ -78,11 +79,13 @@ export default memo(function ChoiceList({
       )}
       <View style={styles.selection}>
         <Typography weight={600}>{t('packs.playerCount', { count: playerCount })}</Typography>
-        <Button
-          variant="text"
-          label={isAllSelected ? t('packs.review.selectNone') : t('packs.review.selectAll')}
-          onPress={toggleAll}
-        />
+        {canToggleAll && (
+          <Button
+            variant="text"
+            label={isAllSelected ? t('packs.review.selectNone') : t('packs.review.selectAll')}
+            onPress={toggleAll}
+          />
+        )}
       </View>
     </View>
   );
@@ -102,6 +105,7 @@ const styles = StyleSheet.create({
   selection: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'space-between',
   },

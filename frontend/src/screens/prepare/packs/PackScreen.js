@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { createLocalSearch } from '@rookscout/core/players/nameRanking.js';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import useLatestCallback from 'use-latest-callback';
 import Badge from '../../../components/Badge.js';
 import Button from '../../../components/Button.js';
 import Card from '../../../components/Card.js';
@@ -22,43 +20,26 @@ import OfflineBanner from '../../../containers/OfflineBanner.js';
 import QueryBoundary from '../../../containers/QueryBoundary.js';
 import QueryError from '../../../containers/QueryError.js';
 import { useShowError } from '../../../hooks/useErrorMessage.js';
-import { selectIsOnline } from '../../../store/deviceSlice.js';
-import {
-  useDeletePackMutation,
-  useDownloadDossiersMutation,
-  useGetSavedPreparationQuery,
-} from '../../../store/playersApi.js';
+import { useDeletePackMutation, useGetSavedPreparationQuery } from '../../../store/playersApi.js';
 import { SPACING } from '../../../theme/metrics.js';
 import PageList from '../../../components/PageList.js';
 import PlayerRow from '../PlayerRow.js';
 import { describePack, listUnsavedPlayers } from './packStatus.js';
 import QuotaCost from './QuotaCost.js';
-import { usePreparationCost } from './usePreparationCost.js';
+import { usePackDownload } from './usePackDownload.js';
 
 const MIN_PLAYERS_FOR_SEARCH = 8;
 
 function DownloadCard({ pack, dossiers, startsDownload }) {
   const { t } = useTranslation();
-  const isOnline = useSelector(selectIsOnline);
-  const [downloadDossiers, { isLoading, error }] = useDownloadDossiersMutation({
-    fixedCacheKey: `pack ${pack.id}`,
-  });
   const unsavedPlayers = listUnsavedPlayers(pack.players, dossiers);
   const isComplete = unsavedPlayers.length === 0;
-  const duePlayers = isComplete ? pack.players : unsavedPlayers;
-  const downloadDue = useLatestCallback(() => downloadDossiers(duePlayers.map(({ id }) => id)));
   const status = describePack(t, pack, dossiers);
-  const preparationCost = usePreparationCost(unsavedPlayers);
-  // Merely opening a large pack must not spend the views that the next opponent needs.
-  const canFinish = isOnline && Boolean(preparationCost?.isWithinQuota);
-
-  const resumeDownload = useLatestCallback(() => {
-    if (!isComplete && !isLoading && (startsDownload || error || canFinish)) downloadDue();
-  });
-
-  useEffect(() => {
-    resumeDownload();
-  }, [isOnline, canFinish, resumeDownload]);
+  const { duePlayers, downloadDue, canDownload, isLoading, error, handleRetry } = usePackDownload(
+    pack,
+    dossiers,
+    startsDownload,
+  );
 
   return (
     <>
@@ -75,7 +56,7 @@ function DownloadCard({ pack, dossiers, startsDownload }) {
         {!isComplete && (
           <Meter label={status} fraction={1 - unsavedPlayers.length / pack.players.length} />
         )}
-        {isOnline && !error && (
+        {canDownload && !error && (
           <>
             <Button
               variant={isComplete ? 'tonal' : 'solid'}
@@ -85,13 +66,13 @@ function DownloadCard({ pack, dossiers, startsDownload }) {
               isBusy={isLoading}
               onPress={downloadDue}
             />
-            {!isLoading && <QuotaCost players={duePlayers} />}
+            {!isLoading && <QuotaCost players={duePlayers} isUpdate={isComplete} />}
           </>
         )}
       </Card>
-      {error && !isLoading && (
+      {error && (
         <View style={styles.error}>
-          <QueryError isCompact error={error} onRetry={downloadDue} />
+          <QueryError isCompact error={error} onRetry={handleRetry} />
         </View>
       )}
     </>

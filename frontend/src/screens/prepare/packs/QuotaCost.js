@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import Notice from '../../../components/Notice.js';
 import Typography from '../../../components/Typography.js';
-import { useOfflineDatabase } from '../../../hooks/useOfflineDatabase.js';
-import { isPackUsable } from '../../../services/offlineDatabase/offlineState.js';
+import { useHasUsablePack } from '../../../hooks/useOfflineDatabase.js';
 import { usePreparationCost } from './usePreparationCost.js';
 
 /** Says what downloading the dossiers of `players` takes from today's preparation views. */
-export default function QuotaCost({ players }) {
+export default function QuotaCost({ players, isUpdate = false }) {
   const { t } = useTranslation();
   const preparationCost = usePreparationCost(players);
-  const isFree = useOfflineDatabase((state) => isPackUsable(state) && !state.isOnline);
+  // New players come from the offline database, and only an update asks the server.
+  const isFree = useHasUsablePack() && !isUpdate;
   if (!preparationCost || isFree) return null;
   const { cost, remaining, isWithinQuota } = preparationCost;
   if (!isWithinQuota) {
