@@ -3,8 +3,11 @@ import { computeSum } from '@rookscout/core/numbers.js';
 
 const INDEX_KEY = 'responseCacheIndex';
 const ENTRY_KEY_PREFIX = 'responseCache:';
+const DEFERRED_WRITE_DELAY_MS = 10_000;
 
 export function createResponseCache({ storage, maxEntryCount = 1000, maxTotalLength = 4_000_000 }) {
+  const deferredEntries = new Map();
+  let flushTimer = null;
   let indexPromise = null;
 
   /** The index maps each entry's key to its serialised length, oldest entry first. */
@@ -32,11 +35,12 @@ export function createResponseCache({ storage, maxEntryCount = 1000, maxTotalLen
 
   /** Resolves to `{ data, cachedAt }`, or null. */
   async function readEntry(key) {
-    return JSON.parse(await storage.getItem(ENTRY_KEY_PREFIX + key));
+    return deferredEntries.get(key) ?? JSON.parse(await storage.getItem(ENTRY_KEY_PREFIX + key));
   }
 
-  async function writeEntry(key, data) {
-    const json = JSON.stringify({ data, cachedAt: Date.now() });
+  async function writeEntry(key, data, cachedAt = Date.now()) {
+    deferredEntries.delete(key);
+    const json = JSON.stringify({ data, cachedAt });
     const index = await loadIndex();
     index.delete(key);
     index.set(key, json.length);
@@ -45,12 +49,27 @@ export function createResponseCache({ storage, maxEntryCount = 1000, maxTotalLen
     if (index.has(key)) await storage.setItem(ENTRY_KEY_PREFIX + key, json);
   }
 
+  function flushEntries() {
+    clearTimeout(flushTimer);
+    flushTimer = null;
+    for (const [key, { data, cachedAt }] of deferredEntries) {
+      writeEntry(key, data, cachedAt).catch(console.warn);
+    }
+  }
+
+  /** For data that changes often: its last value is written after a delay, or by `flushEntries`. */
+  function deferEntry(key, data) {
+    deferredEntries.set(key, { data, cachedAt: Date.now() });
+    flushTimer ??= setTimeout(flushEntries, DEFERRED_WRITE_DELAY_MS);
+  }
+
   async function clearEntries() {
+    deferredEntries.clear();
     const index = await loadIndex();
     const keys = [...index.keys()];
     index.clear();
     await removeEntries(index, keys);
   }
 
-  return { readEntry, writeEntry, clearEntries };
+  return { readEntry, writeEntry, deferEntry, flushEntries, clearEntries };
 }

@@ -2,7 +2,7 @@
 import { original } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { createEventSequencer } from '../services/eventSequencer.js';
-import { broadcastsApi, RESULTS_TAG } from './broadcastsApi.js';
+import { broadcastsApi, RESULTS_TAG, saveOfflineCopy } from './broadcastsApi.js';
 
 const { endpoints } = broadcastsApi;
 const { updateQueryData, invalidateTags } = broadcastsApi.util;
@@ -10,6 +10,13 @@ const REFETCH = { subscribe: false, forceRefetch: true };
 
 const getResultsVersion = ({ broadcast }) =>
   broadcast.rounds.map((round) => round.resultRevision).join();
+
+function updateLiveData(endpointName, id, updateDraft) {
+  return (dispatch) => {
+    const { patches } = dispatch(updateQueryData(endpointName, id, updateDraft));
+    if (patches.length > 0) dispatch(saveOfflineCopy(endpointName, id));
+  };
+}
 
 function storeBroadcast(reply) {
   return (dispatch, getState) => {
@@ -21,7 +28,7 @@ function storeBroadcast(reply) {
     }
     const broadcast = copyWithStructuralSharing(current.broadcast, reply.broadcast);
     if (broadcast === current.broadcast && !current.cachedAt) return;
-    dispatch(updateQueryData('getBroadcast', id, () => ({ ...reply, broadcast })));
+    dispatch(updateLiveData('getBroadcast', id, () => ({ ...reply, broadcast })));
     if (current.cachedAt || getResultsVersion(current) !== getResultsVersion(reply)) {
       dispatch(invalidateTags([RESULTS_TAG]));
     }
@@ -30,14 +37,22 @@ function storeBroadcast(reply) {
 
 /** Follows an event's rounds and results. Returns a function that stops. */
 export function followBroadcast(broadcastId, { onServerTime, onDisconnect }) {
-  return (dispatch, getState, { broadcastRooms }) =>
-    broadcastRooms.watchBroadcast(broadcastId, {
-      onDisconnect,
+  return (dispatch, getState, { broadcastRooms, responseCache }) => {
+    const stopWatching = broadcastRooms.watchBroadcast(broadcastId, {
+      onDisconnect() {
+        responseCache.flushEntries();
+        onDisconnect();
+      },
       onBroadcast(reply) {
         dispatch(storeBroadcast(reply));
         onServerTime(Date.parse(reply.serverTime));
       },
     });
+    return () => {
+      stopWatching();
+      responseCache.flushEntries();
+    };
+  };
 }
 
 /** Searches the original boards, since each one that is read through a draft gets a proxy. */
@@ -47,7 +62,7 @@ function findBoardDraft(roundDraft, gameId) {
 }
 
 function applyBoardEvent({ roundId, sequence, ...position }) {
-  return updateQueryData('getBoards', roundId, (round) => {
+  return updateLiveData('getBoards', roundId, (round) => {
     round.sequence = sequence;
     const board = findBoardDraft(round, position.gameId);
     if (board) Object.assign(board, position);
@@ -55,14 +70,14 @@ function applyBoardEvent({ roundId, sequence, ...position }) {
 }
 
 function storeMoveScore({ gameId, revision, ply, ...score }) {
-  return updateQueryData('getBroadcastGame', gameId, ({ game }) => {
+  return updateLiveData('getBroadcastGame', gameId, ({ game }) => {
     const move = game.moves[ply - 1];
     if (move && game.revision === revision) Object.assign(move, score);
   });
 }
 
 function applyEvaluationsEvent({ roundId, sequence, evaluations }) {
-  const storeBoardScores = updateQueryData('getBoards', roundId, (round) => {
+  const storeBoardScores = updateLiveData('getBoards', roundId, (round) => {
     round.sequence = sequence;
     for (const { gameId, revision, ply, ...score } of evaluations) {
       const board = findBoardDraft(round, gameId);
@@ -119,7 +134,7 @@ export function catchUpWithBoard({ gameId, revision, ply, recentMoves }) {
       .slice(-missingCount)
       .map((move) => ({ ...move, evalCp: null, mate: null }));
     dispatch(
-      updateQueryData('getBroadcastGame', gameId, (reply) => {
+      updateLiveData('getBroadcastGame', gameId, (reply) => {
         reply.game.moves.push(...newMoves);
       }),
     );

@@ -9,12 +9,34 @@ function serializeError({ code, message, status, details }) {
   return { code, message, status, details };
 }
 
-async function requestServer(config, { extra: services, dispatch }) {
-  const { data, isFromServer } =
+const getQueryEntry = ({ getState, queryCacheKey }) =>
+  getState()[serverApi.reducerPath].queries[queryCacheKey];
+
+/** Puts `reply` in place of the saved copy dated `cachedAt`, unless the query has newer data by now. */
+function replaceSavedCopy(queryApi, cachedAt, reply) {
+  const { data, endpointName, originalArgs } = getQueryEntry(queryApi) ?? {};
+  const [firstPage, ...otherPages] = data?.pages ?? [data];
+  if (firstPage?.cachedAt !== cachedAt || otherPages.length > 0) return;
+  const nextData = data.pages ? { ...data, pages: [reply] } : reply;
+  queryApi.dispatch(serverApi.util.updateQueryData(endpointName, originalArgs, () => nextData));
+}
+
+async function requestServer(config, queryApi) {
+  const { extra: services, dispatch } = queryApi;
+  // A refetch leaves its data on the screen, so only a first load needs the saved copy early.
+  const waitsForServer = getQueryEntry(queryApi)?.data !== undefined;
+  const { data, isFromServer, lateReply } =
     config.maxAgeMs === undefined
       ? { data: await services.apiClient.request(config), isFromServer: true }
-      : await requestWithCache(services, config);
-  if (config.spendsQuota && isFromServer) dispatch(serverApi.util.invalidateTags(['Quota']));
+      : await requestWithCache(services, { ...config, waitsForServer });
+  const refreshQuota = () =>
+    config.spendsQuota && dispatch(serverApi.util.invalidateTags(['Quota']));
+  if (isFromServer) refreshQuota();
+  lateReply?.then((reply) => {
+    if (!reply) return;
+    replaceSavedCopy(queryApi, data.cachedAt, reply);
+    refreshQuota();
+  });
   return data;
 }
 

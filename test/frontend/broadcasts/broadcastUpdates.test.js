@@ -6,7 +6,11 @@ import { createResponseCache } from '../../../frontend/src/services/responseCach
 import { createSessionStore } from '../../../frontend/src/services/sessionStore.js';
 import { ApiError } from '../../../frontend/src/services/apiError.js';
 import { broadcastsApi } from '../../../frontend/src/store/broadcastsApi.js';
-import { catchUpWithBoard, followBoards } from '../../../frontend/src/store/broadcastUpdates.js';
+import {
+  catchUpWithBoard,
+  followBoards,
+  followBroadcast,
+} from '../../../frontend/src/store/broadcastUpdates.js';
 import { createMemoryStorage } from '../../support/memoryStorage.js';
 import { createRecordedEmitter } from '../../support/recordedEmitter.js';
 
@@ -16,7 +20,7 @@ const {
   rounds: [{ id: ROUND_ID }],
 } = RECORDING.joinReply.broadcast;
 const { getBoards, getBroadcastGame } = broadcastsApi.endpoints;
-let emitter, store, replies, requestCount, stopFollowing;
+let emitter, storage, store, replyDelayMs, replies, requestCount, stopFollowing;
 
 const readBoards = () => getBoards.select(ROUND_ID)(store.getState()).data.boards;
 const readLastMoves = () => readBoards().map((board) => board.lastMove);
@@ -27,14 +31,12 @@ const advanceSeconds = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000
 async function requestRecordedReply({ url }) {
   requestCount += 1;
   if (!replies) throw new ApiError('offline', 'The test has cut the connection.');
-  return replies[url];
+  const reply = replies[url];
+  if (replyDelayMs > 0) await new Promise((resolve) => setTimeout(resolve, replyDelayMs));
+  return reply;
 }
 
-beforeEach(async () => {
-  jest.useFakeTimers();
-  emitter = createRecordedEmitter(RECORDING);
-  replies = RECORDING.repliesBefore;
-  const storage = createMemoryStorage();
+function startApp() {
   const extraArgument = {
     apiClient: { request: requestRecordedReply },
     responseCache: createResponseCache({ storage }),
@@ -46,6 +48,21 @@ beforeEach(async () => {
     middleware: (getDefaults) =>
       getDefaults({ thunk: { extraArgument } }).concat(broadcastsApi.middleware),
   });
+}
+
+async function restartOffline() {
+  replies = null;
+  startApp();
+  await store.dispatch(getBoards.initiate(ROUND_ID));
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  emitter = createRecordedEmitter(RECORDING);
+  replies = RECORDING.repliesBefore;
+  replyDelayMs = 0;
+  storage = createMemoryStorage();
+  startApp();
   await store.dispatch(getBoards.initiate(ROUND_ID));
   await store.dispatch(getBroadcastGame.initiate(readBoards()[0].gameId));
   stopFollowing = store.dispatch(followBoards(BROADCAST_ID, ROUND_ID));
@@ -144,4 +161,64 @@ test('the room is left only after its last follower has stopped', async () => {
   stopSecondFollower();
   await advanceSeconds(5);
   expect(listLeaves()).toEqual([['leave', `broadcast:${BROADCAST_ID}`]]);
+});
+
+describe('the offline copy', () => {
+  test('has the moves that came over the socket', async () => {
+    emitter.replayEvents('firstBoardMove');
+    store.dispatch(catchUpWithBoard(readBoards()[0]));
+    await advanceSeconds(10);
+    await restartOffline();
+    await store.dispatch(getBroadcastGame.initiate(readBoards()[0].gameId));
+    expect([readLastMoves(), readMoves().length]).toEqual([['c7c5', null], 2]);
+  });
+
+  test('is not written for each event', async () => {
+    const setItem = jest.spyOn(storage, 'setItem');
+    emitter.replayEvents('firstBoardMove', 'secondBoardMove');
+    await advanceSeconds(9);
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
+  test('is written at once on leaving the event', async () => {
+    const listeners = { onServerTime() {}, onDisconnect() {} };
+    replies = RECORDING.repliesBefore;
+    const leaveEvent = store.dispatch(followBroadcast(BROADCAST_ID, listeners));
+    emitter.replayEvents('firstBoardMove');
+    leaveEvent();
+    await advanceSeconds(0);
+    await restartOffline();
+    expect(readLastMoves()).toEqual(['c7c5', null]);
+  });
+
+  test('is not set back by a slow reply', async () => {
+    replies = RECORDING.repliesBefore;
+    replyDelayMs = 5000;
+    store.dispatch(getBoards.initiate(ROUND_ID, { forceRefetch: true }));
+    await advanceSeconds(1);
+    emitter.replayEvents('firstBoardMove');
+    await advanceSeconds(20);
+    await restartOffline();
+    expect(readLastMoves()).toEqual(['c7c5', null]);
+  });
+});
+
+describe('a first load from a slow server', () => {
+  const readRound = () => getBoards.select(ROUND_ID)(store.getState()).data;
+
+  beforeEach(() => {
+    replyDelayMs = 5000;
+    startApp();
+    store.dispatch(getBoards.initiate(ROUND_ID));
+  });
+
+  test('shows the dated offline copy after a second', async () => {
+    await advanceSeconds(1);
+    expect(readRound()).toMatchObject({ cachedAt: expect.any(Number) });
+  });
+
+  test('replaces the copy when the reply arrives', async () => {
+    await advanceSeconds(5);
+    expect([readLastMoves(), readRound().cachedAt]).toEqual([['c7c5', 'd2d4'], undefined]);
+  });
 });
