@@ -9,7 +9,9 @@ const TOKEN_PATTERN = /[^\s,()[\]"]+,?/g;
 const TITLE_PATTERN = /^(W?[GIFCN]M|w?[gfc]m|A[GIFC]M|[gmf]f?|I{1,3}|IV|MK|К?МС|[wW])$/;
 // One digit may number a namesake: 'Vladimir1'. Categories such as U8 and Sen65 do not fit.
 const NAME_WORD_PATTERN = /^(\D+|\D{2,}\d,?)$/;
-const NUMBERED_INITIAL_PATTERN = /^[A-Z]\d$/;
+// Right after a surname these are initials, though some also spell a category or a marker.
+const INITIAL_PATTERN = /^[A-Z]$/;
+const INITIALS_AFTER_COMMA_PATTERN = /^([A-Z]\d?|I[IV]|MK)$/;
 export const BYE_PATTERN = /^(bye|not paired|spielfrei|nicht ausgelost|exempt|libre)$/i;
 
 const MIN_RATING = 1000;
@@ -39,11 +41,13 @@ export function findNameTokens(cell) {
   const start = tokens.findIndex(isNameToken);
   if (start < 0) return [];
   const isCode = (token) => isFederation(token.replace(/,$/, ''));
-  const isNumberedInitial = (token, index) =>
-    index === start + 1 && tokens[start].endsWith(',') && NUMBERED_INITIAL_PATTERN.test(token);
+  const initialPattern = tokens[start].endsWith(',')
+    ? INITIALS_AFTER_COMMA_PATTERN
+    : INITIAL_PATTERN;
+  const isInitial = (token, index) => index === start + 1 && initialPattern.test(token);
   // The second word of 'Zhongyi TAN CHN' is a surname, and that of 'Harikrishna IND' a federation.
   const endsName = (token, index) =>
-    !(isNameToken(token) || isNumberedInitial(token, index)) ||
+    !(isNameToken(token) || isInitial(token, index)) ||
     (isCode(token) && (index > start + 1 || !isCode(tokens[index + 1] ?? '')));
   const end = tokens.findIndex((token, index) => index > start && endsName(token, index));
   const nameTokens = tokens.slice(start, end < 0 ? undefined : end);

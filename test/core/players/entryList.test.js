@@ -199,3 +199,20 @@ test('whatever is pasted, the entries fit the request schema', () => {
   };
   fc.assert(fc.property(fc.array(cell), fitsSchema), { seed: 1 });
 });
+
+test.each([
+  ['Ivanov,I', 'Ivanov, I'],
+  ['Ivanov I RUS 2100', 'Ivanov I'],
+  ['Ivanov,IV', 'Ivanov, IV'],
+  ['So,W', 'So, W'],
+])('%j keeps its initials', (line, expected) => {
+  expect(listNames([line])).toEqual([expected]);
+});
+
+test.each([
+  ['1\tI\tIvanov, Ivan\t2100', 'Ivanov, Ivan'],
+  ['1\tIvanov\tI\t2100', 'Ivanov'],
+  ['1 Ivanov, Ivan II 2100', 'Ivanov, Ivan'],
+])('%j drops its category', (line, expected) => {
+  expect(listNames([line])).toEqual([expected]);
+});
