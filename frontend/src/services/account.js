@@ -1,9 +1,10 @@
 // Signing in and out, and changes to the account. The resulting session goes to `sessionStore`.
 import { SessionReplySchema, UserReplySchema } from '@rookscout/core/contracts/accounts.js';
 import { EmptyReplySchema } from '@rookscout/core/contracts/common.js';
-import { ApiError } from './apiError.js';
+import { ApiError, isUnreachableError } from './apiError.js';
 
 export function createAccount({ apiClient, sessionStore, responseCache, identityProvider }) {
+  let hasUnansweredPasswordChange = false;
   const postAsGuest = (url, data, schema) =>
     apiClient.requestAsGuest({ method: 'post', url, data, schema });
   const sendCommand = (method, url, data) =>
@@ -27,6 +28,20 @@ export function createAccount({ apiClient, sessionStore, responseCache, identity
 
   async function setPasswordWithCode(fields) {
     await sessionStore.saveSession(await postAsGuest('/auth/password', fields, SessionReplySchema));
+  }
+
+  async function changePassword({ currentPassword, newPassword }) {
+    const sendChange = (password) =>
+      sendCommand('put', '/me/password', { currentPassword: password, newPassword });
+    try {
+      await sendChange(currentPassword);
+    } catch (error) {
+      hasUnansweredPasswordChange ||= isUnreachableError(error);
+      if (error.code !== 'wrong_password' || !hasUnansweredPasswordChange) throw error;
+      // The attempt whose reply was lost may have made `newPassword` the current one.
+      await sendChange(newPassword);
+    }
+    hasUnansweredPasswordChange = false;
   }
 
   async function requestUser(request) {
@@ -63,7 +78,7 @@ export function createAccount({ apiClient, sessionStore, responseCache, identity
     signInWithProvider,
     requestCode: (codeRequest) => postAsGuest('/auth/codes', codeRequest, EmptyReplySchema),
     setPasswordWithCode,
-    changePassword: (passwords) => sendCommand('put', '/me/password', passwords),
+    changePassword,
     refreshUser: () => requestUser({ url: '/me' }),
     saveLocale: (locale) => requestUser({ method: 'patch', url: '/me', data: { locale } }),
     sendReceipt: (receipt) =>
