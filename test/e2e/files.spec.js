@@ -102,7 +102,7 @@ test('announces the version that lost a conflict, and merges it in one tap', asy
   await expectSynced(otherApp.page);
 
   await app.goOnline();
-  await expect(page.getByText('A game was edited on two devices.')).toBeVisible();
+  await expect(page.getByText('Two devices changed the same game.')).toBeVisible();
   await pressButton(page, 'Merge');
 
   await expect(page.getByText('Both versions are merged')).toBeVisible();

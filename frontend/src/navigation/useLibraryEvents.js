@@ -56,6 +56,15 @@ export function useConflictAnnouncement(navigation) {
   const showSnackbar = useSnackbar();
   const conflictCount = useSelector((state) => selectSyncState(state).conflictCount);
   const previousCountRef = useRef(0);
+  const { libraries } = useServices();
+
+  const announceDiscardedRename = useLatestCallback(({ discardedName: name }) => {
+    if (name) showSnackbar({ message: t('sync.renameDiscarded', { name }), tone: 'warning' });
+  });
+  useEffect(
+    () => libraries.subscribe(announceDiscardedRename),
+    [libraries, announceDiscardedRename],
+  );
 
   useEffect(() => {
     if (conflictCount > previousCountRef.current) {

@@ -121,6 +121,15 @@ describe('a true conflict', () => {
     expect(await tablet.library.listFiles()).toMatchObject([{ name: 'Games', gameCount: 1 }]);
   });
 
+  test('a rename of a file that another device has deleted is announced', async () => {
+    const discardedNames = [];
+    phone.libraries.subscribe(({ discardedName }) => discardedNames.push(discardedName));
+    await phone.library.updateFile(fileId, { name: 'Keep this' });
+    await tablet.library.deleteItems({ fileIds: [fileId] });
+    await syncInTurn(tablet, phone);
+    expect(discardedNames.filter(Boolean)).toEqual(['Keep this']);
+  });
+
   test('folders moved into each other on two devices form no cycle', async () => {
     const first = await phone.library.createFolder({ name: 'A' });
     const second = await phone.library.createFolder({ name: 'B' });

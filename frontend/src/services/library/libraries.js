@@ -82,7 +82,10 @@ export function createLibraries({
     adoptGuestLibrary: withGuestAndAccount(adoptGuestLibrary),
     declineAdoption: withGuestAndAccount(declineAdoption),
 
-    /** `listener({ isEdit })` is called after the user's edits and after changes from sync. */
+    /**
+     * `listener({ isEdit, discardedName })` is called after the user's edits and after changes from
+     * sync. `discardedName` is the new name of a file or folder that another device had deleted.
+     */
     subscribe,
   };
 }

@@ -23,6 +23,10 @@ const SUMMARY_SQL = `
     hasUnfetchedChanges, lastSyncedAt
   FROM state`;
 
+/** A new or restored record also sets `deleted`, which a rename leaves alone. */
+const isDiscardedRename = ({ edit: { changedAt }, record }) =>
+  record?.deleted && changedAt?.name !== undefined && changedAt.deleted === undefined;
+
 export function createSyncEngine({ store, editQueue, transport }) {
   const { database } = store;
   const mutex = new Mutex();
@@ -53,7 +57,8 @@ export function createSyncEngine({ store, editQueue, transport }) {
         await writeState(transaction, { checkpoint });
       });
       await editQueue.removeEdits(edits.slice(0, results.length));
-      store.notifyListeners({ isEdit: false });
+      const discardedName = outcomes.find(isDiscardedRename)?.edit.name;
+      store.notifyListeners({ isEdit: false, discardedName });
       hasDeleted ||= results.some(({ game }) => game?.deleted);
     }
   }
