@@ -19,7 +19,7 @@ function updateLiveData(endpointName, id, updateDraft) {
 }
 
 function storeBroadcast(reply) {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { responseCache }) => {
     const { id } = reply.broadcast;
     const current = endpoints.getBroadcast.select(id)(getState()).data;
     if (!current) {
@@ -31,6 +31,8 @@ function storeBroadcast(reply) {
     dispatch(updateLiveData('getBroadcast', id, () => ({ ...reply, broadcast })));
     if (current.cachedAt || getResultsVersion(current) !== getResultsVersion(reply)) {
       dispatch(invalidateTags([RESULTS_TAG]));
+      // Results are rare, so they need not wait for the next write.
+      responseCache.flushEntries();
     }
   };
 }
