@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     minHeight: MIN_TOUCH_SIZE,
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
   },
