@@ -36,10 +36,17 @@ export function usePanelScroll(panelName, fen) {
     if (!isClamped) retainedValues.set(RETAINED_NAME, { panelName, fen, offset });
   }
 
-  function onContentSizeChange() {
+  // The offset fits only once both the view and its content have their heights.
+  function restoreOffset() {
     const y = getRetainedOffset();
     if (y > currentOffsetRef.current) scrollRef.current?.scrollTo({ y, animated: false });
   }
 
-  return { ref: scrollRef, onScroll, onContentSizeChange, scrollEventThrottle: 16 };
+  return {
+    ref: scrollRef,
+    onScroll,
+    onLayout: restoreOffset,
+    onContentSizeChange: restoreOffset,
+    scrollEventThrottle: 16,
+  };
 }

@@ -5,6 +5,9 @@ import { useIsPanelScrolled } from '../../hooks/usePanelScroll.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { RADII } from '../../theme/metrics.js';
 
+// At 100% the sheet's position is 0, which the library ignores when it mounts without animation.
+const EXPANDED_HEIGHT = '99%';
+
 // The library's own handle and background announce themselves in English, as adjustable controls.
 function SheetHandle() {
   const styles = useStyles(createStyles);
@@ -20,7 +23,7 @@ function SheetBackground({ style }) {
 export default function ReferenceSheet({ fen, restingHeight, onClose, children }) {
   // The sheet's content scrolls only at full height.
   const [startsExpanded] = useState(useIsPanelScrolled(fen));
-  const snapPoints = useMemo(() => [restingHeight, '100%'], [restingHeight]);
+  const snapPoints = useMemo(() => [restingHeight, EXPANDED_HEIGHT], [restingHeight]);
   return (
     <BottomSheet
       accessible={false}
