@@ -276,7 +276,10 @@ export class PgnTokenizer {
       this.scanComment();
       offset = findGameStart(this.text, this.end);
     }
-    if (offset === this.text.length || this.text[offset] === '[') this.gameStart = offset;
+    const precedesMoves = offset < this.text.length && this.text[offset] !== '[';
+    // The game's comments are scanned again, each to its own closing brace.
+    if (precedesMoves && offset > this.gameStart) this.nextClosingBrace = -1;
+    if (!precedesMoves) this.gameStart = offset;
     this.end = this.gameStart;
     this.hasMovetext = false;
   }

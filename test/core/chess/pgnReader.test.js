@@ -40,6 +40,7 @@ describe('annotations', () => {
     ],
     ['attached symbols', '1. e4!? f5?? 2. Qh5++- g6± *', '1. e4 $5 f5 $4 2. Qh5+ $18 g6 $16 *'],
     ['line comments', '1. e4 ; best\n% ignored\ne5 *', '1. e4 {best} 1... e5 *'],
+    ['two comments before moves without tags', '{One} {Two} 1. e4 *', '{One Two} 1. e4 *'],
     ['a comment before a variation', '1. e4 ({Or} 1. d4) *', '1. e4 ({Or} 1. d4) *'],
     ['a result inside a variation', '1. e4 (1. d4 1-0) e5 0-1', '1. e4 (1. d4) 1... e5 0-1'],
     ['a move repeated as its own variation', '1. e4 (1. e4 e5) *', '1. e4 (1. e4 e5) *'],
