@@ -75,12 +75,18 @@ export function annotateNode(game, nodeId, annotations) {
   return updateNode(game, nodeId, annotations);
 }
 
-/** Adds or removes `nag`. A move has one move symbol and one position symbol at most. */
+/** A move has one move symbol and one position symbol at most. */
+export function areNagsExclusive(nag, otherNag) {
+  const group = findNagDefinition(nag)?.group;
+  return (
+    group !== undefined && group !== 'observation' && findNagDefinition(otherNag)?.group === group
+  );
+}
+
+/** Adds or removes `nag`. */
 export function toggleNag(game, nodeId, nag) {
-  const definition = findNagDefinition(nag);
   const isSameSymbol = (other) => other === nag || findNagDefinition(other)?.nag === nag;
-  const isExcluded = (other) =>
-    definition?.group !== 'observation' && findNagDefinition(other)?.group === definition?.group;
+  const isExcluded = (other) => areNagsExclusive(nag, other);
 
   const { nags } = getNode(game, nodeId);
   const toggledNags = nags.some(isSameSymbol)

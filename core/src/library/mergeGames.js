@@ -1,6 +1,6 @@
 // Merges two versions of a game, so that every line and note of both is kept.
 import { getNode, ROOT_NODE_ID } from '../chess/game.js';
-import { annotateNode, appendMove, setHeaders } from '../chess/gameEdits.js';
+import { annotateNode, appendMove, areNagsExclusive, setHeaders } from '../chess/gameEdits.js';
 import { writePgn } from '../chess/pgnWriter.js';
 
 function mergeTexts(text, otherText) {
@@ -13,11 +13,16 @@ function mergeLists(items, otherItems, getKey = (item) => item) {
   return [...items, ...otherItems.filter((item) => !keys.has(getKey(item)))];
 }
 
+function mergeNags(nags, otherNags) {
+  const isCompatible = (otherNag) => !nags.some((nag) => areNagsExclusive(nag, otherNag));
+  return mergeLists(nags, otherNags.filter(isCompatible));
+}
+
 function mergeAnnotations(node, other) {
   return {
     comment: mergeTexts(node.comment, other.comment),
     commentBefore: mergeTexts(node.commentBefore, other.commentBefore),
-    nags: mergeLists(node.nags, other.nags),
+    nags: mergeNags(node.nags, other.nags),
     arrows: mergeLists(node.arrows, other.arrows, ({ from, to }) => from + to),
     squares: mergeLists(node.squares, other.squares, ({ square }) => square),
     clockSeconds: node.clockSeconds ?? other.clockSeconds,
@@ -52,7 +57,8 @@ export function mergeSubtree(game, nodeId, otherGame) {
 }
 
 /**
- * Adds to `game` what only `otherGame` has. `game` keeps its main line and its header values.
+ * Adds to `game` what only `otherGame` has. `game` keeps its main line, its header values and its
+ * verdict on a move or position.
  * Returns null if they start from different positions.
  */
 export function mergeGames(game, otherGame) {

@@ -6,6 +6,7 @@ test.each([
   ['different comments', '1. e4 {mine} *', '1. e4 {yours} *', '1. e4 {mine yours} *'],
   ['an extended comment', '1. e4 {good} *', '1. e4 {very good} *', '1. e4 {very good} *'],
   ['symbols and arrows', '1. e4! *', '1. e4 $14 {[%cal Gd2d4]} *', '1. e4 $1 $14 {[%cal Gd2d4]} *'],
+  ['contradictory symbols', '1. e4? $17 *', '1. e4! $14 *', '1. e4 $2 $17 *'],
   ['a result', '1. e4 *', '1. e4 1-0', '1. e4 1-0'],
   ['a repeated move', '1. e4 *', '1. e4 (1. e4 e5) *', '1. e4 (1. e4 e5) *'],
 ])('merges %s', (_, current, other, expected) => {
