@@ -50,6 +50,17 @@ test('the start position is standard chess, also after a Chess960 FEN', async ({
   await expect(page.getByRole('switch', { name: 'Chess960' })).not.toBeChecked();
 });
 
+test('asks for the variant of a FEN whose castling rights need Chess960', async ({ app }) => {
+  const page = await openEditor(app);
+  await page.getByTestId('editor-fen').click();
+  await fillField(page, 'FEN', '1r3kr1/8/8/8/8/8/8/1R3KR1 w KQkq - 0 1');
+  await pressButton(page, 'Set up position');
+
+  await pressButton(page.getByRole('dialog'), 'Chess960');
+
+  await expect(page.getByTestId('editor-fen')).toContainText('w KQkq');
+});
+
 test('offers only the castling rights and en passant squares that a FEN allows', async ({
   app,
 }) => {

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import VariantQuestion from '../../components/board/VariantQuestion.js';
 import Button from '../../components/Button.js';
 import Dialog from '../../components/Dialog.js';
-import Notice from '../../components/Notice.js';
 import { useSnackbar } from '../../components/Snackbar.js';
 import TextField from '../../components/TextField.js';
 import { useDraftState } from '../../hooks/useDraftState.js';
@@ -12,27 +11,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useOpenAnalysis } from '../../hooks/useOpenAnalysis.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSingleFlight } from '../../hooks/useSingleFlight.js';
-import { SPACING } from '../../theme/metrics.js';
 import { readPastedText } from '../../utils/readPastedText.js';
-
-const VARIANT_LABEL_KEYS = { standard: 'newGame.standard', chess960: 'tools.chess960' };
-
-function VariantButtons({ onSelect }) {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.buttons}>
-      {Object.entries(VARIANT_LABEL_KEYS).map(([variant, labelKey]) => (
-        <Button
-          key={variant}
-          variant="outline"
-          label={t(labelKey)}
-          onPress={() => onSelect(variant)}
-          style={styles.button}
-        />
-      ))}
-    </View>
-  );
-}
 
 /** Takes a PGN or a FEN, and opens it as a new analysis. */
 export default function PasteDialog({ onClose }) {
@@ -79,7 +58,7 @@ export default function PasteDialog({ onClose }) {
   );
 
   function renderFooter() {
-    if (isAskingVariant) return <VariantButtons onSelect={(variant) => openText(text, variant)} />;
+    if (isAskingVariant) return <VariantQuestion onSelect={(variant) => openText(text, variant)} />;
     if (text !== '') {
       return <Button label={t('analysis.paste.open')} onPress={() => openText(text)} />;
     }
@@ -99,7 +78,6 @@ export default function PasteDialog({ onClose }) {
       footer={renderFooter()}
       onClose={onClose}
     >
-      {isAskingVariant && <Notice tone="warning" message={t('analysis.paste.variantQuestion')} />}
       <TextField
         label={t('analysis.paste.label')}
         placeholder="1. e4 e5 2. Nf3"
@@ -114,8 +92,3 @@ export default function PasteDialog({ onClose }) {
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.gap },
-  button: { flex: 1 },
-});

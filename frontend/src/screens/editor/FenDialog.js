@@ -2,6 +2,7 @@ import { parseFen } from '@rookscout/core/chess/fen.js';
 import { isVariantAmbiguous, validateFen } from '@rookscout/core/chess/fenValidation.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import VariantQuestion from '../../components/board/VariantQuestion.js';
 import Button from '../../components/Button.js';
 import Dialog from '../../components/Dialog.js';
 import IconButton from '../../components/IconButton.js';
@@ -18,27 +19,33 @@ export default function FenDialog({ fen, onLoad, onClose }) {
   const showError = useShowError();
   const [text, setText] = useDraftState('fenText', fen);
   const [rejectedText, setRejectedText] = useState(null);
+  const [ambiguousText, setAmbiguousText] = useState(null);
+  const enteredFen = unwrapFen(text);
 
-  function handleLoad() {
-    const enteredFen = unwrapFen(text);
-    if (parseFen(enteredFen) === null) {
-      setRejectedText(text);
-      return;
-    }
-    const { variant } = validateFen(enteredFen);
-    // An ambiguous FEN leaves the variant to the editor's switch.
-    const position = isVariantAmbiguous(enteredFen)
-      ? { fen: enteredFen }
-      : { fen: enteredFen, variant };
-    if (enteredFen !== fen) onLoad(position);
+  function loadAs(variant) {
+    onLoad({ fen: enteredFen, variant });
     onClose();
   }
+
+  function handleLoad() {
+    if (enteredFen === fen) onClose();
+    else if (parseFen(enteredFen) === null) setRejectedText(text);
+    else if (isVariantAmbiguous(enteredFen)) setAmbiguousText(text);
+    else loadAs(validateFen(enteredFen).variant);
+  }
+
+  const footer =
+    text === ambiguousText ? (
+      <VariantQuestion onSelect={loadAs} />
+    ) : (
+      <Button label={t('editor.loadFen')} onPress={handleLoad} />
+    );
 
   return (
     <Dialog
       title={t('editor.enterFen')}
       hasUnsavedInput={text !== fen}
-      footer={<Button label={t('editor.loadFen')} onPress={handleLoad} />}
+      footer={footer}
       onClose={onClose}
     >
       <TextField
