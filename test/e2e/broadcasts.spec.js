@@ -158,6 +158,28 @@ test('the standings follow a result', async ({ app, server }) => {
   await expect(getButton(page, 'Rank 1, Adler, Anna, points: 2')).toBeVisible();
 });
 
+test('saved standings have their own date, not that of newer boards', async ({ app, server }) => {
+  const { page } = app;
+  await page.clock.setSystemTime('2030-03-01T12:00:00Z');
+  await openEvent(app, await server.createUser());
+  await app.openTab('Standings');
+  await getButton(page, 'Rank 1, Adler, Anna, points: 1').waitFor();
+  await app.openTab('Boards');
+  await page.clock.setSystemTime('2030-03-02T12:00:00Z');
+  await round.pushGames({ moves: OPENING, Result: '1-0' });
+  await page.getByTestId('running-clock').waitFor({ state: 'detached' });
+  await app.goOffline();
+  await page.reload();
+
+  await app.openTab('Broadcasts');
+  await page.getByRole('button', { name: /Test Open/ }).click();
+  await app.openTab('Standings');
+
+  await expect(page.getByRole('status').filter({ hasText: 'Saved', visible: true })).toContainText(
+    '1 Mar 2030',
+  );
+});
+
 test('search narrows the boards', async ({ app, server }) => {
   await openEvent(app, await server.createUser());
   await pressButton(app.page, 'Search');

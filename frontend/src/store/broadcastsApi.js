@@ -86,6 +86,7 @@ export const broadcastsApi = serverApi
     }),
   });
 
+export const useStandingsState = broadcastsApi.endpoints.getStandings.useQueryState;
 export const {
   useGetBroadcastQuery,
   useGetBoardsQuery,

@@ -7,6 +7,7 @@ import DeferredUpdate from '../../components/DeferredUpdate.js';
 import UnderlineTabs from '../../components/UnderlineTabs.js';
 import FeedBanner from '../../containers/broadcasts/FeedBanner.js';
 import { useClockTiming, useLiveBoards } from '../../hooks/useLiveBroadcast.js';
+import { useStandingsState } from '../../store/broadcastsApi.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { useContentInsets, useWindowLayout } from '../../theme/layout.js';
 import { TextScaleProvider } from '../../theme/TextScaleContext.js';
@@ -31,6 +32,10 @@ export default function EventContent({ broadcast, connection, searchText }) {
   const boardsQuery = useLiveBoards(broadcast.id, round.id);
   const timing = useClockTiming(round, connection);
   const hasSideColumn = width >= MIN_WIDTH_FOR_SIDE_COLUMN;
+  const showsStandings = hasSideColumn || tab === 'standings';
+  // The saved standings can be older than the saved boards, which follow the socket.
+  const standingsCachedAt = useStandingsState(broadcast.id, { skip: !showsStandings }).currentData
+    ?.cachedAt;
 
   const showRound = useLatestCallback((selectedId) => {
     setRoundId(selectedId);
@@ -63,7 +68,7 @@ export default function EventContent({ broadcast, connection, searchText }) {
       <FeedBanner
         round={round}
         connection={connection}
-        cachedAt={boardsQuery.currentData?.cachedAt}
+        cachedAt={standingsCachedAt ?? boardsQuery.currentData?.cachedAt}
       />
       <View style={styles.columns}>
         <DeferredUpdate>
@@ -80,7 +85,7 @@ export default function EventContent({ broadcast, connection, searchText }) {
               />
             </View>
           )}
-          {(hasSideColumn || tab === 'standings') && (
+          {showsStandings && (
             <View style={hasSideColumn ? styles.sideColumn : styles.mainColumn}>
               <StandingsPanel
                 broadcastId={broadcast.id}
