@@ -47,13 +47,14 @@ export default function QueryError({ error, onRetry, isCompact }) {
   }
 
   const isUnreachable = isUnreachableError(error);
+  const retryAction = { label: t('common.retry'), icon: 'refresh', onPress: () => onRetry() };
   return (
     <StatusMessage
       isCompact={isCompact}
       icon={isUnreachable ? 'cloud-off-outline' : 'alert-circle-outline'}
       title={isUnreachable ? t('offline.title') : t('common.loadFailed')}
       message={getErrorMessage(error)}
-      action={{ label: t('common.retry'), icon: 'refresh', onPress: () => onRetry() }}
+      action={error.code === 'not_found' ? undefined : retryAction}
     />
   );
 }
