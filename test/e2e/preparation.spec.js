@@ -168,6 +168,30 @@ test('a pack resumes after one dropped request', async ({ app, server }) => {
   await expect(getVisibleText(page, '3 players · Saved for offline').first()).toBeVisible();
 });
 
+test('a saved search is shown with its date until a slow reply replaces it', async ({
+  app,
+  server,
+}) => {
+  const { page } = app;
+  const searchOpponent = async () => {
+    await app.openTab('Prepare');
+    await fillField(page, 'Name or FIDE ID', OPPONENT.name);
+    await getPlayerRow(page, OPPONENT.name).waitFor();
+  };
+  await app.open({ user: await server.createUser() });
+  await searchOpponent();
+  await page.clock.setSystemTime(Date.now() + DAY_MS);
+  await page.reload();
+  const heldRoutes = [];
+  await page.route('**/players?*', (route) => heldRoutes.push(route));
+  await searchOpponent();
+  await expect(getVisibleText(page, /Players · Saved/)).toBeVisible();
+
+  await heldRoutes[0].continue();
+
+  await expect(getVisibleText(page, /Players · Saved/)).toBeHidden();
+});
+
 test('two letters start a search without Enter', async ({ app, server }) => {
   await app.open({ user: await server.createUser() });
   await app.openTab('Prepare');

@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import IconButton from '../components/IconButton.js';
 import { useShowError } from '../hooks/useErrorMessage.js';
-import { useFollowedPlayers } from '../hooks/useFollowedPlayers.js';
-import { useSetFollowingMutation } from '../store/playersApi.js';
+import { useGetFollowedPlayersQuery, useSetFollowingMutation } from '../store/playersApi.js';
 
 export default function FollowButton({ playerId }) {
   const { t } = useTranslation();
   const showError = useShowError();
-  const { players } = useFollowedPlayers();
-  const [setFollowing, { isLoading }] = useSetFollowingMutation();
-  const isFollowed = players.some(({ id }) => id === playerId);
+  const { data, isFetching } = useGetFollowedPlayersQuery();
+  const [setFollowing, { isLoading, isSuccess, originalArgs }] = useSetFollowingMutation();
+  const isListed = data?.players.some(({ id }) => id === playerId);
+  // After a change, the list is one round trip behind.
+  const isFollowed = isSuccess && isFetching ? originalArgs.isFollowed : isListed;
   return (
     <IconButton
       icon={isFollowed ? 'star' : 'star-outline'}

@@ -1,8 +1,14 @@
 // Player search, following, dossiers and tournament packs.
 import { EmptyReplySchema } from '@rookscout/core/contracts/common.js';
-import { PlayerListReplySchema } from '@rookscout/core/contracts/players.js';
+import {
+  PlayerListReplySchema,
+  PlayerSearchReplySchema,
+} from '@rookscout/core/contracts/players.js';
+import { HOUR_MS } from '@rookscout/core/time.js';
 import { isDossierFresh } from '../services/preparation/dossiers.js';
 import { callServices, serverApi } from './serverApi.js';
+
+const SEARCH_MAX_AGE_MS = 6 * HOUR_MS;
 
 /** Replaces an old saved dossier in the background, or dates it if the server cannot. */
 async function refreshDossier(playerId, { queryFulfilled, updateCachedData, extra, dispatch }) {
@@ -25,11 +31,17 @@ const playersApi = serverApi
     endpoints: (build) => ({
       searchPlayers: build.infiniteQuery({
         infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
-        queryFn: callServices(
-          ({ playerSource }, { queryArg, pageParam }) =>
-            playerSource.searchPlayers({ ...queryArg, cursor: pageParam || undefined }),
-          { staleTags: ['Quota'] },
-        ),
+        query: ({ queryArg, pageParam }) => {
+          const params = { ...queryArg, cursor: pageParam || undefined };
+          return {
+            url: '/players',
+            params,
+            schema: PlayerSearchReplySchema,
+            maxAgeMs: SEARCH_MAX_AGE_MS,
+            spendsQuota: true,
+            readPack: (reader) => reader.searchPlayers(params),
+          };
+        },
       }),
       matchEntries: build.query({
         queryFn: callServices(({ playerSource }, entries) => playerSource.matchEntries(entries), {

@@ -1,5 +1,6 @@
 import { createEmptyDossier } from '@rookscout/core/masters/preparation/dossier.js';
 import { toPlayer } from '@rookscout/core/players/player.js';
+import { ApiError } from '../../../frontend/src/services/apiError.js';
 import { createDossiers } from '../../../frontend/src/services/preparation/dossiers.js';
 import {
   createOpponents,
@@ -20,7 +21,7 @@ async function createDevice({ allowedCount = Infinity, packReader = null } = {})
   let requestCount = 0;
   const playerSource = {
     async readDossier(id) {
-      if (++requestCount > allowedCount) throw new Error('refused');
+      if (++requestCount > allowedCount) throw new ApiError('offline', 'refused');
       return { dossier: createEmptyDossier(toPlayer({ id, name: `Player ${id}` })) };
     },
   };
@@ -52,6 +53,12 @@ test('a saved dossier opens without a request', async () => {
 test('a club opponent opens without a request', async () => {
   const device = await createDevice({ allowedCount: 0 });
   expect((await device.readDossier('club:Ned')).dossier.player.name).toBe('Ned');
+});
+
+test("a pack's club opponent is saved without the server", async () => {
+  const device = await createDevice({ allowedCount: 0 });
+  await device.downloadDossiers(['club:Ned']);
+  expect(await device.listSavedIds()).toEqual(['club:Ned']);
 });
 
 test('an interrupted pack download keeps what has arrived', async () => {

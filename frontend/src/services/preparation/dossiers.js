@@ -3,7 +3,7 @@ import { PlayerLinksReplySchema } from '@rookscout/core/contracts/players.js';
 import { createEmptyDossier } from '@rookscout/core/masters/preparation/dossier.js';
 import { createClubPlayer, isClubPlayerId } from '@rookscout/core/players/player.js';
 import { MINUTE_MS } from '@rookscout/core/time.js';
-import { ApiError } from '../apiError.js';
+import { ApiError, isUnreachableError } from '../apiError.js';
 import { getPlayerUrl } from './playerSource.js';
 
 const MAX_FRESH_AGE_MS = 10 * MINUTE_MS;
@@ -52,6 +52,16 @@ export function createDossiers({ apiClient, offlineDatabase, playerSource, prepa
     return record;
   }
 
+  async function saveForOffline(playerId, store) {
+    try {
+      await downloadDossier(playerId, store);
+    } catch (error) {
+      const isNewClubPlayer = isClubPlayerId(playerId) && !(await store.readDossier(playerId));
+      if (!isNewClubPlayer || !isUnreachableError(error)) throw error;
+      await createFirstRecord(playerId, store);
+    }
+  }
+
   /** Resolves to `{ dossier, savedAt }`, and makes the player a recent opponent. */
   async function readDossier(playerId) {
     const store = preparationStores.getStore();
@@ -69,7 +79,7 @@ export function createDossiers({ apiClient, offlineDatabase, playerSource, prepa
     async function downloadPending() {
       while (pendingIds.length > 0 && !failure) {
         const playerId = pendingIds.shift();
-        await downloadDossier(playerId, store).then(onSaved, (error) => {
+        await saveForOffline(playerId, store).then(onSaved, (error) => {
           failure ??= error;
           pendingIds.push(playerId);
         });

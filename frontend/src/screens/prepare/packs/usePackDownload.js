@@ -19,7 +19,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
 /** Downloads a pack's unsaved players, or else updates all, and resumes after an interruption. */
 export function usePackDownload(pack, dossiers, startsDownload) {
   const unsavedPlayers = listUnsavedPlayers(pack.players, dossiers);
-  const quotaQuery = useQuota();
+  const refetchQuota = useQuota().refetch;
   const isOnline = useSelector(selectIsOnline);
   const hasOfflineDatabase = useHasUsablePack();
   const preparationCost = usePreparationCost(unsavedPlayers);
@@ -55,11 +55,12 @@ export function usePackDownload(pack, dossiers, startsDownload) {
     const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** retryCountRef.current, MAX_RETRY_DELAY_MS);
     const timer = setTimeout(() => {
       retryCountRef.current += 1;
-      // The day may have changed during the delay.
+      // If the day has changed during the delay, its limits replace the error with the button.
       if (canRetryDownload(download)) downloadDue();
+      else refetchQuota();
     }, delayMs);
     return () => clearTimeout(timer);
-  }, [isOnline, download, downloadDue]);
+  }, [isOnline, download, downloadDue, refetchQuota]);
 
   return {
     duePlayers,
@@ -68,6 +69,6 @@ export function usePackDownload(pack, dossiers, startsDownload) {
     isLoading: download.isLoading,
     error,
     // The limit's card retries by itself at the reset, which must only bring the button back.
-    handleRetry: isRefused ? quotaQuery.refetch : downloadDue,
+    handleRetry: isRefused ? refetchQuota : downloadDue,
   };
 }

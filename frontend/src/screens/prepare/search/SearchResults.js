@@ -9,11 +9,13 @@ import Section from '../../../components/Section.js';
 import SkeletonRows from '../../../components/SkeletonRows.js';
 import StatusMessage from '../../../components/StatusMessage.js';
 import QueryError from '../../../containers/QueryError.js';
+import { useFormatters } from '../../../i18n/formatters.js';
 import {
   useGetSavedPreparationQuery,
   useSearchPlayersInfiniteQuery,
 } from '../../../store/playersApi.js';
 import { SPACING } from '../../../theme/metrics.js';
+import { joinDetails } from '../../../utils/joinDetails.js';
 import PageList from '../../../components/PageList.js';
 import PlayerRow from '../PlayerRow.js';
 import { useClubPlayers } from '../useClubPlayers.js';
@@ -61,6 +63,7 @@ function SearchStatus({ query, isTooShort, hasResults }) {
 /** Saved opponents and names from the user's files match at once; the server's players follow. */
 export default function SearchResults({ name, filter, isReady, isTooShort }) {
   const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
   const query = useSearchPlayersInfiniteQuery({ name, ...filter }, { skip: !isReady });
   const savedDossiers = useGetSavedPreparationQuery().data?.dossiers;
@@ -73,10 +76,12 @@ export default function SearchResults({ name, filter, isReady, isTooShort }) {
   const foundPlayers = (query.currentData?.pages ?? [])
     .flatMap((page) => page.players)
     .filter((player) => !savedMatches.some(({ id }) => id === player.id));
+  const cachedAt = query.currentData?.pages[0].cachedAt;
+  const savedText = cachedAt && t('offline.savedAt', { date: formatDateTime(cachedAt) });
   const items = [
     ...toSection(t('packs.savedOffline'), savedMatches),
     ...toSection(t('players.sources.files'), clubMatches),
-    ...toSection(t('players.search.results'), foundPlayers),
+    ...toSection(joinDetails(t('players.search.results'), savedText), foundPlayers),
   ];
 
   function openPlayer(routeName, player) {
