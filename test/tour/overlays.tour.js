@@ -32,3 +32,9 @@ test('questions and pickers', async ({ tour, app: { page }, server }) => {
   await tour.pressButton('packs.review.change');
   await tour.captureDialog('pack-candidates');
 });
+
+test('variant question', async ({ tour }) => {
+  await tour.openApp();
+  await tour.pasteAnalysis('1r2k2r/pppppppp/8/8/8/8/PPPPPPPP/1R2K2R w KQkq - 0 1');
+  await tour.captureStop('variant-question', tour.getText('analysis.paste.variantQuestion'));
+});

@@ -6,7 +6,7 @@ import Notice from '../Notice.js';
 
 const VARIANT_LABEL_KEYS = { standard: 'newGame.standard', chess960: 'tools.chess960' };
 
-/** A dialog's footer for a FEN whose castling rights depend on the variant. */
+/** Asks about a FEN whose castling rights depend on the variant. */
 export default function VariantQuestion({ onSelect }) {
   const { t } = useTranslation();
   return (
@@ -28,6 +28,6 @@ export default function VariantQuestion({ onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.gap },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
+  button: { flexGrow: 1 },
 });

@@ -57,27 +57,24 @@ export default function PasteDialog({ onClose }) {
     clipboard.readText().then(openText, (error) => setErrorText(getErrorMessage(error))),
   );
 
-  function renderFooter() {
-    if (isAskingVariant) return <VariantQuestion onSelect={(variant) => openText(text, variant)} />;
-    if (text !== '') {
-      return <Button label={t('analysis.paste.open')} onPress={() => openText(text)} />;
-    }
-    return (
+  const footer =
+    text === '' ? (
       <Button
         icon="content-paste"
         label={t('analysis.paste.fromClipboard')}
         onPress={openClipboard}
       />
+    ) : (
+      <Button label={t('analysis.paste.open')} onPress={() => openText(text)} />
     );
-  }
-
   return (
     <Dialog
       title={t('analysis.paste.title')}
       hasUnsavedInput={text !== ''}
-      footer={renderFooter()}
+      footer={!isAskingVariant && footer}
       onClose={onClose}
     >
+      {isAskingVariant && <VariantQuestion onSelect={(variant) => openText(text, variant)} />}
       <TextField
         label={t('analysis.paste.label')}
         placeholder="1. e4 e5 2. Nf3"

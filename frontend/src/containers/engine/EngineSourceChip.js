@@ -35,8 +35,11 @@ function CloudMeterChip({ meter, onPress }) {
   );
 }
 
-/** Names the engine in use, with the cloud engine's minutes and cost, and opens the choice. */
-export default memo(function EngineSourceChip({ onCloudStarted }) {
+/**
+ * Names the engine in use, with the cloud engine's minutes and cost, and opens the choice. With
+ * `isCloudOnly` it is hidden for the local engine.
+ */
+export default memo(function EngineSourceChip({ isCloudOnly = false, onCloudStarted }) {
   const { t } = useTranslation();
   const meter = useCloudMeter();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -46,7 +49,7 @@ export default memo(function EngineSourceChip({ onCloudStarted }) {
       {meter?.isBilled ? (
         <CloudMeterChip meter={meter} onPress={openDialog} />
       ) : (
-        <Chip label={t('engine.sources.local')} onPress={openDialog} />
+        !isCloudOnly && <Chip label={t('engine.sources.local')} onPress={openDialog} />
       )}
       {isDialogOpen && (
         <EngineDialog onCloudStarted={onCloudStarted} onClose={() => setIsDialogOpen(false)} />

@@ -21,6 +21,7 @@ export default function FenDialog({ fen, onLoad, onClose }) {
   const [rejectedText, setRejectedText] = useState(null);
   const [ambiguousText, setAmbiguousText] = useState(null);
   const enteredFen = unwrapFen(text);
+  const isAskingVariant = text === ambiguousText;
 
   function loadAs(variant) {
     onLoad({ fen: enteredFen, variant });
@@ -34,20 +35,14 @@ export default function FenDialog({ fen, onLoad, onClose }) {
     else loadAs(validateFen(enteredFen).variant);
   }
 
-  const footer =
-    text === ambiguousText ? (
-      <VariantQuestion onSelect={loadAs} />
-    ) : (
-      <Button label={t('editor.loadFen')} onPress={handleLoad} />
-    );
-
   return (
     <Dialog
       title={t('editor.enterFen')}
       hasUnsavedInput={text !== fen}
-      footer={footer}
+      footer={!isAskingVariant && <Button label={t('editor.loadFen')} onPress={handleLoad} />}
       onClose={onClose}
     >
+      {isAskingVariant && <VariantQuestion onSelect={loadAs} />}
       <TextField
         label={t('editor.fen')}
         multiline

@@ -25,7 +25,7 @@ export default function RetryMistakesScreen({ navigation, route }) {
       subtitle={index < total && t('retry.progress', { number: index + 1, total })}
       onBack={navigation.goBack}
     >
-      <EngineSourceChip />
+      <EngineSourceChip isCloudOnly />
     </TopBar>
   );
 
