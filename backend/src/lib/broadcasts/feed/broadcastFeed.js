@@ -10,6 +10,7 @@ import {
 import { lockOwnRound, lockRound, updateRound } from '../rounds.js';
 import { applyPush } from './applyPush.js';
 import { forgetDigests, readLastDelayedPush } from './delayedPushes.js';
+import { findDuplicateBoards } from './duplicateBoards.js';
 import { readStoredGames } from './feedRows.js';
 import { findLeftoverBoards } from './leftoverBoards.js';
 import { parseFeed } from './parseFeed.js';
@@ -56,6 +57,17 @@ export function createBroadcastFeed(services) {
     return findLeftoverBoards(transaction, { ...push, entries, now });
   }
 
+  async function acceptPush(transaction, push) {
+    const { round, entries } = push;
+    // A file with no usable game is no sign that the feed works.
+    if (entries.length === 0) return null;
+    if (round.delaySeconds === 0 && round.delayedPushCount === 0) {
+      return applyPush(services, transaction, push);
+    }
+    await delayPush(transaction, round, entries);
+    return null;
+  }
+
   async function receivePush(transaction, round, feed) {
     const hasDelayedPushes = round.delayedPushCount > 0;
     const storedGames = await readStoredGames(transaction, round.id, listDigests(feed.sections));
@@ -69,18 +81,13 @@ export function createBroadcastFeed(services) {
       parsed.entries,
     );
     const leftovers = await checkBoards(transaction, { round, feed, entries, storedGames });
-    const problems = [...parsed.problems, ...numberProblems([...repeats, ...leftovers], feed)];
-    const reply = { gameCount: entries.length, delaySeconds: round.delaySeconds, problems };
-
-    // A file with no usable game is no sign that the feed works.
-    if (entries.length === 0) return { reply };
-    if (round.delaySeconds > 0 || hasDelayedPushes) {
-      await delayPush(transaction, round, entries);
-      return { reply };
-    }
+    const update = await acceptPush(transaction, { round, entries, storedGames });
+    const duplicates = await findDuplicateBoards(transaction, round.id, listDigests(entries));
+    const boardProblems = numberProblems([...repeats, ...leftovers, ...duplicates], feed);
+    const problems = [...parsed.problems, ...boardProblems];
     return {
-      reply,
-      update: await applyPush(services, transaction, { round, entries, storedGames }),
+      reply: { gameCount: entries.length, delaySeconds: round.delaySeconds, problems },
+      update,
     };
   }
 

@@ -1,10 +1,11 @@
 // The rows that a push reads and writes, inside the transaction that holds the round's lock.
-import { and, eq, getTableColumns, gt, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, or, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import {
   broadcastEvaluations as evaluations,
   broadcastGames as games,
   broadcastPlayers as players,
+  broadcastRounds as rounds,
 } from '../../../../db/schema/broadcasts.js';
 
 const PLAYER_FIELDS = ['name', 'nameKeys', 'fideId', 'title', 'rating', 'team'];
@@ -28,6 +29,33 @@ export function readStoredGames(transaction, roundId, unchangedDigests) {
     .from(games)
     .where(eq(games.roundId, roundId))
     .orderBy(games.ordinal);
+}
+
+export async function readMovesById(transaction, gameIds) {
+  if (gameIds.length === 0) return new Map();
+  const rows = await transaction
+    .select({ id: games.id, moves: games.moves })
+    .from(games)
+    .where(inArray(games.id, gameIds));
+  return new Map(rows.map(({ id, moves }) => [id, moves]));
+}
+
+/** Reads the games of every round for each `{ pairingKey, whiteId, blackId }` of `pairings`. */
+export function readGamesOfPairings(transaction, pairings) {
+  const pairingRows = sql`json_to_recordset(${JSON.stringify(pairings)})
+    AS pairing ("pairingKey" text, "whiteId" uuid, "blackId" uuid)`;
+  return transaction
+    .select({
+      ...getTableColumns(games),
+      roundName: rounds.name,
+      pairingKey: sql`pairing."pairingKey"`,
+    })
+    .from(games)
+    .innerJoin(
+      pairingRows,
+      sql`${games.whiteId} = pairing."whiteId" AND ${games.blackId} = pairing."blackId"`,
+    )
+    .innerJoin(rounds, eq(rounds.id, games.roundId));
 }
 
 export function listChangedGames(entries, storedGames) {

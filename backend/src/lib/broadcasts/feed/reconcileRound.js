@@ -1,16 +1,15 @@
 // Works out what a push changes in a round. Pure: applyPush.js reads and writes the rows.
 // A game that is missing from a push is left as it is, since the file may be half written.
 import { randomUUID } from 'node:crypto';
-import { countCommonMoves, isFinished, isGlitch, isResultSignalWithdrawn } from './compareGames.js';
+import {
+  countCommonMoves,
+  isFinished,
+  isGlitch,
+  isResultSignalWithdrawn,
+  readBoardNumber,
+} from './compareGames.js';
 import { matchGames } from './matchGames.js';
 import { createPlayerRoster } from './playerRoster.js';
-
-const BOARD_NUMBER_PATTERN = /^\d+\.(\d{1,4})\b/;
-
-function readBoardNumber({ Round: label }) {
-  const match = BOARD_NUMBER_PATTERN.exec(label);
-  return match && Number(match[1]);
-}
 
 function describeNewGame(feedGame, now) {
   const ply = feedGame.moves.length;
@@ -76,10 +75,7 @@ export function reconcileRound({ round, players, storedGames, feedGames, now }) 
     roundId: round.id,
     boardNumber: readBoardNumber(game.headers),
   }));
-  const matches = matchGames(
-    pairedGames,
-    storedGames.filter((game) => game.moves),
-  );
+  const matches = matchGames(pairedGames, storedGames);
   const changes = pairedGames.map((game) =>
     matches.has(game) ? describeUpdate(matches.get(game), game, now) : describeNewGame(game, now),
   );

@@ -31,6 +31,17 @@ function scanGame(tokenizer) {
   return { text, digest: computeDigest(text), lastType };
 }
 
+// Identical texts are one game, except that a match may repeat a draw move for move.
+function numberRepeatedDraws(sections) {
+  const countsByDigest = new Map();
+  return sections.map((section) => {
+    const count = countsByDigest.get(section.digest) ?? 0;
+    countsByDigest.set(section.digest, count + 1);
+    if (count === 0 || !section.text.endsWith('1/2-1/2')) return section;
+    return { ...section, digest: computeDigest(`${section.digest}:${count}`) };
+  });
+}
+
 // Only a file of pairings, whose games all lack movetext, may end without a result marker.
 function endsWithCompleteGame(sections) {
   const [last, previous] = [sections.at(-1), sections.at(-2)];
@@ -47,5 +58,8 @@ export function splitFeed(bytes) {
     assertRoundSize(sections.length);
   }
   const isTruncated = !endsWithCompleteGame(sections);
-  return { sections: isTruncated ? sections.slice(0, -1) : sections, isTruncated };
+  return {
+    sections: numberRepeatedDraws(isTruncated ? sections.slice(0, -1) : sections),
+    isTruncated,
+  };
 }
