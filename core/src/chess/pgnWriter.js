@@ -41,6 +41,7 @@ class MovetextWriter {
     this.text = '';
     this.lineLength = 0;
     this.prefix = '';
+    this.lastSuffix = '';
     // Plies played before the start position.
     const isBlackFirst = getTurn(game.startFen) === 'black';
     this.plyOffset = (getFullmoveNumber(game.startFen) - 1) * 2 + (isBlackFirst ? 1 : 0);
@@ -49,6 +50,7 @@ class MovetextWriter {
   writeWord(word, canStartLine = true) {
     const token = this.prefix + word;
     this.prefix = '';
+    this.lastSuffix = '';
     if (this.lineLength === 0) {
       this.text += token;
       this.lineLength = token.length;
@@ -63,6 +65,7 @@ class MovetextWriter {
 
   writeSuffix(suffix) {
     this.text += suffix;
+    this.lastSuffix = suffix;
     this.lineLength += suffix.length;
   }
 
@@ -91,7 +94,7 @@ class MovetextWriter {
   writeCommentBefore(text) {
     if (!hasVisibleText(text)) return false;
     // Except beside a parenthesis, only an empty comment tells it from the previous move's.
-    if (this.prefix === '' && !this.text.endsWith(')')) this.writeWord('{}');
+    if (this.prefix === '' && this.lastSuffix !== ')') this.writeWord('{}');
     return this.writeComment(text, []);
   }
 
