@@ -35,7 +35,8 @@ const UPSERT_ANALYSIS = `
   VALUES (?, ?, ?, ?, ?, ?)
   ON CONFLICT (id) DO UPDATE SET
     owner_id = excluded.owner_id, library_game_id = excluded.library_game_id,
-    is_draft = excluded.is_draft, view = excluded.view, updated_at = excluded.updated_at`;
+    is_draft = excluded.is_draft, view = excluded.view,
+    updated_at = CASE WHEN ? THEN updated_at ELSE excluded.updated_at END`;
 const UPSERT_GAME = 'INSERT OR REPLACE INTO analysis_games (analysis_id, pgn) VALUES (?, ?)';
 const DELETE_DUPLICATES = 'DELETE FROM analyses WHERE library_game_id = ? AND id <> ?';
 const DELETE_OLDEST_VIEWED = `
@@ -63,14 +64,15 @@ export function createAnalysisHistory({ openDatabase, sessionStore }) {
   const mutex = new Mutex();
   let lastSaved = null;
 
-  async function saveAnalysis(analysis) {
+  /** With `keepsOrder`, a stored analysis does not become the most recent one. */
+  async function saveAnalysis(analysis, { keepsOrder = false } = {}) {
     const { id, ownerId, game, libraryGame, isEdited } = analysis;
     const libraryGameId = libraryGame?.id ?? null;
     const isDraft = isEdited && libraryGameId === null;
     const view = JSON.stringify(describeView(analysis));
     const isGameStored = lastSaved?.id === id && lastSaved.game === game;
     await database.executeBatch([
-      [UPSERT_ANALYSIS, [id, ownerId, libraryGameId, isDraft, view, Date.now()]],
+      [UPSERT_ANALYSIS, [id, ownerId, libraryGameId, isDraft, view, Date.now(), keepsOrder]],
       ...(isGameStored ? [] : [[UPSERT_GAME, [id, writePgn(game)]]]),
       [DELETE_DUPLICATES, [libraryGameId, id]],
       [DELETE_OLDEST_VIEWED, [ownerId]],

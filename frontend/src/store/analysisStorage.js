@@ -134,14 +134,14 @@ function hasEditHistory(analysis) {
   return analysis !== undefined && analysis.undoStack.length + analysis.redoStack.length > 0;
 }
 
-export function saveAnalysis(analysisId) {
+export function saveAnalysis(analysisId, historyOptions) {
   return (dispatch, getState, { analysisHistory }) =>
     analysisHistory.runExclusive(async () => {
       await dispatch(saveToLibrary(analysisId));
       const analysis = selectAnalysis(getState(), analysisId);
       if (analysis === undefined || isBlank(analysis)) return;
       const ownerId = analysis.ownerId ?? selectUserId(getState());
-      await analysisHistory.saveAnalysis({ ...analysis, ownerId });
+      await analysisHistory.saveAnalysis({ ...analysis, ownerId }, historyOptions);
     });
 }
 
@@ -156,7 +156,8 @@ export function releaseAnalysis(analysisId, { keepsEditHistory = false } = {}) {
     // An undo from the snackbar can change the game while it is being saved.
     while (getAnalysis()?.isViewed && getAnalysis().game !== savedGame) {
       savedGame = getAnalysis().game;
-      await dispatch(saveAnalysis(analysisId));
+      // A closing screen releases several games, and Home must resume the one that was shown.
+      await dispatch(saveAnalysis(analysisId, { keepsOrder: true }));
     }
     if (keepsEditHistory && hasEditHistory(getAnalysis())) return;
     dispatch(analysisActions.removeAnalysis({ analysisId }));

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { createGame, getNode } from '@rookscout/core/chess/game.js';
 import { addMove } from '@rookscout/core/chess/gameEdits.js';
@@ -16,6 +17,7 @@ import {
   createAnalysis,
   loadAnalysis,
   refreshFromLibrary,
+  releaseAnalysis,
   saveAnalysis,
 } from '../../../frontend/src/store/analysisStorage.js';
 import { sessionSlice } from '../../../frontend/src/store/sessionSlice.js';
@@ -261,4 +263,21 @@ describe('a new game in a file', () => {
 
     expect(await services.analysisHistory.listAnalyses('anna')).toMatchObject([{ isDraft: true }]);
   });
+});
+
+test('releasing an earlier analysis does not make it the most recent', async () => {
+  const analysisIds = [];
+  for (const movetext of ['1. e4', '1. d4']) {
+    const analysisId = store.dispatch(createAnalysis({ game: parseGame(movetext) }));
+    store.dispatch(analysisActions.markViewed({ analysisId }));
+    await store.dispatch(saveAnalysis(analysisId));
+    analysisIds.unshift(analysisId);
+  }
+  // The history's times have a resolution of 1 ms.
+  await sleep(2);
+
+  await store.dispatch(releaseAnalysis(analysisIds[1]));
+
+  const summaries = await services.analysisHistory.listAnalyses(null);
+  expect(summaries.map(({ id }) => id)).toEqual(analysisIds);
 });
