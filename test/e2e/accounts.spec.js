@@ -127,7 +127,7 @@ test('an open review closes when another account signs in', async ({ app, server
   await app.goOnline();
   await submitPassword(page, email, PASSWORD);
 
-  await expect(page.getByRole('button', { name: 'Retry', exact: true })).toBeVisible();
+  await expect(page.getByText('This is no longer there.')).toBeVisible();
   await expect(page.getByTestId('review-white')).toHaveCount(0);
 });
 
