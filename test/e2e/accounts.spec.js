@@ -105,9 +105,12 @@ test('signing in offline shows the offline message', async ({ app }) => {
 test('a session ended on another device leads to the sign-in screen', async ({ app, server }) => {
   const user = await server.createUser();
   await app.open({ user });
+  // Closed, since a running app could notice the sign-out before its restart.
+  const appUrl = app.page.url();
+  await app.page.goto(`${server.url}/health`);
 
   await user.post('/auth/logout-all');
-  await app.page.reload();
+  await app.page.goto(appUrl);
 
   await expect(app.page.getByText('You were signed out.')).toBeVisible();
 });
