@@ -1,4 +1,5 @@
 // Reads the tree in a flat list of folders, each `{ id, parentId, name }`. The top level is null.
+import { groupByKey } from '@rookscout/core/groupByKey.js';
 
 /** Returns a comparator of named items in which "Round 2" precedes "Round 10". */
 export function createNameComparator(locale) {
@@ -14,11 +15,7 @@ export function getFolderPath(folders, folderId) {
 
 /** Lists `{ folder, depth, hasChildren }` depth first, descending where `isExpanded(folder)`. */
 export function flattenFolderTree(folders, isExpanded) {
-  const foldersByParentId = new Map();
-  for (const folder of folders) {
-    if (!foldersByParentId.has(folder.parentId)) foldersByParentId.set(folder.parentId, []);
-    foldersByParentId.get(folder.parentId).push(folder);
-  }
+  const foldersByParentId = groupByKey(folders, (folder) => folder.parentId);
   const listBranch = (parentId, depth) =>
     (foldersByParentId.get(parentId) ?? []).flatMap((folder) => [
       { folder, depth, hasChildren: foldersByParentId.has(folder.id) },

@@ -1,5 +1,6 @@
 // Groups a player's games by opening.
 //   opening = { eco, family: 'Sicilian Defense', name: 'Sicilian Defense: Najdorf Variation' }
+import { groupByKey } from '../../groupByKey.js';
 import { createOpeningClassifier } from '../openingClassifier.js';
 import { isCountedGame, summarizeResults } from './playerGames.js';
 import { createAssessor } from './weakSpots.js';
@@ -15,8 +16,7 @@ export function classifyGames(games, openingIndex) {
 
 /** Returns `[value, games]` for each value of an opening's `field`, the largest group first. */
 function groupByOpening(games, field) {
-  const groups = new Map(games.map(({ opening }) => [opening[field], []]));
-  for (const game of games) groups.get(game.opening[field]).push(game);
+  const groups = groupByKey(games, ({ opening }) => opening[field]);
   return [...groups].sort((left, right) => right[1].length - left[1].length);
 }
 

@@ -38,6 +38,9 @@ export function hasSameLabel({ headers: stored }, { headers: feed }) {
   return (stored.Round ?? stored.Date) === (feed.Round ?? feed.Date) && stored.Board === feed.Board;
 }
 
+export const isSameBoard = (stored, feed) =>
+  feed.boardNumber !== null && hasSameLabel(stored, feed);
+
 function hasSameStart(stored, feed) {
   return stored.startFen === feed.startFen && stored.variant === feed.variant;
 }

@@ -6,6 +6,7 @@ import {
   hasSameLabel,
   hasSamePlayers,
   isFinished,
+  isSameBoard,
   isSameLine,
   isShortDraw,
   keepsMostMoves,
@@ -23,16 +24,12 @@ function isEarlierMatchGame(missingGame, pushedGame) {
   return !isAlike || (canRecur && !hasSamePlayers(missingGame, pushedGame));
 }
 
-function isSameNumberedBoard(missingGame, pushedGame) {
-  return missingGame.boardNumber !== null && hasSameLabel(missingGame, pushedGame);
-}
-
 function listLeftovers(missingGames, pushedGames) {
   const isSameFile = pushedGames.length > missingGames.length;
   const isConflict = (missingGame, pushedGame) =>
     countCommonPlayers(missingGame, pushedGame) > 0
       ? isSameFile || !isEarlierMatchGame(missingGame, pushedGame)
-      : isSameFile && isSameNumberedBoard(missingGame, pushedGame);
+      : isSameFile && isSameBoard(missingGame, pushedGame);
   return missingGames.flatMap((missingGame) => {
     const pushedGame = pushedGames.find((game) => isConflict(missingGame, game));
     return pushedGame ? { missingGame, pushedGame } : [];

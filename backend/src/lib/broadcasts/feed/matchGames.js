@@ -3,6 +3,7 @@
 // 1. A board is never given to a game that would erase its play (preservesPlay).
 // 2. Moves identify a game better than names, and names better than a label (MATCH_RULES).
 // 3. Without a match, the game gets a new board, and leftoverBoards.js reports any doubt.
+import { groupByKey } from '@rookscout/core/groupByKey.js';
 import {
   countCommonPlayers,
   hasRealPlay,
@@ -10,17 +11,16 @@ import {
   hasSamePlayers,
   isContinuation,
   isFinished,
+  isSameBoard,
   isSameLine,
   isSameLongGame,
   isShortDraw,
   keepsMostMoves,
   preservesPlay,
 } from './compareGames.js';
-import { groupByKey } from './groupByKey.js';
 
 const hasMoves = (game) => game.moves.length > 0;
 const hasCommonPlayer = (stored, feed) => countCommonPlayers(stored, feed) > 0;
-const isSameBoard = (stored, feed) => feed.boardNumber !== null && hasSameLabel(stored, feed);
 
 function isUncorrected(stored, feed) {
   const isSamePairing = hasSamePlayers(stored, feed) && hasSameLabel(stored, feed);

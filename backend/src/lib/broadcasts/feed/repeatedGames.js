@@ -1,6 +1,7 @@
 // Leaves out the games of a push that are certain copies, of another round's game or of a game in
 // the same file. A doubtful copy is accepted, and duplicateBoards.js reports it.
 import { isDeepStrictEqual } from 'node:util';
+import { groupByKey } from '@rookscout/core/groupByKey.js';
 import {
   hasSameLabel,
   isFinished,
@@ -9,7 +10,6 @@ import {
   readBoardNumber,
 } from './compareGames.js';
 import { readGamesOfPairings, readPlayers } from './feedRows.js';
-import { groupByKey } from './groupByKey.js';
 import { toNameKey } from './playerRoster.js';
 
 const readPairingKey = ({ white, black }) =>

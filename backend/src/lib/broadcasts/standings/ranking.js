@@ -1,13 +1,9 @@
 // Ranks competitors by points and then by tie-breaks, each of which splits the ties left so far.
+import { groupByKey } from '@rookscout/core/groupByKey.js';
 
 /** Splits `entries` into groups of equal `getValue(entry)`, highest first. */
 export function groupByValue(entries, getValue) {
-  const groups = new Map();
-  for (const entry of entries) {
-    const value = getValue(entry);
-    if (!groups.has(value)) groups.set(value, []);
-    groups.get(value).push(entry);
-  }
+  const groups = groupByKey(entries, getValue);
   return [...groups].sort(([left], [right]) => right - left).map(([, group]) => group);
 }
 
