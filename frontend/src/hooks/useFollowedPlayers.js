@@ -7,8 +7,8 @@ import { selectIsSignedIn } from '../store/sessionSlice.js';
 /** `isFollowed({ fideId, name })` compares FIDE ids where both sides have one, and names otherwise. */
 export function useFollowedPlayers() {
   const isSignedIn = useSelector(selectIsSignedIn);
-  const { data } = useGetFollowedPlayersQuery(undefined, { skip: !isSignedIn });
-  return useMemo(() => {
+  const { data, isFetching } = useGetFollowedPlayersQuery(undefined, { skip: !isSignedIn });
+  const followed = useMemo(() => {
     const players = data?.players ?? [];
     const names = players.map((player) => normalizeName(player.name));
     function isFollowed({ fideId, name }) {
@@ -21,4 +21,5 @@ export function useFollowedPlayers() {
     }
     return { players, isFollowed };
   }, [data]);
+  return { ...followed, isFetching };
 }
