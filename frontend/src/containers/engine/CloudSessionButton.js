@@ -1,9 +1,8 @@
-import { isSessionBilled } from '@rookscout/core/engine/cloudBilling.js';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import Notice from '../../components/Notice.js';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
-import { useObservable } from '../../hooks/useObservable.js';
+import { useIsCloudBilled } from '../../hooks/useIsCloudBilled.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSingleFlight } from '../../hooks/useSingleFlight.js';
 import { useStartCloudSessionMutation } from '../../store/cloudApi.js';
@@ -33,7 +32,7 @@ function StartButton({ status: { ratePerMinuteCents }, capMinutes, onStarted }) 
 export default function CloudSessionButton({ status, capMinutes, onStarted }) {
   const { t } = useTranslation();
   const { cloudEngine } = useServices();
-  const isBilled = useObservable(cloudEngine, ({ session }) => isSessionBilled(session));
+  const isBilled = useIsCloudBilled();
   if (!isBilled) {
     return <StartButton status={status} capMinutes={capMinutes} onStarted={onStarted} />;
   }

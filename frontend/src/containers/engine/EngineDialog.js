@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { MAX_ENGINE_LINE_COUNT } from '@rookscout/core/contracts/engine.js';
-import { isSessionBilled } from '@rookscout/core/engine/cloudBilling.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -10,7 +9,7 @@ import SegmentPicker from '../../components/SegmentPicker.js';
 import SkeletonRows from '../../components/SkeletonRows.js';
 import Typography from '../../components/Typography.js';
 import { useCloudStatus } from '../../hooks/useCloudStatus.js';
-import { useObservable } from '../../hooks/useObservable.js';
+import { useIsCloudBilled } from '../../hooks/useIsCloudBilled.js';
 import { useServices } from '../../hooks/useServices.js';
 import { selectIsSignedIn } from '../../store/sessionSlice.js';
 import { selectSettings, updateSettings } from '../../store/settingsSlice.js';
@@ -60,7 +59,7 @@ export default function EngineDialog({ onCloudStarted, onClose }) {
   const { cloudEngine } = useServices();
   // A modal would cover the sign-in screen that it opens.
   const isFocused = useIsFocused();
-  const isBilled = useObservable(cloudEngine, ({ session }) => isSessionBilled(session));
+  const isBilled = useIsCloudBilled();
   const isSignedIn = useSelector(selectIsSignedIn);
   const [source, setSource] = useState(isBilled ? 'cloud' : 'local');
   const [capMinutes, setCapMinutes] = useState(null);

@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { getNode } from '@rookscout/core/chess/game.js';
-import { isSessionBilled } from '@rookscout/core/engine/cloudBilling.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StatusBar, StyleSheet, View } from 'react-native';
@@ -12,8 +11,7 @@ import Typography from '../../components/Typography.js';
 import ConnectedBoard from '../../containers/board/ConnectedBoard.js';
 import EngineSourceChip from '../../containers/engine/EngineSourceChip.js';
 import { useKeepAwake } from '../../hooks/useKeepAwake.js';
-import { useObservable } from '../../hooks/useObservable.js';
-import { useServices } from '../../hooks/useServices.js';
+import { useIsCloudBilled } from '../../hooks/useIsCloudBilled.js';
 import { useStyles } from '../../theme/AppearanceContext.js';
 import { useWindowLayout } from '../../theme/layout.js';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics.js';
@@ -68,9 +66,8 @@ function ControlsHint({ style }) {
 
 /** A cloud session is billed under the Pro Board too, so its cost replaces the hint. */
 function MarginContent({ style }) {
-  const { cloudEngine } = useServices();
   const styles = useStyles(createStyles);
-  const isBilled = useObservable(cloudEngine, ({ session }) => isSessionBilled(session));
+  const isBilled = useIsCloudBilled();
   if (!isBilled) return <ControlsHint style={style} />;
   return (
     <View style={[styles.cloudMeter, style]}>
