@@ -15,6 +15,7 @@ import ScreenErrorBoundary from './ScreenErrorBoundary.js';
 import TabBar from './TabBar.js';
 import {
   useConflictAnnouncement,
+  useDiscardedRenameAnnouncement,
   useImportAnnouncement,
   useIncomingFiles,
 } from './useLibraryEvents.js';
@@ -65,6 +66,7 @@ function MainTabs({ navigation }) {
   useIncomingFiles(navigation);
   useImportAnnouncement(navigation);
   useConflictAnnouncement(navigation);
+  useDiscardedRenameAnnouncement();
   return (
     <HasTabBarContext value>
       <Tab.Navigator

@@ -56,15 +56,6 @@ export function useConflictAnnouncement(navigation) {
   const showSnackbar = useSnackbar();
   const conflictCount = useSelector((state) => selectSyncState(state).conflictCount);
   const previousCountRef = useRef(0);
-  const { libraries } = useServices();
-
-  const announceDiscardedRename = useLatestCallback(({ discardedName: name }) => {
-    if (name) showSnackbar({ message: t('sync.renameDiscarded', { name }), tone: 'warning' });
-  });
-  useEffect(
-    () => libraries.subscribe(announceDiscardedRename),
-    [libraries, announceDiscardedRename],
-  );
 
   useEffect(() => {
     if (conflictCount > previousCountRef.current) {
@@ -73,4 +64,18 @@ export function useConflictAnnouncement(navigation) {
     }
     previousCountRef.current = conflictCount;
   }, [t, showSnackbar, navigation, conflictCount]);
+}
+
+/** Announces a rename that had no effect, because another device had deleted its file or folder. */
+export function useDiscardedRenameAnnouncement() {
+  const { t } = useTranslation();
+  const showSnackbar = useSnackbar();
+  const { libraries } = useServices();
+  const announceDiscardedRename = useLatestCallback(({ discardedName: name }) => {
+    if (name) showSnackbar({ message: t('sync.renameDiscarded', { name }), tone: 'warning' });
+  });
+  useEffect(
+    () => libraries.subscribe(announceDiscardedRename),
+    [libraries, announceDiscardedRename],
+  );
 }
