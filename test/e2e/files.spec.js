@@ -1,12 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import {
-  chooseMenuAction,
-  copyMovetext,
-  expectCurrentMove,
-  pasteAnalysis,
-  writeComment,
-} from './support/analysis.js';
-import { dragPiece, getSquare, playMoves } from './support/board.js';
+import { chooseMenuAction, copyMovetext, pasteAnalysis } from './support/analysis.js';
+import { playMoves } from './support/board.js';
 import {
   chooseMenuItem,
   fillField,
@@ -15,101 +9,20 @@ import {
   pressButton,
 } from './support/controls.js';
 import {
-  createUserWithFile,
   getEntryRow,
   getGameRows,
-  importIntoFile,
+  ONE_GAME,
+  openFilesTab,
+  openFirstGame,
+  openImportedFile,
   submitImport,
 } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
-
-const ONE_GAME = '[White "Adler"] [Black "Brandt"] 1. e4 e5 *';
-const THREE_GAMES = `
-[White "Costa"] [Black "Duran"] [Event "Riga"] 1. e4 (1. d4 e6 2. c4 Nf6 {my line}) 1... c5 1-0
-
-[White "Adler"] [Black "Brandt"] [FEN "4k3/8/8/8/8/8/8/R3K3 w - - 0 1"] 1. Ra2 *
-
-[White "Evans"] [Black "Fabre"] [Event "Riga"] 1. c4 e5 0-1`;
-
-async function openImportedFile(app) {
-  await app.open();
-  await importIntoFile(app.page, THREE_GAMES);
-  return app.page;
-}
 
 async function submitName(page, name) {
   await fillField(page, 'Name', name);
   await pressButton(page, 'Save');
 }
-
-async function openFirstGame(page) {
-  await getEntryRow(page, 'Games').click();
-  await getGameRows(page).first().click();
-}
-
-async function returnToFiles(page) {
-  await expect(page.getByRole('img', { name: 'Saved in its file' })).toBeVisible();
-  await pressButton(page, 'Back');
-  await getGameRows(page).first().waitFor();
-  await pressButton(page, 'Back');
-}
-
-async function openFilesTab(app, user) {
-  await app.open({ user });
-  await app.openTab('Files');
-}
-
-const expectSynced = (page) => expect(page.getByTestId('sync-status')).toHaveText('Synced');
-
-test('Acceptance 7: Sync', async ({ app, createApp, server }) => {
-  const user = await createUserWithFile(server, ONE_GAME);
-  await openFilesTab(app, user);
-  await openFirstGame(app.page);
-  await pressButton(app.page, '1... e5');
-  await playMoves(app.page, ['g1f3']);
-  await writeComment(app.page, 'from device A');
-  await returnToFiles(app.page);
-  await expectSynced(app.page);
-
-  const otherApp = await createApp();
-  await openFilesTab(otherApp, user);
-  await openFirstGame(otherApp.page);
-
-  await expect(otherApp.page.getByTestId('move-comment')).toHaveText('from device A');
-  await expect(getButton(otherApp.page, '2. Nf3')).toBeVisible();
-});
-
-test('announces the version that lost a conflict, and merges it in one tap', async ({
-  app,
-  createApp,
-  server,
-}) => {
-  const { page } = app;
-  const user = await createUserWithFile(server, ONE_GAME);
-  await openFilesTab(app, user);
-  await openFirstGame(page);
-  await app.goOffline();
-  await pressButton(page, '1. e4');
-  await writeComment(page, 'older');
-  await expect(page.getByRole('img', { name: 'Saved in its file' })).toBeVisible();
-
-  const otherApp = await createApp();
-  await openFilesTab(otherApp, user);
-  await openFirstGame(otherApp.page);
-  await playMoves(otherApp.page, ['e2e4', 'c7c5']);
-  await expectCurrentMove(otherApp.page, '1... c5');
-  await returnToFiles(otherApp.page);
-  await expectSynced(otherApp.page);
-
-  await app.goOnline();
-  await expect(page.getByText('Two devices changed the same game.')).toBeVisible();
-  await pressButton(page, 'Merge');
-
-  await expect(page.getByText('Both versions are merged')).toBeVisible();
-  // The merged game reloads, which would close a menu that was opened too early.
-  await expect(page.getByTestId('move-tree')).toContainText(/older.*c5/);
-  expect(await copyMovetext(page)).toBe('1. e4 {older} 1... e5 (1... c5) *');
-});
 
 test('saves a board to a new file, and later edits to the same game', async ({ app }) => {
   const { page } = app;
@@ -233,141 +146,4 @@ test('a new file from “Import more” goes into the folder of the first', asyn
   await pressButton(page, 'Back');
 
   await expect(getEntryRow(page, 'Imported games')).toHaveCount(2);
-});
-
-test('a swipe beside the board changes game, and a drag on it moves a piece', async ({ app }) => {
-  const page = await openImportedFile(app);
-  await getGameRows(page).first().click();
-  const moveTree = page.getByTestId('move-tree');
-  await moveTree.dragTo(moveTree, {
-    sourcePosition: { x: 350, y: 20 },
-    targetPosition: { x: 150, y: 20 },
-    steps: 5,
-    force: true,
-  });
-  await expect(getButton(page, '1. Ra2')).toBeVisible();
-
-  await dragPiece(page, 'a1', 'd1');
-  await expectCurrentMove(page, '1. Rd1');
-  await expect(page.getByRole('heading', { name: 'Adler – Brandt' })).toBeVisible();
-});
-
-async function changeGame(page, actionName, expectedMoveLabel) {
-  await chooseMenuAction(page, actionName);
-  await getButton(page, expectedMoveLabel).waitFor();
-}
-
-test('an edit can be undone after a visit to a distant game', async ({ app }) => {
-  const page = await openImportedFile(app);
-  await getGameRows(page).first().click();
-  await playMoves(page, ['a2a3']);
-  await changeGame(page, 'Next game', '1. Ra2');
-  await changeGame(page, 'Next game', '1. c4');
-  await changeGame(page, 'Previous game', '1. Ra2');
-  await changeGame(page, 'Previous game', '1. a3');
-
-  await pressButton(page, 'Undo last change');
-
-  expect(await copyMovetext(page)).not.toContain('a3');
-});
-
-test('a flipped board stays flipped in the next game', async ({ app }) => {
-  const page = await openImportedFile(app);
-  await getGameRows(page).first().click();
-  await pressButton(page, 'Flip board');
-
-  await changeGame(page, 'Next game', '1. Ra2');
-
-  const getSquareTop = async (square) => (await getSquare(page, square).boundingBox()).y;
-  expect(await getSquareTop('a1')).toBeLessThan(await getSquareTop('a8'));
-});
-
-test('finds a transposition in a sideline, and opens that very move', async ({ app }) => {
-  const page = await openImportedFile(app);
-  await app.openTab('Analyse');
-  await pasteAnalysis(page, '1. c4 e6 2. d4');
-  await pressButton(page, '2. d4');
-  await chooseMenuAction(page, 'Find position in my files');
-  await expect(getGameRows(page)).toHaveText([/Costa.*Games · Move 2 · Variation/]);
-  await getGameRows(page).click();
-
-  await expectCurrentMove(page, '2. c4');
-});
-
-test('does not call the library empty during the first sync', async ({ app, server }) => {
-  await app.page.route('**/sync?*', () => {});
-  await openFilesTab(app, await createUserWithFile(server, ONE_GAME));
-
-  await expect(app.page.getByText('Fetching your files')).toBeVisible();
-});
-
-test.describe('a position search before the first sync has ended', () => {
-  async function searchBeforeSync(app, server) {
-    await app.page.route('**/sync?*', () => {});
-    await app.open({ user: await createUserWithFile(server, THREE_GAMES) });
-    await pasteAnalysis(app.page, '1. c4 e6 2. d4');
-    await pressButton(app.page, '2. d4');
-    await chooseMenuAction(app.page, 'Find position in my files');
-  }
-
-  test('finds and opens a game that only the server has', async ({ app, server }) => {
-    await searchBeforeSync(app, server);
-    await getGameRows(app.page).click();
-
-    await expectCurrentMove(app.page, '2. c4');
-  });
-
-  test('says that games may be missing if the server cannot be reached', async ({
-    app,
-    server,
-  }) => {
-    await app.page.route('**/positions/search', (route) => route.abort());
-    await searchBeforeSync(app, server);
-
-    await expect(app.page.getByText('Games may be missing')).toBeVisible();
-    await expect(app.page.getByText('Not in your files')).toBeHidden();
-  });
-});
-
-test('shows my own moves and notes beside the explorer', async ({ app }) => {
-  const page = await openImportedFile(app);
-  await app.openTab('Analyse');
-  await pasteAnalysis(page, '1. d4 e6 2. c4');
-  await pressButton(page, '2. c4');
-  await pressButton(page, 'Explorer');
-  await page.getByRole('tab', { name: 'In my files' }).click();
-  await expect(page.getByTestId('my-files-move')).toHaveText(/f6my line1 game/);
-  await page.getByTestId('my-files-move').click();
-
-  await expectCurrentMove(page, '2... Nf6');
-});
-
-test('offers a guest’s files to the account after signing in', async ({ app, server }) => {
-  const password = 'a guest signs in';
-  const user = await server.createUser({ password });
-  const page = await openImportedFile(app);
-  await pressButton(page, 'Back');
-  await page.getByRole('button', { name: 'On this device only' }).click();
-  await fillField(page, 'Email', user.email);
-  await fillField(page, 'Password', password);
-  await pressButton(page, 'Sign in');
-  await expect(page.getByRole('heading', { name: 'No files yet' })).toBeVisible();
-  await pressButton(page, 'Add to my account');
-
-  await expect(getEntryRow(page, 'Games')).toContainText('3 games');
-  await expect.poll(async () => (await user.get('/sync')).body.games).toHaveLength(3);
-});
-
-test('signing out closes the account’s open file', async ({ app, server }) => {
-  const { page } = app;
-  const user = await createUserWithFile(server, ONE_GAME);
-  await openFilesTab(app, user);
-  await getEntryRow(page, 'Games').click();
-  await app.openTab('More');
-  await page.getByRole('button', { name: user.email }).click();
-  await pressButton(page, 'Sign out');
-  await pressButton(page.getByRole('dialog'), 'Sign out');
-  await app.openTab('Files');
-
-  await expect(page.getByRole('heading', { name: 'No files yet' })).toBeVisible();
 });

@@ -29,3 +29,27 @@ export async function importIntoFile(page, pgn) {
   await pressButton(page, 'Open file');
   await getGameRows(page).first().waitFor();
 }
+
+export const ONE_GAME = '[White "Adler"] [Black "Brandt"] 1. e4 e5 *';
+export const THREE_GAMES = `
+[White "Costa"] [Black "Duran"] [Event "Riga"] 1. e4 (1. d4 e6 2. c4 Nf6 {my line}) 1... c5 1-0
+
+[White "Adler"] [Black "Brandt"] [FEN "4k3/8/8/8/8/8/8/R3K3 w - - 0 1"] 1. Ra2 *
+
+[White "Evans"] [Black "Fabre"] [Event "Riga"] 1. c4 e5 0-1`;
+
+export async function openImportedFile(app) {
+  await app.open();
+  await importIntoFile(app.page, THREE_GAMES);
+  return app.page;
+}
+
+export async function openFirstGame(page) {
+  await getEntryRow(page, 'Games').click();
+  await getGameRows(page).first().click();
+}
+
+export async function openFilesTab(app, user) {
+  await app.open({ user });
+  await app.openTab('Files');
+}
